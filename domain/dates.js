@@ -1,0 +1,27 @@
+/** Arithmetic on calendar dates (`YYYY-MM-DD`). No function here involves a time zone. */
+
+const DAY_MS = 86_400_000;
+const DATE_PATTERN = /^(19|20|21)\d\d-\d\d-\d\d$/;
+
+const toTimestamp = (date) => Date.parse(`${date}T00:00:00Z`);
+const toDate = (timestamp) => new Date(timestamp).toISOString().slice(0, 10);
+
+export function isCalendarDate(value) {
+  if (!DATE_PATTERN.test(value)) return false;
+  const timestamp = toTimestamp(value);
+  return !Number.isNaN(timestamp) && toDate(timestamp) === value;
+}
+
+export const addDays = (date, dayCount) => toDate(toTimestamp(date) + dayCount * DAY_MS);
+
+export const countDaysBetween = (startDate, endDate) =>
+  (toTimestamp(endDate) - toTimestamp(startDate)) / DAY_MS;
+
+/** Returns the ISO weekday: Monday is 1 and Sunday is 7. */
+export const getWeekday = (date) => new Date(toTimestamp(date)).getUTCDay() || 7;
+
+export const getWeekStart = (date) => addDays(date, 1 - getWeekday(date));
+
+/** Adds whole 24-hour days to an ISO instant. */
+export const addDaysToInstant = (instant, dayCount) =>
+  new Date(Date.parse(instant) + dayCount * DAY_MS).toISOString();

@@ -1,0 +1,68 @@
+import { addAudienceMember } from '../audience.js';
+import {
+  boolean,
+  calendarDate,
+  instant,
+  optional,
+  reference,
+  requiredText,
+  uuid,
+} from '../fields.js';
+import { LIMITS } from '../limits.js';
+import { hasPermission } from '../permissions.js';
+import { changesOnly, defineEntity, validateAssignee } from './defineEntity.js';
+import { canEditHazard } from './hazard.js';
+
+function getParent({ hazardId, incidentId }) {
+  if (hazardId) return { entity: 'hazard', id: hazardId };
+  return incidentId ? { entity: 'incident', id: incidentId } : null;
+}
+
+function getParentRecord(action, getRecord) {
+  const parent = getParent(action);
+  return parent && getRecord(parent.entity, parent.id);
+}
+
+function canManageAction(member, action, getRecord) {
+  if (!action.hazardId) return hasPermission(member, 'investigateIncidents');
+  const hazard = getRecord('hazard', action.hazardId);
+  return hazard !== null && canEditHazard(member, hazard);
+}
+
+/** A step toward fixing a hazard or an incident; exactly one of the two is its parent. */
+export const controlAction = defineEntity({
+  fields: {
+    hazardId: optional(reference('hazard')),
+    incidentId: optional(reference('incident')),
+    text: requiredText(LIMITS.sentenceLength),
+    assigneeId: optional(reference('member')),
+    dueDate: optional(calendarDate()),
+    done: boolean(),
+  },
+  derivedFields: { doneAt: optional(instant()), doneBy: optional(uuid()) },
+  immutableFields: ['hazardId', 'incidentId'],
+  authorField: 'authorId',
+  needsDeletionReason: false,
+  getParent,
+  getAudience: (record, parentAudience) => addAudienceMember(parentAudience, record.assigneeId),
+  isClosed: (record, isParentClosed) => record.done && isParentClosed,
+  derive({ member, next, performedAt }) {
+    if (!next.done) return { doneAt: null, doneBy: null };
+    return next.doneAt ? {} : { doneAt: performedAt, doneBy: member.id };
+  },
+  canWrite(change) {
+    const { member, previous, next, getRecord } = change;
+    if (canManageAction(member, next, getRecord)) return true;
+    return previous?.assigneeId === member.id && changesOnly(change, ['done']);
+  },
+  canDelete: ({ member, previous, getRecord }) => canManageAction(member, previous, getRecord),
+  validate(change) {
+    const { next, changedFields, getRecord } = change;
+    if (Boolean(next.hazardId) === Boolean(next.incidentId)) {
+      return [{ path: 'hazardId', code: 'invalid' }];
+    }
+    // An assignee marks an incident's action done without having the incident on their phone.
+    if (!changedFields.includes('assigneeId')) return [];
+    return validateAssignee(change, 'assigneeId', getParentRecord(next, getRecord).siteId);
+  },
+});

@@ -1,0 +1,79 @@
+import { createSiteAudience } from '../audience.js';
+import { instant, optional, reference, uuid } from '../fields.js';
+import { canAccessSite, hasPermission } from '../permissions.js';
+
+/** Set by the server on every record. `createdAt` is the device's time, `receivedAt` the server's. */
+const METADATA_FIELDS = {
+  id: uuid(),
+  orgId: uuid(),
+  createdAt: instant(),
+  receivedAt: instant(),
+  updatedAt: instant(),
+  updatedBy: optional(uuid()),
+};
+
+/**
+ * The argument of an entity's rules.
+ *
+ * @typedef {object} Change
+ * @property {object} member Who makes the change.
+ * @property {object | null} previous The stored record; null for a creation.
+ * @property {object} next The record after the change.
+ * @property {string[]} changedFields Writable fields that differ; all of them for a creation.
+ * @property {string} performedAt When the member made the change, never later than `now`.
+ * @property {string} now When the server received it.
+ * @property {(entity: string, id: string) => object | null} getRecord Reads a referenced record.
+ */
+
+const DEFAULT_DEFINITION = {
+  /** Fields that a push may write. */
+  fields: {},
+  /** Fields that only `derive` or the server writes, each starting at its default. */
+  derivedFields: {},
+  /** Writable fields that are fixed once the record is no longer a draft. */
+  immutableFields: [],
+  /** The derived field that receives the creating member's ID. */
+  authorField: null,
+  /** Whether a creation is accepted from a member who has since left the site. */
+  acceptsLateReports: false,
+  needsDeletionReason: true,
+  isDraft: () => false,
+  /** Returns `{ entity, id }` of the record that this one is visible and deleted with. */
+  getParent: () => null,
+  getAudience: (record, parentAudience) => parentAudience ?? createSiteAudience(record.siteId),
+  /** A closed record leaves phones after the retention window. */
+  isClosed: (_record, isParentClosed) => isParentClosed,
+  /** Returns IDs, beyond its reference fields, that the rules pass to `getRecord`. */
+  getRelatedIds: () => [],
+  /** @type {(change: Change) => object} Returns values to overwrite in `next`. */
+  derive: () => ({}),
+  /** @type {(change: Change) => boolean} */
+  canWrite: () => false,
+  canDelete: ({ member }) => hasPermission(member, 'deleteSubmittedRecords'),
+  /** @type {(change: Change) => object[]} Returns problems that involve more than one field. */
+  validate: () => [],
+  /** @type {(change: Change) => object[]} Returns `{ entity, id, values }` writes to other records. */
+  getEffects: () => [],
+};
+
+/** Declares a synced entity: its fields and the rules that the app and the server both apply. */
+export function defineEntity(options) {
+  const definition = { ...DEFAULT_DEFINITION, ...options };
+  const { authorField, fields, derivedFields } = definition;
+  const authorFields = authorField ? { [authorField]: reference('member') } : {};
+  return {
+    ...definition,
+    recordFields: { ...METADATA_FIELDS, ...fields, ...authorFields, ...derivedFields },
+  };
+}
+
+export const changesOnly = ({ changedFields }, allowedFields) =>
+  changedFields.every((field) => allowedFields.includes(field));
+
+/** Returns a problem if `field` newly names a member who cannot work at `siteId`. */
+export function validateAssignee({ next, changedFields, getRecord }, field, siteId) {
+  if (!next[field] || !changedFields.includes(field)) return [];
+  const assignee = getRecord('member', next[field]);
+  const isAvailable = assignee.active && canAccessSite(assignee, siteId);
+  return isAvailable ? [] : [{ path: field, code: 'member_not_at_site' }];
+}

@@ -1,0 +1,29 @@
+import { controlAction } from './controlAction.js';
+import { hazard } from './hazard.js';
+import { incident } from './incident.js';
+import { invite } from './invite.js';
+import { jha } from './jha.js';
+import { member } from './member.js';
+import { observation } from './observation.js';
+import { organization } from './organization.js';
+import { riskSnapshot } from './riskSnapshot.js';
+import { site } from './site.js';
+
+/** Every synced entity by wire name. An entity comes after those that its table references. */
+export const ENTITIES = {
+  organization,
+  site,
+  member,
+  invite,
+
+  jha,
+
+  hazard,
+  observation,
+  incident,
+  controlAction,
+
+  riskSnapshot,
+};
+
+export const ENTITY_NAMES = Object.keys(ENTITIES);

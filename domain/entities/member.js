@@ -1,0 +1,57 @@
+import { createOrganizationAudience } from '../audience.js';
+import {
+  boolean,
+  email,
+  list,
+  oneOf,
+  optional,
+  reference,
+  requiredText,
+  uuid,
+  withDefault,
+} from '../fields.js';
+import { LIMITS } from '../limits.js';
+import { getAccessibleSiteIds, hasPermission, ROLES } from '../permissions.js';
+import { changesOnly, defineEntity } from './defineEntity.js';
+
+/** A null `siteIds` means all sites. */
+export const ACCESS_FIELDS = {
+  role: oneOf(ROLES),
+  siteIds: optional(list(reference('site'), LIMITS.sitesPerMember)),
+};
+
+export const validateAccess = ({ next }) =>
+  next.siteIds?.length === 0 ? [{ path: 'siteIds', code: 'required' }] : [];
+
+function deriveFormerSiteIds({ previous, next }) {
+  if (!previous || getAccessibleSiteIds(next) === null) return { formerSiteIds: [] };
+  const previousSiteIds = getAccessibleSiteIds(previous);
+  const keepsSameSites = next.siteIds === previous.siteIds && next.role === previous.role;
+  if (keepsSameSites) return {};
+  if (previousSiteIds === null || previous.formerSiteIds === null) return { formerSiteIds: null };
+  return { formerSiteIds: [...new Set([...previous.formerSiteIds, ...previousSiteIds])] };
+}
+
+export const member = defineEntity({
+  fields: {
+    displayName: requiredText(LIMITS.nameLength),
+    ...ACCESS_FIELDS,
+    active: withDefault(boolean(), true),
+  },
+  derivedFields: {
+    userId: optional(uuid()),
+    email: email(),
+    // Null means that the member once had all sites.
+    formerSiteIds: withDefault(optional(list(uuid())), []),
+  },
+  getAudience: () => createOrganizationAudience(),
+  derive: deriveFormerSiteIds,
+  canWrite(change) {
+    // Members join by creating the organization or accepting an invite, never by a push.
+    if (!change.previous) return false;
+    if (hasPermission(change.member, 'manageMembers')) return true;
+    return change.previous.id === change.member.id && changesOnly(change, ['displayName']);
+  },
+  canDelete: () => false,
+  validate: validateAccess,
+});

@@ -1,0 +1,37 @@
+import {
+  calendarDate,
+  instant,
+  integer,
+  list,
+  number,
+  object,
+  optional,
+  reference,
+  requiredText,
+} from '../fields.js';
+import { deriveId } from '../ids.js';
+import { LIMITS } from '../limits.js';
+import { defineEntity } from './defineEntity.js';
+
+export const getRiskSnapshotId = (siteId, date) => deriveId(siteId, `riskSnapshot:${date}`);
+
+/** A site's score on one site date. Only the server writes it. */
+export const riskSnapshot = defineEntity({
+  derivedFields: {
+    siteId: reference('site'),
+    date: calendarDate(),
+    computedAt: instant(),
+    score: integer(0, 100),
+    scoreInputs: object({
+      openHazardCount: integer(0),
+      openHazardScoreSum: integer(0),
+      incidentCount: integer(0),
+      atRiskObservationCount: integer(0),
+      safeObservationCount: integer(0),
+    }),
+    probability: optional(number(0, 1)),
+    factors: list(object({ name: requiredText(LIMITS.nameLength), weight: number() })),
+  },
+  isClosed: () => true,
+  canDelete: () => false,
+});

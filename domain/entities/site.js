@@ -1,0 +1,25 @@
+import { createSiteAudience } from '../audience.js';
+import {
+  boolean,
+  coordinateFields,
+  integer,
+  optional,
+  requiredText,
+  withDefault,
+} from '../fields.js';
+import { LIMITS } from '../limits.js';
+import { hasPermission } from '../permissions.js';
+import { defineEntity } from './defineEntity.js';
+
+export const site = defineEntity({
+  fields: {
+    name: requiredText(LIMITS.nameLength),
+    timeZone: withDefault(requiredText(LIMITS.nameLength), 'UTC'),
+    headcount: optional(integer(1, 100_000)),
+    archived: boolean(),
+    ...coordinateFields(),
+  },
+  getAudience: (record) => createSiteAudience(record.id),
+  canWrite: ({ member }) => hasPermission(member, 'manageSites'),
+  canDelete: () => false,
+});

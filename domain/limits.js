@@ -1,0 +1,21 @@
+/** Input limits shared by the app's forms and the server. docs/limits.md lists them for users. */
+export const LIMITS = {
+  nameLength: 120,
+  titleLength: 200,
+  sentenceLength: 500,
+  paragraphLength: 5000,
+  emailLength: 254,
+  stepsPerJha: 50,
+  hazardsPerStep: 20,
+  controlsPerHazard: 20,
+  crewPerJha: 100,
+  peoplePerIncident: 50,
+  sitesPerMember: 500,
+  photosPerRecord: 5,
+  recordLength: 200_000,
+  itemsPerPush: 500,
+  pushBytes: 5 * 1024 * 1024,
+};
+
+/** Days that a phone keeps a closed record after its last change. */
+export const RETENTION_DAYS = 90;
