@@ -77,6 +77,6 @@ module.exports = defineConfig([
     files: ['**/*.config.js', 'dev/start.js', 'e2e/**', 'scripts/**', 'plugins/**'],
     languageOptions: { globals: globals.node },
     // A Playwright fixture's `use` parameter is not a React hook.
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
 ]);

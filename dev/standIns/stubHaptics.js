@@ -1,0 +1,5 @@
+export const stubHaptics = {
+  notifySuccess() {},
+  notifyError() {},
+  notifySelection() {},
+};

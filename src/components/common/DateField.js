@@ -1,0 +1,87 @@
+import moment from 'moment';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useServices } from '../../hooks/useServices';
+import { FieldButton } from './FieldButton';
+import { useField } from './formErrors';
+
+const MODES = {
+  date: {
+    displayFormat: 'ddd, MMM D, YYYY',
+    serialize: (date) => moment(date).format('YYYY-MM-DD'),
+  },
+  datetime: {
+    displayFormat: 'ddd, MMM D, YYYY, h:mm A',
+    serialize: (date) => date.toISOString(),
+  },
+};
+
+// moment reads YYYY-MM-DD as local midnight, so a calendar date keeps its day in every time zone.
+function parseDate(value) {
+  return value ? moment(value).toDate() : undefined;
+}
+
+/** Opens the native picker while mounted. Dates are in the format of `DateField`. */
+export function DatePickerDialog({ mode = 'date', value, minimum, maximum, onChange, onClose }) {
+  const { DatePicker, clock } = useServices();
+  const [initialDate] = useState(() => parseDate(value) ?? clock.now());
+  return (
+    <DatePicker
+      mode={mode}
+      value={initialDate}
+      minimumDate={parseDate(minimum)}
+      maximumDate={parseDate(maximum)}
+      onCancel={onClose}
+      onConfirm={(date) => {
+        onClose();
+        onChange(MODES[mode].serialize(date));
+      }}
+    />
+  );
+}
+
+/** `value`, `minimum` and `maximum` are YYYY-MM-DD, or ISO instants when `mode` is "datetime". */
+export function DateField({
+  mode = 'date',
+  value,
+  minimum,
+  maximum,
+  onChange,
+  placeholder = 'Choose a date',
+  isClearable = false,
+  ...fieldProps
+}) {
+  const [isOpen, setIsOpen] = useState(false);
+  const { clearError } = useField(fieldProps);
+
+  function changeValue(nextValue) {
+    clearError();
+    onChange(nextValue);
+  }
+
+  return (
+    <>
+      <FieldButton
+        icon="calendar-outline"
+        text={value ? moment(value).format(MODES[mode].displayFormat) : ''}
+        placeholder={placeholder}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsOpen(true);
+        }}
+        onClear={isClearable ? () => changeValue(null) : undefined}
+        {...fieldProps}
+      />
+      {isOpen && (
+        <DatePickerDialog
+          mode={mode}
+          value={value}
+          minimum={minimum}
+          maximum={maximum}
+          onChange={changeValue}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

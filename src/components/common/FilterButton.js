@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { Button, ButtonRow } from './Button';
+import { ChipRow } from './Chip';
+import { Field } from './Field';
+import { IconButton } from './IconButton';
+import { Sheet } from './Sheet';
+
+export function getActiveFilters(filters) {
+  return filters.filter(({ value, defaultValue = null }) => value !== defaultValue);
+}
+
+export function resetFilters(filters) {
+  filters.forEach(({ onChange, defaultValue = null }) => onChange(defaultValue));
+}
+
+/** Opens a sheet with one group of chips per `{label, options, value, defaultValue, onChange}`. */
+export function FilterButton({ filters }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        variant="tile"
+        icon="options-outline"
+        label="Filters"
+        count={getActiveFilters(filters).length}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        isVisible={isOpen}
+        title="Filters"
+        onClose={() => setIsOpen(false)}
+        footer={
+          <ButtonRow>
+            <Button variant="secondary" title="Reset" onPress={() => resetFilters(filters)} />
+            <Button title="Show results" onPress={() => setIsOpen(false)} />
+          </ButtonRow>
+        }
+      >
+        {filters.map(({ label, options, value, onChange }) => (
+          <Field key={label} label={label}>
+            <ChipRow wrap options={options} value={value} onChange={onChange} />
+          </Field>
+        ))}
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Icon } from './Icon';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+
+const MIN_TEXT_WIDTH = 110;
+
+/** The inside of a list row. `right` moves below the text when both do not fit on one line. */
+export function RowContent({
+  left,
+  title,
+  titleVariant = 'heading',
+  titleTone,
+  subtitle,
+  subtitleIcon,
+  subtitleTone,
+  right,
+  hasChevron,
+}) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Row gap="md">
+      {left}
+      <Row flex wrap>
+        <Stack gap="xxs" style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <Text variant={titleVariant} tone={titleTone}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Row gap="xs">
+              {subtitleIcon && <Icon name={subtitleIcon} size={14} tone={subtitleTone} />}
+              <Text variant="secondary" tone={subtitleTone}>
+                {subtitle}
+              </Text>
+            </Row>
+          )}
+        </Stack>
+        {right}
+      </Row>
+      {hasChevron && <Icon name="chevron-forward" size={18} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ text: { flexGrow: 1, flexShrink: 1 } });

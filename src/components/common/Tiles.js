@@ -1,0 +1,67 @@
+import { StyleSheet } from 'react-native';
+import { radii, spacing, useTheme } from '../../theme';
+import { Badge } from './Badge';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function MetricTile({ label, value, caption, badge, onPress }) {
+  return (
+    <Card onPress={onPress} style={styles.metric}>
+      <Text variant="label">{label}</Text>
+      <Text variant="number">{value}</Text>
+      {Boolean(caption) && <Text variant="secondary">{caption}</Text>}
+      {badge && (
+        <Row>
+          <Badge {...badge} />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+export function CountTile({ tone, icon, count, label, accessibilityLabel, onPress }) {
+  const { tones } = useTheme();
+  return (
+    <Touchable
+      label={accessibilityLabel ?? `${count} ${label}`}
+      onPress={onPress}
+      style={[styles.count, { backgroundColor: tones[tone].fill }]}
+    >
+      <Icon name={icon} size={18} tone={tone} />
+      <Text variant="number" tone={tone}>
+        {count}
+      </Text>
+      <Text variant="badge" tone={tone}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function ChooserTile({ icon, tone, title, description, onPress }) {
+  return (
+    <Card onPress={onPress} label={`${title}. ${description}`} style={styles.chooser}>
+      <IconTile icon={icon} tone={tone} size={42} />
+      <Stack gap="xxs">
+        <Text variant="heading">{title}</Text>
+        <Text variant="secondary">{description}</Text>
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  metric: { flexGrow: 1, gap: spacing.xs, padding: 14 },
+  count: {
+    flexGrow: 1,
+    gap: spacing.xxs,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.md,
+    borderRadius: radii.card,
+  },
+  chooser: { flexGrow: 1, paddingVertical: 14 },
+});

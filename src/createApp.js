@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary, ToastHost } from './components/common';
+import { ServicesContext } from './hooks/useServices';
+import { ThemePreferenceProvider } from './hooks/useThemePreference';
+import { AppNavigation } from './navigation/AppNavigation';
+
+/** Returns the root component. `services` holds every device capability that the app uses. */
+export function createApp(services) {
+  return function App() {
+    return (
+      <ServicesContext value={services}>
+        <GestureHandlerRootView style={styles.root}>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <KeyboardProvider>
+              <ThemePreferenceProvider>
+                <ErrorBoundary>
+                  <AppNavigation />
+                </ErrorBoundary>
+                <ToastHost />
+              </ThemePreferenceProvider>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </ServicesContext>
+    );
+  };
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

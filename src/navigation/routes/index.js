@@ -1,0 +1,2 @@
+/** Every screen above the tabs, by route name. Each feature adds one line. */
+export const memberRoutes = {};

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/common';
+
+export function MoreScreen() {
+  return <Screen isTab title="More" />;
+}
