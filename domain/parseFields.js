@@ -1,4 +1,5 @@
 import { isCalendarDate } from './dates.js';
+import { assertNoProblems } from './errors.js';
 import { isUuid } from './ids.js';
 
 const EMAIL_PATTERN = /^[^\s@,;:<>()"\\[\]]+@[^\s@,;:<>()"\\[\].]+(\.[^\s@,;:<>()"\\[\].]+)+$/;
@@ -103,4 +104,11 @@ export function parseFields(fields, input, now) {
   const state = { now, problems: [], references: [] };
   const values = parseObject({ properties: fields }, input, '', state);
   return { values, problems: state.problems, references: state.references };
+}
+
+/** Returns the normalized values of `input`, or throws `validation_failed`. */
+export function parseValidFields(fields, input, now) {
+  const { values, problems } = parseFields(fields, input, now);
+  assertNoProblems(problems);
+  return values;
 }

@@ -3,7 +3,7 @@ import { isEqual } from '../equality.js';
 import { ApiError, assertNoProblems } from '../errors.js';
 import { requiredText } from '../fields.js';
 import { LIMITS } from '../limits.js';
-import { parseFields } from '../parseFields.js';
+import { parseValidFields } from '../parseFields.js';
 import { includeFormerSites } from '../permissions.js';
 import { buildChange, includeEffects } from './buildChange.js';
 import { getPerformedAt, parsePayload } from './parseItem.js';
@@ -83,9 +83,8 @@ function applyDelete(item, previous, { member, getRecord }) {
     throw createForbiddenError(item, member);
   }
   if (!definition.needsDeletionReason) return [change];
-  const { values, problems } = parseFields(DELETION_FIELDS, item.payload ?? {});
-  assertNoProblems(problems);
-  return [{ ...change, reason: values.reason }];
+  const { reason } = parseValidFields(DELETION_FIELDS, item.payload ?? {});
+  return [{ ...change, reason }];
 }
 
 /**

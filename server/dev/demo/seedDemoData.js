@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import moment from 'moment-timezone';
+import { organizations } from '../../src/db/schema/organizations.js';
+import { refreshScores } from '../../src/modules/scores/scoreService.js';
+import { pushItems } from '../../src/modules/sync/pushService.js';
+import { addDemoHazards } from './hazards.js';
+import { createDemoOrganization } from './organization.js';
+import { Timeline } from './Timeline.js';
+
+const HISTORY_DAY_COUNT = 84;
+
+/** Each function adds one feature's events to the timeline. */
+const FEATURE_SEEDS = [
+  // Planning
+
+  // Reports
+  addDemoHazards,
+
+  // Equipment and tasks
+
+  // Recordkeeping
+];
+
+async function replayEvent(services, { at, member, ...fields }) {
+  const item = { id: randomUUID(), op: 'upsert', performedAt: at, ...fields };
+  const [{ error }] = await pushItems(services, member, [item]);
+  if (error) throw new Error(`Demo ${item.entity} at ${at} was rejected: ${error.message}`);
+}
+
+/** Fills an empty database with an organization and 12 weeks of history, one snapshot a day. */
+export async function seedDemoData(realServices) {
+  if ((await realServices.database.$count(organizations)) > 0) return;
+
+  const now = realServices.clock.now();
+  const timeZone = moment.tz.guess();
+  let simulatedNow = moment(now)
+    .subtract(HISTORY_DAY_COUNT + 1, 'days')
+    .toISOString();
+  const services = {
+    ...realServices,
+    clock: { now: () => simulatedNow },
+    // Past events send no mail and no push.
+    jobQueue: { enqueue: async () => {} },
+  };
+
+  const demo = await createDemoOrganization(services, timeZone);
+  const timeline = new Timeline(demo, timeZone, now);
+  for (const addEvents of FEATURE_SEEDS) addEvents(timeline);
+  const events = timeline.events.toSorted((left, right) => left.at.localeCompare(right.at));
+
+  for (let dayOffset = -HISTORY_DAY_COUNT; dayOffset <= 0; dayOffset += 1) {
+    const dayEnd = timeline.getInstant(dayOffset, '23:59:59');
+    while (events[0]?.at <= dayEnd) {
+      simulatedNow = events[0].at;
+      await replayEvent(services, events.shift());
+    }
+    simulatedNow = dayEnd;
+    await refreshScores(services, demo.organization.id);
+  }
+}

@@ -1,0 +1,277 @@
+CREATE TYPE "public"."hazard_status" AS ENUM('open', 'controlled', 'closed');--> statement-breakpoint
+CREATE TYPE "public"."incident_status" AS ENUM('open', 'investigating', 'closed');--> statement-breakpoint
+CREATE TYPE "public"."incident_type" AS ENUM('injury', 'near_miss', 'property', 'environmental');--> statement-breakpoint
+CREATE TYPE "public"."jha_status" AS ENUM('draft', 'submitted', 'reviewed');--> statement-breakpoint
+CREATE TYPE "public"."observation_kind" AS ENUM('safe', 'at_risk');--> statement-breakpoint
+CREATE TYPE "public"."role" AS ENUM('worker', 'supervisor', 'admin');--> statement-breakpoint
+CREATE TABLE "rate_limit_counters" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"device_name" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"revocation_code" text,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL,
+	"attempt_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"org_id" uuid NOT NULL,
+	"at" timestamp(3) with time zone NOT NULL,
+	"actor_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"entity" text NOT NULL,
+	"record_id" uuid,
+	"details" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "control_actions" (
+	"org_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"received_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"updated_by" uuid,
+	"hazard_id" uuid,
+	"incident_id" uuid,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"assignee_id" uuid,
+	"due_date" date,
+	"done" boolean NOT NULL,
+	"done_at" timestamp(3) with time zone,
+	"done_by" uuid,
+	CONSTRAINT "control_actions_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "control_actions_parent" CHECK (num_nonnulls("control_actions"."hazard_id", "control_actions"."incident_id") = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "hazards" (
+	"org_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"received_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"updated_by" uuid,
+	"site_id" uuid NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"likelihood" smallint NOT NULL,
+	"severity" smallint NOT NULL,
+	"risk_score" smallint NOT NULL,
+	"owner_id" uuid,
+	"due_date" date,
+	"control_plan" text NOT NULL,
+	"status" "hazard_status" NOT NULL,
+	"controlled_at" timestamp(3) with time zone,
+	"photo_keys" uuid[] NOT NULL,
+	"history" jsonb NOT NULL,
+	CONSTRAINT "hazards_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "hazards_risk_score" CHECK ("hazards"."risk_score" = "hazards"."likelihood" * "hazards"."severity")
+);
+--> statement-breakpoint
+CREATE TABLE "incidents" (
+	"org_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"received_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"updated_by" uuid,
+	"site_id" uuid NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"type" "incident_type" NOT NULL,
+	"occurred_at" timestamp(3) with time zone NOT NULL,
+	"injury" boolean NOT NULL,
+	"people_involved" text[] NOT NULL,
+	"description" text NOT NULL,
+	"photo_keys" uuid[] NOT NULL,
+	"status" "incident_status" NOT NULL,
+	CONSTRAINT "incidents_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "jhas" (
+	"org_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"received_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"updated_by" uuid,
+	"site_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"job_title" text NOT NULL,
+	"date" date NOT NULL,
+	"status" "jha_status" NOT NULL,
+	"crew" jsonb NOT NULL,
+	"steps" jsonb NOT NULL,
+	"ai_assessed_at" timestamp(3) with time zone,
+	"review_comment" text NOT NULL,
+	"reviewer_id" uuid,
+	"reviewed_at" timestamp(3) with time zone,
+	CONSTRAINT "jhas_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "observations" (
+	"org_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"received_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"updated_by" uuid,
+	"site_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"kind" "observation_kind" NOT NULL,
+	"category" text NOT NULL,
+	"note" text NOT NULL,
+	"photo_keys" uuid[] NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	CONSTRAINT "observations_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"org_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"received_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"updated_by" uuid,
+	"email" text NOT NULL,
+	"display_name" text NOT NULL,
+	"role" "role" NOT NULL,
+	"site_ids" uuid[],
+	"inviter_id" uuid NOT NULL,
+	"resent_at" timestamp(3) with time zone,
+	"expires_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "invites_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "members" (
+	"org_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"received_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"updated_by" uuid,
+	"user_id" uuid,
+	"email" text NOT NULL,
+	"display_name" text NOT NULL,
+	"role" "role" NOT NULL,
+	"site_ids" uuid[],
+	"former_site_ids" uuid[],
+	"active" boolean NOT NULL,
+	"access_version" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "members_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "organizations" (
+	"org_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"received_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"updated_by" uuid,
+	"name" text NOT NULL,
+	"industry" text NOT NULL,
+	CONSTRAINT "organizations_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "sites" (
+	"org_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"received_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"updated_by" uuid,
+	"name" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"headcount" integer,
+	"archived" boolean NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	CONSTRAINT "sites_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "risk_snapshots" (
+	"org_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"received_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"updated_by" uuid,
+	"site_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"computed_at" timestamp(3) with time zone NOT NULL,
+	"score" smallint NOT NULL,
+	"score_inputs" jsonb NOT NULL,
+	"probability" double precision,
+	"factors" jsonb NOT NULL,
+	CONSTRAINT "risk_snapshots_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "change_feed" (
+	"org_id" uuid NOT NULL,
+	"record_id" uuid NOT NULL,
+	"entity" text NOT NULL,
+	"version" bigint NOT NULL,
+	"record" text,
+	"parent_id" uuid,
+	"site_id" uuid,
+	"minimum_role" "role",
+	"member_ids" uuid[] NOT NULL,
+	"is_closed" boolean NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "change_feed_org_id_record_id_entity_pk" PRIMARY KEY("org_id","record_id","entity")
+);
+--> statement-breakpoint
+CREATE TABLE "push_receipts" (
+	"org_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	CONSTRAINT "push_receipts_org_id_member_id_item_id_pk" PRIMARY KEY("org_id","member_id","item_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_counters" (
+	"org_id" uuid PRIMARY KEY NOT NULL,
+	"version" bigint DEFAULT 0 NOT NULL,
+	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"stale_site_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"scores_expire_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hazards" ADD CONSTRAINT "hazards_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incidents" ADD CONSTRAINT "incidents_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "jhas" ADD CONSTRAINT "jhas_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "observations" ADD CONSTRAINT "observations_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "risk_snapshots" ADD CONSTRAINT "risk_snapshots_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "audit_entries_organization_index" ON "audit_entries" USING btree ("org_id","id");--> statement-breakpoint
+CREATE INDEX "hazards_open_index" ON "hazards" USING btree ("org_id","site_id") WHERE "hazards"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "incidents_site_index" ON "incidents" USING btree ("org_id","site_id","occurred_at");--> statement-breakpoint
+CREATE INDEX "jhas_date_index" ON "jhas" USING btree ("org_id","date");--> statement-breakpoint
+CREATE INDEX "observations_site_index" ON "observations" USING btree ("org_id","site_id","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "invites_email_index" ON "invites" USING btree ("email","org_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "members_active_user_index" ON "members" USING btree ("user_id") WHERE "members"."active";--> statement-breakpoint
+CREATE UNIQUE INDEX "members_email_index" ON "members" USING btree ("org_id","email");--> statement-breakpoint
+CREATE UNIQUE INDEX "risk_snapshots_date_index" ON "risk_snapshots" USING btree ("org_id","site_id","date");--> statement-breakpoint
+CREATE INDEX "change_feed_version_index" ON "change_feed" USING btree ("org_id","version");--> statement-breakpoint
+CREATE INDEX "change_feed_parent_index" ON "change_feed" USING btree ("org_id","parent_id") WHERE "change_feed"."parent_id" is not null;

@@ -1,0 +1,28 @@
+import { Type } from '@sinclair/typebox';
+import envSchema from 'env-schema';
+
+const DATABASE_VARIABLES = {
+  DATABASE_URL: Type.String({ pattern: '^postgres(ql)?://' }),
+  DATABASE_POOL_SIZE: Type.Integer({ minimum: 2, default: 10 }),
+};
+
+const SERVER_VARIABLES = {
+  ...DATABASE_VARIABLES,
+  HOST: Type.String({ default: '127.0.0.1' }),
+  PORT: Type.Integer({ minimum: 0, maximum: 65535, default: 4000 }),
+  LOG_LEVEL: Type.String({ enum: ['silent', 'error', 'warn', 'info', 'debug'], default: 'info' }),
+  TRUSTED_PROXIES: Type.Optional(Type.String()),
+  REQUESTS_PER_MINUTE: Type.Integer({ minimum: 1, default: 1200 }),
+
+  SIGN_IN_CODE_SECRET: Type.String({ minLength: 32 }),
+  SMTP_URL: Type.String({ pattern: '^smtps?://' }),
+  MAIL_FROM: Type.String({ minLength: 3 }),
+};
+
+const parseVariables = (variables, environment) =>
+  envSchema({ schema: Type.Object(variables), data: environment, env: false });
+
+/** Returns the validated configuration, or throws an error that names every invalid variable. */
+export const loadConfig = (environment) => parseVariables(SERVER_VARIABLES, environment);
+
+export const loadDatabaseConfig = (environment) => parseVariables(DATABASE_VARIABLES, environment);

@@ -1,0 +1,46 @@
+import { fillPlaceholders } from 'drizzle-orm';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { PgDialect } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+
+const DRIZZLE_OPTIONS = { casing: 'snake_case' };
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+const dialect = new PgDialect(DRIZZLE_OPTIONS);
+
+export function createDatabase(config, logger) {
+  const pool = new pg.Pool({
+    connectionString: config.DATABASE_URL,
+    max: config.DATABASE_POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // Without both listeners, a database restart would end the process. The pool reconnects.
+  const logError = (err) => logger.warn({ err }, 'A database connection was lost');
+  pool.on('error', logError);
+  pool.on('connect', (client) => client.on('error', logError));
+  return drizzle(pool, DRIZZLE_OPTIONS);
+}
+
+/** Runs `work` in a transaction, passing a Drizzle database on which prepared statements work. */
+export async function runTransaction(database, work) {
+  const client = await database.$client.connect();
+  try {
+    const transactionDatabase = drizzle(client, DRIZZLE_OPTIONS);
+    return await transactionDatabase.transaction(() => work(transactionDatabase));
+  } finally {
+    client.release();
+  }
+}
+
+/**
+ * Compiles `query` once and returns `(database, placeholderValues) => rows`. Drizzle's own
+ * `prepare` binds a statement to one connection pool, so it cannot run inside a transaction.
+ */
+export function prepareStatement(name, query) {
+  const { sql: text, params } = dialect.sqlToQuery(query);
+  return async (database, placeholderValues) => {
+    const values = fillPlaceholders(params, placeholderValues);
+    const { rows } = await database.$client.query({ name, text, values });
+    return rows;
+  };
+}

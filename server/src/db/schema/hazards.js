@@ -1,0 +1,61 @@
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  date,
+  index,
+  jsonb,
+  pgEnum,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { HAZARD_STATUSES } from '../../../../domain/entities/hazard.js';
+import { defineRecordTable, defineReference, instant } from '../columns.js';
+import { sites } from './organizations.js';
+
+export const hazardStatus = pgEnum('hazard_status', HAZARD_STATUSES);
+
+export const hazards = defineRecordTable(
+  'hazards',
+  {
+    siteId: uuid().notNull(),
+    reporterId: uuid().notNull(),
+    title: text().notNull(),
+    likelihood: smallint().notNull(),
+    severity: smallint().notNull(),
+    riskScore: smallint().notNull(),
+    ownerId: uuid(),
+    dueDate: date(),
+    controlPlan: text().notNull(),
+    status: hazardStatus().notNull(),
+    controlledAt: instant(),
+    photoKeys: uuid().array().notNull(),
+    history: jsonb().notNull(),
+  },
+  (table) => [
+    defineReference('hazards_site_fk', table, 'siteId', sites),
+    check('hazards_risk_score', sql`${table.riskScore} = ${table.likelihood} * ${table.severity}`),
+    index('hazards_open_index')
+      .on(table.orgId, table.siteId)
+      .where(sql`${table.status} = 'open'`),
+  ],
+);
+
+export const controlActions = defineRecordTable(
+  'control_actions',
+  {
+    hazardId: uuid(),
+    incidentId: uuid(),
+    authorId: uuid().notNull(),
+    text: text().notNull(),
+    assigneeId: uuid(),
+    dueDate: date(),
+    done: boolean().notNull(),
+    doneAt: instant(),
+    doneBy: uuid(),
+  },
+  (table) => [
+    check('control_actions_parent', sql`num_nonnulls(${table.hazardId}, ${table.incidentId}) = 1`),
+  ],
+);

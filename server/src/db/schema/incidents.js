@@ -1,0 +1,26 @@
+import { boolean, index, pgEnum, text, uuid } from 'drizzle-orm/pg-core';
+import { INCIDENT_STATUSES, INCIDENT_TYPES } from '../../../../domain/entities/incident.js';
+import { defineRecordTable, defineReference, instant } from '../columns.js';
+import { sites } from './organizations.js';
+
+export const incidentType = pgEnum('incident_type', INCIDENT_TYPES);
+export const incidentStatus = pgEnum('incident_status', INCIDENT_STATUSES);
+
+export const incidents = defineRecordTable(
+  'incidents',
+  {
+    siteId: uuid().notNull(),
+    reporterId: uuid().notNull(),
+    type: incidentType().notNull(),
+    occurredAt: instant().notNull(),
+    injury: boolean().notNull(),
+    peopleInvolved: text().array().notNull(),
+    description: text().notNull(),
+    photoKeys: uuid().array().notNull(),
+    status: incidentStatus().notNull(),
+  },
+  (table) => [
+    defineReference('incidents_site_fk', table, 'siteId', sites),
+    index('incidents_site_index').on(table.orgId, table.siteId, table.occurredAt),
+  ],
+);

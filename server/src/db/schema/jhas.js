@@ -1,0 +1,27 @@
+import { date, index, jsonb, pgEnum, text, uuid } from 'drizzle-orm/pg-core';
+import { JHA_STATUSES } from '../../../../domain/entities/jha.js';
+import { defineRecordTable, defineReference, instant } from '../columns.js';
+import { sites } from './organizations.js';
+
+export const jhaStatus = pgEnum('jha_status', JHA_STATUSES);
+
+export const jhas = defineRecordTable(
+  'jhas',
+  {
+    siteId: uuid().notNull(),
+    authorId: uuid().notNull(),
+    jobTitle: text().notNull(),
+    date: date().notNull(),
+    status: jhaStatus().notNull(),
+    crew: jsonb().notNull(),
+    steps: jsonb().notNull(),
+    aiAssessedAt: instant(),
+    reviewComment: text().notNull(),
+    reviewerId: uuid(),
+    reviewedAt: instant(),
+  },
+  (table) => [
+    defineReference('jhas_site_fk', table, 'siteId', sites),
+    index('jhas_date_index').on(table.orgId, table.date),
+  ],
+);

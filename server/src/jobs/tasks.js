@@ -1,0 +1,16 @@
+import { deleteExpiredSignInData } from '../modules/auth/signInService.js';
+import { sendInviteMail } from '../modules/members/inviteMail.js';
+import { refreshExpiredScores } from '../modules/scores/scoreService.js';
+
+/** Every job by name. A task is `(services, payload) => Promise`; throwing retries it. */
+export const TASKS = {
+  deleteExpiredSignInData,
+  refreshExpiredScores,
+  sendInviteMail,
+};
+
+/** Crontab schedules in UTC. Replicas share them, so each run happens once. */
+export const SCHEDULES = {
+  deleteExpiredSignInData: '17 * * * *',
+  refreshExpiredScores: '*/15 * * * *',
+};

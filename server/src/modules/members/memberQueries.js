@@ -1,0 +1,33 @@
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { members } from '../../db/schema/organizations.js';
+
+export const selectActiveMembers = (database, orgId) =>
+  database
+    .select()
+    .from(members)
+    .where(and(eq(members.orgId, orgId), eq(members.active, true)));
+
+export async function findMemberByEmail(database, orgId, email) {
+  const [member] = await database
+    .select()
+    .from(members)
+    .where(and(eq(members.orgId, orgId), eq(members.email, email)));
+  return member ?? null;
+}
+
+/** A user is an active member of at most one organization. */
+export async function findActiveMemberByUser(database, userId) {
+  const [member] = await database
+    .select()
+    .from(members)
+    .where(and(eq(members.userId, userId), eq(members.active, true)));
+  return member ?? null;
+}
+
+export async function incrementAccessVersions(database, orgId, memberIds) {
+  if (memberIds.length === 0) return;
+  await database
+    .update(members)
+    .set({ accessVersion: sql`${members.accessVersion} + 1` })
+    .where(and(eq(members.orgId, orgId), inArray(members.id, memberIds)));
+}

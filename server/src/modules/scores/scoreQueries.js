@@ -1,0 +1,37 @@
+import { lte, sql } from 'drizzle-orm';
+import { hazards } from '../../db/schema/hazards.js';
+import { incidents } from '../../db/schema/incidents.js';
+import { observations } from '../../db/schema/observations.js';
+import { syncCounters } from '../../db/schema/sync.js';
+
+/**
+ * Returns the score inputs of each site by its ID.
+ *
+ * @param {{ siteId: string, windowStart: string }[]} windows
+ */
+export async function selectScoreInputs(database, orgId, windows) {
+  const { rows } = await database.execute(sql`
+    select "siteId", hazard_totals.*, incident_totals.*, observation_totals.*
+    from json_to_recordset(${JSON.stringify(windows)}) as site("siteId" uuid, "windowStart" timestamptz),
+    lateral (
+      select count(*)::int as "openHazardCount",
+        coalesce(sum(risk_score), 0)::int as "openHazardScoreSum"
+      from ${hazards} where org_id = ${orgId} and site_id = "siteId" and status = 'open'
+    ) as hazard_totals,
+    lateral (
+      select count(*)::int as "incidentCount"
+      from ${incidents} where org_id = ${orgId} and site_id = "siteId" and occurred_at >= "windowStart"
+    ) as incident_totals,
+    lateral (
+      select count(*) filter (where kind = 'at_risk')::int as "atRiskObservationCount",
+        count(*) filter (where kind = 'safe')::int as "safeObservationCount"
+      from ${observations} where org_id = ${orgId} and site_id = "siteId" and created_at >= "windowStart"
+    ) as observation_totals`);
+  return new Map(rows.map(({ siteId, ...inputs }) => [siteId, inputs]));
+}
+
+export const selectOrganizationsWithExpiredScores = (database, now) =>
+  database
+    .select({ orgId: syncCounters.orgId })
+    .from(syncCounters)
+    .where(lte(syncCounters.scoresExpireAt, now));

@@ -1,0 +1,9 @@
+import moment from 'moment-timezone';
+
+export const isTimeZone = (name) => moment.tz.zone(name) !== null;
+
+export const getSiteDate = (site, instant) =>
+  moment.tz(instant, site.timeZone).format('YYYY-MM-DD');
+
+/** Returns the instant at which calendar `date` begins at `site`. */
+export const getSiteDayStart = (site, date) => moment.tz(date, site.timeZone).toISOString();

@@ -1,0 +1,38 @@
+import { controlActions, hazards } from '../../db/schema/hazards.js';
+import { incidents } from '../../db/schema/incidents.js';
+import { jhas } from '../../db/schema/jhas.js';
+import { observations } from '../../db/schema/observations.js';
+import { organizations } from '../../db/schema/organizations.js';
+import { riskSnapshots } from '../../db/schema/riskSnapshots.js';
+import { auditChanges } from '../audit/auditListener.js';
+import { inviteHandler } from '../members/inviteHandler.js';
+import { memberHandler } from '../members/memberHandler.js';
+import { markStaleScores } from '../scores/scoreListener.js';
+import { siteHandler } from '../sites/siteHandler.js';
+
+/**
+ * The server's part of each synced entity.
+ *
+ * - `table`: where its records are stored.
+ * - `verify(change, transaction)`, optional: a check of a pushed change that needs a query or a
+ *   library. It throws an ApiError to reject the item.
+ * - `onChanges(changes, transaction)`, optional: side effects, committed with the changes.
+ */
+export const HANDLERS = {
+  organization: { table: organizations },
+  site: siteHandler,
+  member: memberHandler,
+  invite: inviteHandler,
+
+  jha: { table: jhas },
+
+  hazard: { table: hazards },
+  observation: { table: observations },
+  incident: { table: incidents },
+  controlAction: { table: controlActions },
+
+  riskSnapshot: { table: riskSnapshots },
+};
+
+/** Like `onChanges`, for side effects that concern several entities. */
+export const CHANGE_LISTENERS = [markStaleScores, auditChanges];

@@ -1,0 +1,28 @@
+import { createSmtpMailer } from './adapters/smtpMailer.js';
+import { createDatabase } from './db/database.js';
+import { jobQueue } from './jobs/jobQueue.js';
+import { createLogger } from './logger.js';
+import { createSignInCodes } from './modules/auth/signInCodes.js';
+
+const systemClock = { now: () => new Date().toISOString() };
+
+/**
+ * Builds the real services that routes and jobs depend on. Development and tests replace some of
+ * them through `overrides`.
+ */
+export function createServices(config, overrides = {}) {
+  const { clock = systemClock, logger = createLogger(config.LOG_LEVEL) } = overrides;
+  const database = createDatabase(config, logger);
+  return {
+    config,
+    clock,
+    logger,
+    database,
+    jobQueue,
+    mailer: createSmtpMailer(config),
+    signInCodes: createSignInCodes({ database, clock, secret: config.SIGN_IN_CODE_SECRET }),
+    ...overrides,
+  };
+}
+
+export const closeServices = (services) => services.database.$client.end();

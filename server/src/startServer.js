@@ -1,0 +1,19 @@
+import closeWithGrace from 'close-with-grace';
+import { startJobRunner } from './jobs/jobRunner.js';
+import { closeServices } from './services.js';
+
+const SHUTDOWN_TIMEOUT_MS = 20_000;
+
+/** Starts the job runner and the listener, and lets both finish their work on SIGINT or SIGTERM. */
+export async function startServer(app) {
+  const { services } = app;
+  const jobRunner = await startJobRunner(services);
+  const address = await app.listen({ host: services.config.HOST, port: services.config.PORT });
+
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: services.logger }, async ({ err }) => {
+    if (err) services.logger.error({ err }, 'Shutting down after an uncaught error');
+    await Promise.all([app.close(), jobRunner.stop()]);
+    await closeServices(services);
+  });
+  return address;
+}

@@ -1,0 +1,49 @@
+import { START_TIME } from './testServer.js';
+
+export const buildHazard = (site, values) => ({
+  siteId: site.id,
+  title: 'Open floor hole',
+  likelihood: 2,
+  severity: 3,
+  ...values,
+});
+
+export const buildObservation = (site, values) => ({
+  siteId: site.id,
+  kind: 'at_risk',
+  category: 'housekeeping',
+  note: 'Offcuts on the stairs',
+  ...values,
+});
+
+export const buildIncident = (site, values) => ({
+  siteId: site.id,
+  type: 'near_miss',
+  occurredAt: START_TIME,
+  description: 'A pallet slid off the forks',
+  ...values,
+});
+
+export const buildJha = (site, values) => ({
+  siteId: site.id,
+  jobTitle: 'Gutter repair',
+  date: '2027-01-13',
+  status: 'submitted',
+  crew: [{ name: 'Lee Chen', signedAt: START_TIME }],
+  steps: [
+    {
+      id: 'step-1',
+      description: 'Set up the ladder',
+      hazards: [
+        {
+          id: 'hazard-1',
+          text: 'Soft ground',
+          likelihood: 3,
+          severity: 3,
+          controls: ['Use a base plate'],
+        },
+      ],
+    },
+  ],
+  ...values,
+});
