@@ -1,0 +1,80 @@
+const { randomUUID } = require('node:crypto');
+const { API_URL } = require('./addresses');
+
+// The dev server accepts any code for an example.com address.
+const SIGN_IN_CODE = '123456';
+const TIME_ZONE = 'America/Chicago';
+
+const createEmail = () => `user-${randomUUID().slice(0, 8)}@example.com`;
+
+async function postJson(path, body, token) {
+  const response = await fetch(API_URL + path, {
+    method: 'POST',
+    headers: {
+      'content-type': 'application/json',
+      ...(token && { authorization: `Bearer ${token}` }),
+    },
+    body: JSON.stringify(body),
+  });
+  const text = await response.text();
+  if (!response.ok) throw new Error(`POST ${path} returned ${response.status}: ${text}`);
+  return text ? JSON.parse(text) : null;
+}
+
+async function verifyEmail(email) {
+  await postJson('/auth/code/request', { email });
+  return postJson('/auth/code/verify', { email, code: SIGN_IN_CODE });
+}
+
+/** Creates a record as `author`, a member from this module, and returns the stored record. */
+async function createRecord(author, entity, payload) {
+  const item = {
+    id: randomUUID(),
+    entity,
+    recordId: randomUUID(),
+    op: 'upsert',
+    payload,
+    baseValues: null,
+  };
+  const [result] = (await postJson('/sync/push', { items: [item] }, author.token)).results;
+  if (result.status !== 200) {
+    throw new Error(`Creating a ${entity} returned ${JSON.stringify(result)}`);
+  }
+  return result.record;
+}
+
+/** Returns `{organization, site, admin}`. A member has its record's fields and a `token`. */
+async function createOrganization({ displayName = 'Alex Morgan', ...organizationFields } = {}) {
+  const { token } = await verifyEmail(createEmail());
+  const { organization, site, member } = await postJson(
+    '/orgs',
+    {
+      name: 'Ridgeline Builders',
+      industry: 'construction',
+      timeZone: TIME_ZONE,
+      displayName,
+      ...organizationFields,
+    },
+    token,
+  );
+  return { organization, site, admin: { ...member, token } };
+}
+
+/** Invites a person as `admin` and accepts the invite. Returns the new member. */
+async function addMember(admin, { displayName, role = 'worker', siteIds = null }) {
+  const email = createEmail();
+  const invite = await createRecord(admin, 'invite', { email, role, siteIds });
+  const { token } = await verifyEmail(email);
+  const { member } = await postJson('/invites/accept', { inviteId: invite.id, displayName }, token);
+  return { ...member, token };
+}
+
+module.exports = {
+  SIGN_IN_CODE,
+  TIME_ZONE,
+  addMember,
+  createEmail,
+  createOrganization,
+  createRecord,
+  postJson,
+};
