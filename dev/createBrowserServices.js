@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { appState } from '../src/services/appState';
 import { clock } from '../src/services/clock';
+import { timers } from '../src/services/timers';
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
 import { browserNetwork } from './standIns/browserNetwork';
 import { createFakeSecureStore } from './standIns/createFakeSecureStore';
@@ -19,5 +20,6 @@ export function createBrowserServices({ apiPort }) {
     network: browserNetwork,
     secureStore: createFakeSecureStore(window.localStorage),
     storage: AsyncStorage,
+    timers,
   };
 }

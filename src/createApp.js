@@ -2,13 +2,16 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
 import { ErrorBoundary, ToastHost } from './components/common';
+import { SessionGate } from './components/sync/SessionGate';
 import { ServicesContext } from './hooks/useServices';
 import { ThemePreferenceProvider } from './hooks/useThemePreference';
 import { AppNavigation } from './navigation/AppNavigation';
+import { createStore } from './store/createStore';
 
 /** Returns the root component. `services` holds every device capability that the app uses. */
-export function createApp(services) {
+export function createApp(services, store = createStore(services)) {
   return function App() {
     return (
       <ServicesContext value={services}>
@@ -17,7 +20,11 @@ export function createApp(services) {
             <KeyboardProvider>
               <ThemePreferenceProvider>
                 <ErrorBoundary>
-                  <AppNavigation />
+                  <StoreProvider store={store}>
+                    <SessionGate>
+                      <AppNavigation />
+                    </SessionGate>
+                  </StoreProvider>
                 </ErrorBoundary>
                 <ToastHost />
               </ThemePreferenceProvider>

@@ -1,6 +1,6 @@
-import moment from 'moment-timezone';
+import { guessTimeZone } from '../utils/siteTime';
 
 export const clock = {
   now: () => new Date(),
-  getTimeZone: () => moment.tz.guess(true),
+  getTimeZone: guessTimeZone,
 };

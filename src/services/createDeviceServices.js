@@ -6,6 +6,7 @@ import { haptics } from './haptics';
 import { NativeDatePicker } from './NativeDatePicker';
 import { createNetwork } from './network';
 import { secureStore } from './secureStore';
+import { timers } from './timers';
 
 /** Builds the phone's real services for the server at `apiUrl`. */
 export function createDeviceServices({ apiUrl }) {
@@ -19,5 +20,6 @@ export function createDeviceServices({ apiUrl }) {
     network: createNetwork(apiUrl),
     secureStore,
     storage: AsyncStorage,
+    timers,
   };
 }

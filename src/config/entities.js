@@ -1,0 +1,70 @@
+/**
+ * How each entity is named and opened wherever records of several kinds are listed together.
+ * A route receives `{ id }`. `pendingHint` is shown while the record is waiting to be sent.
+ */
+const ENTITY_DISPLAY = {
+  controlAction: {
+    label: 'Action',
+    icon: 'checkmark-circle',
+    getTitle: (record) => record.text,
+  },
+
+  hazard: {
+    label: 'Hazard',
+    icon: 'warning',
+    tone: 'high',
+    getTitle: (record) => record.title,
+    detailRoute: 'HazardDetail',
+    editRoute: 'HazardForm',
+  },
+
+  incident: {
+    label: 'Incident',
+    icon: 'medkit',
+    tone: 'danger',
+    getTitle: (record) => record.description,
+    pendingHint: 'Not sent yet. Tell your supervisor.',
+    detailRoute: 'IncidentDetail',
+    editRoute: 'IncidentForm',
+  },
+
+  invite: { label: 'Invite', icon: 'mail', getTitle: (record) => record.email },
+
+  jha: {
+    label: 'JHA',
+    icon: 'clipboard',
+    getTitle: (record) => record.jobTitle,
+    detailRoute: 'JhaDetail',
+    editRoute: 'JhaForm',
+  },
+
+  member: { label: 'Member', icon: 'person', getTitle: (record) => record.displayName },
+
+  observation: {
+    label: 'Observation',
+    icon: 'eye',
+    tone: 'success',
+    getTitle: (record) => (record.kind === 'safe' ? 'Safe observation' : 'At-risk observation'),
+    detailRoute: 'ObservationDetail',
+    editRoute: 'ObservationForm',
+  },
+
+  organization: { label: 'Organization', icon: 'business' },
+
+  site: { label: 'Site', icon: 'location' },
+};
+
+const DEFAULT_DISPLAY = {
+  label: 'Record',
+  icon: 'document-text',
+  tone: 'info',
+  getTitle: (record) => record.name ?? record.title,
+};
+
+export const getEntityDisplay = (entity) => ({ ...DEFAULT_DISPLAY, ...ENTITY_DISPLAY[entity] });
+
+/** Returns the record's own title, or its entity's label if it has none or is null. */
+export function getRecordTitle(entity, record) {
+  const { label, getTitle } = getEntityDisplay(entity);
+  return (record && getTitle(record)) || label;
+}

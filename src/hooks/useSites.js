@@ -1,0 +1,59 @@
+import { useCallback, useSyncExternalStore } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import {
+  selectCurrentSite,
+  selectRecord,
+  selectSites,
+  setCurrentSite,
+} from '../store/slices/recordsSlice';
+import { getSiteDate } from '../utils/siteTime';
+import { useServices } from './useServices';
+
+const DATE_CHECK_INTERVAL_MS = 60_000;
+
+/** Returns the sites that the member can work at, by name, without archived ones. */
+export const useSites = () => useSelector(selectSites);
+
+/** Returns the site chosen on Home. It is null until the first pull has delivered a site. */
+export const useCurrentSite = () => useSelector(selectCurrentSite);
+
+export function useSetCurrentSite() {
+  const dispatch = useDispatch();
+  return useCallback((siteId) => dispatch(setCurrentSite(siteId)), [dispatch]);
+}
+
+/** Returns the time zone of the site `siteId`, by default the current site. */
+export function useSiteTimeZone(siteId) {
+  const { clock } = useServices();
+  const timeZone = useSelector(
+    (state) => (selectRecord(state, 'site', siteId) ?? selectCurrentSite(state))?.timeZone,
+  );
+  return timeZone ?? clock.getTimeZone();
+}
+
+/** Returns today's date (`YYYY-MM-DD`) at a site, and renders again after the site's midnight. */
+export function useSiteDate(siteId) {
+  const { appState, clock, timers } = useServices();
+  const timeZone = useSiteTimeZone(siteId);
+
+  const subscribe = useCallback(
+    (checkDate) => {
+      let timer;
+      function scheduleCheck() {
+        timer = timers.setTimeout(() => {
+          checkDate();
+          scheduleCheck();
+        }, DATE_CHECK_INTERVAL_MS);
+      }
+      scheduleCheck();
+      const unsubscribe = appState.subscribe(checkDate);
+      return () => {
+        timers.clearTimeout(timer);
+        unsubscribe();
+      };
+    },
+    [appState, timers],
+  );
+
+  return useSyncExternalStore(subscribe, () => getSiteDate(clock.now(), timeZone));
+}

@@ -1,0 +1,21 @@
+import { useCallback } from 'react';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import {
+  selectIsOnline,
+  selectLastSyncedAt,
+  selectSyncStatus,
+  syncNow,
+} from '../store/slices/syncSlice';
+
+export const useIsOnline = () => useSelector(selectIsOnline);
+
+/** Returns the server's time at the last complete sync, or null before the first one. */
+export const useLastSyncedAt = () => useSelector(selectLastSyncedAt);
+
+export const useSyncStatus = () => useSelector(selectSyncStatus, shallowEqual);
+
+/** Returns an async function for `onRefresh` and "Sync now". It never rejects. */
+export function useSyncNow() {
+  const dispatch = useDispatch();
+  return useCallback(() => dispatch(syncNow()), [dispatch]);
+}

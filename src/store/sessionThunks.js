@@ -1,0 +1,79 @@
+/** Each thunk resolves when its result is on screen, or rejects with an error that has a `code`. */
+import {
+  getSession,
+  postCodeRequest,
+  postCodeVerification,
+  postInviteAcceptance,
+  postOrganization,
+} from '../services/authApi';
+import {
+  createMemberStorage,
+  eraseConfirmedData,
+  eraseMemberData,
+  KEYS,
+} from '../sync/memberStorage';
+import { openAccount, revokeRetiredTokens } from './sessionLifecycle';
+
+/** Signs in with the response of code or passkey verification. */
+export const startSession =
+  ({ token, email, member, organization, invites }) =>
+  async (dispatch, _getState, { connection, storage }) => {
+    if (member) {
+      await createMemberStorage(storage, member.id).write(KEYS.profile, { member, organization });
+    }
+    const account = { state: 'active', token, email, memberId: member?.id ?? null };
+    await connection.credentials.saveAccount(account);
+    dispatch(revokeRetiredTokens());
+    await dispatch(openAccount(account, invites));
+  };
+
+/** Continues the current session with what `sendRequest(api)` answers about its membership. */
+const updateMembership =
+  (sendRequest) =>
+  async (dispatch, _getState, { connection }) => {
+    const { api, credentials } = connection;
+    const membership = await sendRequest(api);
+    const { account } = await credentials.read();
+    const isSameSession = connection.api === api;
+    if (isSameSession) await dispatch(startSession({ ...account, ...membership }));
+  };
+
+export const requestCode =
+  (email) =>
+  (_dispatch, _getState, { connection }) =>
+    postCodeRequest(connection.anonymousApi, email);
+
+export const verifyCode =
+  (email, code) =>
+  async (dispatch, _getState, { connection }) =>
+    dispatch(startSession(await postCodeVerification(connection.anonymousApi, email, code)));
+
+/** Reloads the invites, and the membership, of an account that has no organization yet. */
+export const refreshSession = () => updateMembership(getSession);
+
+/** @param {{ name: string, industry: string, timeZone: string, displayName: string }} values */
+export const createOrganization = (values) =>
+  updateMembership((api) => postOrganization(api, values));
+
+/** @param {{ inviteId: string, displayName: string }} values */
+export const acceptInvite = (values) =>
+  updateMembership((api) => postInviteAcceptance(api, values));
+
+/**
+ * Works offline. Unsent work is kept for this member's next sign-in, unless `erasesUnsentWork`
+ * is set, as after deleting the account.
+ */
+export const signOut =
+  ({ erasesUnsentWork = false } = {}) =>
+  async (dispatch, _getState, { connection, storage }) => {
+    const { account } = await connection.credentials.read();
+    await connection.credentials.saveAccount(null);
+    connection.close();
+    if (account?.memberId) {
+      const eraseData = erasesUnsentWork ? eraseMemberData : eraseConfirmedData;
+      // What cannot be erased stays under this member's keys, which nobody else's session reads.
+      await eraseData(createMemberStorage(storage, account.memberId)).catch(() => {});
+    }
+    await dispatch(openAccount(null));
+    dispatch(revokeRetiredTokens());
+  };
