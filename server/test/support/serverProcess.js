@@ -1,0 +1,49 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import net from 'node:net';
+import { setTimeout as delay } from 'node:timers/promises';
+import { fileURLToPath } from 'node:url';
+import { createDevConfig } from '../../dev/devConfig.js';
+
+const ENTRY_PATH = fileURLToPath(new URL('../../src/server.js', import.meta.url));
+const POLL_INTERVAL_MS = 50;
+
+export async function findFreePort() {
+  const listener = net.createServer().listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  const { port } = listener.address();
+  await once(listener.close(), 'close');
+  return port;
+}
+
+const isHealthy = (url) =>
+  fetch(`${url}/health`).then(
+    (response) => response.ok,
+    () => false,
+  );
+
+/** Starts the production entry point in a process of its own and waits until it is healthy. */
+export async function startServerProcess(environment) {
+  const config = createDevConfig({
+    LOG_LEVEL: 'silent',
+    PORT: await findFreePort(),
+    ...environment,
+  });
+  const child = spawn(process.execPath, [ENTRY_PATH], { env: config, stdio: 'inherit' });
+  const exit = once(child, 'exit');
+  const url = `http://127.0.0.1:${config.PORT}`;
+  while (!(await isHealthy(url))) {
+    if (child.exitCode !== null) throw new Error(`The server exited with code ${child.exitCode}`);
+    await delay(POLL_INTERVAL_MS);
+  }
+  return {
+    url,
+    pid: child.pid,
+    /** Sends `signal` and returns the exit code. */
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      const [exitCode] = await exit;
+      return exitCode;
+    },
+  };
+}
