@@ -11,6 +11,8 @@ export const LIMITS = {
   crewPerJha: 100,
   peoplePerIncident: 50,
   sitesPerMember: 500,
+  itemsPerChecklist: 100,
+  inspectionIntervalDays: 3650,
   photosPerRecord: 5,
   recordLength: 200_000,
   itemsPerPush: 500,

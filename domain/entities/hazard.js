@@ -58,6 +58,9 @@ export const hazard = defineEntity({
   },
   derivedFields: {
     riskScore: integer(1, 25),
+    // Both are set on a hazard that a failed inspection opened.
+    equipmentId: optional(uuid()),
+    inspectionId: optional(uuid()),
     // When the hazard last left the open status.
     controlledAt: optional(instant()),
     history: list(

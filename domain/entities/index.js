@@ -1,6 +1,9 @@
+import { checklistTemplate } from './checklistTemplate.js';
 import { controlAction } from './controlAction.js';
+import { equipment } from './equipment.js';
 import { hazard } from './hazard.js';
 import { incident } from './incident.js';
+import { inspection } from './inspection.js';
 import { invite } from './invite.js';
 import { jha } from './jha.js';
 import { member } from './member.js';
@@ -15,6 +18,10 @@ export const ENTITIES = {
   site,
   member,
   invite,
+
+  equipment,
+  inspection,
+  checklistTemplate,
 
   jha,
 

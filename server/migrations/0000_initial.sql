@@ -1,3 +1,6 @@
+CREATE TYPE "public"."equipment_status" AS ENUM('in_service', 'out_of_service', 'retired');--> statement-breakpoint
+CREATE TYPE "public"."inspection_kind" AS ENUM('periodic', 'pre_use');--> statement-breakpoint
+CREATE TYPE "public"."inspection_result" AS ENUM('pass', 'fail');--> statement-breakpoint
 CREATE TYPE "public"."hazard_status" AS ENUM('open', 'controlled', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."incident_status" AS ENUM('open', 'investigating', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."incident_type" AS ENUM('injury', 'near_miss', 'property', 'environmental');--> statement-breakpoint
@@ -45,6 +48,56 @@ CREATE TABLE "audit_entries" (
 	"details" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "checklist_templates" (
+	"org_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"received_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"updated_by" uuid,
+	"category" text NOT NULL,
+	"items" jsonb NOT NULL,
+	CONSTRAINT "checklist_templates_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "equipment" (
+	"org_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"received_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"updated_by" uuid,
+	"site_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"tag_code" text NOT NULL,
+	"tag_key" text NOT NULL,
+	"category" text NOT NULL,
+	"location" text NOT NULL,
+	"status" "equipment_status" NOT NULL,
+	"inspection_interval_days" smallint NOT NULL,
+	"last_inspected_at" timestamp(3) with time zone,
+	"last_passed_at" timestamp(3) with time zone,
+	"last_failed_at" timestamp(3) with time zone,
+	CONSTRAINT "equipment_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "inspections" (
+	"org_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"received_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"updated_by" uuid,
+	"equipment_id" uuid NOT NULL,
+	"inspector_id" uuid NOT NULL,
+	"kind" "inspection_kind" NOT NULL,
+	"items" jsonb NOT NULL,
+	"note" text NOT NULL,
+	"photo_keys" uuid[] NOT NULL,
+	"result" "inspection_result" NOT NULL,
+	CONSTRAINT "inspections_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "control_actions" (
 	"org_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -78,6 +131,8 @@ CREATE TABLE "hazards" (
 	"likelihood" smallint NOT NULL,
 	"severity" smallint NOT NULL,
 	"risk_score" smallint NOT NULL,
+	"equipment_id" uuid,
+	"inspection_id" uuid,
 	"owner_id" uuid,
 	"due_date" date,
 	"control_plan" text NOT NULL,
@@ -258,6 +313,7 @@ CREATE TABLE "sync_counters" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "equipment" ADD CONSTRAINT "equipment_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hazards" ADD CONSTRAINT "hazards_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jhas" ADD CONSTRAINT "jhas_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -265,6 +321,8 @@ ALTER TABLE "observations" ADD CONSTRAINT "observations_site_fk" FOREIGN KEY ("o
 ALTER TABLE "risk_snapshots" ADD CONSTRAINT "risk_snapshots_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_organization_index" ON "audit_entries" USING btree ("org_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "equipment_tag_index" ON "equipment" USING btree ("org_id","tag_key");--> statement-breakpoint
+CREATE INDEX "inspections_equipment_index" ON "inspections" USING btree ("org_id","equipment_id","created_at");--> statement-breakpoint
 CREATE INDEX "hazards_open_index" ON "hazards" USING btree ("org_id","site_id") WHERE "hazards"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "incidents_site_index" ON "incidents" USING btree ("org_id","site_id","occurred_at");--> statement-breakpoint
 CREATE INDEX "jhas_date_index" ON "jhas" USING btree ("org_id","date");--> statement-breakpoint

@@ -3,10 +3,23 @@
  * A route receives `{ id }`. `pendingHint` is shown while the record is waiting to be sent.
  */
 const ENTITY_DISPLAY = {
+  checklistTemplate: {
+    label: 'Checklist',
+    icon: 'list',
+    getTitle: (record) => record.category,
+  },
+
   controlAction: {
     label: 'Action',
     icon: 'checkmark-circle',
     getTitle: (record) => record.text,
+  },
+
+  equipment: {
+    label: 'Equipment',
+    icon: 'construct',
+    detailRoute: 'EquipmentDetail',
+    editRoute: 'EquipmentForm',
   },
 
   hazard: {
@@ -26,6 +39,13 @@ const ENTITY_DISPLAY = {
     pendingHint: 'Not sent yet. Tell your supervisor.',
     detailRoute: 'IncidentDetail',
     editRoute: 'IncidentForm',
+  },
+
+  inspection: {
+    label: 'Inspection',
+    icon: 'shield-checkmark',
+    getTitle: (record) => (record.result === 'fail' ? 'Failed inspection' : 'Passed inspection'),
+    detailRoute: 'InspectionDetail',
   },
 
   invite: { label: 'Invite', icon: 'mail', getTitle: (record) => record.email },

@@ -32,6 +32,8 @@ export const ERROR_MESSAGES = {
 
 /** A message is text, or a function of the problem. */
 const PROBLEM_MESSAGES = {
+  answer_required: 'Choose Pass, Fail or N/A',
+  failure_note_required: 'Say what is wrong',
   hazard_needs_control: 'Each hazard needs a control',
   hazard_needs_rating: 'Each hazard needs a likelihood and a severity',
   invalid: "This isn't a valid value",
@@ -40,12 +42,15 @@ const PROBLEM_MESSAGES = {
   jha_needs_crew: 'Add at least one crew member',
   jha_needs_step: 'Add at least one step',
   member_not_at_site: "This person doesn't work at this site. Choose someone else",
+  nothing_inspected: 'Pass or fail at least one item. All N/A is not an inspection',
+  passing_inspection_required: 'This item needs a passing inspection before it returns to service',
   record_too_large: 'This is too long to save. Shorten it or split it in two',
   reference_not_found: 'This choice no longer exists. Choose another',
   required: 'Fill this in',
   signature_missing: 'Every crew member needs to sign',
   step_needs_hazard: 'Each step needs a hazard',
   suggestion_not_accepted: 'Accept or edit each AI suggestion',
+  tag_in_use: 'Another item already has this tag',
   too_large: ({ limit }) => `Enter ${limit} or less`,
   too_long: ({ limit }) => `Use ${limit} characters or fewer`,
   too_many: ({ limit }) => `Use ${limit} or fewer`,

@@ -47,3 +47,22 @@ export const buildJha = (site, values) => ({
   ],
   ...values,
 });
+
+export const buildEquipment = (site, values) => ({
+  siteId: site.id,
+  name: 'Scissor lift 12',
+  tagCode: 'NL-0412',
+  category: 'Aerial lift',
+  status: 'in_service',
+  inspectionIntervalDays: 30,
+  ...values,
+});
+
+export const buildInspection = (equipment, result, values) => ({
+  equipmentId: equipment.id,
+  items: [
+    { label: 'Guardrails and gate', result: 'pass', note: '' },
+    { label: 'Hydraulic hoses', result, note: result === 'fail' ? 'Leak at the cylinder' : '' },
+  ],
+  ...values,
+});

@@ -25,6 +25,8 @@ export const hazards = defineRecordTable(
     likelihood: smallint().notNull(),
     severity: smallint().notNull(),
     riskScore: smallint().notNull(),
+    equipmentId: uuid(),
+    inspectionId: uuid(),
     ownerId: uuid(),
     dueDate: date(),
     controlPlan: text().notNull(),

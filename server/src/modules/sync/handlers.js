@@ -1,3 +1,4 @@
+import { checklistTemplates, inspections } from '../../db/schema/equipment.js';
 import { controlActions, hazards } from '../../db/schema/hazards.js';
 import { incidents } from '../../db/schema/incidents.js';
 import { jhas } from '../../db/schema/jhas.js';
@@ -5,6 +6,7 @@ import { observations } from '../../db/schema/observations.js';
 import { organizations } from '../../db/schema/organizations.js';
 import { riskSnapshots } from '../../db/schema/riskSnapshots.js';
 import { auditChanges } from '../audit/auditListener.js';
+import { equipmentHandler } from '../equipment/equipmentHandler.js';
 import { inviteHandler } from '../members/inviteHandler.js';
 import { memberHandler } from '../members/memberHandler.js';
 import { markStaleScores } from '../scores/scoreListener.js';
@@ -23,6 +25,10 @@ export const HANDLERS = {
   site: siteHandler,
   member: memberHandler,
   invite: inviteHandler,
+
+  equipment: equipmentHandler,
+  inspection: { table: inspections },
+  checklistTemplate: { table: checklistTemplates },
 
   jha: { table: jhas },
 
