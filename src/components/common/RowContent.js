@@ -11,6 +11,7 @@ export function RowContent({
   title,
   titleVariant = 'heading',
   titleTone,
+  titleLineCount,
   subtitle,
   subtitleIcon,
   subtitleTone,
@@ -23,7 +24,7 @@ export function RowContent({
       {left}
       <Row flex wrap>
         <Stack gap="xxs" style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-          <Text variant={titleVariant} tone={titleTone}>
+          <Text variant={titleVariant} tone={titleTone} numberOfLines={titleLineCount}>
             {title}
           </Text>
           {Boolean(subtitle) && (

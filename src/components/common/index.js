@@ -19,6 +19,8 @@ export * from './Logo';
 export * from './OptionSheet';
 export * from './PickerField';
 export * from './ProgressBar';
+export * from './PromptCard';
+export * from './RowContent';
 export * from './ScoreCard';
 export * from './Screen';
 export * from './SectionHeader';

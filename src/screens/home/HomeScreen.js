@@ -1,9 +1,70 @@
-import { EmptyState, Screen } from '../../components/common';
+import { useState } from 'react';
+import { EmptyState, ErrorState, Screen, SkeletonList } from '../../components/common';
+import { CriticalHazardBanners } from '../../components/home/CriticalHazardBanners';
+import { FirstJhaPrompt } from '../../components/home/FirstJhaPrompt';
+import { OpenHazardTiles } from '../../components/home/OpenHazardTiles';
+import { SiteScoreCard } from '../../components/home/SiteScoreCard';
+import { SiteSwitcherSheet } from '../../components/home/SiteSwitcherSheet';
+import { SyncStatusPill } from '../../components/sync/SyncStatusPill';
+import { useIsLoadingRecords } from '../../hooks/useRecords';
+import { useCurrentSite, useSiteDate, useSites } from '../../hooks/useSites';
+import { useLastSyncedAt, useSyncNow } from '../../hooks/useSync';
+import { formatDate } from '../../utils/siteTime';
+
+function HomeSections({ site }) {
+  return (
+    <>
+      <SiteScoreCard site={site} />
+      <CriticalHazardBanners site={site} />
+      <FirstJhaPrompt site={site} />
+      <OpenHazardTiles site={site} />
+    </>
+  );
+}
+
+function HomeContent({ site, onRetry }) {
+  const isLoading = useIsLoadingRecords();
+  const hasSynced = useLastSyncedAt() !== null;
+  if (isLoading) return <SkeletonList heights={[164, 96, 190]} />;
+  if (!hasSynced) return <ErrorState title="Couldn’t load your sites" onRetry={onRetry} />;
+  if (site) return <HomeSections site={site} />;
+  return (
+    <EmptyState
+      icon="location-outline"
+      title="You have no active site"
+      message="An admin can add a site, or give you access to one, under More."
+    />
+  );
+}
 
 export function HomeScreen() {
+  const sites = useSites();
+  const site = useCurrentSite();
+  const today = useSiteDate();
+  const syncNow = useSyncNow();
+  const [isSwitching, setIsSwitching] = useState(false);
   return (
-    <Screen isTab title="Home">
-      <EmptyState icon="home-outline" title="No data yet" />
+    <Screen
+      isTab
+      eyebrow={formatDate(today, 'dddd, MMM D')}
+      title={site?.name ?? 'Home'}
+      titleLabel={`Switch site: ${site?.name}`}
+      onTitlePress={sites.length > 1 ? () => setIsSwitching(true) : undefined}
+      right={
+        <>
+          <SyncStatusPill />
+        </>
+      }
+      onRefresh={syncNow}
+    >
+      <HomeContent site={site} onRetry={syncNow} />
+      {isSwitching && (
+        <SiteSwitcherSheet
+          sites={sites}
+          currentSiteId={site?.id}
+          onClose={() => setIsSwitching(false)}
+        />
+      )}
     </Screen>
   );
 }

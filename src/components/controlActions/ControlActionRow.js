@@ -1,0 +1,48 @@
+import { useDispatch } from 'react-redux';
+import { useForm } from '../../hooks/useForm';
+import { useGetMemberName } from '../../hooks/useMembers';
+import { useSiteDate, useSiteTimeZone } from '../../hooks/useSites';
+import { updateRecord } from '../../store/slices/recordsSlice';
+import { formatDueDate } from '../../utils/formatDueDate';
+import { joinDetails } from '../../utils/joinDetails';
+import { formatRelativeTime } from '../../utils/siteTime';
+import { CheckboxRow, IconButton, Row, Stack } from '../common';
+
+export function ControlActionRow({ action, siteId, canComplete, onEdit }) {
+  const dispatch = useDispatch();
+  const form = useForm();
+  const getMemberName = useGetMemberName();
+  const timeZone = useSiteTimeZone(siteId);
+  const today = useSiteDate(siteId);
+  const { done, doneAt, doneBy, assigneeId, dueDate } = action;
+  const details = done
+    ? [`Done by ${getMemberName(doneBy)}`, formatRelativeTime(doneAt, timeZone, today)]
+    : [assigneeId && getMemberName(assigneeId), dueDate && formatDueDate(dueDate, today)];
+  const isOverdue = !done && dueDate !== null && dueDate < today;
+
+  const setDone = (isDone) =>
+    form.submit(() => dispatch(updateRecord('controlAction', action.id, { done: isDone })));
+
+  return (
+    <Row gap="none">
+      <Stack flex>
+        <CheckboxRow
+          title={action.text}
+          subtitle={joinDetails(...details)}
+          subtitleTone={isOverdue ? 'danger' : undefined}
+          isChecked={done}
+          isDisabled={!canComplete}
+          onChange={setDone}
+        />
+      </Stack>
+      {onEdit && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          tone="neutral"
+          label={`Edit ${action.text}`}
+          onPress={onEdit}
+        />
+      )}
+    </Row>
+  );
+}

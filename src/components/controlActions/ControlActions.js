@@ -1,0 +1,60 @@
+import { useMemo, useState } from 'react';
+import { useMember } from '../../hooks/useMember';
+import { useRecords } from '../../hooks/useRecords';
+import { Card, Stack, Text, TextLink } from '../common';
+import { ControlActionRow } from './ControlActionRow';
+import { EditControlActionSheet, NewControlActionSheet } from './ControlActionSheets';
+
+/** Returns the actions whose `parentField`, "hazardId" or "incidentId", is `parentId`, oldest first. */
+export function useControlActions(parentField, parentId) {
+  const actions = useRecords('controlAction');
+  return useMemo(
+    () =>
+      actions
+        .filter((action) => action[parentField] === parentId)
+        .sort((left, right) => left.createdAt.localeCompare(right.createdAt)),
+    [actions, parentField, parentId],
+  );
+}
+
+/** The actions of `parent`, a hazard or an incident. An assignee can always tick their own. */
+export function ControlActions({ title = 'Control actions', parentField, parent, canManage }) {
+  const member = useMember();
+  const actions = useControlActions(parentField, parent.id);
+  const [isAdding, setIsAdding] = useState(false);
+  const [editedAction, setEditedAction] = useState(null);
+  return (
+    <Card title={title}>
+      {actions.length === 0 ? (
+        <Text color="textSecondary">No actions yet.</Text>
+      ) : (
+        <Stack gap="none">
+          {actions.map((action) => (
+            <ControlActionRow
+              key={action.id}
+              action={action}
+              siteId={parent.siteId}
+              canComplete={canManage || action.assigneeId === member.id}
+              onEdit={canManage ? () => setEditedAction(action) : undefined}
+            />
+          ))}
+        </Stack>
+      )}
+      {canManage && <TextLink icon="add" title="Add action" onPress={() => setIsAdding(true)} />}
+      {isAdding && (
+        <NewControlActionSheet
+          parentField={parentField}
+          parent={parent}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+      {editedAction && (
+        <EditControlActionSheet
+          action={editedAction}
+          siteId={parent.siteId}
+          onClose={() => setEditedAction(null)}
+        />
+      )}
+    </Card>
+  );
+}

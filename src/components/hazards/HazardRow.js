@@ -1,0 +1,35 @@
+import { getRiskBand } from '../../../domain/risk';
+import { HAZARD_STATUS_STYLES } from '../../config/hazards';
+import { useRecord } from '../../hooks/useRecords';
+import { useSiteDate } from '../../hooks/useSites';
+import { formatDueDate } from '../../utils/formatDueDate';
+import { joinDetails } from '../../utils/joinDetails';
+import { Stack, StripeRow } from '../common';
+import { RiskBadge } from '../risk/RiskBadge';
+import { SyncStateBadge } from '../sync/SyncStateBadge';
+
+export function HazardRow({ hazard, isSiteShown, onPress }) {
+  const site = useRecord('site', hazard.siteId);
+  const owner = useRecord('member', hazard.ownerId);
+  const today = useSiteDate(hazard.siteId);
+  const isOpen = hazard.status === 'open';
+  const isOverdue = isOpen && hazard.dueDate !== null && hazard.dueDate < today;
+  const progress = isOpen
+    ? hazard.dueDate && formatDueDate(hazard.dueDate, today)
+    : HAZARD_STATUS_STYLES[hazard.status].label;
+  return (
+    <StripeRow
+      tone={isOpen ? getRiskBand(hazard.riskScore) : 'neutral'}
+      title={hazard.title}
+      subtitle={joinDetails(progress, owner?.displayName ?? 'No owner', isSiteShown && site?.name)}
+      subtitleTone={isOverdue ? 'danger' : undefined}
+      right={
+        <Stack gap="xs" align="flex-end">
+          <RiskBadge score={hazard.riskScore} />
+          <SyncStateBadge record={hazard} />
+        </Stack>
+      }
+      onPress={onPress}
+    />
+  );
+}

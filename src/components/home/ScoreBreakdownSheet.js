@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { computeSiteScoreTerms, SCORE_WEIGHTS, SCORE_WINDOW_DAYS } from '../../../domain/risk';
+import { formatCount } from '../../utils/formatCount';
+import { ListGroup, ListRow, Sheet, Text } from '../common';
+
+const roundToTenth = (value) => Math.round(value * 10) / 10;
+
+function formatPoints(points) {
+  if (points === 0) return '0';
+  return `${points > 0 ? '+' : '−'}${roundToTenth(Math.abs(points))}`;
+}
+
+const describeWeight = (term) => `${formatPoints(SCORE_WEIGHTS[term])} each`;
+
+function createTermRows(inputs) {
+  const averageScore = roundToTenth(
+    inputs.openHazardScoreSum / Math.max(1, inputs.openHazardCount),
+  );
+  return [
+    {
+      term: 'hazards',
+      icon: 'warning',
+      tone: 'warning',
+      title: formatCount(inputs.openHazardCount, 'open hazard'),
+      subtitle: `${SCORE_WEIGHTS.hazards} × their average score of ${averageScore}`,
+      route: 'HazardList',
+    },
+    {
+      term: 'incidents',
+      icon: 'medkit',
+      tone: 'danger',
+      title: formatCount(inputs.incidentCount, 'incident'),
+      route: 'IncidentList',
+    },
+    {
+      term: 'atRiskObservations',
+      icon: 'eye',
+      tone: 'high',
+      title: formatCount(inputs.atRiskObservationCount, 'at-risk observation'),
+      route: 'ObservationList',
+    },
+    {
+      term: 'safeObservations',
+      icon: 'thumbs-up',
+      tone: 'success',
+      title: formatCount(inputs.safeObservationCount, 'safe observation'),
+      route: 'ObservationList',
+    },
+  ];
+}
+
+export function ScoreBreakdownSheet({ snapshot, onClose }) {
+  const navigation = useNavigation();
+  const terms = computeSiteScoreTerms(snapshot.scoreInputs);
+
+  function openList(route) {
+    onClose();
+    navigation.navigate(route, { siteId: snapshot.siteId });
+  }
+
+  return (
+    <Sheet title={`Why the score is ${snapshot.score}`} onClose={onClose}>
+      <ListGroup>
+        {createTermRows(snapshot.scoreInputs).map(({ term, route, ...rowProps }) => (
+          <ListRow
+            key={term}
+            subtitle={describeWeight(term)}
+            right={<Text variant="subtitle">{formatPoints(terms[term])}</Text>}
+            onPress={() => openList(route)}
+            {...rowProps}
+          />
+        ))}
+      </ListGroup>
+      <Text variant="secondary">
+        Incidents and observations count for {SCORE_WINDOW_DAYS} days. The total is rounded and kept
+        between 0 and 100. Hazards are averaged, so a low score can still hide a Critical one.
+      </Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { hasPermission } from '../../../domain/permissions';
+import { useMember } from '../../hooks/useMember';
+import { ListGroup, ListRow, SectionHeader } from '../common';
+
+export function MenuSection({ title, items }) {
+  const navigation = useNavigation();
+  const member = useMember();
+  const allowedItems = items.filter(
+    ({ permission }) => !permission || hasPermission(member, permission),
+  );
+  if (allowedItems.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title={title} />
+      <ListGroup>
+        {allowedItems.map(({ route, params, permission, ...rowProps }) => (
+          <ListRow
+            key={rowProps.title}
+            onPress={() => navigation.navigate(route, params)}
+            {...rowProps}
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+}

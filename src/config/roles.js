@@ -1,0 +1,1 @@
+export const ROLE_LABELS = { worker: 'Worker', supervisor: 'Supervisor', admin: 'Admin' };

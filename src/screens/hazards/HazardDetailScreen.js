@@ -1,0 +1,43 @@
+import { canChangeHazardStatus, canEditHazard } from '../../../domain/entities/hazard';
+import { Card, IconButton, Screen, Text } from '../../components/common';
+import { ControlActions } from '../../components/controlActions/ControlActions';
+import { HazardAssignment } from '../../components/hazards/HazardAssignment';
+import { HazardHistory } from '../../components/hazards/HazardHistory';
+import { HazardStatusButtons } from '../../components/hazards/HazardStatusButtons';
+import { HazardSummary } from '../../components/hazards/HazardSummary';
+import { DeleteRecordButton } from '../../components/records/DeleteRecordButton';
+import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
+import { useMember } from '../../hooks/useMember';
+import { useRecord } from '../../hooks/useRecords';
+import { useSyncNow } from '../../hooks/useSync';
+
+export function HazardDetailScreen({ navigation, route }) {
+  const { id } = route.params;
+  const hazard = useRecord('hazard', id);
+  const member = useMember();
+  const syncNow = useSyncNow();
+  if (!hazard) return <MissingRecordScreen title="Hazard" noun="hazard" />;
+
+  const canEdit = canEditHazard(member, hazard) && hazard.status !== 'closed';
+  const openForm = () => navigation.navigate('HazardForm', { id });
+
+  return (
+    <Screen
+      title="Hazard"
+      right={canEdit && <IconButton icon="create-outline" label="Edit hazard" onPress={openForm} />}
+      footer={canChangeHazardStatus(member, hazard) && <HazardStatusButtons hazard={hazard} />}
+      onRefresh={syncNow}
+    >
+      <HazardSummary hazard={hazard} />
+      <HazardAssignment hazard={hazard} canEdit={canEdit} />
+      {hazard.controlPlan !== '' && (
+        <Card title="Control plan">
+          <Text>{hazard.controlPlan}</Text>
+        </Card>
+      )}
+      <ControlActions parentField="hazardId" parent={hazard} canManage={canEdit} />
+      <HazardHistory hazard={hazard} />
+      <DeleteRecordButton entity="hazard" id={id} noun="hazard" />
+    </Screen>
+  );
+}

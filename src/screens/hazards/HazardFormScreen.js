@@ -1,0 +1,122 @@
+import { useDispatch } from 'react-redux';
+import { LIMITS } from '../../../domain/limits';
+import {
+  Button,
+  DateField,
+  Divider,
+  Screen,
+  showToast,
+  Text,
+  TextField,
+} from '../../components/common';
+import { MemberField } from '../../components/pickers/MemberField';
+import { SiteField } from '../../components/pickers/SiteField';
+import { DiscardDraftButton } from '../../components/records/DiscardDraftButton';
+import { RatingPicker } from '../../components/risk/RatingPicker';
+import { useDraft } from '../../hooks/useDraft';
+import { useForm } from '../../hooks/useForm';
+import { useHasPermission, useMember } from '../../hooks/useMember';
+import { useIsSoloOrganization } from '../../hooks/useMembers';
+import { useRecord } from '../../hooks/useRecords';
+import { useCurrentSite } from '../../hooks/useSites';
+import { createRecord, updateRecord } from '../../store/slices/recordsSlice';
+
+const EMPTY_VALUES = {
+  title: '',
+  siteId: null,
+  likelihood: null,
+  severity: null,
+  ownerId: null,
+  dueDate: null,
+  controlPlan: '',
+};
+
+const REQUIRED_MESSAGES = {
+  title: 'Say what the hazard is',
+  siteId: 'Choose a site',
+  likelihood: 'Choose how likely it is',
+  severity: 'Choose how bad it could be',
+};
+
+// The draft of an edit keeps what it started from, so that only the user's own changes are sent.
+function createEditValues(hazard) {
+  const values = Object.fromEntries(Object.keys(EMPTY_VALUES).map((name) => [name, hazard[name]]));
+  return { ...values, originalValues: values };
+}
+
+/** Route parameters: `id` of a hazard or draft to continue, or `initialValues` for a new one. */
+export function HazardFormScreen({ navigation, route }) {
+  const { id, initialValues } = route.params ?? {};
+  const dispatch = useDispatch();
+  const hazard = useRecord('hazard', id);
+  const member = useMember();
+  const currentSite = useCurrentSite();
+  const isSolo = useIsSoloOrganization();
+  const canManage = useHasPermission('manageHazards');
+  const form = useForm(REQUIRED_MESSAGES);
+  const defaultValues = { siteId: currentSite?.id ?? null, ownerId: isSolo ? member.id : null };
+  const draft = useDraft(
+    'hazard',
+    id,
+    hazard ? createEditValues(hazard) : { ...EMPTY_VALUES, ...defaultValues, ...initialValues },
+  );
+  const { values, bindField } = draft;
+  const isEditing = Boolean(values.originalValues);
+  const isAssignmentLocked = isEditing && !canManage;
+
+  const queueHazard = ({ originalValues, ...hazardValues }) =>
+    dispatch(
+      isEditing
+        ? updateRecord('hazard', draft.id, hazardValues, { initialValues: originalValues })
+        : createRecord('hazard', draft.id, hazardValues),
+    );
+
+  async function saveHazard() {
+    if (!(await form.submit(() => draft.submit(queueHazard)))) return;
+    if (isEditing) navigation.goBack();
+    else navigation.replace('HazardDetail', { id: draft.id });
+    showToast({ title: 'Hazard saved' });
+  }
+
+  return (
+    <Screen
+      title={isEditing ? 'Edit hazard' : 'New hazard'}
+      right={draft.saveLabel}
+      form={form}
+      footer={<Button title={isEditing ? 'Save changes' : 'Save hazard'} onPress={saveHazard} />}
+    >
+      <TextField
+        label="Title"
+        placeholder="What could hurt someone, and where?"
+        maxLength={LIMITS.titleLength}
+        {...bindField('title')}
+      />
+      <SiteField isDisabled={isAssignmentLocked} {...bindField('siteId')} />
+      <RatingPicker
+        likelihood={values.likelihood}
+        severity={values.severity}
+        onChange={draft.setValues}
+      />
+      <Divider />
+      {!isEditing && <Text variant="secondary">The rest is optional and can be added later.</Text>}
+      {!isSolo && (
+        <MemberField
+          label="Owner"
+          isClearable
+          isDisabled={isAssignmentLocked}
+          siteId={values.siteId}
+          {...bindField('ownerId')}
+        />
+      )}
+      <DateField label="Due date" isClearable {...bindField('dueDate')} />
+      <TextField
+        label="Control plan"
+        placeholder="How will it be removed or made safe?"
+        multiline
+        maxLength={LIMITS.paragraphLength}
+        {...bindField('controlPlan')}
+      />
+      <DiscardDraftButton draft={draft} title={isEditing ? 'Discard changes' : undefined} />
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import { useMemo, useState } from 'react';
+import { HAZARD_STATUSES } from '../../../domain/entities/hazard';
+import { getRiskBand } from '../../../domain/risk';
+import { EmptyState, IconButton, ListScreen } from '../../components/common';
+import { HazardRow } from '../../components/hazards/HazardRow';
+import { HAZARD_STATUS_STYLES } from '../../config/hazards';
+import { RISK_BAND_STYLES } from '../../config/risk';
+import { useIsLoadingRecords, useRecords } from '../../hooks/useRecords';
+import { useSites } from '../../hooks/useSites';
+import { useSyncNow } from '../../hooks/useSync';
+import { matchesSearch } from '../../utils/matchesSearch';
+
+const BAND_OPTIONS = [
+  { value: null, label: 'Any risk' },
+  ...Object.entries(RISK_BAND_STYLES).map(([value, { label }]) => ({ value, label })),
+];
+
+const compareByUrgency = (left, right) =>
+  right.riskScore - left.riskScore || right.createdAt.localeCompare(left.createdAt);
+
+function createStatusOptions(hazards) {
+  return HAZARD_STATUSES.map((status) => {
+    const count = hazards.filter((hazard) => hazard.status === status).length;
+    return { value: status, label: `${HAZARD_STATUS_STYLES[status].label} ${count}` };
+  });
+}
+
+/** The optional route parameters `siteId` and `band` preset the filters. */
+export function HazardListScreen({ navigation, route }) {
+  const hazards = useRecords('hazard');
+  const sites = useSites();
+  const isLoading = useIsLoadingRecords();
+  const syncNow = useSyncNow();
+  const [query, setQuery] = useState('');
+  const [status, setStatus] = useState('open');
+  const [band, setBand] = useState(route.params?.band ?? null);
+  const [siteId, setSiteId] = useState(route.params?.siteId ?? null);
+
+  const sortedHazards = useMemo(() => [...hazards].sort(compareByUrgency), [hazards]);
+  const matchingHazards = sortedHazards.filter(
+    (hazard) =>
+      (!siteId || hazard.siteId === siteId) &&
+      (!band || getRiskBand(hazard.riskScore) === band) &&
+      matchesSearch(query, hazard.title),
+  );
+
+  const hasSeveralSites = sites.length > 1;
+  const siteOptions = [
+    { value: null, label: 'All sites' },
+    ...sites.map((site) => ({ value: site.id, label: site.name })),
+  ];
+  const filters = [
+    { label: 'Risk', options: BAND_OPTIONS, value: band, onChange: setBand },
+    hasSeveralSites && { label: 'Site', options: siteOptions, value: siteId, onChange: setSiteId },
+  ].filter(Boolean);
+  const emptyTitle =
+    hazards.length === 0
+      ? 'No hazards yet — report the first one'
+      : `No ${status} hazards${band || siteId ? ' match these filters' : ''}`;
+
+  const openForm = () =>
+    navigation.navigate('HazardForm', { initialValues: siteId ? { siteId } : {} });
+
+  return (
+    <ListScreen
+      title="Hazards"
+      right={<IconButton icon="add" label="New hazard" onPress={openForm} />}
+      search={{ value: query, onChange: setQuery, placeholder: 'Search hazards' }}
+      chips={{ options: createStatusOptions(matchingHazards), value: status, onChange: setStatus }}
+      filters={filters}
+      items={matchingHazards.filter((hazard) => hazard.status === status)}
+      renderItem={(hazard) => (
+        <HazardRow
+          hazard={hazard}
+          isSiteShown={hasSeveralSites && !siteId}
+          onPress={() => navigation.navigate('HazardDetail', { id: hazard.id })}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="warning-outline"
+          title={emptyTitle}
+          action={{ title: 'Report a hazard', icon: 'add', onPress: openForm }}
+        />
+      }
+      isLoading={isLoading}
+      onRefresh={syncNow}
+    />
+  );
+}
