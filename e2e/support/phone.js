@@ -37,7 +37,7 @@ function createPhone(page) {
     async signIn(email) {
       await phone.fill('Work e-mail', email);
       await phone.press('Send me a code');
-      await phone.fill(/code/i, SIGN_IN_CODE);
+      await phone.fill('Six-digit code', SIGN_IN_CODE);
     },
 
     saveScreenshot: (name) =>

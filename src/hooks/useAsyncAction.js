@@ -6,9 +6,9 @@ export function useAsyncAction(action) {
   // State alone would let two taps through within one frame.
   const isRunningRef = useRef(false);
 
-  async function runAction() {
+  async function runAction(...args) {
     if (isRunningRef.current) return;
-    const result = action();
+    const result = action(...args);
     if (typeof result?.then !== 'function') return;
     isRunningRef.current = true;
     setIsRunning(true);

@@ -1,19 +1,28 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSelector } from 'react-redux';
+import { selectSessionStatus } from '../store/slices/sessionSlice';
 import { memberRoutes } from './routes';
+import { deactivatedRoutes, onboardingRoutes, signInRoutes } from './routes/sessionRoutes';
 import { TabNavigator } from './TabNavigator';
 
 const RootStack = createNativeStackNavigator();
 
-function renderRoutes(routes) {
-  return Object.entries(routes).map(([name, component]) => (
-    <RootStack.Screen key={name} name={name} component={component} />
-  ));
-}
+/** Only the routes of the session's status exist, and the first of them opens. */
+const ROUTES_BY_STATUS = {
+  signedOut: signInRoutes,
+  expired: signInRoutes,
+  needsOrganization: onboardingRoutes,
+  deactivated: deactivatedRoutes,
+  signedIn: { Tabs: TabNavigator, ...memberRoutes },
+};
 
 export function RootNavigator() {
+  const status = useSelector(selectSessionStatus);
   return (
     <RootStack.Navigator screenOptions={{ headerShown: false }}>
-      {renderRoutes({ Tabs: TabNavigator, ...memberRoutes })}
+      {Object.entries(ROUTES_BY_STATUS[status]).map(([name, component]) => (
+        <RootStack.Screen key={name} name={name} component={component} />
+      ))}
     </RootStack.Navigator>
   );
 }

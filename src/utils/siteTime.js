@@ -42,3 +42,9 @@ export function formatRelativeTime(instant, timeZone, today) {
   const time = formatTime(instant, timeZone);
   return date === today ? time : `${formatRelativeDate(date, today)}, ${time}`;
 }
+
+/** "New York (America)" for "America/New_York". */
+export function formatTimeZone(timeZone) {
+  const [region, ...places] = timeZone.replaceAll('_', ' ').split('/');
+  return places.length > 0 ? `${places.at(-1)} (${region})` : region;
+}

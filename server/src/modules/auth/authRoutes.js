@@ -1,3 +1,4 @@
+import { CODE_VALIDITY_MINUTES } from '../../../../domain/onboarding.js';
 import {
   getSessionSchema,
   requestCodeSchema,
@@ -5,7 +6,6 @@ import {
   verifyCodeSchema,
 } from './authSchemas.js';
 import { describeAccount, endSession } from './sessionService.js';
-import { CODE_VALIDITY_MINUTES } from './signInCodes.js';
 import { requestCode, verifyCode } from './signInService.js';
 
 export async function authRoutes(app) {

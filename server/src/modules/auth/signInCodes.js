@@ -1,8 +1,8 @@
 import { createHmac, randomInt } from 'node:crypto';
 import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
+import { CODE_LENGTH, CODE_VALIDITY_MINUTES } from '../../../../domain/onboarding.js';
 import { signInCodes } from '../../db/schema/accounts.js';
 
-export const CODE_VALIDITY_MINUTES = 10;
 const MAX_ATTEMPTS = 5;
 
 /** Issues and checks one-time codes. An address has one valid code at a time. */
@@ -13,7 +13,7 @@ export function createSignInCodes({ database, clock, secret }) {
 
   return {
     async issue(email) {
-      const code = String(randomInt(1_000_000)).padStart(6, '0');
+      const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
       const expiresAt = new Date(Date.parse(clock.now()) + CODE_VALIDITY_MINUTES * 60_000);
       const values = {
         codeHash: hashCode(email, code),

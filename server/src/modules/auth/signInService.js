@@ -1,11 +1,10 @@
 import { ApiError } from '../../../../domain/errors.js';
-import { email as emailField } from '../../../../domain/fields.js';
+import { CODE_VALIDITY_MINUTES, SIGN_IN_FIELDS } from '../../../../domain/onboarding.js';
 import { parseValidFields } from '../../../../domain/parseFields.js';
 import { consumeLimit, deleteExpiredLimits } from './accountLimits.js';
 import { startSession } from './sessionService.js';
-import { CODE_VALIDITY_MINUTES } from './signInCodes.js';
 
-const normalizeEmail = (email) => parseValidFields({ email: emailField() }, { email }).email;
+const normalizeEmail = (email) => parseValidFields(SIGN_IN_FIELDS, { email }).email;
 
 const createCodeMail = (email, code) => ({
   to: email,

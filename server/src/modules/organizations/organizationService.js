@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { isInviteExpired } from '../../../../domain/entities/invite.js';
 import { ApiError, assertNoProblems } from '../../../../domain/errors.js';
-import { ACCEPT_INVITE_FIELDS, NEW_ORGANIZATION_FIELDS } from '../../../../domain/onboarding.js';
+import {
+  ACCEPT_INVITE_FIELDS,
+  DEFAULT_SITE_NAME,
+  NEW_ORGANIZATION_FIELDS,
+} from '../../../../domain/onboarding.js';
 import { parseValidFields } from '../../../../domain/parseFields.js';
 import { runTransaction } from '../../db/database.js';
 import { lockUser } from '../auth/sessionQueries.js';
@@ -10,8 +14,6 @@ import { findActiveMemberByUser, findMemberByEmail } from '../members/memberQuer
 import { findTimeZoneProblems } from '../sites/siteHandler.js';
 import { insertCounter } from '../sync/counterQueries.js';
 import { writeRecords } from '../sync/WriteTransaction.js';
-
-const DEFAULT_SITE_NAME = 'Main site';
 
 function runJoinTransaction(services, userId, work) {
   return runTransaction(services.database, async (database) => {

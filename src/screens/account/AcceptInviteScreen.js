@@ -1,0 +1,42 @@
+import { useDispatch } from 'react-redux';
+import { ACCEPT_INVITE_FIELDS } from '../../../domain/onboarding';
+import { parseValidFields } from '../../../domain/parseFields';
+import { DisplayNameField } from '../../components/account/DisplayNameField';
+import { Button, ListGroup, ListRow, Screen } from '../../components/common';
+import { ROLE_DISPLAY } from '../../config/accounts';
+import { useForm } from '../../hooks/useForm';
+import { useFormValues } from '../../hooks/useFormValues';
+import { acceptInvite } from '../../store/sessionThunks';
+
+export function AcceptInviteScreen({ route }) {
+  const { invite } = route.params;
+  const dispatch = useDispatch();
+  const form = useForm({ displayName: 'Enter your name' });
+  const { values, bindField } = useFormValues({
+    inviteId: invite.id,
+    displayName: invite.displayName,
+  });
+  const role = ROLE_DISPLAY[invite.role];
+
+  const submit = () =>
+    form.submit(() => dispatch(acceptInvite(parseValidFields(ACCEPT_INVITE_FIELDS, values))));
+
+  return (
+    <Screen
+      title="Your invite"
+      form={form}
+      footer={<Button title="Accept invite" onPress={submit} />}
+    >
+      <ListGroup>
+        <ListRow
+          icon="business"
+          tone="info"
+          title={invite.organizationName}
+          subtitle={`Invited by ${invite.inviterName}`}
+        />
+        <ListRow icon="person" title={role.label} subtitle={role.description} />
+      </ListGroup>
+      <DisplayNameField {...bindField('displayName')} onSubmitEditing={submit} />
+    </Screen>
+  );
+}
