@@ -13,6 +13,7 @@ export const LIMITS = {
   sitesPerMember: 500,
   itemsPerChecklist: 100,
   inspectionIntervalDays: 3650,
+  itemsPerTaskChecklist: 50,
   photosPerRecord: 5,
   recordLength: 200_000,
   itemsPerPush: 500,

@@ -1,3 +1,4 @@
+import { checklist } from './checklist.js';
 import { checklistTemplate } from './checklistTemplate.js';
 import { controlAction } from './controlAction.js';
 import { equipment } from './equipment.js';
@@ -7,10 +8,13 @@ import { inspection } from './inspection.js';
 import { invite } from './invite.js';
 import { jha } from './jha.js';
 import { member } from './member.js';
+import { notification } from './notification.js';
 import { observation } from './observation.js';
 import { organization } from './organization.js';
 import { riskSnapshot } from './riskSnapshot.js';
+import { safetyTask } from './safetyTask.js';
 import { site } from './site.js';
+import { taskRecurrence } from './taskRecurrence.js';
 
 /** Every synced entity by wire name. An entity comes after those that its table references. */
 export const ENTITIES = {
@@ -29,6 +33,11 @@ export const ENTITIES = {
   observation,
   incident,
   controlAction,
+
+  taskRecurrence,
+  safetyTask,
+  checklist,
+  notification,
 
   riskSnapshot,
 };

@@ -19,6 +19,7 @@ import {
 import { findJhaProblems } from '../jhaProblems.js';
 import { LIMITS } from '../limits.js';
 import { hasPermission } from '../permissions.js';
+import { getTaskCompletionEffects, getTaskLinkIds, taskLinkField } from '../taskLinks.js';
 import { changesOnly, defineEntity } from './defineEntity.js';
 
 export const JHA_STATUSES = ['draft', 'submitted', 'reviewed'];
@@ -64,11 +65,14 @@ export const jha = defineEntity({
     steps: jhaStepsField,
     aiAssessedAt: optional(pastInstant()),
     reviewComment: text(LIMITS.paragraphLength),
+    taskLink: taskLinkField,
   },
   derivedFields: { reviewerId: optional(uuid()), reviewedAt: optional(instant()) },
   immutableFields: ['siteId', 'jobTitle', 'date', 'crew', 'steps', 'aiAssessedAt'],
   authorField: 'authorId',
   acceptsLateReports: true,
+  getRelatedIds: getTaskLinkIds,
+  getEffects: getTaskCompletionEffects,
   isDraft,
   getAudience: (record) =>
     isDraft(record)

@@ -1,5 +1,6 @@
 import { coordinateFields, oneOf, photoKeys, reference, text } from '../fields.js';
 import { LIMITS } from '../limits.js';
+import { getTaskCompletionEffects, getTaskLinkIds, taskLinkField } from '../taskLinks.js';
 import { changesOnly, defineEntity } from './defineEntity.js';
 
 export const OBSERVATION_KINDS = ['safe', 'at_risk'];
@@ -25,9 +26,12 @@ export const observation = defineEntity({
     note: text(LIMITS.paragraphLength),
     photoKeys: photoKeys(),
     ...coordinateFields(),
+    taskLink: taskLinkField,
   },
   authorField: 'authorId',
   acceptsLateReports: true,
+  getRelatedIds: getTaskLinkIds,
+  getEffects: getTaskCompletionEffects,
   isClosed: () => true,
   canWrite: (change) =>
     !change.previous ||

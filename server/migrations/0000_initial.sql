@@ -5,8 +5,11 @@ CREATE TYPE "public"."hazard_status" AS ENUM('open', 'controlled', 'closed');-->
 CREATE TYPE "public"."incident_status" AS ENUM('open', 'investigating', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."incident_type" AS ENUM('injury', 'near_miss', 'property', 'environmental');--> statement-breakpoint
 CREATE TYPE "public"."jha_status" AS ENUM('draft', 'submitted', 'reviewed');--> statement-breakpoint
+CREATE TYPE "public"."device_platform" AS ENUM('android', 'ios');--> statement-breakpoint
 CREATE TYPE "public"."observation_kind" AS ENUM('safe', 'at_risk');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('worker', 'supervisor', 'admin');--> statement-breakpoint
+CREATE TYPE "public"."task_status" AS ENUM('pending', 'done');--> statement-breakpoint
+CREATE TYPE "public"."task_type" AS ENUM('jha', 'inspection', 'observation', 'checklist');--> statement-breakpoint
 CREATE TABLE "rate_limit_counters" (
 	"key" text PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,
@@ -181,7 +184,31 @@ CREATE TABLE "jhas" (
 	"review_comment" text NOT NULL,
 	"reviewer_id" uuid,
 	"reviewed_at" timestamp(3) with time zone,
+	"task_link" jsonb,
 	CONSTRAINT "jhas_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"token" text PRIMARY KEY NOT NULL,
+	"platform" "device_platform" NOT NULL,
+	"session_id" uuid NOT NULL,
+	CONSTRAINT "devices_session_unique" UNIQUE("session_id")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"org_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"received_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"updated_by" uuid,
+	"recipient_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"target_entity" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"read" boolean NOT NULL,
+	CONSTRAINT "notifications_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "observations" (
@@ -199,6 +226,7 @@ CREATE TABLE "observations" (
 	"photo_keys" uuid[] NOT NULL,
 	"lat" double precision,
 	"lng" double precision,
+	"task_link" jsonb,
 	CONSTRAINT "observations_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint
@@ -312,13 +340,77 @@ CREATE TABLE "sync_counters" (
 	"scores_expire_at" timestamp(3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "checklists" (
+	"org_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"received_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"updated_by" uuid,
+	"site_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"items" jsonb NOT NULL,
+	"note" text NOT NULL,
+	"task_link" jsonb,
+	CONSTRAINT "checklists_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "safety_tasks" (
+	"org_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"received_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"updated_by" uuid,
+	"site_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"type" "task_type" NOT NULL,
+	"assignee_id" uuid,
+	"weekday" smallint NOT NULL,
+	"equipment_id" uuid,
+	"checklist_items" jsonb NOT NULL,
+	"week_start" date NOT NULL,
+	"due_date" date NOT NULL,
+	"repeat_weekly" boolean NOT NULL,
+	"recurrence_id" uuid,
+	"status" "task_status" NOT NULL,
+	"linked_record_id" uuid,
+	"completed_at" timestamp(3) with time zone,
+	"completed_by" uuid,
+	CONSTRAINT "safety_tasks_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "task_recurrences" (
+	"org_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"received_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"updated_by" uuid,
+	"site_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"type" "task_type" NOT NULL,
+	"assignee_id" uuid,
+	"weekday" smallint NOT NULL,
+	"equipment_id" uuid,
+	"checklist_items" jsonb NOT NULL,
+	"next_week_start" date NOT NULL,
+	"end_week_start" date,
+	CONSTRAINT "task_recurrences_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "equipment" ADD CONSTRAINT "equipment_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hazards" ADD CONSTRAINT "hazards_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jhas" ADD CONSTRAINT "jhas_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "observations" ADD CONSTRAINT "observations_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "risk_snapshots" ADD CONSTRAINT "risk_snapshots_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklists" ADD CONSTRAINT "checklists_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "safety_tasks" ADD CONSTRAINT "safety_tasks_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_recurrences" ADD CONSTRAINT "task_recurrences_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_organization_index" ON "audit_entries" USING btree ("org_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "equipment_tag_index" ON "equipment" USING btree ("org_id","tag_key");--> statement-breakpoint
@@ -332,4 +424,6 @@ CREATE UNIQUE INDEX "members_active_user_index" ON "members" USING btree ("user_
 CREATE UNIQUE INDEX "members_email_index" ON "members" USING btree ("org_id","email");--> statement-breakpoint
 CREATE UNIQUE INDEX "risk_snapshots_date_index" ON "risk_snapshots" USING btree ("org_id","site_id","date");--> statement-breakpoint
 CREATE INDEX "change_feed_version_index" ON "change_feed" USING btree ("org_id","version");--> statement-breakpoint
-CREATE INDEX "change_feed_parent_index" ON "change_feed" USING btree ("org_id","parent_id") WHERE "change_feed"."parent_id" is not null;
+CREATE INDEX "change_feed_parent_index" ON "change_feed" USING btree ("org_id","parent_id") WHERE "change_feed"."parent_id" is not null;--> statement-breakpoint
+CREATE INDEX "safety_tasks_due_date_index" ON "safety_tasks" USING btree ("org_id","due_date");--> statement-breakpoint
+CREATE INDEX "task_recurrences_next_week_index" ON "task_recurrences" USING btree ("next_week_start");

@@ -1,10 +1,12 @@
 import { deleteExpiredSignInData } from '../modules/auth/signInService.js';
 import { sendInviteMail } from '../modules/members/inviteMail.js';
 import { refreshExpiredScores } from '../modules/scores/scoreService.js';
+import { generateWeeklyTasks } from '../modules/tasks/taskService.js';
 
 /** Every job by name. A task is `(services, payload) => Promise`; throwing retries it. */
 export const TASKS = {
   deleteExpiredSignInData,
+  generateWeeklyTasks,
   refreshExpiredScores,
   sendInviteMail,
 };
@@ -12,5 +14,6 @@ export const TASKS = {
 /** Crontab schedules in UTC. Replicas share them, so each run happens once. */
 export const SCHEDULES = {
   deleteExpiredSignInData: '17 * * * *',
+  generateWeeklyTasks: '*/15 * * * *',
   refreshExpiredScores: '*/15 * * * *',
 };

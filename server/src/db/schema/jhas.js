@@ -19,6 +19,7 @@ export const jhas = defineRecordTable(
     reviewComment: text().notNull(),
     reviewerId: uuid(),
     reviewedAt: instant(),
+    taskLink: jsonb(),
   },
   (table) => [
     defineReference('jhas_site_fk', table, 'siteId', sites),

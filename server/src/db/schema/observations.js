@@ -1,4 +1,4 @@
-import { doublePrecision, index, pgEnum, text, uuid } from 'drizzle-orm/pg-core';
+import { doublePrecision, index, jsonb, pgEnum, text, uuid } from 'drizzle-orm/pg-core';
 import { OBSERVATION_KINDS } from '../../../../domain/entities/observation.js';
 import { defineRecordTable, defineReference } from '../columns.js';
 import { sites } from './organizations.js';
@@ -16,6 +16,7 @@ export const observations = defineRecordTable(
     photoKeys: uuid().array().notNull(),
     lat: doublePrecision(),
     lng: doublePrecision(),
+    taskLink: jsonb(),
   },
   (table) => [
     defineReference('observations_site_fk', table, 'siteId', sites),

@@ -2,9 +2,11 @@ import { checklistTemplates, inspections } from '../../db/schema/equipment.js';
 import { controlActions, hazards } from '../../db/schema/hazards.js';
 import { incidents } from '../../db/schema/incidents.js';
 import { jhas } from '../../db/schema/jhas.js';
+import { notifications } from '../../db/schema/notifications.js';
 import { observations } from '../../db/schema/observations.js';
 import { organizations } from '../../db/schema/organizations.js';
 import { riskSnapshots } from '../../db/schema/riskSnapshots.js';
+import { checklists, safetyTasks, taskRecurrences } from '../../db/schema/tasks.js';
 import { auditChanges } from '../audit/auditListener.js';
 import { equipmentHandler } from '../equipment/equipmentHandler.js';
 import { inviteHandler } from '../members/inviteHandler.js';
@@ -36,6 +38,11 @@ export const HANDLERS = {
   observation: { table: observations },
   incident: { table: incidents },
   controlAction: { table: controlActions },
+
+  taskRecurrence: { table: taskRecurrences },
+  safetyTask: { table: safetyTasks },
+  checklist: { table: checklists },
+  notification: { table: notifications },
 
   riskSnapshot: { table: riskSnapshots },
 };
