@@ -17,14 +17,18 @@ export function assertNoRejectedDependency(item, rejectedRecordIds) {
  * @param {object} store `{ member, getRecord(entity, id), getVersion(entity, id) }`
  */
 export function createItemResult(item, error, { member, getRecord, getVersion }) {
-  const result = error
-    ? { id: item.id, status: error.status, error: error.toJSON() }
-    : { id: item.id, status: 200 };
-  if (error && error.code !== 'conflict') return result;
-  const record = getRecord(item.entity, item.recordId);
-  const isVisible = record !== null && canSeeRecord(member, item.entity, record, getRecord);
-  const version = getVersion(item.entity, item.recordId);
-  return { ...result, version, record: isVisible ? record : null };
+  const { id, entity, recordId } = item;
+  if (error && error.code !== 'conflict')
+    return { id, status: error.status, error: error.toJSON() };
+  const record = getRecord(entity, recordId);
+  const isVisible = record !== null && canSeeRecord(member, entity, record, getRecord);
+  return {
+    id,
+    status: error?.status ?? 200,
+    version: getVersion(entity, recordId),
+    record: isVisible ? record : null,
+    error: error?.toJSON(),
+  };
 }
 
 export const getPushStatus = (results) =>

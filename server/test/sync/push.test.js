@@ -172,3 +172,14 @@ test('refuses a batch of more than 500 items', async () => {
 
   assert.deepEqual([status, body.code], [400, 'invalid_request']);
 });
+
+test('checks a rejected item again when it is retried', async () => {
+  const { admin, worker, otherSite } = await createTeam(server);
+  const item = buildCreation('hazard', buildHazard(otherSite));
+  await worker.push(item);
+  await admin.update('member', worker.member, { siteIds: null });
+
+  const { record } = await worker.push(item);
+
+  assert.equal(record.id, item.recordId);
+});

@@ -3,9 +3,29 @@ import { selectFeedRows } from './feedQueries.js';
 
 const toKey = (entity, id) => `${entity}:${id}`;
 
-function toEntry({ entity, id, version, record, parentId, isClosed, ...audience }) {
-  return { entity, id, version, record: JSON.parse(record), parentId, isClosed, audience };
-}
+const toEntry = (row) => ({
+  entity: row.entity,
+  id: row.id,
+  version: row.version,
+  record: JSON.parse(row.record),
+  parentId: row.parentId,
+  audience: { siteId: row.siteId, minimumRole: row.minimumRole, memberIds: row.memberIds },
+  isClosed: row.isClosed,
+});
+
+export const toFeedRow = (entry, orgId, now) => ({
+  orgId,
+  entity: entry.entity,
+  recordId: entry.id,
+  version: entry.version,
+  record: entry.record && JSON.stringify(entry.record),
+  parentId: entry.parentId,
+  siteId: entry.audience.siteId,
+  minimumRole: entry.audience.minimumRole,
+  memberIds: entry.audience.memberIds,
+  isClosed: entry.isClosed,
+  updatedAt: entry.record?.updatedAt ?? now,
+});
 
 /**
  * The records that one transaction has read or written. The domain rules read records

@@ -7,7 +7,7 @@ import { resyncMembersWhoLostAccess } from '../members/memberAccess.js';
 import { lockCounter, updateCounter } from './counterQueries.js';
 import { selectChildren, upsertFeedRows } from './feedQueries.js';
 import { CHANGE_LISTENERS, HANDLERS } from './handlers.js';
-import { RecordCache } from './RecordCache.js';
+import { RecordCache, toFeedRow } from './RecordCache.js';
 import { deleteRecords, upsertRecords } from './recordQueries.js';
 
 /**
@@ -77,8 +77,9 @@ class WriteTransaction {
   #stageRecord(entity, id, record) {
     const before = this.#cache.getEntry(entity, id);
     // A deletion keeps the record's last audience, so that those phones receive it.
-    const scope = record ? this.#getScope(entity, record) : before;
-    const after = { ...scope, entity, id, record, version: ++this.counter.version };
+    const { parentId, audience, isClosed } = record ? this.#getScope(entity, record) : before;
+    const version = ++this.counter.version;
+    const after = { entity, id, version, record, parentId, audience, isClosed };
     this.#cache.setEntry(after);
     this.#stagedEntries.set(`${entity}:${id}`, after);
 
@@ -102,14 +103,7 @@ class WriteTransaction {
       if (deletedIds.length > 0) await deleteRecords(database, table, orgId, deletedIds);
       if (records.length > 0) await upsertRecords(database, entity, table, records);
     }
-    const feedRows = entries.map(({ id, record, audience, ...columns }) => ({
-      ...columns,
-      ...audience,
-      orgId,
-      recordId: id,
-      record: record && JSON.stringify(record),
-      updatedAt: record?.updatedAt ?? this.now,
-    }));
+    const feedRows = entries.map((entry) => toFeedRow(entry, orgId, this.now));
     await upsertFeedRows(database, feedRows);
   }
 

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { prepareStatement } from '../../db/database.js';
-import { pushReceipts, syncCounters } from '../../db/schema/sync.js';
+import { syncCounters } from '../../db/schema/sync.js';
 
 const { placeholder } = sql;
 
@@ -28,17 +28,4 @@ export const updateCounter = prepareStatement(
       set version = ${placeholder('version')}, stale_site_ids = ${placeholder('staleSiteIds')},
         scores_expire_at = ${placeholder('scoresExpireAt')}
       where org_id = ${placeholder('orgId')}`,
-);
-
-export const selectReceipts = prepareStatement(
-  'select_receipts',
-  sql`select item_id as "itemId" from ${pushReceipts}
-      where org_id = ${placeholder('orgId')} and member_id = ${placeholder('memberId')}
-        and item_id = any(${placeholder('itemIds')})`,
-);
-
-export const insertReceipts = prepareStatement(
-  'insert_receipts',
-  sql`insert into ${pushReceipts} (org_id, member_id, item_id)
-      select ${placeholder('orgId')}, ${placeholder('memberId')}, unnest(${placeholder('itemIds')}::uuid[])`,
 );

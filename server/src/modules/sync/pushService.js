@@ -5,8 +5,8 @@ import {
   assertNoRejectedDependency,
   createItemResult,
 } from '../../../../domain/sync/pushResults.js';
-import { insertReceipts, selectReceipts } from './counterQueries.js';
 import { HANDLERS } from './handlers.js';
+import { deleteReceipts, insertReceipts } from './receiptQueries.js';
 import { runWriteTransaction } from './WriteTransaction.js';
 
 const getItemRecordIds = (item) => [item.recordId, ...getReferencedIds(item.entity, item.payload)];
@@ -38,22 +38,22 @@ async function applyItems(transaction, memberId, items) {
   }
 
   const itemIds = items.map(({ id }) => id);
-  const receipts = await selectReceipts(database, { orgId, memberId, itemIds });
-  const replayedItemIds = new Set(receipts.map(({ itemId }) => itemId));
-  const appliedItemIds = new Set();
+  const newReceipts = await insertReceipts(database, { orgId, memberId, itemIds });
+  const unappliedItemIds = new Set(newReceipts.map(({ itemId }) => itemId));
   const rejectedRecordIds = new Set();
   const results = [];
   for (const item of items) {
-    let error = null;
-    if (!replayedItemIds.has(item.id) && !appliedItemIds.has(item.id)) {
-      error = await stageItem(transaction, memberId, item, rejectedRecordIds);
-      if (!error) appliedItemIds.add(item.id);
-      else if (error.code !== 'conflict') rejectedRecordIds.add(item.recordId);
-    }
+    const isReplay = !unappliedItemIds.has(item.id);
+    const error = isReplay ? null : await stageItem(transaction, memberId, item, rejectedRecordIds);
+    if (!error) unappliedItemIds.delete(item.id);
+    else if (error.code !== 'conflict') rejectedRecordIds.add(item.recordId);
     results.push(createItemResult(item, error, createStore(transaction, memberId)));
   }
 
-  await insertReceipts(database, { orgId, memberId, itemIds: [...appliedItemIds] });
+  // Only a success keeps its receipt, so that a rejected item is checked again on its next attempt.
+  if (unappliedItemIds.size > 0) {
+    await deleteReceipts(database, { orgId, memberId, itemIds: [...unappliedItemIds] });
+  }
   return results;
 }
 
