@@ -6,7 +6,7 @@ export const equipmentHandler = {
   table: equipment,
 
   async verify({ previous, next }, transaction) {
-    if (previous?.tagKey === next.tagKey) return;
+    if (!next || previous?.tagKey === next.tagKey) return;
     const { database, orgId } = transaction;
     await transaction.flush();
     const holders = await selectEquipmentByTags(database, orgId, [next.tagKey]);
