@@ -7,6 +7,8 @@ import { incident } from './incident.js';
 import { inspection } from './inspection.js';
 import { invite } from './invite.js';
 import { jha } from './jha.js';
+import { jhaSignature } from './jhaSignature.js';
+import { jhaTemplate } from './jhaTemplate.js';
 import { member } from './member.js';
 import { notification } from './notification.js';
 import { observation } from './observation.js';
@@ -28,6 +30,8 @@ export const ENTITIES = {
   checklistTemplate,
 
   jha,
+  jhaSignature,
+  jhaTemplate,
 
   hazard,
   observation,

@@ -166,6 +166,34 @@ CREATE TABLE "incidents" (
 	CONSTRAINT "incidents_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "jha_signatures" (
+	"org_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"received_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"updated_by" uuid,
+	"jha_id" uuid NOT NULL,
+	"member_id" uuid,
+	"name" text NOT NULL,
+	"signed_at" timestamp(3) with time zone NOT NULL,
+	"signed_in_member_id" uuid NOT NULL,
+	CONSTRAINT "jha_signatures_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "jha_templates" (
+	"org_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"received_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"updated_by" uuid,
+	"author_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"steps" jsonb NOT NULL,
+	CONSTRAINT "jha_templates_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "jhas" (
 	"org_id" uuid NOT NULL,
 	"id" uuid NOT NULL,

@@ -57,6 +57,8 @@ const ENTITY_DISPLAY = {
     detailRoute: 'JhaDetail',
     editRoute: 'JhaForm',
   },
+  jhaSignature: { label: 'JHA signature', icon: 'create' },
+  jhaTemplate: { label: 'JHA template', icon: 'copy' },
 
   member: { label: 'Member', icon: 'person', getTitle: (record) => record.displayName },
 

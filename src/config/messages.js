@@ -32,6 +32,7 @@ export const ERROR_MESSAGES = {
 
 /** A message is text, or a function of the problem. */
 const PROBLEM_MESSAGES = {
+  already_signed: 'This person has already signed',
   answer_required: 'Choose Pass, Fail or N/A',
   failure_note_required: 'Say what is wrong',
   hazard_needs_control: 'Each hazard needs a control',

@@ -4,6 +4,7 @@ import { organizations } from '../../src/db/schema/organizations.js';
 import { refreshScores } from '../../src/modules/scores/scoreService.js';
 import { pushItems } from '../../src/modules/sync/pushService.js';
 import { addDemoHazards } from './hazards.js';
+import { addDemoJhas } from './jhas.js';
 import { createDemoOrganization } from './organization.js';
 import { Timeline } from './Timeline.js';
 
@@ -12,6 +13,7 @@ const HISTORY_DAY_COUNT = 84;
 /** Each function adds one feature's events to the timeline. */
 const FEATURE_SEEDS = [
   // Planning
+  addDemoJhas,
 
   // Reports
   addDemoHazards,

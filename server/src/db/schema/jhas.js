@@ -26,3 +26,17 @@ export const jhas = defineRecordTable(
     index('jhas_date_index').on(table.orgId, table.date),
   ],
 );
+
+export const jhaSignatures = defineRecordTable('jha_signatures', {
+  jhaId: uuid().notNull(),
+  memberId: uuid(),
+  name: text().notNull(),
+  signedAt: instant().notNull(),
+  signedInMemberId: uuid().notNull(),
+});
+
+export const jhaTemplates = defineRecordTable('jha_templates', {
+  authorId: uuid().notNull(),
+  name: text().notNull(),
+  steps: jsonb().notNull(),
+});

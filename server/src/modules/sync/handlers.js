@@ -1,7 +1,7 @@
 import { checklistTemplates, inspections } from '../../db/schema/equipment.js';
 import { controlActions, hazards } from '../../db/schema/hazards.js';
 import { incidents } from '../../db/schema/incidents.js';
-import { jhas } from '../../db/schema/jhas.js';
+import { jhas, jhaSignatures, jhaTemplates } from '../../db/schema/jhas.js';
 import { notifications } from '../../db/schema/notifications.js';
 import { observations } from '../../db/schema/observations.js';
 import { organizations } from '../../db/schema/organizations.js';
@@ -33,6 +33,8 @@ export const HANDLERS = {
   checklistTemplate: { table: checklistTemplates },
 
   jha: { table: jhas },
+  jhaSignature: { table: jhaSignatures },
+  jhaTemplate: { table: jhaTemplates },
 
   hazard: { table: hazards },
   observation: { table: observations },
