@@ -58,6 +58,10 @@ const selectOverlay = createSelector(
 export const selectRecord = (state, entity, id) =>
   getProjectedRecord(selectTables(state), selectOverlay(state), entity, id);
 
+/** Like `selectRecord`, but also returns a record whose deletion has not been sent. */
+export const selectLastKnownRecord = (state, entity, id) =>
+  selectRecord(state, entity, id) ?? selectTables(state)[entity]?.[id] ?? null;
+
 /** Returns an entity's records, unsorted. The array changes only when one of them may have. */
 export const selectRecords = createSelector(
   [

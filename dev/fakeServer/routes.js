@@ -1,0 +1,13 @@
+import { accountRoutes } from './accountRoutes.js';
+import { syncRoutes } from './syncRoutes.js';
+
+/**
+ * Routes by "METHOD /path", where `:name` matches one segment. `access` is `member` (the default),
+ * `user` or `public`. `handle(request, server)` returns the body or throws an ApiError; `request`
+ * is `{ member, email, token, body, query, params, reply }`.
+ */
+export const ROUTES = {
+  'GET /health': { access: 'public', handle: () => ({ status: 'ok' }) },
+  ...accountRoutes,
+  ...syncRoutes,
+};

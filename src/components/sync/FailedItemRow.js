@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { getEntityDisplay } from '../../config/entities';
+import { getErrorMessage } from '../../config/messages';
+import { showErrorToast } from '../../hooks/useForm';
+import { useRecord } from '../../hooks/useRecords';
+import { discardItem, retryItem } from '../../store/slices/syncSlice';
+import { spacing } from '../../theme';
+import { Badge, ConfirmDialog, Row, StripeRow, TextLink, Touchable } from '../common';
+import { useEntryTitle } from './useEntryTitle';
+import { WrittenValuesSheet } from './WrittenValuesSheet';
+
+const RETRY_LABEL = 'Failed, tap to retry';
+
+export function FailedItemRow({ entry: item }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const title = useEntryTitle(item);
+  const record = useRecord(item.entity, item.recordId);
+  const [openDialog, setOpenDialog] = useState(null);
+  const { editRoute } = getEntityDisplay(item.entity);
+  const closeDialog = () => setOpenDialog(null);
+
+  function discard() {
+    closeDialog();
+    return dispatch(discardItem(item)).catch(showErrorToast);
+  }
+
+  return (
+    <StripeRow
+      tone="danger"
+      title={title}
+      subtitle={getErrorMessage(item.lastError)}
+      onPress={item.op === 'upsert' ? () => setOpenDialog('values') : undefined}
+    >
+      <Row justify="space-between" wrap>
+        <Touchable
+          label={RETRY_LABEL}
+          onPress={() => dispatch(retryItem(item)).catch(showErrorToast)}
+          style={styles.retry}
+        >
+          <Badge tone="danger" icon="refresh" label={RETRY_LABEL} />
+        </Touchable>
+        <Row gap="md">
+          {editRoute !== undefined && record !== null && (
+            <TextLink
+              title="Edit"
+              onPress={() => navigation.navigate(editRoute, { id: item.recordId })}
+            />
+          )}
+          <TextLink title="Discard" tone="danger" onPress={() => setOpenDialog('discard')} />
+        </Row>
+      </Row>
+      {openDialog === 'values' && <WrittenValuesSheet entry={item} onClose={closeDialog} />}
+      {openDialog === 'discard' && (
+        <ConfirmDialog
+          isDestructive
+          title="Discard this change?"
+          message={`"${title}" was never sent, and you can't get it back.`}
+          confirmTitle="Discard change"
+          cancelTitle="Keep"
+          onConfirm={discard}
+          onCancel={closeDialog}
+        />
+      )}
+    </StripeRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  retry: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    marginVertical: -spacing.gap,
+  },
+});

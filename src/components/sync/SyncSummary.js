@@ -1,0 +1,55 @@
+import { getErrorMessage } from '../../config/messages';
+import { useSiteDate, useSiteTimeZone } from '../../hooks/useSites';
+import { useSyncNow, useSyncStatus } from '../../hooks/useSync';
+import { formatRelativeTime } from '../../utils/siteTime';
+import { Banner, Button, Card, IconTile, Row, Stack, Text } from '../common';
+import { describeSyncStatus } from './describeSyncStatus';
+
+export function SyncSummary() {
+  const status = useSyncStatus();
+  const syncNow = useSyncNow();
+  const timeZone = useSiteTimeZone();
+  const today = useSiteDate();
+  const { label, icon, tone } = describeSyncStatus(status);
+  const hasUnsentWork = status.pendingCount + status.failedCount > 0;
+  const lastSyncText = status.lastSyncedAt
+    ? `Last sync: ${formatRelativeTime(status.lastSyncedAt, timeZone, today)}.`
+    : 'Not synced yet.';
+
+  return (
+    <Stack>
+      <Card>
+        <Row gap="md">
+          <IconTile icon={icon} tone={tone} />
+          <Stack flex gap="xxs" aria-live="polite">
+            <Text variant="heading">{label}</Text>
+            <Text variant="secondary">
+              {hasUnsentWork ? `Saved on this phone. ${lastSyncText}` : lastSyncText}
+            </Text>
+          </Stack>
+        </Row>
+        <Button variant="secondary" icon="sync" title="Sync now" onPress={syncNow} />
+        {status.errorCode !== null && (
+          <Text variant="secondary" align="center">
+            {getErrorMessage({ code: status.errorCode })}
+          </Text>
+        )}
+      </Card>
+      {status.isClockWrong && (
+        <Banner
+          tone="warning"
+          icon="time"
+          title="This phone's clock is wrong"
+          message="Your records may show the wrong time. Turn on automatic date and time in Settings."
+        />
+      )}
+      {status.isStorageFailing && (
+        <Banner
+          tone="warning"
+          title="This phone is out of space"
+          message="New work may not save, and some records won't open offline. Free up some space."
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,3 @@
+import { SyncScreen } from '../../screens/sync/SyncScreen';
+
+export const syncRoutes = { Sync: SyncScreen };

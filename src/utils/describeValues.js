@@ -1,0 +1,70 @@
+/** Turns a record's values into text for the user, from the entity's field declarations. */
+import { ENTITIES } from '../../domain/entities';
+import { getRecordTitle } from '../config/entities';
+import { formatDate, formatDateTime } from './siteTime';
+
+const EMPTY_TEXT = 'None';
+const FIELD_LABELS = {
+  aiAssessedAt: 'AI assessment',
+  lat: 'Latitude',
+  lng: 'Longitude',
+  photoKeys: 'Photos',
+};
+// Bookkeeping inside a step or a crew entry.
+const HIDDEN_PROPERTIES = ['id', 'order', 'aiSuggested', 'memberId', 'signedInMemberId'];
+
+const isEmptyValue = (value) => value === null || value === undefined || value.length === 0;
+
+/** "controlPlan" becomes "Control plan", "near_miss" "Near miss" and "siteIds" "Sites". */
+function toWords(identifier) {
+  const words = identifier
+    .replace(/Id(s?)$/, '$1')
+    .replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`)
+    .replace(/_/g, ' ');
+  return words[0].toUpperCase() + words.slice(1);
+}
+
+const getLabel = (name) => FIELD_LABELS[name] ?? toWords(name);
+
+function formatObject({ properties }, value, context) {
+  return Object.entries(properties)
+    .filter(([name]) => !HIDDEN_PROPERTIES.includes(name) && !isEmptyValue(value[name]))
+    .map(([name, field]) => {
+      const text = formatValue(field, value[name], context);
+      return field.items?.type === 'object' ? text : `${getLabel(name)}: ${text}`;
+    })
+    .join('\n');
+}
+
+function formatList({ items }, values, context) {
+  if (items.format === 'uuid' && !items['x-entity']) return String(values.length);
+  const separator = items.type === 'object' ? '\n\n' : '; ';
+  return values.map((value) => formatValue(items, value, context)).join(separator);
+}
+
+function formatValue(field, value, context) {
+  if (isEmptyValue(value)) return EMPTY_TEXT;
+  const entity = field['x-entity'];
+  if (entity) return getRecordTitle(entity, context.getRecord(entity, value));
+  if (field.type === 'array') return formatList(field, value, context);
+  if (field.type === 'object') return formatObject(field, value, context);
+  if (field.type === 'boolean') return value ? 'Yes' : 'No';
+  if (field.format === 'date') return formatDate(value);
+  if (field.format === 'date-time') return formatDateTime(value, context.timeZone);
+  return field.enum ? toWords(String(value)) : String(value);
+}
+
+/**
+ * Returns `{ name, label, text, isEmpty }` for each writable field of `entity` that is in `values`.
+ *
+ * @param {object} context `{ timeZone, getRecord(entity, id) }`
+ */
+export const describeValues = (entity, values, context) =>
+  Object.entries(ENTITIES[entity].fields)
+    .filter(([name]) => name in values)
+    .map(([name, field]) => ({
+      name,
+      label: getLabel(name),
+      text: formatValue(field, values[name], context),
+      isEmpty: isEmptyValue(values[name]),
+    }));
