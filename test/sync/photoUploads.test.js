@@ -1,0 +1,62 @@
+import { createRecord } from '../../src/store/slices/recordsSlice';
+import { selectNotices, selectOutboxItems } from '../../src/store/slices/syncSlice';
+import { buildHazard, buildIncident } from '../support/builders';
+import { startPhone } from '../support/createPhone';
+import { createTeam } from '../support/createTeam';
+import { createId, getTitles } from './support';
+
+const PHOTO_KEYS = [createId(), createId()];
+
+const uploadForever = () => new Promise(() => {});
+
+let team;
+
+beforeEach(() => {
+  team = createTeam();
+});
+
+const saveHazard = (phone, values) =>
+  phone.dispatch(createRecord('hazard', createId(), buildHazard(team.site, values)));
+
+test('a slow upload holds back its own record and no other', async () => {
+  const phone = await startPhone(team, team.worker, { uploadPhoto: uploadForever });
+
+  await saveHazard(phone, { title: 'With photos', photoKeys: PHOTO_KEYS });
+  await saveHazard(phone, { title: 'Without' });
+
+  expect(getTitles(team.getRecords('hazard'))).toEqual(['Without']);
+});
+
+test("an incident's text is sent while its photos are still uploading", async () => {
+  const phone = await startPhone(team, team.worker, { uploadPhoto: uploadForever });
+  const values = buildIncident(team.site, { photoKeys: PHOTO_KEYS });
+
+  await phone.dispatch(
+    createRecord('incident', createId(), values, { sendsPhotosSeparately: true }),
+  );
+
+  expect(team.getRecords('incident')).toMatchObject([{ photoKeys: [] }]);
+  expect(phone.getRecords('incident')).toMatchObject([{ photoKeys: PHOTO_KEYS }]);
+});
+
+test('an upload without a connection uses no attempt and is tried at the next sync', async () => {
+  const uploadPhoto = jest.fn().mockRejectedValue({ code: 'network_unavailable' });
+  const phone = await startPhone(team, team.worker, { uploadPhoto });
+  await saveHazard(phone, { photoKeys: PHOTO_KEYS });
+  expect(phone.select(selectOutboxItems)).toMatchObject([{ attempts: 0 }]);
+  uploadPhoto.mockResolvedValue('uploaded');
+
+  await phone.sync();
+
+  expect(team.getRecords('hazard')).toMatchObject([{ photoKeys: PHOTO_KEYS }]);
+});
+
+test('a record is sent without a missing photo, and the user is told', async () => {
+  const uploadPhoto = async (_api, key) => (key === PHOTO_KEYS[0] ? 'missing' : 'uploaded');
+  const phone = await startPhone(team, team.worker, { uploadPhoto });
+
+  await saveHazard(phone, { photoKeys: PHOTO_KEYS });
+
+  expect(team.getRecords('hazard')).toMatchObject([{ photoKeys: [PHOTO_KEYS[1]] }]);
+  expect(phone.select(selectNotices)).toMatchObject([{ kind: 'photo_missing' }]);
+});
