@@ -15,6 +15,7 @@ export const ERROR_STATUSES = {
   validation_failed: 422,
   record_not_found: 422,
   dependency_rejected: 422,
+  photo_not_uploaded: 422,
   rate_limited: 429,
   internal_error: 500,
   mail_unavailable: 503,

@@ -15,6 +15,8 @@ export const LIMITS = {
   inspectionIntervalDays: 3650,
   itemsPerTaskChecklist: 50,
   photosPerRecord: 5,
+  photoBytes: 10 * 1024 * 1024,
+  photoPixels: 50_000_000,
   recordLength: 200_000,
   itemsPerPush: 500,
   pushBytes: 5 * 1024 * 1024,

@@ -5,6 +5,7 @@ import { equipment } from './equipment.js';
 import { hazard } from './hazard.js';
 import { incident } from './incident.js';
 import { inspection } from './inspection.js';
+import { investigationNote } from './investigationNote.js';
 import { invite } from './invite.js';
 import { jha } from './jha.js';
 import { jhaSignature } from './jhaSignature.js';
@@ -36,6 +37,7 @@ export const ENTITIES = {
   hazard,
   observation,
   incident,
+  investigationNote,
   controlAction,
 
   taskRecurrence,

@@ -163,7 +163,25 @@ CREATE TABLE "incidents" (
 	"description" text NOT NULL,
 	"photo_keys" uuid[] NOT NULL,
 	"status" "incident_status" NOT NULL,
+	"severe_outcomes" text[],
+	"causes" text[] NOT NULL,
+	"cause_summary" text NOT NULL,
+	"jha_id" uuid,
+	"history" jsonb NOT NULL,
 	CONSTRAINT "incidents_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "investigation_notes" (
+	"org_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"received_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"updated_by" uuid,
+	"incident_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	CONSTRAINT "investigation_notes_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "jha_signatures" (
@@ -214,6 +232,24 @@ CREATE TABLE "jhas" (
 	"reviewed_at" timestamp(3) with time zone,
 	"task_link" jsonb,
 	CONSTRAINT "jhas_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "photo_attachments" (
+	"org_id" uuid NOT NULL,
+	"key" uuid NOT NULL,
+	"record_id" uuid NOT NULL,
+	"entity" text NOT NULL,
+	CONSTRAINT "photo_attachments_org_id_key_record_id_entity_pk" PRIMARY KEY("org_id","key","record_id","entity")
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"org_id" uuid NOT NULL,
+	"key" uuid NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"file_id" uuid NOT NULL,
+	"was_attached" boolean DEFAULT false NOT NULL,
+	"last_used_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "photos_org_id_key_pk" PRIMARY KEY("org_id","key")
 );
 --> statement-breakpoint
 CREATE TABLE "devices" (
@@ -433,6 +469,7 @@ ALTER TABLE "equipment" ADD CONSTRAINT "equipment_site_fk" FOREIGN KEY ("org_id"
 ALTER TABLE "hazards" ADD CONSTRAINT "hazards_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jhas" ADD CONSTRAINT "jhas_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photo_attachments" ADD CONSTRAINT "photo_attachments_photo_fk" FOREIGN KEY ("org_id","key") REFERENCES "public"."photos"("org_id","key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "observations" ADD CONSTRAINT "observations_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "risk_snapshots" ADD CONSTRAINT "risk_snapshots_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -14,6 +14,8 @@ const SERVER_VARIABLES = {
   TRUSTED_PROXIES: Type.Optional(Type.String()),
   REQUESTS_PER_MINUTE: Type.Integer({ minimum: 1, default: 1200 }),
 
+  MEDIA_DIRECTORY: Type.String({ minLength: 1 }),
+
   SIGN_IN_CODE_SECRET: Type.String({ minLength: 32 }),
   SMTP_URL: Type.String({ pattern: '^smtps?://' }),
   MAIL_FROM: Type.String({ minLength: 3 }),

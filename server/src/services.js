@@ -1,3 +1,4 @@
+import { createMediaDirectory } from './adapters/mediaDirectory.js';
 import { createSmtpMailer } from './adapters/smtpMailer.js';
 import { createDatabase } from './db/database.js';
 import { jobQueue } from './jobs/jobQueue.js';
@@ -20,6 +21,7 @@ export function createServices(config, overrides = {}) {
     database,
     jobQueue,
     mailer: createSmtpMailer(config),
+    mediaStore: createMediaDirectory(config.MEDIA_DIRECTORY),
     signInCodes: createSignInCodes({ database, clock, secret: config.SIGN_IN_CODE_SECRET }),
     ...overrides,
   };

@@ -1,4 +1,5 @@
 import { deleteExpiredSignInData } from '../modules/auth/signInService.js';
+import { deleteUnattachedPhotos } from '../modules/media/mediaService.js';
 import { sendInviteMail } from '../modules/members/inviteMail.js';
 import { refreshExpiredScores } from '../modules/scores/scoreService.js';
 import { generateWeeklyTasks } from '../modules/tasks/taskService.js';
@@ -6,6 +7,7 @@ import { generateWeeklyTasks } from '../modules/tasks/taskService.js';
 /** Every job by name. A task is `(services, payload) => Promise`; throwing retries it. */
 export const TASKS = {
   deleteExpiredSignInData,
+  deleteUnattachedPhotos,
   generateWeeklyTasks,
   refreshExpiredScores,
   sendInviteMail,
@@ -15,5 +17,6 @@ export const TASKS = {
 export const SCHEDULES = {
   deleteExpiredSignInData: '17 * * * *',
   generateWeeklyTasks: '*/15 * * * *',
+  deleteUnattachedPhotos: '43 3 * * *',
   refreshExpiredScores: '*/15 * * * *',
 };

@@ -1,5 +1,7 @@
 import { authRoutes } from './auth/authRoutes.js';
 import { healthRoutes } from './health/healthRoutes.js';
+import { incidentRoutes } from './incidents/incidentRoutes.js';
+import { mediaRoutes } from './media/mediaRoutes.js';
 import { organizationRoutes } from './organizations/organizationRoutes.js';
 import { syncRoutes } from './sync/syncRoutes.js';
 
@@ -13,6 +15,8 @@ export const ROUTES = [
   organizationRoutes,
 
   // Reports
+  incidentRoutes,
+  mediaRoutes,
 
   // Analysis
 

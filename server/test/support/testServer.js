@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { after, before, beforeEach } from 'node:test';
 import {
   createDatabaseIfMissing,
@@ -39,7 +42,13 @@ export async function createTestDatabase() {
 /** Builds the real app on a temporary database, with a settable clock and a recording mailer. */
 export async function startTestServer({ environment = {}, overrides = {} } = {}) {
   const databaseUrl = await createTestDatabase();
-  const config = createDevConfig({ LOG_LEVEL: 'error', ...environment, DATABASE_URL: databaseUrl });
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'midrail-media-'));
+  const config = createDevConfig({
+    LOG_LEVEL: 'error',
+    MEDIA_DIRECTORY: mediaDirectory,
+    ...environment,
+    DATABASE_URL: databaseUrl,
+  });
   const clock = createTestClock();
   const sentMails = [];
   const mailer = { send: async (mail) => void sentMails.push(mail) };
@@ -56,6 +65,7 @@ export async function startTestServer({ environment = {}, overrides = {} } = {})
       await app.close();
       await closeServices(services);
       await dropDatabase(databaseUrl);
+      await rm(mediaDirectory, { recursive: true });
     },
   };
 }

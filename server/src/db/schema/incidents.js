@@ -1,4 +1,4 @@
-import { boolean, index, pgEnum, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, jsonb, pgEnum, text, uuid } from 'drizzle-orm/pg-core';
 import { INCIDENT_STATUSES, INCIDENT_TYPES } from '../../../../domain/entities/incident.js';
 import { defineRecordTable, defineReference, instant } from '../columns.js';
 import { sites } from './organizations.js';
@@ -18,9 +18,20 @@ export const incidents = defineRecordTable(
     description: text().notNull(),
     photoKeys: uuid().array().notNull(),
     status: incidentStatus().notNull(),
+    severeOutcomes: text().array(),
+    causes: text().array().notNull(),
+    causeSummary: text().notNull(),
+    jhaId: uuid(),
+    history: jsonb().notNull(),
   },
   (table) => [
     defineReference('incidents_site_fk', table, 'siteId', sites),
     index('incidents_site_index').on(table.orgId, table.siteId, table.occurredAt),
   ],
 );
+
+export const investigationNotes = defineRecordTable('investigation_notes', {
+  incidentId: uuid().notNull(),
+  authorId: uuid().notNull(),
+  text: text().notNull(),
+});

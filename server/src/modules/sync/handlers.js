@@ -1,6 +1,6 @@
 import { checklistTemplates, inspections } from '../../db/schema/equipment.js';
 import { controlActions, hazards } from '../../db/schema/hazards.js';
-import { incidents } from '../../db/schema/incidents.js';
+import { incidents, investigationNotes } from '../../db/schema/incidents.js';
 import { jhas, jhaSignatures, jhaTemplates } from '../../db/schema/jhas.js';
 import { notifications } from '../../db/schema/notifications.js';
 import { observations } from '../../db/schema/observations.js';
@@ -9,6 +9,7 @@ import { riskSnapshots } from '../../db/schema/riskSnapshots.js';
 import { checklists, safetyTasks, taskRecurrences } from '../../db/schema/tasks.js';
 import { auditChanges } from '../audit/auditListener.js';
 import { equipmentHandler } from '../equipment/equipmentHandler.js';
+import { updatePhotoAttachments } from '../media/photoAttachments.js';
 import { inviteHandler } from '../members/inviteHandler.js';
 import { memberHandler } from '../members/memberHandler.js';
 import { markStaleScores } from '../scores/scoreListener.js';
@@ -39,6 +40,7 @@ export const HANDLERS = {
   hazard: { table: hazards },
   observation: { table: observations },
   incident: { table: incidents },
+  investigationNote: { table: investigationNotes },
   controlAction: { table: controlActions },
 
   taskRecurrence: { table: taskRecurrences },
@@ -50,4 +52,4 @@ export const HANDLERS = {
 };
 
 /** Like `onChanges`, for side effects that concern several entities. */
-export const CHANGE_LISTENERS = [markStaleScores, auditChanges];
+export const CHANGE_LISTENERS = [markStaleScores, auditChanges, updatePhotoAttachments];

@@ -5,6 +5,7 @@ import {
   assertNoRejectedDependency,
   createItemResult,
 } from '../../../../domain/sync/pushResults.js';
+import { verifyPhotoUploads } from '../media/photoAttachments.js';
 import { HANDLERS } from './handlers.js';
 import { deleteReceipts, insertReceipts } from './receiptQueries.js';
 import { runWriteTransaction } from './WriteTransaction.js';
@@ -21,7 +22,10 @@ async function stageItem(transaction, memberId, item, rejectedRecordIds) {
   try {
     assertNoRejectedDependency(item, rejectedRecordIds);
     const changes = applyItem(item, createStore(transaction, memberId));
-    if (changes.length > 0) await HANDLERS[item.entity].verify?.(changes[0], transaction);
+    if (changes.length > 0) {
+      await verifyPhotoUploads(changes[0], transaction);
+      await HANDLERS[item.entity].verify?.(changes[0], transaction);
+    }
     for (const change of changes) transaction.stageChange(change);
     return null;
   } catch (error) {
