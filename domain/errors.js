@@ -18,6 +18,8 @@ export const ERROR_STATUSES = {
   photo_not_uploaded: 422,
   rate_limited: 429,
   internal_error: 500,
+  model_invalid_output: 502,
+  model_timeout: 504,
   mail_unavailable: 503,
   database_unavailable: 503,
 };

@@ -1,4 +1,5 @@
 import { createServices } from '../src/services.js';
+import { createFakeRiskModel } from './createFakeRiskModel.js';
 
 const isTestLogin = (email) => email.endsWith('@example.com');
 
@@ -13,7 +14,11 @@ const acceptAnyCodeForTestLogins = (signInCodes) => ({
   consume: async (email, code) => isTestLogin(email) || signInCodes.consume(email, code),
 });
 
-export function createDevServices(config) {
+export function createDevServices(config, { aiStubMode } = {}) {
   const services = createServices(config, { mailer: printingMailer });
-  return { ...services, signInCodes: acceptAnyCodeForTestLogins(services.signInCodes) };
+  return {
+    ...services,
+    riskModel: aiStubMode ? createFakeRiskModel(aiStubMode) : services.riskModel,
+    signInCodes: acceptAnyCodeForTestLogins(services.signInCodes),
+  };
 }

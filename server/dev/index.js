@@ -21,7 +21,7 @@ try {
 }
 await migrateDatabase(config.DATABASE_URL);
 
-const services = createDevServices(config);
+const services = createDevServices(config, { aiStubMode: process.env.AI_STUB_MODE });
 await seedDemoData(services);
 
 const address = await startServer(buildApp(services, [previewCors]));

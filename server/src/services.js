@@ -4,6 +4,7 @@ import { createDatabase } from './db/database.js';
 import { jobQueue } from './jobs/jobQueue.js';
 import { createLogger } from './logger.js';
 import { createSignInCodes } from './modules/auth/signInCodes.js';
+import { createRiskModel } from './risk-model/index.js';
 
 const systemClock = { now: () => new Date().toISOString() };
 
@@ -22,6 +23,7 @@ export function createServices(config, overrides = {}) {
     jobQueue,
     mailer: createSmtpMailer(config),
     mediaStore: createMediaDirectory(config.MEDIA_DIRECTORY),
+    riskModel: createRiskModel(),
     signInCodes: createSignInCodes({ database, clock, secret: config.SIGN_IN_CODE_SECRET }),
     ...overrides,
   };

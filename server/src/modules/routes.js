@@ -1,3 +1,4 @@
+import { assessmentRoutes } from './assessment/assessmentRoutes.js';
 import { authRoutes } from './auth/authRoutes.js';
 import { healthRoutes } from './health/healthRoutes.js';
 import { incidentRoutes } from './incidents/incidentRoutes.js';
@@ -19,6 +20,7 @@ export const ROUTES = [
   mediaRoutes,
 
   // Analysis
+  assessmentRoutes,
 
   // Files
 ];

@@ -1,0 +1,111 @@
+- key: manual_lifting
+  name: Strain from lifting or carrying
+  events: [71]
+  minimumSeverity: 3
+  maximumSeverity: 3
+  isSpecificHarm: true
+  terms:
+    heavy/manual/improper/awkward/repeated lifting/lift, manual handling, material handling + manual|hand, $lifting + heavy|lb|lbs|pound|kg|kilo|by hand|manually|bulky|awkward|alone, lifting|carry|lugging|humping|lift + box|bag|sack|case|crate|keg|bucket|carton|block|furniture|tote|package|parcel|bale|drywall|tire|bundle|tray|bin|trash|luggage|appliance|sheet|jug|paper|lumber|manhole cover|lid,
+    back + strain|injury|pain|hurt|sore|ache|sprain|throw out|tweak|pull|blow out|bad, lower back, backache, hernia, over exertion, overexert, pulled/torn muscle, muscle strain, strain sprain, sprain strain, heavy box/load/object/item/bag/package/tray/pot/case/material/keg/trash, slipped/herniated disc, team lift
+  exclusions: forklift|crane|hoist|excavator|telehandler|loader|backhoe|sling|boom|rigging|scissor lift|reach truck + lifting|lift|carry|load|moving|hoisting|heavy
+  cues: lifting, lift, heavy, carry, strain, sprain, weight, back, muscle, shoulder
+  activities: lifting, carry, unload, load, stock, move + box|furniture|material|equipment, stack, palletize, deliver, trash, pick order, restock
+  suggestion: Back strain from lifting and carrying
+  controls:
+    - engineering: Use a mechanical aid such as a cart, dolly, hoist or lift table
+    - administrative: Use a two-person team lift for anything over 50 lb or awkward to hold
+    - substitution: Split the load, or order smaller and lighter packs
+    - administrative: Keep the load close, bend your knees, and turn with your feet instead of twisting
+    - engineering: Store heavy items between knee and shoulder height, close to where they are used
+- key: patient_handling
+  name: Strain from moving a patient
+  events: [71]
+  minimumSeverity: 3
+  maximumSeverity: 3
+  isSpecificHarm: true
+  terms: $patient + lifting|lift|transfer|reposition|turning|boost|moving|handling|pull up|rolling|catch|fall|ambulate|toileting|bathing|heavy|obese|hoist|assist|off floor|slide, bariatric, hoyer, gait belt, bed to chair/wheelchair/stretcher/commode, sit to stand, lateral transfer, slide sheet, stretcher, gurney, stair chair, lifting + child|toddler|kid
+  cues: patient, resident, wheelchair, transfer
+  activities: transfer/bathe/toilet/turn/dress patient/resident
+  suggestion: Back injury from lifting or repositioning the patient
+  controls:
+    - engineering: Use a ceiling or mechanical lift, or a sit-to-stand aid, instead of lifting by hand
+    - engineering: Reposition with slide sheets or an air-assisted device, with the bed at waist height and its brakes on
+    - administrative: Check the patient's mobility assessment first, and get a second person to assist
+    - administrative: Use a gait belt for walking, and guide a falling patient down rather than catching them
+- key: push_pull
+  name: Strain from pushing, pulling or shoveling
+  events: [71]
+  minimumSeverity: 2
+  maximumSeverity: 3
+  isSpecificHarm: true
+  terms: push|pull|drag + cart|heavy|bed|trolley|pallet|cage|dumpster|bin|hose|cable|wheelchair|rack|wire|dolly|pallet jack, shovel, wheel barrow, raking, hand digging, digging by hand, stuck/seized/stiff valve/bolt/wheel/caster, cranking, forceful exertion, rolling drum
+  cues: push, pull, strain, cart, force
+  suggestion: Strain from pushing or pulling
+  controls:
+    - engineering: Use a powered mover, tugger or other mechanical aid for heavy loads and stiff valves
+    - administrative: Push rather than pull, keep loads light enough to see over, and get help on ramps
+    - engineering: Keep wheels and casters maintained, and the route smooth and clear
+    - administrative: Warm up, take smaller loads, and rotate the task with breaks
+- key: repetitive_motion
+  name: Repetitive strain
+  events: [72]
+  minimumSeverity: 2
+  maximumSeverity: 3
+  isSpecificHarm: true
+  terms: repetitive, repetition, repeated motion/movement, same motion/movement, over over, rsi, carpal tunnel, tendonitis, tendinitis, tennis elbow, trigger finger, overuse, msd, musculoskeletal, wrist|elbow|thumb + pain|strain|sore|ache|hurt|numb, scanning + item|grocery|all day|checkout|hour|barcode, pipetting, gripping, scooping, tying rebar, kneading, tamping
+  cues: wrist, scanning, assembly, elbow, packing
+  activities: assembly, pack, sort, scan, checkout, sew, debone, prune
+  suggestion: Wrist or shoulder strain from repeating the same motion
+  controls:
+    - administrative: Rotate tasks, and take short breaks to stretch every 30 to 60 minutes
+    - engineering: Adjust the work height and layout so that wrists stay straight and reaches are short
+    - substitution: Use powered or ergonomic tools, jigs or fixtures to cut the force and repetition
+    - administrative: Report pain, tingling or numbness early
+- key: awkward_posture
+  name: Awkward posture, kneeling or long standing
+  events: [73, 72]
+  minimumSeverity: 2
+  maximumSeverity: 3
+  isSpecificHarm: true
+  terms:
+    awkward + posture|position|angle|reach, kneel, on knee, knee + pain|sore|strain, stoop, crouch, squat, bending, bent over, hunched, twisting, cramped, tight space/quarter/spot, reaching overhead, overhead reaching, arm + overhead|above head|raised, above shoulder, neck|shoulder + strain|pain|sore|ache|stiff,
+    standing|stand + all day|all shift|hour|long|prolonged|concrete|hard floor, on foot + all day|hour|all shift, sore foot/leg, ergonomic, ergo, making bed, body position/positioning
+  cues: posture, reach, knee, neck, standing, crawl, strain
+  activities: flooring, tile, crawl space, weeding, ceiling, cashier, carpet
+  suggestion: Strain from kneeling, bending or reaching
+  controls:
+    - engineering: Raise, lower or turn the work to a comfortable height, or use a platform or long-handled tools
+    - administrative: Change position often, rotate tasks and take short stretch breaks
+    - engineering: Provide anti-fatigue mats and a stool for standing work
+    - protective_equipment: Wear knee pads for kneeling, and cushioned, supportive shoes
+- key: workstation
+  name: Desk and screen strain
+  events: [72]
+  minimumSeverity: 2
+  maximumSeverity: 2
+  isSpecificHarm: true
+  terms:
+    eye strain, tired/dry eye, screen|monitor|computer|laptop + glare|staring|all day|hour|too low|too high|height|headache|neck|time|strain|posture|hunched, sitting + all day|hour|long|prolonged|desk|too much, sedentary, typing, key board, mouse + wrist|computer|hand|arm|click, work station, data entry,
+    desk|chair + posture|ergonomic|height|adjustable|adjust|back pain|support|setup|set up|uncomfortable|neck|sore, poor/bad posture, lumbar, dse, vdu, slouch, cradling phone, glare, flickering
+  cues: desk, monitor, computer, screen, laptop, chair, sitting, headache
+  activities: computer, email, desk, office work
+  suggestion: Neck, wrist or eye strain at the desk
+  controls:
+    - engineering: Adjust the chair, desk and monitor (ergonomic setup) so that the screen is at eye level, wrists straight and back supported
+    - administrative: Take a break to stand and move every 30 minutes, and look 20 ft away for 20 seconds every 20 minutes
+    - engineering: Use a separate keyboard, mouse and headset, and turn the screen away from glare
+    - administrative: Ask for a workstation assessment as soon as anything aches
+- key: vibration
+  name: Vibration
+  events: [67]
+  minimumSeverity: 3
+  maximumSeverity: 3
+  isSpecificHarm: true
+  terms: vibration, vibrate, vibratory, havs, white finger, numb|tingling + hand|finger + tool|grinder|breaker|hammer|sander, jolting, jarring, rough ride
+  sources: jackhammer, jumping jack, plate compactor, wacker, whacker plate, rammer, needle gun/scaler, chipping/demolition hammer, pavement breaker, rivet gun, kango
+  suggestion: Hand-arm vibration from the tool
+  controls:
+    - administrative: Limit trigger time, and rotate operators with regular breaks
+    - substitution: Use low-vibration tools, or a machine-mounted or remote-controlled one
+    - engineering: Keep bits sharp, and anti-vibration handles, mounts and seats in good repair
+    - protective_equipment: Wear gloves that keep hands warm and dry, and report numbness or tingling early

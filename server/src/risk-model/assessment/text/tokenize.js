@@ -1,0 +1,28 @@
+import { stemWord } from './stemWord.js';
+
+const TOKEN_PATTERN = /\d+(?:\.\d+)?|[a-z][a-z\d]*|[,;.&/\n]/g;
+const IGNORED_WORDS = new Set(
+  'a an the of is are was were be been being my your his her their our its'.split(' '),
+);
+const CONJUNCTIONS = new Set([',', ';', '.', '&', '/', '\n', 'and', 'or']);
+const CLAUSE_OPENERS = new Set(['near', 'around', 'beside', 'next', 'plus', 'also']);
+
+/** @typedef {{word: string, stem: string, clauseIndex: number}} Token */
+
+/** @returns {Token[]} The words of `text`, without articles, conjunctions and punctuation. */
+export function tokenize(text) {
+  const normalizedText = text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .replace(/\bw\/o\b/g, 'without');
+  const tokens = [];
+  let clauseIndex = 0;
+  for (const word of normalizedText.match(TOKEN_PATTERN) ?? []) {
+    if (CONJUNCTIONS.has(word) || CLAUSE_OPENERS.has(word)) clauseIndex += 1;
+    if (!CONJUNCTIONS.has(word) && !IGNORED_WORDS.has(word)) {
+      tokens.push({ word, stem: stemWord(word), clauseIndex });
+    }
+  }
+  return tokens;
+}

@@ -1,0 +1,30 @@
+import { createSpellingCorrector } from '../../src/risk-model/assessment/text/createSpellingCorrector.js';
+import {
+  createTermMatcher,
+  keepLongestMatches,
+} from '../../src/risk-model/assessment/text/createTermMatcher.js';
+import { tokenize } from '../../src/risk-model/assessment/text/tokenize.js';
+
+/** The rest of a long narrative describes the rescue and the treatment. */
+const MAXIMUM_TOKEN_COUNT = 70;
+
+/**
+ * Gives a record each type that both its event code and its words support. "Fell from a ladder" with
+ * event 43 is a ladder fall; "strained his back carrying a ladder" with event 71 is not.
+ *
+ * @returns {{tokens: object[], types: object[]}[]} The records that have an event, with their types.
+ */
+export function* labelRecords(records, taxonomy, predictEvent) {
+  const findMatches = createTermMatcher(
+    taxonomy.typeTerms.filter(({ role }) => role === 'terms' || role === 'sources'),
+  );
+  const { separateCompounds } = createSpellingCorrector(taxonomy.phrases, () => true);
+  for (const record of records) {
+    const tokens = tokenize(record.text).slice(0, MAXIMUM_TOKEN_COUNT);
+    const event = record.event ?? predictEvent(tokens);
+    const words = separateCompounds([...tokens, ...tokenize(record.sourceTitle ?? '')]);
+    const matches = findMatches(words).filter(({ term }) => term.type.events.includes(event));
+    const types = [...new Set(keepLongestMatches(matches).map(({ term }) => term.type))];
+    yield { ...record, event, types, tokens: separateCompounds(tokens) };
+  }
+}

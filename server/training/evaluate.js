@@ -1,0 +1,5 @@
+import { evaluateEventCoder } from './assessment/evaluateEventCoder.js';
+import { evaluateTypedHazards } from './assessment/evaluateTypedHazards.js';
+import { runSteps } from './runSteps.js';
+
+await runSteps([evaluateTypedHazards, evaluateEventCoder]);
