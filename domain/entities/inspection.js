@@ -10,6 +10,7 @@ import {
 } from '../fields.js';
 import { deriveId } from '../ids.js';
 import { LIMITS } from '../limits.js';
+import { getTaskCompletionEffects, getTaskLinkIds, taskLinkField } from '../taskLinks.js';
 import { changesOnly, defineEntity } from './defineEntity.js';
 
 export const INSPECTION_KINDS = ['periodic', 'pre_use'];
@@ -86,6 +87,7 @@ export const inspection = defineEntity({
     ),
     note: text(LIMITS.paragraphLength),
     photoKeys: photoKeys(),
+    taskLink: taskLinkField,
   },
   derivedFields: { result: oneOf(['pass', 'fail']) },
   authorField: 'inspectorId',
@@ -98,5 +100,6 @@ export const inspection = defineEntity({
     return !previous || (previous.inspectorId === member.id && changesOnly(change, ['photoKeys']));
   },
   validate: ({ next }) => findAnswerProblems(next.items),
-  getEffects: getEquipmentEffects,
+  getRelatedIds: getTaskLinkIds,
+  getEffects: (change) => [...getEquipmentEffects(change), ...getTaskCompletionEffects(change)],
 });

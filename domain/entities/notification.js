@@ -3,6 +3,8 @@ import { boolean, requiredText, uuid } from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { defineEntity } from './defineEntity.js';
 
+export const DEVICE_PLATFORMS = ['android', 'ios'];
+
 /** The Android channel that the app creates and the server names in each message. */
 export const NOTIFICATION_CHANNEL_ID = 'safety-alerts';
 

@@ -98,6 +98,7 @@ CREATE TABLE "inspections" (
 	"note" text NOT NULL,
 	"photo_keys" uuid[] NOT NULL,
 	"result" "inspection_result" NOT NULL,
+	"task_link" jsonb,
 	CONSTRAINT "inspections_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint

@@ -19,6 +19,13 @@ const SERVER_VARIABLES = {
   SIGN_IN_CODE_SECRET: Type.String({ minLength: 32 }),
   SMTP_URL: Type.String({ pattern: '^smtps?://' }),
   MAIL_FROM: Type.String({ minLength: 3 }),
+
+  FCM_SERVICE_ACCOUNT_FILE: Type.Optional(Type.String()),
+  APNS_KEY_FILE: Type.Optional(Type.String()),
+  APNS_KEY_ID: Type.Optional(Type.String()),
+  APNS_TEAM_ID: Type.Optional(Type.String()),
+  APNS_BUNDLE_ID: Type.Optional(Type.String()),
+  APNS_ENVIRONMENT: Type.String({ enum: ['production', 'sandbox'], default: 'production' }),
 };
 
 const parseVariables = (variables, environment) =>

@@ -1,4 +1,5 @@
 import { createMediaDirectory } from './adapters/mediaDirectory.js';
+import { createPushSenders } from './adapters/pushSenders.js';
 import { createSmtpMailer } from './adapters/smtpMailer.js';
 import { createDatabase } from './db/database.js';
 import { jobQueue } from './jobs/jobQueue.js';
@@ -24,9 +25,11 @@ export function createServices(config, overrides = {}) {
     mailer: createSmtpMailer(config),
     mediaStore: createMediaDirectory(config.MEDIA_DIRECTORY),
     riskModel: createRiskModel(),
+    pushSenders: createPushSenders(config),
     signInCodes: createSignInCodes({ database, clock, secret: config.SIGN_IN_CODE_SECRET }),
     ...overrides,
   };
 }
 
-export const closeServices = (services) => services.database.$client.end();
+export const closeServices = (services) =>
+  Promise.all([services.database.$client.end(), services.pushSenders.ios?.close()]);

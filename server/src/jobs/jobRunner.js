@@ -5,14 +5,16 @@ const CONCURRENCY = 4;
 const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' };
 
 // graphile-worker logs and stores the message of a thrown error, which can hold query parameters.
-const wrapTask = (services, name, task) => async (payload) => {
-  try {
-    await task(services, payload);
-  } catch (err) {
-    services.logger.error({ err, task: name }, 'Job failed');
-    throw new Error(`Task ${name} failed; see the server log`);
-  }
-};
+const wrapTask =
+  (services, name, task) =>
+  async (payload, { job }) => {
+    try {
+      await task(services, payload, { attemptNumber: job.attempts });
+    } catch (err) {
+      services.logger.error({ err, task: name }, 'Job failed');
+      throw new Error(`Task ${name} failed; see the server log`);
+    }
+  };
 
 function createRunnerOptions(services) {
   const tasks = Object.entries(TASKS).map(([name, task]) => [name, wrapTask(services, name, task)]);

@@ -1,13 +1,15 @@
 import { deleteExpiredSignInData } from '../modules/auth/signInService.js';
 import { deleteUnattachedPhotos } from '../modules/media/mediaService.js';
 import { sendInviteMail } from '../modules/members/inviteMail.js';
+import { deliverNotification } from '../modules/notifications/deliveryService.js';
 import { refreshExpiredScores } from '../modules/scores/scoreService.js';
 import { generateWeeklyTasks } from '../modules/tasks/taskService.js';
 
-/** Every job by name. A task is `(services, payload) => Promise`; throwing retries it. */
+/** Every job by name. A task is `async (services, payload, { attemptNumber })`; throwing retries it. */
 export const TASKS = {
   deleteExpiredSignInData,
   deleteUnattachedPhotos,
+  deliverNotification,
   generateWeeklyTasks,
   refreshExpiredScores,
   sendInviteMail,

@@ -3,6 +3,7 @@ import { authRoutes } from './auth/authRoutes.js';
 import { healthRoutes } from './health/healthRoutes.js';
 import { incidentRoutes } from './incidents/incidentRoutes.js';
 import { mediaRoutes } from './media/mediaRoutes.js';
+import { deviceRoutes } from './notifications/deviceRoutes.js';
 import { organizationRoutes } from './organizations/organizationRoutes.js';
 import { syncRoutes } from './sync/syncRoutes.js';
 
@@ -13,6 +14,7 @@ export const ROUTES = [
 
   // Accounts
   authRoutes,
+  deviceRoutes,
   organizationRoutes,
 
   // Reports

@@ -66,3 +66,16 @@ export const buildInspection = (equipment, result, values) => ({
   ],
   ...values,
 });
+
+/** The spec's fields only: a task due on the Wednesday of START_TIME. */
+export const buildTask = (site, values) => ({
+  siteId: site.id,
+  title: 'Loading dock walk',
+  type: 'observation',
+  weekday: 3,
+  weekStart: '2027-01-11',
+  repeatWeekly: false,
+  linkedRecordId: null,
+  status: 'pending',
+  ...values,
+});

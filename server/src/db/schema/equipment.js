@@ -39,6 +39,7 @@ export const inspections = defineRecordTable(
     note: text().notNull(),
     photoKeys: uuid().array().notNull(),
     result: inspectionResult().notNull(),
+    taskLink: jsonb(),
   },
   (table) => [
     index('inspections_equipment_index').on(table.orgId, table.equipmentId, table.createdAt),

@@ -1,8 +1,9 @@
 import { boolean, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { DEVICE_PLATFORMS } from '../../../../domain/entities/notification.js';
 import { defineRecordTable } from '../columns.js';
 import { sessions } from './accounts.js';
 
-export const devicePlatform = pgEnum('device_platform', ['android', 'ios']);
+export const devicePlatform = pgEnum('device_platform', DEVICE_PLATFORMS);
 
 export const notifications = defineRecordTable('notifications', {
   recipientId: uuid().notNull(),

@@ -12,6 +12,7 @@ import { equipmentHandler } from '../equipment/equipmentHandler.js';
 import { updatePhotoAttachments } from '../media/photoAttachments.js';
 import { inviteHandler } from '../members/inviteHandler.js';
 import { memberHandler } from '../members/memberHandler.js';
+import { createNotifications } from '../notifications/notificationListener.js';
 import { markStaleScores } from '../scores/scoreListener.js';
 import { siteHandler } from '../sites/siteHandler.js';
 
@@ -52,4 +53,9 @@ export const HANDLERS = {
 };
 
 /** Like `onChanges`, for side effects that concern several entities. */
-export const CHANGE_LISTENERS = [markStaleScores, auditChanges, updatePhotoAttachments];
+export const CHANGE_LISTENERS = [
+  markStaleScores,
+  auditChanges,
+  updatePhotoAttachments,
+  createNotifications,
+];

@@ -1,0 +1,59 @@
+import { canAccessSite, hasRole } from '../../../../domain/permissions.js';
+import { hasRecurrenceEnded } from '../../../../domain/tasks.js';
+
+const isSiteSupervisor = (member, _record, site) =>
+  hasRole(member, 'supervisor') && canAccessSite(member, site.id);
+
+const createAssignmentRule = ({ field, isOpen, ...text }) => ({
+  ...text,
+  // A job has no member, so the tasks that it generates at midnight wake nobody.
+  isTriggered: (change) =>
+    Boolean(change.member && change.next[field]) &&
+    change.next[field] !== change.previous?.[field] &&
+    isOpen(change),
+  isRecipient: (member, record) => member.id === record[field],
+});
+
+/**
+ * Which change of each entity notifies whom. The text appears on lock screens and in e-mail, so it
+ * names only the site: never a person, an injury or anything typed into the record.
+ */
+export const NOTIFICATION_RULES = {
+  incident: {
+    title: 'Incident reported',
+    getBody: (site) => `A new report at ${site.name} needs your review.`,
+    isTriggered: ({ previous }) => previous === null,
+    isRecipient: isSiteSupervisor,
+  },
+  inspection: {
+    title: 'Inspection failed',
+    getBody: (site) => `Equipment at ${site.name} failed an inspection.`,
+    isTriggered: ({ previous, next }) => previous === null && next.result === 'fail',
+    isRecipient: isSiteSupervisor,
+  },
+  hazard: createAssignmentRule({
+    title: 'Hazard assigned to you',
+    getBody: (site) => `You now own a hazard at ${site.name}.`,
+    field: 'ownerId',
+    isOpen: ({ next }) => next.status !== 'closed',
+  }),
+  controlAction: createAssignmentRule({
+    title: 'Action assigned to you',
+    getBody: (site) => `You have a new action at ${site.name}.`,
+    field: 'assigneeId',
+    isOpen: ({ next }) => !next.done,
+  }),
+  safetyTask: createAssignmentRule({
+    title: 'Task assigned to you',
+    getBody: (site) => `You have a new safety task at ${site.name}.`,
+    field: 'assigneeId',
+    isOpen: ({ next }) => next.status === 'pending',
+  }),
+  taskRecurrence: createAssignmentRule({
+    title: 'Weekly task assigned to you',
+    getBody: (site) => `You have a new weekly task at ${site.name}.`,
+    field: 'assigneeId',
+    // A new recurrence is announced by its first task.
+    isOpen: ({ previous, next }) => previous !== null && !hasRecurrenceEnded(next),
+  }),
+};
