@@ -69,4 +69,8 @@ export const darkTheme = {
 export const scoreCardTheme = {
   ...darkTheme,
   colors: { ...darkTheme.colors, textSecondary: '#a8b3c7', primary: '#ffffff', track: '#2f394d' },
+  tones: {
+    ...darkTheme.tones,
+    neutral: { ...darkTheme.tones.neutral, fill: '#2f394d', text: '#e2e8f0' },
+  },
 };

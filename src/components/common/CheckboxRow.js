@@ -32,7 +32,7 @@ export function CheckboxRow({
   ...contentProps
 }) {
   const mark = <CheckboxMark isChecked={isChecked} tone={tone} size={isTrailing ? 30 : 22} />;
-  const layoutProps = isTrailing ? { right: mark } : { left: mark, titleVariant: 'strong' };
+  const layoutProps = isTrailing ? { trailing: mark } : { left: mark, titleVariant: 'strong' };
   return (
     <Touchable
       role="checkbox"

@@ -48,7 +48,7 @@ export function ChipRow({ options = [], value, onChange, wrap = false, children 
   ));
   if (wrap) {
     return (
-      <Row wrap style={styles.wrapped}>
+      <Row wrap gap="none" style={styles.wrapped}>
         {chips}
         {children}
       </Row>
@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   label: { fontWeight: '600' },
-  wrapped: { rowGap: 0 },
+  wrapped: { columnGap: spacing.sm },
   scroller: {
     flexGrow: 0,
     flexShrink: 0,

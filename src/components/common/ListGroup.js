@@ -1,5 +1,5 @@
 import { Children, Fragment } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing } from '../../theme';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
@@ -7,6 +7,9 @@ import { Divider } from './Layout';
 import { RowContent } from './RowContent';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+// With larger text, long words need the width that the decorative icon takes.
+const MAX_FONT_SCALE_WITH_ICON = 1.5;
 
 /** A card of rows with a divider between each two. */
 export function ListGroup({ children }) {
@@ -23,10 +26,11 @@ export function ListGroup({ children }) {
 }
 
 export function ListRow({ icon, tone, value, onPress, label, ...contentProps }) {
+  const isIconShown = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICON;
   return (
     <Touchable onPress={onPress} label={label} style={styles.row}>
       <RowContent
-        left={icon && <IconTile icon={icon} tone={tone} />}
+        left={icon && isIconShown && <IconTile icon={icon} tone={tone} />}
         right={value !== undefined && <Text variant="secondary">{value}</Text>}
         hasChevron={Boolean(onPress)}
         {...contentProps}

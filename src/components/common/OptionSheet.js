@@ -35,7 +35,7 @@ function OptionRow({ option, isSelected, isMultiple, onPress }) {
       style={styles.row}
     >
       <RowContent
-        right={isSelected && <Icon name="checkmark-circle" size={24} color="primary" />}
+        trailing={isSelected && <Icon name="checkmark-circle" size={24} color="primary" />}
         {...contentProps}
       />
     </Touchable>

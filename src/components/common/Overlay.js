@@ -1,20 +1,28 @@
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme } from '../../theme';
+
+const ENTRY_ANIMATION = {
+  animationName: { from: { opacity: 0, transform: [{ translateY: 32 }] } },
+  animationDuration: '180ms',
+  animationTimingFunction: 'ease-out',
+};
 
 /** A dimmed modal layer above the keyboard. Android back and a tap on the backdrop close it. */
 export function Overlay({ isVisible, label, onClose, justify, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  // Unmounting skips the closing animation, during which iOS cannot present another modal.
+  const isMotionReduced = useReducedMotion();
   if (!isVisible) return null;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // While a modal animates away, iOS cannot present the next one or a system picker.
+      animationType="none"
       aria-label={label}
       onRequestClose={onClose}
     >
@@ -31,10 +39,12 @@ export function Overlay({ isVisible, label, onClose, justify, children }) {
         ]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        {children}
+        <Animated.View style={[styles.panel, !isMotionReduced && ENTRY_ANIMATION]}>
+          {children}
+        </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
   );
 }
 
-const styles = StyleSheet.create({ layer: { flex: 1 } });
+const styles = StyleSheet.create({ layer: { flex: 1 }, panel: { flexShrink: 1 } });

@@ -5,7 +5,7 @@ import { Text } from './Text';
 
 const MIN_TEXT_WIDTH = 110;
 
-/** The inside of a list row. `right` moves below the text when both do not fit on one line. */
+/** The inside of a list row. `right` wraps below the text when needed; `trailing` never does. */
 export function RowContent({
   left,
   title,
@@ -16,6 +16,7 @@ export function RowContent({
   subtitleIcon,
   subtitleTone,
   right,
+  trailing,
   hasChevron,
 }) {
   const { fontScale } = useWindowDimensions();
@@ -38,6 +39,7 @@ export function RowContent({
         </Stack>
         {right}
       </Row>
+      {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} />}
     </Row>
   );

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radii, scoreCardTheme, spacing, ThemeContext, useTheme } from '../../theme';
 import { Badge } from './Badge';
 import { Row, Stack } from './Layout';
@@ -26,7 +26,9 @@ export function ScoreCard({ label, badge, value, unit, aside, children }) {
                 </Text>
               )}
             </Row>
-            {typeof aside === 'string' ? <Text variant="secondary">{aside}</Text> : aside}
+            <View style={styles.aside}>
+              {typeof aside === 'string' ? <Text variant="secondary">{aside}</Text> : aside}
+            </View>
           </Row>
         </Stack>
         {children}
@@ -37,4 +39,5 @@ export function ScoreCard({ label, badge, value, unit, aside, children }) {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 20, paddingVertical: spacing.lg, borderRadius: radii.scoreCard },
+  aside: { maxWidth: '100%' },
 });

@@ -11,7 +11,11 @@ export function TabHeader({ title, eyebrow, onTitlePress, titleLabel, right }) {
   return (
     <Row style={styles.tabHeader}>
       <Touchable onPress={onTitlePress} label={titleLabel} style={styles.tabTitle}>
-        {Boolean(eyebrow) && <Text variant="secondary">{eyebrow}</Text>}
+        {Boolean(eyebrow) && (
+          <Text variant="secondary" maxFontSizeMultiplier={1.3}>
+            {eyebrow}
+          </Text>
+        )}
         <Row gap="xs">
           <Text variant="title" role="heading" numberOfLines={2}>
             {title}

@@ -9,7 +9,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }) {
   return (
     <ListRow
       {...rowProps}
-      right={
+      trailing={
         <Switch
           aria-label={rowProps.title}
           value={value}

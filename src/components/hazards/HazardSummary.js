@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { getRiskBand } from '../../../domain/risk';
 import { HAZARD_STATUS_STYLES } from '../../config/hazards';
 import { formatRating, RISK_BAND_STYLES } from '../../config/risk';
@@ -18,8 +19,8 @@ export function HazardSummary({ hazard }) {
       <Text variant="title" role="heading">
         {hazard.title}
       </Text>
-      <Row>
-        <Stack flex gap="none">
+      <Row wrap justify="space-between">
+        <Stack gap="none" style={styles.rating}>
           <Row accessible align="baseline" gap="xs">
             <Text variant="score" tone={band}>
               {riskScore}
@@ -36,3 +37,5 @@ export function HazardSummary({ hazard }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ rating: { maxWidth: '100%' } });

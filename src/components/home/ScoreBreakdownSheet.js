@@ -3,17 +3,17 @@ import { computeSiteScoreTerms, SCORE_WEIGHTS, SCORE_WINDOW_DAYS } from '../../.
 import { formatCount } from '../../utils/formatCount';
 import { ListGroup, ListRow, Sheet, Text } from '../common';
 
-const roundToTenth = (value) => Math.round(value * 10) / 10;
+const roundToHundredth = (value) => Math.round(value * 100) / 100;
 
 function formatPoints(points) {
   if (points === 0) return '0';
-  return `${points > 0 ? '+' : '−'}${roundToTenth(Math.abs(points))}`;
+  return `${points > 0 ? '+' : '−'}${roundToHundredth(Math.abs(points))}`;
 }
 
 const describeWeight = (term) => `${formatPoints(SCORE_WEIGHTS[term])} each`;
 
 function createTermRows(inputs) {
-  const averageScore = roundToTenth(
+  const averageScore = roundToHundredth(
     inputs.openHazardScoreSum / Math.max(1, inputs.openHazardCount),
   );
   return [
@@ -22,7 +22,7 @@ function createTermRows(inputs) {
       icon: 'warning',
       tone: 'warning',
       title: formatCount(inputs.openHazardCount, 'open hazard'),
-      subtitle: `${SCORE_WEIGHTS.hazards} × their average score of ${averageScore}`,
+      subtitle: `${SCORE_WEIGHTS.hazards} × average score ${averageScore}`,
       route: 'HazardList',
     },
     {

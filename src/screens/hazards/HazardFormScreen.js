@@ -87,7 +87,7 @@ export function HazardFormScreen({ navigation, route }) {
     >
       <TextField
         label="Title"
-        placeholder="What could hurt someone, and where?"
+        placeholder="What is it, and where?"
         maxLength={LIMITS.titleLength}
         {...bindField('title')}
       />
