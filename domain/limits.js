@@ -18,6 +18,8 @@ export const LIMITS = {
   photoBytes: 10 * 1024 * 1024,
   photoPixels: 50_000_000,
   recordLength: 200_000,
+  importRows: 20_000,
+  importBytes: 5 * 1024 * 1024,
   itemsPerPush: 500,
   pushBytes: 5 * 1024 * 1024,
 };

@@ -3,6 +3,7 @@ import moment from 'moment-timezone';
 import { organizations } from '../../src/db/schema/organizations.js';
 import { refreshScores } from '../../src/modules/scores/scoreService.js';
 import { pushItems } from '../../src/modules/sync/pushService.js';
+import { addDemoEquipment } from './equipment.js';
 import { addDemoHazards } from './hazards.js';
 import { addDemoJhas } from './jhas.js';
 import { createDemoOrganization } from './organization.js';
@@ -19,6 +20,7 @@ const FEATURE_SEEDS = [
   addDemoHazards,
 
   // Equipment and tasks
+  addDemoEquipment,
 
   // Recordkeeping
 ];

@@ -1,6 +1,7 @@
 import { assessmentRoutes } from './assessment/assessmentRoutes.js';
 import { authRoutes } from './auth/authRoutes.js';
 import { healthRoutes } from './health/healthRoutes.js';
+import { importRoutes } from './imports/importRoutes.js';
 import { incidentRoutes } from './incidents/incidentRoutes.js';
 import { mediaRoutes } from './media/mediaRoutes.js';
 import { deviceRoutes } from './notifications/deviceRoutes.js';
@@ -25,4 +26,5 @@ export const ROUTES = [
   assessmentRoutes,
 
   // Files
+  importRoutes,
 ];

@@ -9,7 +9,7 @@ import {
 
 const ACCESS_FIELDS = ['role', 'siteIds', 'active'];
 
-const isActiveAdmin = (member) => member.active && member.role === 'admin';
+export const isActiveAdmin = (member) => member.active && member.role === 'admin';
 
 async function assertOtherAdminExists(transaction, memberId) {
   await transaction.flush();
