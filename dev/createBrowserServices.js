@@ -1,9 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { appState } from '../src/services/appState';
 import { clock } from '../src/services/clock';
+import { compressImage } from '../src/services/compressImage';
+import { location } from '../src/services/location';
+import { createPhotoUploader } from '../src/services/mediaApi';
+import { photoPicker } from '../src/services/photoPicker';
 import { timers } from '../src/services/timers';
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
 import { browserNetwork } from './standIns/browserNetwork';
+import { browserPhotoFiles } from './standIns/browserPhotoFiles';
 import { createFakeSecureStore } from './standIns/createFakeSecureStore';
 import { stubHaptics } from './standIns/stubHaptics';
 
@@ -14,12 +19,18 @@ export function createBrowserServices({ apiPort }) {
     apiUrl: `http://${hostname}:${Number(searchParams.get('apiPort') ?? apiPort)}`,
     appState,
     clock,
+    compressImage,
     createId: () => window.crypto.randomUUID(),
     DatePicker: BrowserDatePicker,
     haptics: stubHaptics,
+    location,
     network: browserNetwork,
+    openSettings: () => {},
+    photoFiles: browserPhotoFiles,
+    photoPicker,
     secureStore: createFakeSecureStore(window.localStorage),
     storage: AsyncStorage,
     timers,
+    uploadPhoto: createPhotoUploader(browserPhotoFiles),
   };
 }

@@ -35,6 +35,8 @@ export function createFakeServer({ getNow, createId }) {
     store: createRecordStore({ getNow }),
     emailByToken: new Map(),
     receipts: new Set(),
+    /** By key, `{ uploaderId, file }`. */
+    photos: new Map(),
     pageSize: 1000,
     /** Every request received, as `{ method, path, token, query, body }`. */
     requests: [],

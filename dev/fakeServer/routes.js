@@ -1,4 +1,5 @@
 import { accountRoutes } from './accountRoutes.js';
+import { mediaRoutes } from './mediaRoutes.js';
 import { syncRoutes } from './syncRoutes.js';
 
 /**
@@ -9,5 +10,6 @@ import { syncRoutes } from './syncRoutes.js';
 export const ROUTES = {
   'GET /health': { access: 'public', handle: () => ({ status: 'ok' }) },
   ...accountRoutes,
+  ...mediaRoutes,
   ...syncRoutes,
 };

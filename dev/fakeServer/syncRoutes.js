@@ -8,6 +8,7 @@ import {
   getPushStatus,
 } from '../../domain/sync/pushResults.js';
 import { getRetentionStart } from '../../domain/sync/visibility.js';
+import { verifyPhotoUploads } from './mediaRoutes.js';
 import { refreshScores } from './scores.js';
 
 function decodeCursor(cursor, store, member) {
@@ -52,6 +53,7 @@ function storeItem(server, member, item, rejectedRecordIds) {
   try {
     assertNoRejectedDependency(item, rejectedRecordIds);
     const changes = applyItem(item, store.createView(member));
+    if (changes.length > 0) verifyPhotoUploads(changes[0], server);
     server.verifyItem(item, changes);
     changes.forEach(store.storeChange);
     receipts.add(receipt);
@@ -82,6 +84,14 @@ export const syncRoutes = {
       const results = pushItems(server, member, body.items);
       reply.status = getPushStatus(results);
       return { results };
+    },
+  },
+
+  'POST /incidents': {
+    handle({ member, body, reply }, server) {
+      const results = pushItems(server, member, [body]);
+      reply.status = getPushStatus(results);
+      return results[0];
     },
   },
 };

@@ -76,6 +76,7 @@ export const incident = defineEntity({
     causes: list(oneOf(INCIDENT_CAUSES), INCIDENT_CAUSES.length),
     causeSummary: text(LIMITS.paragraphLength),
     jhaId: optional(reference('jha')),
+    equipmentId: optional(reference('equipment')),
   },
   derivedFields: {
     history: list(object({ at: instant(), by: uuid(), status: oneOf(INCIDENT_STATUSES) })),

@@ -168,6 +168,7 @@ CREATE TABLE "incidents" (
 	"causes" text[] NOT NULL,
 	"cause_summary" text NOT NULL,
 	"jha_id" uuid,
+	"equipment_id" uuid,
 	"history" jsonb NOT NULL,
 	CONSTRAINT "incidents_org_id_id_pk" PRIMARY KEY("org_id","id")
 );

@@ -48,6 +48,8 @@ const ENTITY_DISPLAY = {
     detailRoute: 'InspectionDetail',
   },
 
+  investigationNote: { label: 'Investigation note', getTitle: (record) => record.text },
+
   invite: { label: 'Invite', icon: 'mail', getTitle: (record) => record.email },
 
   jha: {

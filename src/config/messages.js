@@ -22,6 +22,7 @@ export const ERROR_MESSAGES = {
   network_unavailable: NO_CONNECTION_MESSAGE,
   not_found: "This no longer exists, or you can't see it.",
   payload_too_large: 'This is too large to send. Make it smaller and try again.',
+  photo_not_uploaded: "A photo didn't reach the server. Try again.",
   rate_limited: 'Too many tries. Wait a few minutes and try again.',
   record_not_found: 'This record no longer exists.',
   storage_failed: "Couldn't save on this phone. Free up some space and try again.",

@@ -24,6 +24,7 @@ export function useDraft(kind, existingId, initialValues) {
   const [storedDraft] = useState(() => selectDraft(store.getState(), kind, id));
   const [saveState, setSaveState] = useState(storedDraft ? 'saved' : 'unsaved');
   const isClosedRef = useRef(false);
+  const pendingChangeRef = useRef(null);
 
   const formValues = useFormValues(storedDraft?.values ?? initialValues, (values) => {
     if (isClosedRef.current) return;
@@ -38,8 +39,15 @@ export function useDraft(kind, existingId, initialValues) {
     isClosedRef.current = true;
   }
 
+  /** Makes `submit` wait for `change`, a promise that will set values, and returns that promise. */
+  function delaySubmitUntil(change) {
+    pendingChangeRef.current = change;
+    return change;
+  }
+
   /** Calls `queueRecord(values)`, and deletes the draft only if that succeeds. */
   async function submit(queueRecord) {
+    await pendingChangeRef.current;
     const result = await queueRecord(formValues.getValues());
     isClosedRef.current = true;
     // The record is safe, and a draft that outlives it is not listed.
@@ -47,5 +55,14 @@ export function useDraft(kind, existingId, initialValues) {
     return result;
   }
 
-  return { ...formValues, id, saveState, saveLabel: SAVE_LABELS[saveState], submit, discard };
+  return {
+    ...formValues,
+    kind,
+    id,
+    delaySubmitUntil,
+    saveState,
+    saveLabel: SAVE_LABELS[saveState],
+    submit,
+    discard,
+  };
 }

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { usePhotoStartup } from '../hooks/usePhotoStartup';
 import { EquipmentScreen } from '../screens/equipment/EquipmentScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
@@ -9,6 +10,7 @@ import { TabBar } from './TabBar';
 const Tabs = createBottomTabNavigator();
 
 export function TabNavigator() {
+  usePhotoStartup();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

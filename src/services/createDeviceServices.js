@@ -1,10 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { Linking } from 'react-native';
 import { appState } from './appState';
 import { clock } from './clock';
+import { compressImage } from './compressImage';
 import { haptics } from './haptics';
+import { location } from './location';
+import { createPhotoUploader } from './mediaApi';
 import { NativeDatePicker } from './NativeDatePicker';
 import { createNetwork } from './network';
+import { photoFiles } from './photoFiles';
+import { photoPicker } from './photoPicker';
 import { secureStore } from './secureStore';
 import { timers } from './timers';
 
@@ -14,12 +20,18 @@ export function createDeviceServices({ apiUrl }) {
     apiUrl,
     appState,
     clock,
+    compressImage,
     createId: randomUUID,
     DatePicker: NativeDatePicker,
     haptics,
+    location,
     network: createNetwork(apiUrl),
+    openSettings: () => Linking.openSettings(),
+    photoFiles,
+    photoPicker,
     secureStore,
     storage: AsyncStorage,
     timers,
+    uploadPhoto: createPhotoUploader(photoFiles),
   };
 }

@@ -37,7 +37,8 @@ export function createConnection(services) {
       connection.engine = await openSyncEngine({
         storage: memberStorage,
         api: createSyncApi(api),
-        uploadPhoto: (key) => services.uploadPhoto(api, key),
+        uploadPhoto: (key, onProgress) =>
+          services.uploadPhoto(api, key, { memberId: member.id, onProgress }),
         clock: services.clock,
         timers: services.timers,
         createId: services.createId,

@@ -8,6 +8,7 @@ import {
   readUnsentWork,
 } from '../sync/memberStorage';
 import { startSyncTriggers } from '../sync/startSyncTriggers';
+import { eraseConfirmedPhotos } from './photoThunks';
 import { readCache } from './slices/cacheSlice';
 import { sessionChanged } from './slices/sessionSlice';
 import { connectivityChanged, syncStateChanged } from './slices/syncSlice';
@@ -18,9 +19,10 @@ export const showSession = (session) => sessionChanged({ session });
 
 const showDeactivation =
   ({ email, memberId }) =>
-  async (dispatch, _getState, { storage }) => {
+  async (dispatch, _getState, { photoFiles, storage }) => {
     const memberStorage = createMemberStorage(storage, memberId);
     await eraseConfirmedData(memberStorage);
+    await eraseConfirmedPhotos(photoFiles, memberId, memberStorage);
     const unsentWork = await readUnsentWork(memberStorage, await memberStorage.listKeys());
     dispatch(showSession({ status: 'deactivated', email, unsentWork }));
   };

@@ -12,6 +12,7 @@ import {
   eraseMemberData,
   KEYS,
 } from '../sync/memberStorage';
+import { eraseConfirmedPhotos } from './photoThunks';
 import { openAccount, revokeRetiredTokens } from './sessionLifecycle';
 
 /** Signs in with the response of code or passkey verification. */
@@ -65,14 +66,16 @@ export const acceptInvite = (values) =>
  */
 export const signOut =
   ({ erasesUnsentWork = false } = {}) =>
-  async (dispatch, _getState, { connection, storage }) => {
+  async (dispatch, _getState, { connection, photoFiles, storage }) => {
     const { account } = await connection.credentials.read();
     await connection.credentials.saveAccount(null);
     connection.close();
     if (account?.memberId) {
       const eraseData = erasesUnsentWork ? eraseMemberData : eraseConfirmedData;
+      const memberStorage = createMemberStorage(storage, account.memberId);
       // What cannot be erased stays under this member's keys, which nobody else's session reads.
-      await eraseData(createMemberStorage(storage, account.memberId)).catch(() => {});
+      await eraseData(memberStorage).catch(() => {});
+      await eraseConfirmedPhotos(photoFiles, account.memberId, memberStorage).catch(() => {});
     }
     await dispatch(openAccount(null));
     dispatch(revokeRetiredTokens());

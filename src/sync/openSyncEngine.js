@@ -40,6 +40,7 @@ export async function openSyncEngine(options) {
     isStorageFailing: false,
     errorCode: null,
     clockOffsetMs: 0,
+    photoUpload: null,
   };
 
   const getMember = () => records.getRecord('member', options.member.id) ?? options.member;

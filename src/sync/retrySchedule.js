@@ -19,6 +19,8 @@ export function createRetrySchedule({ outbox, timers, onDue }) {
 
     async recordRejection(item, { code, details }) {
       const values = { attempts: item.attempts + 1, lastError: { code, details } };
+      // The server deletes uploads that stay without a record, so the retry uploads them again.
+      if (code === 'photo_not_uploaded') values.pendingPhotoKeys = details.photoKeys;
       await outbox.updateItem(item, values);
       if (isFailed(values)) return;
       const handleTimeout = () => {

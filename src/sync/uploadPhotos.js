@@ -20,10 +20,23 @@ function removePhoto(item, key) {
   };
 }
 
+async function uploadWithProgress({ uploadPhoto, setStatus }, key) {
+  let isUploading = true;
+  // axios can deliver a throttled progress event after the request has ended.
+  const showProgress = (progress) => isUploading && setStatus({ photoUpload: { key, progress } });
+  try {
+    showProgress(0);
+    return await uploadPhoto(key, showProgress);
+  } finally {
+    isUploading = false;
+    setStatus({ photoUpload: null });
+  }
+}
+
 async function uploadNextPhoto(context, item) {
-  const { outbox, notices, uploadPhoto } = context;
+  const { outbox, notices } = context;
   const [key] = item.pendingPhotoKeys;
-  const isMissing = (await uploadPhoto(key)) === 'missing';
+  const isMissing = (await uploadWithProgress(context, key)) === 'missing';
   if (isMissing) await notices.add(createMissingPhotoNotice(item, key));
   // Neither this item nor a later one of its record has been sent, so they may still change.
   await outbox.updateRecords([item.recordId], (recordItems) =>
@@ -38,8 +51,9 @@ async function uploadNextPhoto(context, item) {
 /**
  * Uploads the photos that items are waiting for, one at a time, beside the push and pull loop.
  *
- * `context.uploadPhoto(key)` resolves with `'uploaded'`, or with `'missing'` if the file no longer
- * exists, in which case the record is sent without it and the user is told. It must be idempotent.
+ * `context.uploadPhoto(key, onProgress)` resolves with `'uploaded'`, or with `'missing'` if the file
+ * no longer exists, in which case the record is sent without it and the user is told. It must be
+ * idempotent.
  */
 export async function uploadPhotos(context, onItemReady) {
   const { outbox, retries } = context;

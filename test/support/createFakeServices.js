@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { createFakeAsyncStorage } from '../../dev/standIns/createFakeAsyncStorage';
 import { createFakeSecureStore } from '../../dev/standIns/createFakeSecureStore';
 import { stubHaptics } from '../../dev/standIns/stubHaptics';
+import { createPhotoUploader } from '../../src/services/mediaApi';
 import { FakeDatePicker } from './FakeDatePicker';
+import { createFakePhotoPicker, testPhotoFiles } from './fakePhotos';
 import { createFakeTimers } from './fakeTime';
 
 /** A service with `subscribe(listener)` and `emit(value)`. */
@@ -28,12 +30,18 @@ export function createFakeServices({ clock }) {
     apiUrl: 'http://api.example.com',
     appState: createFakeSignal(true, { reportsOnSubscribe: false }),
     clock,
+    compressImage: async (uri) => uri,
     createId: randomUUID,
     DatePicker: FakeDatePicker,
     haptics: stubHaptics,
+    location: { getCoordinates: async () => ({ lat: 41.87811, lng: -87.6298 }) },
     network: createFakeSignal(true, { reportsOnSubscribe: true }),
+    openSettings: jest.fn(),
+    photoFiles: testPhotoFiles,
+    photoPicker: createFakePhotoPicker(),
     secureStore: createFakeSecureStore(createFakeAsyncStorage()),
     storage: createFakeAsyncStorage(),
     timers: createFakeTimers(),
+    uploadPhoto: createPhotoUploader(testPhotoFiles),
   };
 }

@@ -15,6 +15,11 @@ beforeEach(() => {
   team = createTeam();
 });
 
+async function storeUpload(_api, key) {
+  team.server.photos.set(key, { uploaderId: team.worker.id });
+  return 'uploaded';
+}
+
 const saveHazard = (phone, values) =>
   phone.dispatch(createRecord('hazard', createId(), buildHazard(team.site, values)));
 
@@ -44,7 +49,7 @@ test('an upload without a connection uses no attempt and is tried at the next sy
   const phone = await startPhone(team, team.worker, { uploadPhoto });
   await saveHazard(phone, { photoKeys: PHOTO_KEYS });
   expect(phone.select(selectOutboxItems)).toMatchObject([{ attempts: 0 }]);
-  uploadPhoto.mockResolvedValue('uploaded');
+  uploadPhoto.mockImplementation(storeUpload);
 
   await phone.sync();
 
@@ -52,7 +57,8 @@ test('an upload without a connection uses no attempt and is tried at the next sy
 });
 
 test('a record is sent without a missing photo, and the user is told', async () => {
-  const uploadPhoto = async (_api, key) => (key === PHOTO_KEYS[0] ? 'missing' : 'uploaded');
+  const uploadPhoto = async (api, key) =>
+    key === PHOTO_KEYS[0] ? 'missing' : storeUpload(api, key);
   const phone = await startPhone(team, team.worker, { uploadPhoto });
 
   await saveHazard(phone, { photoKeys: PHOTO_KEYS });

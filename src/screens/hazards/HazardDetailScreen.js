@@ -5,6 +5,7 @@ import { HazardAssignment } from '../../components/hazards/HazardAssignment';
 import { HazardHistory } from '../../components/hazards/HazardHistory';
 import { HazardStatusButtons } from '../../components/hazards/HazardStatusButtons';
 import { HazardSummary } from '../../components/hazards/HazardSummary';
+import { PhotoGallery } from '../../components/photos/PhotoGallery';
 import { DeleteRecordButton } from '../../components/records/DeleteRecordButton';
 import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
 import { useMember } from '../../hooks/useMember';
@@ -29,6 +30,7 @@ export function HazardDetailScreen({ navigation, route }) {
       onRefresh={syncNow}
     >
       <HazardSummary hazard={hazard} />
+      <PhotoGallery photoKeys={hazard.photoKeys} />
       <HazardAssignment hazard={hazard} canEdit={canEdit} />
       {hazard.controlPlan !== '' && (
         <Card title="Control plan">

@@ -9,6 +9,7 @@ import {
   Text,
   TextField,
 } from '../../components/common';
+import { PhotoField } from '../../components/photos/PhotoField';
 import { MemberField } from '../../components/pickers/MemberField';
 import { SiteField } from '../../components/pickers/SiteField';
 import { DiscardDraftButton } from '../../components/records/DiscardDraftButton';
@@ -29,6 +30,7 @@ const EMPTY_VALUES = {
   ownerId: null,
   dueDate: null,
   controlPlan: '',
+  photoKeys: [],
 };
 
 const REQUIRED_MESSAGES = {
@@ -99,6 +101,7 @@ export function HazardFormScreen({ navigation, route }) {
       />
       <Divider />
       {!isEditing && <Text variant="secondary">The rest is optional and can be added later.</Text>}
+      <PhotoField draft={draft} />
       {!isSolo && (
         <MemberField
           label="Owner"

@@ -21,6 +21,7 @@ const initialState = {
   isStorageFailing: false,
   errorCode: null,
   clockOffsetMs: 0,
+  photoUpload: null,
   isOnline: true,
 };
 
@@ -59,6 +60,9 @@ export const selectOutboxItems = (state) => state.sync.items;
 export const selectNotices = (state) => state.sync.notices;
 export const selectIsOnline = (state) => state.sync.isOnline;
 export const selectLastSyncedAt = (state) => state.sync.lastSyncedAt;
+
+/** Returns `{ key, progress }` of the photo that is being uploaded, or null. */
+export const selectPhotoUpload = (state) => state.sync.photoUpload;
 
 /** True while stored records are being read, and during the first pull on this phone. */
 export const selectIsLoadingRecords = ({ sync }) =>

@@ -22,6 +22,7 @@ export const incidents = defineRecordTable(
     causes: text().array().notNull(),
     causeSummary: text().notNull(),
     jhaId: uuid(),
+    equipmentId: uuid(),
     history: jsonb().notNull(),
   },
   (table) => [

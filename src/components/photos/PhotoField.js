@@ -1,0 +1,60 @@
+import { LIMITS } from '../../../domain/limits';
+import { usePhotoPicker } from '../../hooks/usePhotoPicker';
+import { useServices } from '../../hooks/useServices';
+import { Banner, Button, ButtonRow, Field, Stack } from '../common';
+import { PhotoThumbnails } from './PhotoThumbnails';
+
+const DENIAL_TITLES = { camera: 'Camera access is off', library: 'Photo library access is off' };
+
+function describeCount(photoCount) {
+  if (photoCount === 0) return undefined;
+  return `${photoCount} of ${LIMITS.photosPerRecord} photos. Tap one to view or remove it.`;
+}
+
+/**
+ * Edits `photoKeys` of `draft`, from `useDraft`. A form with a camera button of its own passes
+ * the `picker` that it got from `usePhotoPicker`.
+ */
+export function PhotoField({ draft, picker: sharedPicker }) {
+  const { openSettings } = useServices();
+  const ownPicker = usePhotoPicker(draft);
+  const picker = sharedPicker ?? ownPicker;
+  const { photoKeys = [] } = draft.values;
+
+  const removePhoto = (removedKey) =>
+    draft.setValues({ photoKeys: photoKeys.filter((key) => key !== removedKey) });
+
+  return (
+    <Field label="Photos" name="photoKeys" hint={describeCount(photoKeys.length)}>
+      <Stack gap="sm">
+        {picker.canAdd && (
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              icon="camera-outline"
+              title="Camera"
+              label="Take photo with camera"
+              onPress={picker.takePhoto}
+            />
+            <Button
+              variant="secondary"
+              icon="images-outline"
+              title="Library"
+              label="Choose photos from library"
+              onPress={picker.choosePhotos}
+            />
+          </ButtonRow>
+        )}
+        {picker.deniedSource && (
+          <Banner
+            tone="warning"
+            title={DENIAL_TITLES[picker.deniedSource]}
+            message="Turn it on in Settings, or save without photos."
+            action={{ title: 'Open Settings', onPress: openSettings }}
+          />
+        )}
+        {photoKeys.length > 0 && <PhotoThumbnails photoKeys={photoKeys} onRemove={removePhoto} />}
+      </Stack>
+    </Field>
+  );
+}
