@@ -1,6 +1,6 @@
 /** The rules that a JHA must meet to be submitted. A draft may break all of them. */
 
-function findHazardProblems(hazard, path) {
+export function findHazardProblems(hazard, path) {
   const problems = [];
   if (!hazard.text.trim()) problems.push({ path: `${path}.text`, code: 'required' });
   if (!hazard.controls.some((control) => control.trim())) {

@@ -7,7 +7,7 @@ export const NEW_REPORT_TILES = [
     description: 'Plan a job with your crew',
     icon: 'clipboard',
     tone: 'info',
-    route: 'JhaForm',
+    route: 'JhaStart',
   },
   {
     title: 'Observation',

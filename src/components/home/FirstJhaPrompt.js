@@ -14,7 +14,7 @@ export function FirstJhaPrompt({ site }) {
       action={{
         title: 'Start a JHA',
         variant: 'primary',
-        onPress: () => navigation.navigate('JhaForm'),
+        onPress: () => navigation.navigate('JhaStart'),
       }}
     />
   );

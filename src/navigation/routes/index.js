@@ -1,9 +1,11 @@
 import { hazardRoutes } from './hazardRoutes';
+import { jhaRoutes } from './jhaRoutes';
 import { syncRoutes } from './syncRoutes';
 
 /** Every screen above the tabs, by route name. Each feature adds one line. */
 export const memberRoutes = {
   ...hazardRoutes,
+  ...jhaRoutes,
 
   ...syncRoutes,
 };

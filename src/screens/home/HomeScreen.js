@@ -5,6 +5,7 @@ import { FirstJhaPrompt } from '../../components/home/FirstJhaPrompt';
 import { OpenHazardTiles } from '../../components/home/OpenHazardTiles';
 import { SiteScoreCard } from '../../components/home/SiteScoreCard';
 import { SiteSwitcherSheet } from '../../components/home/SiteSwitcherSheet';
+import { JhaHomeSection } from '../../components/jha/JhaHomeSection';
 import { SyncStatusPill } from '../../components/sync/SyncStatusPill';
 import { useIsLoadingRecords } from '../../hooks/useRecords';
 import { useCurrentSite, useSiteDate, useSites } from '../../hooks/useSites';
@@ -18,6 +19,7 @@ function HomeSections({ site }) {
       <CriticalHazardBanners site={site} />
       <FirstJhaPrompt site={site} />
       <OpenHazardTiles site={site} />
+      <JhaHomeSection site={site} />
     </>
   );
 }

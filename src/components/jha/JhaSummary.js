@@ -1,0 +1,65 @@
+import { getHighestScore } from '../../../domain/jhaSteps';
+import { JHA_STATUS_STYLES } from '../../config/jhas';
+import { useGetMemberName, useIsSoloOrganization } from '../../hooks/useMembers';
+import { useRecord } from '../../hooks/useRecords';
+import { useSiteDate, useSiteTimeZone } from '../../hooks/useSites';
+import { joinDetails } from '../../utils/joinDetails';
+import { formatDate, formatRelativeTime } from '../../utils/siteTime';
+import { Badge, Card, Icon, Row, Stack, Text } from '../common';
+import { RiskBadge } from '../risk/RiskBadge';
+import { SyncStateBadge } from '../sync/SyncStateBadge';
+import { describeSteps } from './describeJha';
+
+function Detail({ icon, text }) {
+  return (
+    <Row>
+      <Icon name={icon} size={16} />
+      <Text color="textSecondary">{text}</Text>
+    </Row>
+  );
+}
+
+export function JhaSummary({ jha }) {
+  const site = useRecord('site', jha.siteId);
+  const timeZone = useSiteTimeZone(jha.siteId);
+  const today = useSiteDate(jha.siteId);
+  const isSolo = useIsSoloOrganization();
+  const getMemberName = useGetMemberName();
+  const highestScore = getHighestScore(jha.steps);
+  return (
+    <>
+      <Card>
+        <Row wrap>
+          <Badge {...JHA_STATUS_STYLES[jha.status]} />
+          {highestScore > 0 && <RiskBadge score={highestScore} />}
+          <SyncStateBadge record={jha} />
+        </Row>
+        <Text variant="title" role="heading">
+          {jha.jobTitle}
+        </Text>
+        <Stack gap={6}>
+          <Detail icon="calendar-outline" text={formatDate(jha.date, 'dddd, MMM D, YYYY')} />
+          {site && <Detail icon="location-outline" text={site.name} />}
+          {!isSolo && (
+            <Detail icon="person-outline" text={`Written by ${getMemberName(jha.authorId)}`} />
+          )}
+          <Detail
+            icon="list-outline"
+            text={joinDetails(describeSteps(jha.steps), jha.aiAssessedAt && 'AI assessed')}
+          />
+        </Stack>
+      </Card>
+      {jha.status === 'reviewed' && (
+        <Card title="Review">
+          {jha.reviewComment !== '' && <Text>{jha.reviewComment}</Text>}
+          <Text variant="secondary">
+            {joinDetails(
+              `Reviewed by ${getMemberName(jha.reviewerId)}`,
+              formatRelativeTime(jha.reviewedAt, timeZone, today),
+            )}
+          </Text>
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { Fragment } from 'react';
+import { StyleSheet } from 'react-native';
+import { Avatar, Card, Divider, Icon, Row, RowContent, Stack, Text } from '../common';
+import { describeRating } from './describeJha';
+import { HazardScoreBadge } from './HazardScoreBadge';
+
+function HazardSummary({ hazard, children }) {
+  return (
+    <Stack gap={6}>
+      <RowContent
+        title={hazard.text}
+        titleVariant="strong"
+        right={<HazardScoreBadge hazard={hazard} />}
+      />
+      <Text variant="secondary">{describeRating(hazard)}</Text>
+      {hazard.controls.map((control, index) => (
+        <Row key={index} align="flex-start">
+          <Icon name="shield-checkmark" size={15} tone="success" style={styles.controlIcon} />
+          <Text flex>{control}</Text>
+        </Row>
+      ))}
+      {children}
+    </Stack>
+  );
+}
+
+/** Steps, hazards and controls to read. `renderHazardAction(hazard)` adds a link below each hazard. */
+export function StepsSummary({ steps, renderHazardAction }) {
+  return steps.map((step, index) => (
+    <Card key={step.id}>
+      <RowContent left={<Avatar label={index + 1} size={28} isFilled />} title={step.description} />
+      {step.hazards.map((hazard) => (
+        <Fragment key={hazard.id}>
+          <Divider />
+          <HazardSummary hazard={hazard}>{renderHazardAction?.(hazard)}</HazardSummary>
+        </Fragment>
+      ))}
+    </Card>
+  ));
+}
+
+const styles = StyleSheet.create({ controlIcon: { marginTop: 3 } });

@@ -1,0 +1,88 @@
+import { Fragment, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { isSameText, listUnusedControls } from '../../../domain/jhaSuggestions';
+import { LIMITS } from '../../../domain/limits';
+import { selectControlIndex } from '../../store/jhaSelectors';
+import { TOUCH_TARGET } from '../../theme';
+import { findMatches } from '../../utils/matchIndex';
+import { Button, Field, IconButton, TextField } from '../common';
+import { describeControl } from './describeControl';
+import { MatchList } from './MatchList';
+
+export function ControlsEditor({ hazard, result, onChange }) {
+  const { controls } = hazard;
+  const controlIndex = useSelector(selectControlIndex);
+  const [typedIndex, setTypedIndex] = useState(null);
+  const hasRoom = controls.length < LIMITS.controlsPerHazard;
+  const suggestions = result?.isRecognized && hasRoom ? listUnusedControls(hazard, result) : [];
+
+  const isUnused = ({ text }) => !controls.some((control) => isSameText(control, text));
+
+  function setControl(index, text) {
+    setTypedIndex(index);
+    onChange(controls.map((control, otherIndex) => (otherIndex === index ? text : control)));
+  }
+
+  function removeControl(index) {
+    setTypedIndex(null);
+    onChange(controls.filter((_control, otherIndex) => otherIndex !== index));
+  }
+
+  return (
+    <Field
+      label="Controls"
+      hint="Best first: remove the hazard, swap it, guard it, change the method, then wear protection."
+    >
+      {controls.map((control, index) => (
+        <Fragment key={index}>
+          <TextField
+            isLabelHidden
+            multiline
+            submitBehavior="blurAndSubmit"
+            returnKeyType="done"
+            label={`Control ${index + 1}`}
+            placeholder="How will you prevent it?"
+            autoFocus={control === ''}
+            maxLength={LIMITS.sentenceLength}
+            value={control}
+            onChange={(text) => setControl(index, text)}
+            style={styles.input}
+            accessory={
+              <IconButton
+                tone="neutral"
+                icon="close"
+                label={`Remove control ${index + 1}`}
+                onPress={() => removeControl(index)}
+              />
+            }
+          />
+          {typedIndex === index && (
+            <MatchList
+              title="From your JHAs"
+              icon="time-outline"
+              matches={findMatches(controlIndex, control, isUnused)}
+              onSelect={({ text }) => setControl(index, text)}
+            />
+          )}
+        </Fragment>
+      ))}
+      <Button
+        isCompact
+        variant="secondary"
+        icon="add"
+        title={hasRoom ? 'Add control' : `${LIMITS.controlsPerHazard} controls is the limit`}
+        isDisabled={!hasRoom}
+        onPress={() => onChange([...controls, ''])}
+      />
+      <MatchList
+        title="More from the AI"
+        icon="sparkles"
+        matches={suggestions.map((control) => ({ ...control, subtitle: describeControl(control) }))}
+        onSelect={({ text }) => onChange([...controls, text])}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ input: { minHeight: TOUCH_TARGET } });

@@ -1,0 +1,29 @@
+import { LIMITS } from '../../../domain/limits';
+import { useRecord } from '../../hooks/useRecords';
+import { Button, DateField, Screen, TextField } from '../common';
+import { SiteField } from '../pickers/SiteField';
+import { DeleteDraftLink } from './DeleteDraftLink';
+import { findProblemMessage } from './stages';
+
+export function JobStage({ draft, problems, onNext, screenProps }) {
+  const { values, bindField } = draft;
+  const record = useRecord('jha', draft.id);
+  const isDeletable = record ? record.status === 'draft' : draft.saveState !== 'unsaved';
+  return (
+    <Screen {...screenProps} footer={<Button title="Next: steps" onPress={onNext} />}>
+      <TextField
+        label="Job title"
+        placeholder="What is the crew doing?"
+        maxLength={LIMITS.titleLength}
+        autoFocus={values.jobTitle === ''}
+        returnKeyType="next"
+        onSubmitEditing={() => onNext()}
+        error={findProblemMessage(problems, 'jobTitle')}
+        {...bindField('jobTitle')}
+      />
+      <SiteField error={findProblemMessage(problems, 'siteId')} {...bindField('siteId')} />
+      <DateField label="Date" {...bindField('date')} />
+      {isDeletable && <DeleteDraftLink id={draft.id} />}
+    </Screen>
+  );
+}

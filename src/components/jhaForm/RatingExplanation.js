@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { formatRating } from '../../config/risk';
+import { Card, ProgressBar, Row, Stack, Text, TextLink } from '../common';
+
+function Reason({ title, text }) {
+  if (!text) return null;
+  return (
+    <Stack gap="xxs">
+      <Text variant="strong">{title}</Text>
+      <Text variant="secondary">{text}</Text>
+    </Stack>
+  );
+}
+
+function Outcomes({ similarRecordCount, outcomes }) {
+  if (outcomes.length === 0) return null;
+  return (
+    <Stack gap="sm">
+      <Text variant="strong">
+        In {similarRecordCount.toLocaleString('en-US')} similar injury records
+      </Text>
+      {outcomes.map(({ label, share }) => (
+        <Stack key={label} accessible gap="xs">
+          <Row justify="space-between">
+            <Text variant="secondary">{label}</Text>
+            <Text variant="secondary">{Math.round(share * 100)}%</Text>
+          </Row>
+          <ProgressBar value={share} />
+        </Stack>
+      ))}
+    </Stack>
+  );
+}
+
+/** "Why this rating?", which expands to the reasons behind one result of an assessment. */
+export function RatingExplanation({ result }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { likelihood, severity, explanation } = result;
+  return (
+    <>
+      <TextLink
+        title="Why this rating?"
+        trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && (
+        <Card>
+          <Reason title="Read as" text={explanation.types.map(({ name }) => name).join('; ')} />
+          <Reason
+            title={formatRating('likelihood', likelihood)}
+            text={explanation.likelihoodReason}
+          />
+          <Reason title={formatRating('severity', severity)} text={explanation.severityReason} />
+          <Outcomes {...explanation} />
+        </Card>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { LIMITS } from '../../../domain/limits';
+import { spacing } from '../../theme';
+import { formatCount } from '../../utils/formatCount';
+import { ConfirmDialog, IconButton, Row, TextLink } from '../common';
+
+export function StepToolbar({ step, index, isLast, actions, onDescribe }) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const number = index + 1;
+  const hazardCount = step.hazards.length;
+  const removeStep = () => actions.removeStep(step.id);
+
+  function moveTo(toIndex) {
+    actions.moveStep(index, toIndex);
+    AccessibilityInfo.announceForAccessibility(`Moved to step ${toIndex + 1}`);
+  }
+
+  return (
+    <Row wrap gap="none" justify="space-between" style={styles.toolbar}>
+      <Row style={styles.link}>
+        <TextLink
+          icon="add"
+          title={hazardCount < LIMITS.hazardsPerStep ? 'Add hazard' : 'Step is full'}
+          label={`Add hazard to step ${number}`}
+          isDisabled={hazardCount >= LIMITS.hazardsPerStep}
+          onPress={() => actions.openHazard(actions.addHazard(step.id))}
+        />
+      </Row>
+      <Row gap="none">
+        <IconButton
+          tone="neutral"
+          icon="pencil-outline"
+          label={`Reword step ${number}`}
+          onPress={onDescribe}
+        />
+        <IconButton
+          tone="neutral"
+          icon="arrow-up"
+          label={`Move step ${number} up`}
+          isDisabled={index === 0}
+          onPress={() => moveTo(index - 1)}
+        />
+        <IconButton
+          tone="neutral"
+          icon="arrow-down"
+          label={`Move step ${number} down`}
+          isDisabled={isLast}
+          onPress={() => moveTo(index + 1)}
+        />
+        <IconButton
+          tone="neutral"
+          icon="trash-outline"
+          label={`Delete step ${number}`}
+          onPress={hazardCount > 0 || step.description ? () => setIsConfirming(true) : removeStep}
+        />
+      </Row>
+      <ConfirmDialog
+        isVisible={isConfirming}
+        isDestructive
+        title={`Delete step ${number}?`}
+        message={hazardCount > 0 && `Its ${formatCount(hazardCount, 'hazard')} will go with it.`}
+        confirmTitle="Delete"
+        cancelTitle="Keep"
+        onConfirm={removeStep}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { marginRight: -spacing.gap },
+  link: { paddingVertical: spacing.gap },
+});

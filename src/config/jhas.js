@@ -1,0 +1,15 @@
+export const UNTITLED_JHA = 'Untitled JHA';
+
+export const JHA_STATUS_STYLES = {
+  draft: { label: 'Draft', icon: 'create', tone: 'neutral' },
+  submitted: { label: 'Submitted', icon: 'checkmark-circle', tone: 'info' },
+  reviewed: { label: 'Reviewed', icon: 'checkmark-done-circle', tone: 'success' },
+};
+
+export const CONTROL_LEVEL_LABELS = {
+  elimination: 'Elimination',
+  substitution: 'Substitution',
+  engineering: 'Engineering',
+  administrative: 'Administrative',
+  ppe: 'Protective equipment',
+};

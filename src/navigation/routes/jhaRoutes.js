@@ -1,0 +1,11 @@
+import { JhaDetailScreen } from '../../screens/jha/JhaDetailScreen';
+import { JhaFormScreen } from '../../screens/jha/JhaFormScreen';
+import { JhaListScreen } from '../../screens/jha/JhaListScreen';
+import { JhaStartScreen } from '../../screens/jha/JhaStartScreen';
+
+export const jhaRoutes = {
+  JhaList: JhaListScreen,
+  JhaStart: JhaStartScreen,
+  JhaForm: JhaFormScreen,
+  JhaDetail: JhaDetailScreen,
+};
