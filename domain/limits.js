@@ -11,6 +11,7 @@ export const LIMITS = {
   crewPerJha: 100,
   peoplePerIncident: 50,
   sitesPerMember: 500,
+  passkeysPerUser: 20,
   itemsPerChecklist: 100,
   inspectionIntervalDays: 3650,
   itemsPerTaskChecklist: 50,

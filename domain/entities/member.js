@@ -23,6 +23,15 @@ export const ACCESS_FIELDS = {
 export const validateAccess = ({ next }) =>
   next.siteIds?.length === 0 ? [{ path: 'siteIds', code: 'required' }] : [];
 
+export const isActiveAdmin = (member) => member.active && member.role === 'admin';
+
+export const isLastAdmin = (member, members) =>
+  isActiveAdmin(member) && !members.some((other) => other.id !== member.id && isActiveAdmin(other));
+
+/** The last admin can leave only an organization of one, where nobody is left without an admin. */
+export const canDeleteAccount = (member, members) =>
+  !isLastAdmin(member, members) || members.filter((other) => other.active).length === 1;
+
 function deriveFormerSiteIds({ previous, next }) {
   if (!previous || getAccessibleSiteIds(next) === null) return { formerSiteIds: [] };
   const previousSiteIds = getAccessibleSiteIds(previous);
@@ -37,6 +46,8 @@ export const member = defineEntity({
     displayName: requiredText(LIMITS.nameLength),
     ...ACCESS_FIELDS,
     active: withDefault(boolean(), true),
+    // Who takes over this member's open work on deactivation; see handover.js.
+    successorId: optional(reference('member')),
   },
   derivedFields: {
     userId: optional(uuid()),
@@ -45,7 +56,10 @@ export const member = defineEntity({
     formerSiteIds: withDefault(optional(list(uuid())), []),
   },
   getAudience: () => createOrganizationAudience(),
-  derive: deriveFormerSiteIds,
+  derive: (change) => ({
+    ...deriveFormerSiteIds(change),
+    successorId: change.next.active ? null : change.next.successorId,
+  }),
   canWrite(change) {
     // Members join by creating the organization or accepting an invite, never by a push.
     if (!change.previous) return false;

@@ -11,6 +11,10 @@ import { LIMITS } from '../limits.js';
 import { hasPermission } from '../permissions.js';
 import { defineEntity } from './defineEntity.js';
 
+/** An organization keeps at least one site to report at. */
+export const isLastActiveSite = (site, sites) =>
+  !site.archived && !sites.some((other) => other.id !== site.id && !other.archived);
+
 export const site = defineEntity({
   fields: {
     name: requiredText(LIMITS.nameLength),

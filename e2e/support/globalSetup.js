@@ -41,7 +41,13 @@ function spawnDevServer(databaseName) {
   const logDescriptor = fs.openSync(SERVER_LOG_PATH, 'w');
   return spawn(process.execPath, ['dev/index.js'], {
     cwd: path.join(PROJECT_DIRECTORY, 'server'),
-    env: { ...process.env, HOST, PORT: API_PORT, DATABASE_URL: getDatabaseUrl(databaseName) },
+    env: {
+      ...process.env,
+      HOST,
+      PORT: API_PORT,
+      METRO_PORT: PREVIEW_PORT,
+      DATABASE_URL: getDatabaseUrl(databaseName),
+    },
     stdio: ['ignore', logDescriptor, logDescriptor],
   });
 }

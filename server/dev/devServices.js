@@ -14,10 +14,17 @@ const acceptAnyCodeForTestLogins = (signInCodes) => ({
   consume: async (email, code) => isTestLogin(email) || signInCodes.consume(email, code),
 });
 
+// Browsers allow passkeys over plain HTTP on localhost only.
+const createPreviewRelyingParty = () => ({
+  id: 'localhost',
+  origins: [`http://localhost:${process.env.METRO_PORT ?? 8081}`],
+});
+
 export function createDevServices(config, { aiStubMode } = {}) {
   const services = createServices(config, { mailer: printingMailer });
   return {
     ...services,
+    relyingParty: services.relyingParty ?? createPreviewRelyingParty(),
     riskModel: aiStubMode ? createFakeRiskModel(aiStubMode) : services.riskModel,
     signInCodes: acceptAnyCodeForTestLogins(services.signInCodes),
   };

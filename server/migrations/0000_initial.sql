@@ -10,6 +10,24 @@ CREATE TYPE "public"."observation_kind" AS ENUM('safe', 'at_risk');--> statement
 CREATE TYPE "public"."role" AS ENUM('worker', 'supervisor', 'admin');--> statement-breakpoint
 CREATE TYPE "public"."task_status" AS ENUM('pending', 'done');--> statement-breakpoint
 CREATE TYPE "public"."task_type" AS ENUM('jha', 'inspection', 'observation', 'checklist');--> statement-breakpoint
+CREATE TABLE "passkey_challenges" (
+	"challenge" text PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "passkeys" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"credential_id" text NOT NULL,
+	"public_key" text NOT NULL,
+	"counter" bigint NOT NULL,
+	"device_name" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"last_used_at" timestamp(3) with time zone,
+	CONSTRAINT "passkeys_credential_unique" UNIQUE("credential_id")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limit_counters" (
 	"key" text PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,
@@ -327,6 +345,7 @@ CREATE TABLE "members" (
 	"site_ids" uuid[],
 	"former_site_ids" uuid[],
 	"active" boolean NOT NULL,
+	"successor_id" uuid,
 	"access_version" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "members_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
@@ -466,6 +485,8 @@ CREATE TABLE "task_recurrences" (
 	CONSTRAINT "task_recurrences_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint
+ALTER TABLE "passkey_challenges" ADD CONSTRAINT "passkey_challenges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "equipment" ADD CONSTRAINT "equipment_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hazards" ADD CONSTRAINT "hazards_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -478,6 +499,7 @@ ALTER TABLE "risk_snapshots" ADD CONSTRAINT "risk_snapshots_site_fk" FOREIGN KEY
 ALTER TABLE "checklists" ADD CONSTRAINT "checklists_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "safety_tasks" ADD CONSTRAINT "safety_tasks_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "task_recurrences" ADD CONSTRAINT "task_recurrences_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "passkeys_user_index" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_organization_index" ON "audit_entries" USING btree ("org_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "equipment_tag_index" ON "equipment" USING btree ("org_id","tag_key");--> statement-breakpoint

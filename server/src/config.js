@@ -1,6 +1,9 @@
 import { Type } from '@sinclair/typebox';
 import envSchema from 'env-schema';
 
+// A SHA-256 fingerprint, as keytool and the Play Console print it.
+const FINGERPRINT_PATTERN = '[0-9A-F]{2}(:[0-9A-F]{2}){31}';
+
 const DATABASE_VARIABLES = {
   DATABASE_URL: Type.String({ pattern: '^postgres(ql)?://' }),
   DATABASE_POOL_SIZE: Type.Integer({ minimum: 2, default: 10 }),
@@ -26,6 +29,13 @@ const SERVER_VARIABLES = {
   APNS_TEAM_ID: Type.Optional(Type.String()),
   APNS_BUNDLE_ID: Type.Optional(Type.String()),
   APNS_ENVIRONMENT: Type.String({ enum: ['production', 'sandbox'], default: 'production' }),
+
+  PASSKEY_DOMAIN: Type.Optional(Type.String({ pattern: '^[a-z0-9.-]+$' })),
+  APP_ID: Type.String({ default: 'app.midrail.mobile' }),
+  APPLE_TEAM_ID: Type.Optional(Type.String({ pattern: '^[A-Z0-9]{10}$' })),
+  ANDROID_CERTIFICATE_FINGERPRINTS: Type.Optional(
+    Type.String({ pattern: `^${FINGERPRINT_PATTERN}(,${FINGERPRINT_PATTERN})*$` }),
+  ),
 };
 
 const parseVariables = (variables, environment) =>

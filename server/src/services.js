@@ -6,6 +6,7 @@ import { jobQueue } from './jobs/jobQueue.js';
 import { createLogger } from './logger.js';
 import { createSignInCodes } from './modules/auth/signInCodes.js';
 import { createRiskModel } from './risk-model/index.js';
+import { createRelyingParty } from './modules/passkeys/relyingParty.js';
 
 const systemClock = { now: () => new Date().toISOString() };
 
@@ -26,6 +27,7 @@ export function createServices(config, overrides = {}) {
     mediaStore: createMediaDirectory(config.MEDIA_DIRECTORY),
     riskModel: createRiskModel(),
     pushSenders: createPushSenders(config),
+    relyingParty: createRelyingParty(config),
     signInCodes: createSignInCodes({ database, clock, secret: config.SIGN_IN_CODE_SECRET }),
     ...overrides,
   };

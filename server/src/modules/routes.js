@@ -1,4 +1,5 @@
 import { assessmentRoutes } from './assessment/assessmentRoutes.js';
+import { accountRoutes } from './account/accountRoutes.js';
 import { authRoutes } from './auth/authRoutes.js';
 import { healthRoutes } from './health/healthRoutes.js';
 import { importRoutes } from './imports/importRoutes.js';
@@ -6,6 +7,7 @@ import { incidentRoutes } from './incidents/incidentRoutes.js';
 import { mediaRoutes } from './media/mediaRoutes.js';
 import { deviceRoutes } from './notifications/deviceRoutes.js';
 import { organizationRoutes } from './organizations/organizationRoutes.js';
+import { passkeyRoutes } from './passkeys/passkeyRoutes.js';
 import { syncRoutes } from './sync/syncRoutes.js';
 
 export const ROUTES = [
@@ -16,6 +18,8 @@ export const ROUTES = [
   // Accounts
   authRoutes,
   deviceRoutes,
+  passkeyRoutes,
+  accountRoutes,
   organizationRoutes,
 
   // Reports

@@ -1,4 +1,4 @@
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns.js';
 
 export const users = pgTable('users', {
@@ -7,13 +7,13 @@ export const users = pgTable('users', {
   createdAt: instant().notNull(),
 });
 
+const referenceUser = () => uuid().references(() => users.id, { onDelete: 'cascade' });
+
 export const sessions = pgTable(
   'sessions',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: referenceUser().notNull(),
     tokenHash: text().notNull().unique('sessions_token_hash_unique'),
     deviceName: text().notNull(),
     createdAt: instant().notNull(),
@@ -22,6 +22,28 @@ export const sessions = pgTable(
   },
   (table) => [index('sessions_user_index').on(table.userId)],
 );
+
+export const passkeys = pgTable(
+  'passkeys',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: referenceUser().notNull(),
+    credentialId: text().notNull().unique('passkeys_credential_unique'),
+    publicKey: text().notNull(),
+    counter: bigint({ mode: 'number' }).notNull(),
+    deviceName: text().notNull(),
+    createdAt: instant().notNull(),
+    lastUsedAt: instant(),
+  },
+  (table) => [index('passkeys_user_index').on(table.userId)],
+);
+
+/** WebAuthn challenges that await their one answer. A sign-in's challenge has no user. */
+export const passkeyChallenges = pgTable('passkey_challenges', {
+  challenge: text().primaryKey(),
+  userId: referenceUser(),
+  expiresAt: instant().notNull(),
+});
 
 /** The one valid sign-in code of an address. */
 export const signInCodes = pgTable('sign_in_codes', {

@@ -37,6 +37,7 @@ export const members = defineRecordTable(
     siteIds: uuid().array(),
     formerSiteIds: uuid().array(),
     active: boolean().notNull(),
+    successorId: uuid(),
     // Not synced. It is part of the cursor, so incrementing it forces a full resync.
     accessVersion: integer().notNull().default(0),
   },

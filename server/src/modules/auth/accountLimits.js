@@ -9,6 +9,8 @@ export const ACCOUNT_LIMITS = {
   dailyCodeRequestsPerEmail: { maxCount: 20, windowMs: 24 * 60 * MINUTE_MS },
   // High enough for a whole company to sign in from one network on the same morning.
   codeRequestsPerAddress: { maxCount: 600, windowMs: 15 * MINUTE_MS },
+  passkeySignInsPerAddress: { maxCount: 600, windowMs: 15 * MINUTE_MS },
+  passkeyRegistrationsPerUser: { maxCount: 10, windowMs: 15 * MINUTE_MS },
 };
 
 /** Counts one use of the named limit by `subject`, and throws `rate_limited` past its maximum. */

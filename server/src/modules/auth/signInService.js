@@ -1,6 +1,7 @@
 import { ApiError } from '../../../../domain/errors.js';
 import { CODE_VALIDITY_MINUTES, SIGN_IN_FIELDS } from '../../../../domain/onboarding.js';
 import { parseValidFields } from '../../../../domain/parseFields.js';
+import { deleteExpiredChallenges } from '../passkeys/passkeyQueries.js';
 import { consumeLimit, deleteExpiredLimits } from './accountLimits.js';
 import { startSession } from './sessionService.js';
 
@@ -37,5 +38,6 @@ export async function verifyCode(services, input) {
 
 export async function deleteExpiredSignInData(services) {
   await services.signInCodes.deleteExpired();
+  await deleteExpiredChallenges(services.database, services.clock.now());
   await deleteExpiredLimits(services);
 }

@@ -1,9 +1,9 @@
+import { isActiveAdmin } from '../../../../domain/entities/member.js';
 import { ALL_SITES_CELL } from '../../../../domain/importColumns.js';
 import {
   invites as invitesTable,
   members as membersTable,
 } from '../../db/schema/organizations.js';
-import { isActiveAdmin } from '../members/memberHandler.js';
 import { createChoiceParser } from './cellParsers.js';
 import { toKeyword } from './cellText.js';
 import { CellError } from './importErrors.js';

@@ -1,6 +1,9 @@
+import { isActiveAdmin, isLastAdmin } from '../../../../domain/entities/member.js';
 import { assertNoProblems } from '../../../../domain/errors.js';
 import { members } from '../../db/schema/organizations.js';
 import { revokeUserSessions } from '../auth/sessionQueries.js';
+import { handOverOpenWork } from './handover.js';
+import { findInviteByEmail } from './inviteQueries.js';
 import {
   findActiveMemberByUser,
   incrementAccessVersions,
@@ -9,13 +12,10 @@ import {
 
 const ACCESS_FIELDS = ['role', 'siteIds', 'active'];
 
-export const isActiveAdmin = (member) => member.active && member.role === 'admin';
-
-async function assertOtherAdminExists(transaction, memberId) {
+async function assertNotLastAdmin(transaction, member) {
   await transaction.flush();
   const activeMembers = await selectActiveMembers(transaction.database, transaction.orgId);
-  if (activeMembers.some((member) => isActiveAdmin(member) && member.id !== memberId)) return;
-  assertNoProblems([{ path: 'role', code: 'last_admin' }]);
+  if (isLastAdmin(member, activeMembers)) assertNoProblems([{ path: 'role', code: 'last_admin' }]);
 }
 
 async function assertCanReactivate(transaction, { userId }) {
@@ -24,27 +24,39 @@ async function assertCanReactivate(transaction, { userId }) {
   assertNoProblems([{ path: 'active', code: 'member_unavailable' }]);
 }
 
+// An invite left pending would let the member back in after a later deactivation.
+async function deletePendingInvite(transaction, email) {
+  const invite = await findInviteByEmail(transaction.database, transaction.orgId, email);
+  if (!invite) return;
+  await transaction.loadRecords([invite.id]);
+  transaction.deleteRecord('invite', invite.id);
+}
+
 export const memberHandler = {
   table: members,
 
   async verify({ previous, next }, transaction) {
     if (isActiveAdmin(previous) && !isActiveAdmin(next)) {
-      await assertOtherAdminExists(transaction, next.id);
+      await assertNotLastAdmin(transaction, previous);
     }
     if (!previous.active && next.active) await assertCanReactivate(transaction, next);
   },
 
-  async onChanges(changes, { database, orgId }) {
+  async onChanges(changes, transaction) {
+    const { database, orgId } = transaction;
     const accessChanges = changes.filter(
       ({ previous, changedFields }) =>
         previous && changedFields.some((field) => ACCESS_FIELDS.includes(field)),
     );
     const memberIds = accessChanges.map(({ id }) => id);
     await incrementAccessVersions(database, orgId, memberIds);
-    for (const { previous, next } of accessChanges) {
+    for (const change of accessChanges) {
+      const { previous, next } = change;
       if (previous.active && !next.active) {
         await revokeUserSessions(database, previous.userId, 'member_deactivated');
+        await handOverOpenWork(transaction, change);
       }
+      if (!previous.active && next.active) await deletePendingInvite(transaction, next.email);
     }
   },
 };

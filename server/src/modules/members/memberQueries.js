@@ -1,5 +1,6 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { members } from '../../db/schema/organizations.js';
+import { changeFeed } from '../../db/schema/sync.js';
 
 export const selectActiveMembers = (database, orgId) =>
   database
@@ -31,3 +32,17 @@ export async function incrementAccessVersions(database, orgId, memberIds) {
     .set({ accessVersion: sql`${members.accessVersion} + 1` })
     .where(and(eq(members.orgId, orgId), inArray(members.id, memberIds)));
 }
+
+/** Selects the IDs of the records of `entity` that are not closed and whose `field` is `memberId`. */
+export const selectAssignedRecords = (database, orgId, entity, field, memberId) =>
+  database
+    .select({ id: changeFeed.recordId })
+    .from(changeFeed)
+    .where(
+      and(
+        eq(changeFeed.orgId, orgId),
+        eq(changeFeed.entity, entity),
+        eq(changeFeed.isClosed, false),
+        sql`${changeFeed.record}::json ->> ${field} = ${memberId}`,
+      ),
+    );

@@ -59,11 +59,14 @@ async function joinOrganization(transaction, { userId, email }, { inviteId, disp
   if (!invite || isInviteExpired(invite, now)) throw createInviteUnavailableError(inviteId);
 
   transaction.deleteRecord('invite', inviteId);
-  const { role, siteIds } = invite;
+  const { role, siteIds, inviterId } = invite;
+  await transaction.loadRecords([inviterId]);
+  // The audit log names the inviter if a former member returns with another role.
+  const inviter = transaction.getRecord('member', inviterId);
   const values = { userId, email, displayName, role, siteIds, active: true };
   return {
     organization: transaction.getRecord('organization', orgId),
-    member: transaction.saveRecord('member', memberId, values),
+    member: transaction.saveRecord('member', memberId, values, inviter),
   };
 }
 
