@@ -6,8 +6,11 @@ const UI_LAYERS = ['./src/screens', './src/navigation', './src/components', './s
 
 // Files in `target` may not import from `from`. See docs/architecture.md.
 const IMPORT_ZONES = [
-  { target: ['./src', './index.js'], from: ['./dev', './test', './e2e', './server'] },
-  { target: './domain', from: ['./src', './dev', './test', './e2e', './server'] },
+  {
+    target: ['./src', './index.js'],
+    from: ['./dev', './test', './e2e', './integration', './server'],
+  },
+  { target: './domain', from: ['./src', './dev', './test', './e2e', './integration', './server'] },
   { target: './src/components', from: ['./src/screens'] },
   { target: './src/components/common', from: ['./src/store', './src/sync'] },
   { target: './src/hooks', from: ['./src/screens'] },
@@ -74,7 +77,14 @@ module.exports = defineConfig([
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
   {
-    files: ['**/*.config.js', 'dev/start.js', 'e2e/**', 'scripts/**', 'plugins/**'],
+    files: [
+      '**/*.config.js',
+      'dev/start.js',
+      'e2e/**',
+      'integration/**',
+      'scripts/**',
+      'plugins/**',
+    ],
     languageOptions: { globals: globals.node },
     // A Playwright fixture's `use` parameter is not a React hook.
     rules: { 'react-hooks/rules-of-hooks': 'off', 'expo/no-env-var-destructuring': 'off' },

@@ -46,6 +46,7 @@ export function createOutbox(storage, storedItems) {
         (left, right) => left.sequence - right.sequence,
       );
     }
+    if (emptiedRecordIds.size === 0) return;
     await storage.remove([...emptiedRecordIds].map((recordId) => PREFIXES.outbox + recordId));
     items = items.filter((item) => !emptiedRecordIds.has(item.recordId));
   }

@@ -1,0 +1,186 @@
+/** What the app relies on, checked against both the real server and its in-memory stand-in. */
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, before, beforeEach, describe, test } from 'node:test';
+import { buildHazard, buildIncident, buildJha } from '../server/test/support/payloads.js';
+import { buildCreation, buildDeletion, buildUpdate } from '../server/test/support/TestClient.js';
+import { createEmail, SERVER_STARTERS } from './contractServers.js';
+
+const getKeys = (object) => Object.keys(object).sort();
+const getIds = (page, entity) =>
+  page.changes.filter((change) => change.entity === entity).map((change) => change.id);
+
+for (const [serverName, startServer] of Object.entries(SERVER_STARTERS)) {
+  describe(serverName, () => {
+    let server;
+    let admin;
+    let worker;
+    let site;
+
+    before(async () => {
+      server = await startServer();
+    });
+    after(() => server.stop());
+    beforeEach(async () => {
+      ({ admin, worker, site } = await server.createTeam());
+    });
+
+    test('a wrong code is answered with 401 invalid_code', async () => {
+      const body = { email: createEmail(), code: 'abcdef' };
+
+      const response = await server.createClient().post('/auth/code/verify', body);
+
+      assert.deepEqual([response.status, response.body.code], [401, 'invalid_code']);
+    });
+
+    test("signing in lists the address's invites", async () => {
+      const invite = await admin.create('invite', { email: createEmail(), role: 'supervisor' });
+
+      const { session } = await server.signIn(invite.email);
+
+      assert.deepEqual(session.invites, [
+        { id: invite.id, organizationName: 'Northline', role: 'supervisor', displayName: '' },
+      ]);
+    });
+
+    test('the session of a member names the member and the organization', async () => {
+      const { body } = await worker.get('/auth/session');
+
+      assert.deepEqual([body.member.role, body.organization.name], ['worker', 'Northline']);
+    });
+
+    test('a token is refused after signing out', async () => {
+      await worker.post('/auth/sign-out', {});
+
+      const { status, body } = await worker.get('/sync');
+
+      assert.deepEqual([status, body.code], [401, 'invalid_token']);
+    });
+
+    test("a deactivated member's token is answered with member_deactivated", async () => {
+      await admin.update('member', worker.member, { active: false });
+
+      const { status, body } = await worker.get('/sync');
+
+      assert.deepEqual([status, body.code], [401, 'member_deactivated']);
+    });
+
+    test('a pull without a cursor is a full resync', async () => {
+      const { body } = await worker.get('/sync');
+
+      assert.deepEqual(getKeys(body), [
+        'changes',
+        'cursor',
+        'hasMore',
+        'isFullResync',
+        'serverTime',
+      ]);
+      assert.equal(body.isFullResync, true);
+    });
+
+    test('a pull after a cursor carries a deletion as a null record', async () => {
+      const hazard = await admin.create('hazard', buildHazard(site));
+      await worker.pull();
+      await admin.pushAccepted(buildDeletion('hazard', hazard, 'Duplicate'));
+
+      const { changes, isFullResync } = await worker.pull();
+
+      assert.equal(isFullResync, false);
+      assert.equal(changes.find((change) => change.id === hazard.id).record, null);
+    });
+
+    test("a pull carries the site's current score", async () => {
+      await admin.create('hazard', buildHazard(site, { likelihood: 4, severity: 5 }));
+      await admin.create('incident', buildIncident(site));
+
+      const { changes } = await worker.pull();
+
+      assert.equal(changes.find(({ entity }) => entity === 'riskSnapshot').record.score, 50);
+    });
+
+    test("a worker receives neither another member's incident nor their draft", async () => {
+      await admin.create('incident', buildIncident(site));
+      await admin.create('jha', buildJha(site, { status: 'draft' }));
+
+      const page = await worker.pull();
+
+      assert.deepEqual([getIds(page, 'incident'), getIds(page, 'jha')], [[], []]);
+    });
+
+    test('a role change gives the member a full resync', async () => {
+      const incident = await admin.create('incident', buildIncident(site));
+      await worker.pull();
+      await admin.update('member', worker.member, { role: 'supervisor' });
+
+      const page = await worker.pull();
+
+      assert.deepEqual([page.isFullResync, getIds(page, 'incident')], [true, [incident.id]]);
+    });
+
+    test('a success carries the version and the record with its author', async () => {
+      const result = await worker.push(buildCreation('hazard', buildHazard(site)));
+
+      assert.deepEqual(getKeys(result), ['id', 'record', 'status', 'version']);
+      assert.equal(result.record.reporterId, worker.member.id);
+    });
+
+    test('a replayed item succeeds, changes nothing and carries the current record', async () => {
+      const item = buildCreation('hazard', buildHazard(site));
+      const hazard = await admin.pushAccepted(item);
+      await admin.update('hazard', hazard, { title: 'Changed' });
+
+      const { status, record } = await admin.push(item);
+
+      assert.deepEqual([status, record.title], [200, 'Changed']);
+    });
+
+    test("a conflict is 409 with the server's record and the conflicting fields", async () => {
+      const hazard = await admin.create('hazard', buildHazard(site));
+      await admin.update('hazard', hazard, { title: 'First' });
+      const items = [buildUpdate('hazard', hazard, { title: 'Second' })];
+
+      const { status, body } = await admin.post('/sync/push', { items });
+
+      const [{ record, error }] = body.results;
+      assert.deepEqual([status, record.title, error.details.fields], [409, 'First', ['title']]);
+    });
+
+    test('an update of a deleted record is 409 with a null record', async () => {
+      const hazard = await admin.create('hazard', buildHazard(site));
+      await admin.pushAccepted(buildDeletion('hazard', hazard, 'Duplicate'));
+
+      const { status, record } = await admin.push(buildUpdate('hazard', hazard, { title: 'Late' }));
+
+      assert.deepEqual([status, record], [409, null]);
+    });
+
+    test('a rejected item holds back the later items of its record and no other', async () => {
+      const invalidHazard = { ...buildHazard(site, { title: '' }), id: randomUUID() };
+
+      const results = await worker.pushAll([
+        buildCreation('hazard', invalidHazard, invalidHazard.id),
+        buildUpdate('hazard', invalidHazard, { severity: 5 }),
+        buildCreation('site', { name: 'Harbor Depot' }),
+        buildCreation('hazard', buildHazard(site)),
+      ]);
+
+      assert.deepEqual(
+        results.map(({ status, error }) => [status, error?.code]),
+        [
+          [422, 'validation_failed'],
+          [422, 'dependency_rejected'],
+          [403, 'forbidden'],
+          [200, undefined],
+        ],
+      );
+    });
+
+    test('a push of 501 items is refused as a whole', async () => {
+      const items = Array.from({ length: 501 }, () => buildCreation('hazard', buildHazard(site)));
+
+      const { status, body } = await admin.post('/sync/push', { items });
+
+      assert.deepEqual([status, body.code], [400, 'invalid_request']);
+    });
+  });
+}
