@@ -26,7 +26,7 @@ function editFailedItem(phone, marker) {
   );
   if (!markedField) return null;
   const values = { [markedField]: marker };
-  if (item.entity === 'equipment') values.tagCode = marker.toUpperCase();
+  if (item.entity === 'equipment') values.tagCode = `TAG-${marker}`;
   return { method: 'updateRecord', entity: item.entity, id: item.recordId, values };
 }
 
@@ -42,9 +42,9 @@ const OPERATIONS = {
   retryFailedItem: {
     weight: 1,
     async run(phone) {
- const item = pickFailedItem(phone);
- if (item) await phone.engine.retryItem(item);
-},
+      const item = pickFailedItem(phone);
+      if (item) await phone.engine.retryItem(item);
+    },
   },
   discardFailedItem: {
     weight: 1,
@@ -54,7 +54,7 @@ const OPERATIONS = {
       const queuedItems = phone.getState().items;
       await phone.engine.discardItem(item);
       ledger.recordDiscard(item, queuedItems);
- phone.countEvent('failed items discarded');
+      phone.countEvent('failed items discarded');
     },
   },
   dismissNotice: {

@@ -2,10 +2,18 @@ import { useSelector } from 'react-redux';
 import { getEntityDisplay, getRecordTitle } from '../../config/entities';
 import { selectLastKnownRecord } from '../../store/slices/recordsSlice';
 
+const MAX_TITLE_LENGTH = 60;
+
+function truncateTitle(title) {
+  const characters = [...title];
+  if (characters.length <= MAX_TITLE_LENGTH) return title;
+  return `${characters.slice(0, MAX_TITLE_LENGTH).join('').trimEnd()}…`;
+}
+
 /** Returns a title such as "Hazard: Loose handrail" for an outbox item or a notice. */
 export function useEntryTitle({ entity, recordId, payload }) {
   const record = useSelector((state) => selectLastKnownRecord(state, entity, recordId));
   const { label } = getEntityDisplay(entity);
-  const title = getRecordTitle(entity, record ?? payload);
+  const title = truncateTitle(getRecordTitle(entity, record ?? payload));
   return title.toLowerCase().includes(label.toLowerCase()) ? title : `${label}: ${title}`;
 }

@@ -28,7 +28,6 @@ export function SyncScreen() {
       renderItem={({ id, Row, entry }) => <Row key={id} entry={entry} />}
       empty={
         <EmptyState
-          isCompact
           icon="cloud-done-outline"
           title="Nothing waiting to send"
           message="Work you save without signal is listed here until it reaches your team."
