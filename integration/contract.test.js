@@ -39,7 +39,13 @@ for (const [serverName, startServer] of Object.entries(SERVER_STARTERS)) {
       const { session } = await server.signIn(invite.email);
 
       assert.deepEqual(session.invites, [
-        { id: invite.id, organizationName: 'Northline', role: 'supervisor', displayName: '' },
+        {
+          id: invite.id,
+          organizationName: 'Northline',
+          inviterName: 'Maria',
+          role: 'supervisor',
+          displayName: '',
+        },
       ]);
     });
 

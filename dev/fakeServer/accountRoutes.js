@@ -17,9 +17,10 @@ const findInvites = ({ store, getNow }, email) =>
 export function describeAccount(server, email) {
   const { store } = server;
   const member = server.findMember(email);
-  const invites = findInvites(server, email).map(({ id, orgId, role, displayName }) => ({
+  const invites = findInvites(server, email).map(({ id, orgId, inviterId, role, displayName }) => ({
     id,
     organizationName: store.getRecord('organization', orgId).name,
+    inviterName: store.getRecord('member', inviterId).displayName,
     role,
     displayName,
   }));

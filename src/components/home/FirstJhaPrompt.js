@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRecords } from '../../hooks/useRecords';
+import { useIsLoadingRecords, useRecords } from '../../hooks/useRecords';
 import { PromptCard } from '../common';
 
 export function FirstJhaPrompt({ site }) {
   const navigation = useNavigation();
   const hasJha = useRecords('jha').some((jha) => jha.siteId === site.id && jha.status !== 'draft');
-  if (hasJha) return null;
+  const isLoading = useIsLoadingRecords();
+  if (hasJha || isLoading) return null;
   return (
     <PromptCard
       icon="clipboard"

@@ -27,7 +27,8 @@ function HomeSections({ site }) {
 function HomeContent({ site, onRetry }) {
   const isLoading = useIsLoadingRecords();
   const hasSynced = useLastSyncedAt() !== null;
-  if (isLoading) return <SkeletonList heights={[164, 96, 190]} />;
+  // Home shows open records, so it does not wait for the closed ones to be read from storage.
+  if (isLoading && !hasSynced) return <SkeletonList heights={[164, 96, 190]} />;
   if (!hasSynced) return <ErrorState title="Couldn’t load your sites" onRetry={onRetry} />;
   if (site) return <HomeSections site={site} />;
   return (
