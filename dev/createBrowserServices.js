@@ -4,10 +4,12 @@ import { clock } from '../src/services/clock';
 import { compressImage } from '../src/services/compressImage';
 import { location } from '../src/services/location';
 import { createPhotoUploader } from '../src/services/mediaApi';
+import { createPasskeys } from '../src/services/passkeys';
 import { photoPicker } from '../src/services/photoPicker';
 import { timers } from '../src/services/timers';
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
 import { browserNetwork } from './standIns/browserNetwork';
+import { browserPasskeyLibrary } from './standIns/browserPasskeyLibrary';
 import { browserPhotoFiles } from './standIns/browserPhotoFiles';
 import { createFakeSecureStore } from './standIns/createFakeSecureStore';
 import { stubHaptics } from './standIns/stubHaptics';
@@ -22,13 +24,16 @@ export function createBrowserServices({ apiPort }) {
     compressImage,
     createId: () => window.crypto.randomUUID(),
     DatePicker: BrowserDatePicker,
+    deviceName: 'Browser preview',
     haptics: stubHaptics,
     location,
     network: browserNetwork,
     openSettings: () => {},
     photoFiles: browserPhotoFiles,
     photoPicker,
+    passkeys: createPasskeys(browserPasskeyLibrary),
     secureStore: createFakeSecureStore(window.localStorage),
+    shareText: ({ message }) => navigator.clipboard.writeText(message),
     storage: AsyncStorage,
     timers,
     uploadPhoto: createPhotoUploader(browserPhotoFiles),

@@ -10,6 +10,12 @@ export const INVITE_VALIDITY_DAYS = 14;
 
 export const isInviteExpired = (invite, now) => invite.expiresAt <= now;
 
+/** Takes the member and the invite, if any, that already have a new invite's address. */
+export function findAddressProblems(existingMember, existingInvite) {
+  if (existingMember?.active) return [{ path: 'email', code: 'already_member' }];
+  return existingInvite ? [{ path: 'email', code: 'already_invited' }] : [];
+}
+
 const canManageMembers = ({ member }) => hasPermission(member, 'manageMembers');
 
 /** An invite exists while it is pending: accepting or revoking deletes it. */

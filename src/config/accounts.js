@@ -1,22 +1,7 @@
 import { INDUSTRIES } from '../../domain/industries';
-import { ROLES } from '../../domain/permissions';
 
-export const ROLE_DISPLAY = {
-  worker: {
-    label: 'Worker',
-    description: 'Writes JHAs, reports and inspects, and completes their own tasks.',
-  },
-  supervisor: {
-    label: 'Supervisor',
-    description: 'Also schedules tasks, reviews JHAs and investigates incidents.',
-  },
-  admin: {
-    label: 'Admin',
-    description: 'Also manages members, sites and equipment, and sees every site.',
-  },
-};
-
-export const ROLE_OPTIONS = ROLES.map((role) => ({ value: role, label: ROLE_DISPLAY[role].label }));
+/** The draft ID of a form that keeps one unfinished new record, such as an invite. */
+export const NEW_RECORD_DRAFT_ID = 'new';
 
 const INDUSTRY_LABELS = {
   construction: 'Construction',

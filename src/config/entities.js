@@ -50,7 +50,12 @@ const ENTITY_DISPLAY = {
 
   investigationNote: { label: 'Investigation note', getTitle: (record) => record.text },
 
-  invite: { label: 'Invite', icon: 'mail', getTitle: (record) => record.email },
+  invite: {
+    label: 'Invite',
+    icon: 'mail',
+    getTitle: (record) => record.email,
+    detailRoute: 'InviteDetail',
+  },
 
   jha: {
     label: 'JHA',
@@ -62,7 +67,12 @@ const ENTITY_DISPLAY = {
   jhaSignature: { label: 'JHA signature', icon: 'create' },
   jhaTemplate: { label: 'JHA template', icon: 'copy' },
 
-  member: { label: 'Member', icon: 'person', getTitle: (record) => record.displayName },
+  member: {
+    label: 'Member',
+    icon: 'person',
+    getTitle: (record) => record.displayName,
+    detailRoute: 'MemberDetail',
+  },
 
   observation: {
     label: 'Observation',
@@ -75,7 +85,7 @@ const ENTITY_DISPLAY = {
 
   organization: { label: 'Organization', icon: 'business' },
 
-  site: { label: 'Site', icon: 'location' },
+  site: { label: 'Site', icon: 'location', editRoute: 'SiteForm' },
 };
 
 const DEFAULT_DISPLAY = {

@@ -1,6 +1,7 @@
 /**
  * The sections of the More tab. An item is `{ title, subtitle?, icon, route, permission? }`, where
- * `permission` is a key of the table in domain/permissions.js. An empty section is not shown.
+ * `permission` is a key of the table in domain/permissions.js. An organization of one sees
+ * `soloTitle`, if given, in place of `title`. An empty section is not shown.
  */
 export const MORE_SECTIONS = [
   {
@@ -10,7 +11,22 @@ export const MORE_SECTIONS = [
 
   {
     title: 'Organization',
-    items: [],
+    items: [
+      {
+        title: 'Members and invites',
+        soloTitle: 'Invite a colleague',
+        icon: 'people',
+        route: 'MemberList',
+        permission: 'manageMembers',
+      },
+      { title: 'Sites', icon: 'location', route: 'SiteList', permission: 'manageSites' },
+      {
+        title: 'Organization settings',
+        icon: 'business',
+        route: 'Organization',
+        permission: 'manageOrganization',
+      },
+    ],
   },
 
   {

@@ -1,1 +1,11 @@
+import { ROLES } from '../../domain/permissions';
+
 export const ROLE_LABELS = { worker: 'Worker', supervisor: 'Supervisor', admin: 'Admin' };
+
+export const ROLE_DESCRIPTIONS = {
+  worker: 'Writes JHAs, reports and inspects, and completes their tasks.',
+  supervisor: 'Also schedules tasks, reviews JHAs and investigates incidents.',
+  admin: 'Sees every site, and manages members, sites and equipment.',
+};
+
+export const ROLE_OPTIONS = ROLES.map((role) => ({ value: role, label: ROLE_LABELS[role] }));

@@ -5,8 +5,8 @@ export async function postCodeRequest(api, email) {
 }
 
 /** @returns {Promise<Paths['/auth/code/verify']['post']['responses'][200]['content']['application/json']>} */
-export const postCodeVerification = async (api, email, code) =>
-  (await api.post('/auth/code/verify', { email, code })).data;
+export const postCodeVerification = async (api, values) =>
+  (await api.post('/auth/code/verify', values)).data;
 
 /** @returns {Promise<Paths['/auth/session']['get']['responses'][200]['content']['application/json']>} */
 export const getSession = async (api) => (await api.get('/auth/session')).data;

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { modelName } from 'expo-device';
 import { Linking } from 'react-native';
 import { appState } from './appState';
 import { clock } from './clock';
@@ -9,13 +10,15 @@ import { location } from './location';
 import { createPhotoUploader } from './mediaApi';
 import { NativeDatePicker } from './NativeDatePicker';
 import { createNetwork } from './network';
+import { createPasskeys } from './passkeys';
 import { photoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker';
 import { secureStore } from './secureStore';
+import { shareText } from './shareText';
 import { timers } from './timers';
 
 /** Builds the phone's real services for the server at `apiUrl`. */
-export function createDeviceServices({ apiUrl }) {
+export function createDeviceServices({ apiUrl, passkeyLibrary }) {
   return {
     apiUrl,
     appState,
@@ -23,13 +26,16 @@ export function createDeviceServices({ apiUrl }) {
     compressImage,
     createId: randomUUID,
     DatePicker: NativeDatePicker,
+    deviceName: modelName ?? '',
     haptics,
     location,
     network: createNetwork(apiUrl),
     openSettings: () => Linking.openSettings(),
+    passkeys: createPasskeys(passkeyLibrary),
     photoFiles,
     photoPicker,
     secureStore,
+    shareText,
     storage: AsyncStorage,
     timers,
     uploadPhoto: createPhotoUploader(photoFiles),

@@ -46,8 +46,10 @@ export const requestCode =
 
 export const verifyCode =
   (email, code) =>
-  async (dispatch, _getState, { connection }) =>
-    dispatch(startSession(await postCodeVerification(connection.anonymousApi, email, code)));
+  async (dispatch, _getState, { connection, deviceName }) => {
+    const values = { email, code, deviceName };
+    await dispatch(startSession(await postCodeVerification(connection.anonymousApi, values)));
+  };
 
 /** Reloads the invites, and the membership, of an account that has no organization yet. */
 export const refreshSession = () => updateMembership(getSession);

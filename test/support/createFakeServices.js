@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { createFakeAsyncStorage } from '../../dev/standIns/createFakeAsyncStorage';
 import { createFakeSecureStore } from '../../dev/standIns/createFakeSecureStore';
 import { stubHaptics } from '../../dev/standIns/stubHaptics';
+import { unsupportedPasskeyLibrary } from '../../dev/standIns/unsupportedPasskeyLibrary';
 import { createPhotoUploader } from '../../src/services/mediaApi';
+import { createPasskeys } from '../../src/services/passkeys';
 import { FakeDatePicker } from './FakeDatePicker';
 import { createFakePhotoPicker, testPhotoFiles } from './fakePhotos';
 import { createFakeTimers } from './fakeTime';
@@ -33,13 +35,16 @@ export function createFakeServices({ clock }) {
     compressImage: async (uri) => uri,
     createId: randomUUID,
     DatePicker: FakeDatePicker,
+    deviceName: 'Pixel 9',
     haptics: stubHaptics,
     location: { getCoordinates: async () => ({ lat: 41.87811, lng: -87.6298 }) },
     network: createFakeSignal(true, { reportsOnSubscribe: true }),
     openSettings: jest.fn(),
     photoFiles: testPhotoFiles,
     photoPicker: createFakePhotoPicker(),
+    passkeys: createPasskeys(unsupportedPasskeyLibrary),
     secureStore: createFakeSecureStore(createFakeAsyncStorage()),
+    shareText: jest.fn().mockResolvedValue(),
     storage: createFakeAsyncStorage(),
     timers: createFakeTimers(),
     uploadPhoto: createPhotoUploader(testPhotoFiles),

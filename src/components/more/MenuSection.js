@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { hasPermission } from '../../../domain/permissions';
 import { useMember } from '../../hooks/useMember';
+import { useIsSoloOrganization } from '../../hooks/useMembers';
 import { ListGroup, ListRow, SectionHeader } from '../common';
 
 export function MenuSection({ title, items }) {
   const navigation = useNavigation();
   const member = useMember();
+  const isSolo = useIsSoloOrganization();
   const allowedItems = items.filter(
     ({ permission }) => !permission || hasPermission(member, permission),
   );
@@ -14,11 +16,12 @@ export function MenuSection({ title, items }) {
     <>
       <SectionHeader title={title} />
       <ListGroup>
-        {allowedItems.map(({ route, params, permission, ...rowProps }) => (
+        {allowedItems.map(({ route, params, permission, soloTitle, ...rowProps }) => (
           <ListRow
             key={rowProps.title}
             onPress={() => navigation.navigate(route, params)}
             {...rowProps}
+            title={(isSolo && soloTitle) || rowProps.title}
           />
         ))}
       </ListGroup>

@@ -3,7 +3,7 @@ import { ACCEPT_INVITE_FIELDS } from '../../../domain/onboarding';
 import { parseValidFields } from '../../../domain/parseFields';
 import { DisplayNameField } from '../../components/account/DisplayNameField';
 import { Button, ListGroup, ListRow, Screen } from '../../components/common';
-import { ROLE_DISPLAY } from '../../config/accounts';
+import { ROLE_DESCRIPTIONS, ROLE_LABELS } from '../../config/roles';
 import { useForm } from '../../hooks/useForm';
 import { useFormValues } from '../../hooks/useFormValues';
 import { acceptInvite } from '../../store/sessionThunks';
@@ -16,7 +16,6 @@ export function AcceptInviteScreen({ route }) {
     inviteId: invite.id,
     displayName: invite.displayName,
   });
-  const role = ROLE_DISPLAY[invite.role];
 
   const submit = () =>
     form.submit(() => dispatch(acceptInvite(parseValidFields(ACCEPT_INVITE_FIELDS, values))));
@@ -34,7 +33,11 @@ export function AcceptInviteScreen({ route }) {
           title={invite.organizationName}
           subtitle={`Invited by ${invite.inviterName}`}
         />
-        <ListRow icon="person" title={role.label} subtitle={role.description} />
+        <ListRow
+          icon="person"
+          title={ROLE_LABELS[invite.role]}
+          subtitle={ROLE_DESCRIPTIONS[invite.role]}
+        />
       </ListGroup>
       <DisplayNameField {...bindField('displayName')} onSubmitEditing={submit} />
     </Screen>

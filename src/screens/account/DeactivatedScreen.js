@@ -1,17 +1,51 @@
-import { useDispatch } from 'react-redux';
-import { EmptyState, Screen } from '../../components/common';
+import { useDispatch, useSelector } from 'react-redux';
+import { Banner, Button, EmptyState, Screen } from '../../components/common';
+import { showErrorToast } from '../../hooks/useForm';
+import { useServices } from '../../hooks/useServices';
 import { signOut } from '../../store/sessionThunks';
+import { selectSession } from '../../store/slices/sessionSlice';
+import { formatCount } from '../../utils/formatCount';
+import { formatUnsentRecords, listUnsentRecords } from '../../utils/formatUnsentWork';
 
 export function DeactivatedScreen() {
   const dispatch = useDispatch();
+  const { clock, shareText } = useServices();
+  const { email, unsentWork } = useSelector(selectSession);
+  const records = unsentWork ? listUnsentRecords(unsentWork) : [];
+
+  const shareRecords = () =>
+    shareText({
+      title: `Unsent Midrail records from ${email}`,
+      message: formatUnsentRecords(records, clock.getTimeZone()),
+    }).catch(showErrorToast);
+
   return (
-    <Screen>
+    <Screen
+      footer={
+        <>
+          {records.length > 0 && (
+            <Button icon="share-outline" title="Share unsent records" onPress={shareRecords} />
+          )}
+          <Button
+            variant="secondary"
+            title="Sign out"
+            onPress={() => dispatch(signOut()).catch(showErrorToast)}
+          />
+        </>
+      }
+    >
       <EmptyState
         icon="person-remove-outline"
         title="Your account was deactivated"
-        message="Your organization’s records were removed from this phone. If this is a mistake, ask your admin."
-        secondaryAction={{ title: 'Sign out', onPress: () => dispatch(signOut()) }}
+        message="Your organization’s records were removed from this phone. If this is a mistake, ask your admin to reactivate you, then sign in again."
       />
+      {records.length > 0 && (
+        <Banner
+          tone="warning"
+          title={`${formatCount(records.length, 'record was', 'records were')} never sent`}
+          message="Share the text with your supervisor so that it isn’t lost. Photos are not included."
+        />
+      )}
     </Screen>
   );
 }

@@ -8,11 +8,14 @@ import { Banner, Button, Screen } from '../../components/common';
 import { getErrorMessage } from '../../config/messages';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useForm } from '../../hooks/useForm';
+import { useServices } from '../../hooks/useServices';
+import { signInWithPasskey } from '../../store/accountThunks';
 import { requestCode } from '../../store/sessionThunks';
 import { selectSession } from '../../store/slices/sessionSlice';
 
 export function SignInScreen({ navigation }) {
   const dispatch = useDispatch();
+  const { passkeys } = useServices();
   const session = useSelector(selectSession);
   const form = useForm({ email: 'Enter your work e-mail' });
   const [email, setEmail] = useState(session.email ?? '');
@@ -27,6 +30,11 @@ export function SignInScreen({ navigation }) {
       setError,
     );
   });
+
+  function submitPasskey() {
+    setError(null);
+    return dispatch(signInWithPasskey()).catch(setError);
+  }
 
   return (
     <Screen form={form}>
@@ -53,6 +61,14 @@ export function SignInScreen({ navigation }) {
       />
       {error && <Banner tone="danger" message={getErrorMessage(error)} />}
       <Button title="Send me a code" onPress={sendCode} isLoading={isSending} />
+      {passkeys.isSupported() && (
+        <Button
+          variant="secondary"
+          icon="finger-print"
+          title="Use a passkey"
+          onPress={submitPasskey}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { DeleteAccountLink } from '../../components/account/DeleteAccountLink';
 import { WelcomeHeader } from '../../components/account/WelcomeHeader';
 import {
   Banner,
@@ -9,8 +10,8 @@ import {
   SectionHeader,
   TextLink,
 } from '../../components/common';
-import { ROLE_DISPLAY } from '../../config/accounts';
 import { getErrorMessage } from '../../config/messages';
+import { ROLE_LABELS } from '../../config/roles';
 import { refreshSession, signOut } from '../../store/sessionThunks';
 import { selectSession } from '../../store/slices/sessionSlice';
 
@@ -39,7 +40,7 @@ export function WelcomeScreen({ navigation }) {
               tone="info"
               label={`Join ${invite.organizationName}`}
               title={invite.organizationName}
-              subtitle={`${ROLE_DISPLAY[invite.role].label} · Invited by ${invite.inviterName}`}
+              subtitle={`${ROLE_LABELS[invite.role]} · Invited by ${invite.inviterName}`}
               onPress={() => navigation.navigate('AcceptInvite', { invite })}
             />
           ))}
@@ -67,6 +68,7 @@ export function WelcomeScreen({ navigation }) {
         />
       </ListGroup>
       <TextLink align="center" title="Sign out" onPress={() => dispatch(signOut())} />
+      <DeleteAccountLink />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { findAddressProblems } from '../../../../domain/entities/invite.js';
 import { assertNoProblems } from '../../../../domain/errors.js';
 import { invites } from '../../db/schema/organizations.js';
 import { findInviteByEmail } from './inviteQueries.js';
@@ -10,12 +11,9 @@ export const inviteHandler = {
     if (previous) return;
     const { database, orgId } = transaction;
     await transaction.flush();
-    if ((await findMemberByEmail(database, orgId, next.email))?.active) {
-      assertNoProblems([{ path: 'email', code: 'already_member' }]);
-    }
-    if (await findInviteByEmail(database, orgId, next.email)) {
-      assertNoProblems([{ path: 'email', code: 'already_invited' }]);
-    }
+    const member = await findMemberByEmail(database, orgId, next.email);
+    const invite = await findInviteByEmail(database, orgId, next.email);
+    assertNoProblems(findAddressProblems(member, invite));
   },
 
   onChanges(changes, { orgId, enqueueJobs }) {

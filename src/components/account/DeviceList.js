@@ -1,0 +1,39 @@
+import { useSiteTimeZone } from '../../hooks/useSites';
+import { deleteSession } from '../../services/accountApi';
+import { formatDateTime } from '../../utils/siteTime';
+import { Badge, SectionHeader } from '../common';
+import { RemovableList } from './RemovableList';
+
+function describeDevice({ deviceName, createdAt, isCurrent }, timeZone) {
+  const title = deviceName || 'Unknown device';
+  const row = {
+    icon: 'phone-portrait-outline',
+    title,
+    subtitle: `Since ${formatDateTime(createdAt, timeZone)}`,
+  };
+  if (isCurrent) return { ...row, right: <Badge tone="info" label="This phone" /> };
+  return {
+    ...row,
+    removal: {
+      label: `Sign out ${title}`,
+      title: `Sign out ${title}?`,
+      message: 'It is signed out the next time it connects, and keeps its unsent work.',
+      confirmTitle: 'Sign it out',
+    },
+  };
+}
+
+export function DeviceList({ request }) {
+  const timeZone = useSiteTimeZone();
+  return (
+    <>
+      <SectionHeader title="Signed-in devices" />
+      <RemovableList
+        request={request}
+        describeItem={(session) => describeDevice(session, timeZone)}
+        deleteItem={deleteSession}
+        removalIcon="log-out-outline"
+      />
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { Avatar, Card, Row, Stack, Text } from '../common';
+import { SyncStateBadge } from '../sync/SyncStateBadge';
+
+/** The top of the screen of a member or an invite. `children` are badges. */
+export function PersonCard({ person, subtitle, right, children }) {
+  const name = person.displayName || person.email;
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar name={name} size={56} isFilled />
+        <Stack flex gap="xs">
+          <Text variant="subtitle">{name}</Text>
+          {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}
+          {Boolean(children || person.syncState) && (
+            <Row wrap gap="xs">
+              {children}
+              <SyncStateBadge record={person} />
+            </Row>
+          )}
+        </Stack>
+        {right}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { Button, Screen, SelectField, showToast, TextField } from '../../components/common';
+import { INDUSTRY_OPTIONS } from '../../config/accounts';
+import { useForm } from '../../hooks/useForm';
+import { useFormValues } from '../../hooks/useFormValues';
+import { useOrganization } from '../../hooks/useMember';
+import { updateRecord } from '../../store/slices/recordsSlice';
+
+export function OrganizationScreen({ navigation }) {
+  const dispatch = useDispatch();
+  const { id, name, industry } = useOrganization();
+  const form = useForm({ name: 'Enter the organization’s name' });
+  const [initialValues] = useState({ name, industry });
+  const { values, bindField } = useFormValues(initialValues);
+
+  async function saveOrganization() {
+    const queueUpdate = () => dispatch(updateRecord('organization', id, values, { initialValues }));
+    if (!(await form.submit(queueUpdate))) return;
+    navigation.goBack();
+    showToast({ title: 'Organization saved' });
+  }
+
+  return (
+    <Screen
+      title="Organization"
+      form={form}
+      footer={<Button title="Save changes" onPress={saveOrganization} />}
+    >
+      <TextField label="Organization name" autoCapitalize="words" {...bindField('name')} />
+      <SelectField label="Industry" options={INDUSTRY_OPTIONS} {...bindField('industry')} />
+    </Screen>
+  );
+}

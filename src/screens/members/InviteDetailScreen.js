@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { INVITE_VALIDITY_DAYS } from '../../../domain/entities/invite';
+import {
+  Button,
+  ConfirmDialog,
+  ListGroup,
+  ListRow,
+  Screen,
+  SectionHeader,
+  showToast,
+} from '../../components/common';
+import { AccessFields } from '../../components/members/AccessFields';
+import { InviteBadge } from '../../components/members/InviteBadge';
+import { PersonCard } from '../../components/members/PersonCard';
+import { useAccessForm } from '../../components/members/useAccessForm';
+import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { showErrorToast } from '../../hooks/useForm';
+import { useRecord } from '../../hooks/useRecords';
+import { useServices } from '../../hooks/useServices';
+import { useSiteTimeZone } from '../../hooks/useSites';
+import { useIsOnline } from '../../hooks/useSync';
+import { deleteRecord, updateRecord } from '../../store/slices/recordsSlice';
+import { formatDate, getSiteDate } from '../../utils/siteTime';
+
+function InviteDetail({ invite, navigation }) {
+  const dispatch = useDispatch();
+  const { clock } = useServices();
+  const isOnline = useIsOnline();
+  const timeZone = useSiteTimeZone();
+  const { form, formValues, hasChanges, saveAccess } = useAccessForm('invite', invite);
+  const [isRevoking, setIsRevoking] = useState(false);
+
+  const [resendInvite] = useAsyncAction(async () => {
+    const values = { resentAt: clock.now().toISOString() };
+    const title = isOnline ? 'Invite sent again' : 'The invite goes out when you’re back online';
+    await dispatch(updateRecord('invite', invite.id, values)).then(
+      () => showToast({ title }),
+      showErrorToast,
+    );
+  });
+
+  const revokeInvite = () =>
+    dispatch(deleteRecord('invite', invite.id)).then(() => {
+      navigation.goBack();
+      showToast({ title: 'Invite revoked' });
+    }, showErrorToast);
+
+  return (
+    <Screen
+      title="Invite"
+      form={form}
+      footer={hasChanges && <Button title="Save changes" onPress={saveAccess} />}
+    >
+      <PersonCard person={invite} subtitle={invite.displayName && invite.email}>
+        <InviteBadge invite={invite} />
+      </PersonCard>
+      <AccessFields formValues={formValues} />
+      <SectionHeader title={`Valid until ${formatDate(getSiteDate(invite.expiresAt, timeZone))}`} />
+      <ListGroup>
+        <ListRow
+          icon="paper-plane"
+          tone="info"
+          label="Resend invite"
+          title="Resend invite"
+          subtitle={`Sends the e-mail again, valid for ${INVITE_VALIDITY_DAYS} days`}
+          hasChevron={false}
+          onPress={resendInvite}
+        />
+        <ListRow
+          icon="close-circle"
+          tone="danger"
+          title="Revoke invite"
+          hasChevron={false}
+          onPress={() => setIsRevoking(true)}
+        />
+      </ListGroup>
+      <ConfirmDialog
+        isVisible={isRevoking}
+        isDestructive
+        title="Revoke this invite?"
+        message={`${invite.email} won’t be able to join unless you invite them again.`}
+        confirmTitle="Revoke"
+        onConfirm={revokeInvite}
+        onCancel={() => setIsRevoking(false)}
+      />
+    </Screen>
+  );
+}
+
+export function InviteDetailScreen({ navigation, route }) {
+  const invite = useRecord('invite', route.params.id);
+  if (!invite) return <MissingRecordScreen title="Invite" noun="invite" />;
+  return <InviteDetail invite={invite} navigation={navigation} />;
+}

@@ -1,0 +1,110 @@
+import { useMemo, useState } from 'react';
+import { canAccessSite } from '../../../domain/permissions';
+import { Button, EmptyState, ListScreen } from '../../components/common';
+import { PersonRow } from '../../components/members/PersonRow';
+import { ROLE_OPTIONS } from '../../config/roles';
+import { useIsLoadingRecords, useRecords, useRecordsById } from '../../hooks/useRecords';
+import { useSites } from '../../hooks/useSites';
+import { useSyncNow } from '../../hooks/useSync';
+import { matchesSearch } from '../../utils/matchesSearch';
+
+const GROUPS = {
+  current: { label: 'Everyone', includes: ({ person }) => person.active !== false },
+  invited: { label: 'Invited', includes: ({ entity }) => entity === 'invite' },
+  deactivated: { label: 'Deactivated', includes: ({ person }) => person.active === false },
+};
+
+const toEntry = (entity, person) => ({
+  id: person.id,
+  entity,
+  person,
+  name: person.displayName || person.email,
+});
+
+function usePeople() {
+  const members = useRecords('member');
+  const invites = useRecords('invite');
+  return useMemo(
+    () =>
+      [
+        ...members.map((member) => toEntry('member', member)),
+        ...invites.map((invite) => toEntry('invite', invite)),
+      ].sort((left, right) => left.name.localeCompare(right.name)),
+    [members, invites],
+  );
+}
+
+export function MemberListScreen({ navigation }) {
+  const people = usePeople();
+  const sites = useSites();
+  const sitesById = useRecordsById('site');
+  const isLoading = useIsLoadingRecords();
+  const syncNow = useSyncNow();
+  const [query, setQuery] = useState('');
+  const [group, setGroup] = useState('current');
+  const [role, setRole] = useState(null);
+  const [siteId, setSiteId] = useState(null);
+
+  const isAlone = people.length === 1;
+  const items = people.filter(
+    (entry) =>
+      GROUPS[group].includes(entry) &&
+      (!role || entry.person.role === role) &&
+      (!siteId || canAccessSite(entry.person, siteId)) &&
+      matchesSearch(query, entry.name, entry.person.email),
+  );
+  const groupOptions = Object.entries(GROUPS).map(([value, { label, includes }]) => ({
+    value,
+    label: `${label} ${people.filter(includes).length}`,
+  }));
+  const siteOptions = sites.map(({ id, name }) => ({ value: id, label: name }));
+  const controls = {
+    search: { value: query, onChange: setQuery, placeholder: 'Search name or e-mail' },
+    chips: { options: groupOptions, value: group, onChange: setGroup },
+    filters: [
+      {
+        label: 'Role',
+        options: [{ value: null, label: 'Any role' }, ...ROLE_OPTIONS],
+        value: role,
+        defaultValue: null,
+        onChange: setRole,
+      },
+      {
+        label: 'Site',
+        options: [{ value: null, label: 'Any site' }, ...siteOptions],
+        value: siteId,
+        defaultValue: null,
+        onChange: setSiteId,
+      },
+    ],
+  };
+
+  return (
+    <ListScreen
+      title="Members"
+      items={isAlone ? [] : items}
+      renderItem={(entry) => <PersonRow {...entry} sitesById={sitesById} />}
+      isLoading={isLoading}
+      onRefresh={syncNow}
+      empty={
+        <EmptyState
+          icon="people-outline"
+          title={isAlone ? 'It’s just you so far' : 'Nobody here'}
+          message={
+            isAlone
+              ? 'Invite a colleague to share JHAs, reports and equipment with them.'
+              : 'Try another group or filter.'
+          }
+        />
+      }
+      footer={
+        <Button
+          icon="person-add"
+          title="Invite someone"
+          onPress={() => navigation.navigate('InviteForm')}
+        />
+      }
+      {...(!isAlone && controls)}
+    />
+  );
+}

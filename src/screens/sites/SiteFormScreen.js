@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { TimeZoneField } from '../../components/account/TimeZoneField';
+import { Button, Screen, showToast, TextField } from '../../components/common';
+import { LocationField } from '../../components/location/LocationField';
+import { DiscardDraftButton } from '../../components/records/DiscardDraftButton';
+import { ArchiveSiteLink } from '../../components/sites/ArchiveSiteLink';
+import { NEW_RECORD_DRAFT_ID } from '../../config/accounts';
+import { useDraft } from '../../hooks/useDraft';
+import { useForm } from '../../hooks/useForm';
+import { useRecord } from '../../hooks/useRecords';
+import { useServices } from '../../hooks/useServices';
+import { createRecord, updateRecord } from '../../store/slices/recordsSlice';
+
+function createEditValues({ name, timeZone, headcount, lat, lng }) {
+  const values = { name, timeZone, headcount, lat, lng };
+  return { ...values, originalValues: values };
+}
+
+const parseHeadcount = (text) => Number(text.replace(/\D/g, '')) || null;
+
+/** Route parameters: the `id` of a site to edit, or none for a new one. */
+export function SiteFormScreen({ navigation, route }) {
+  const dispatch = useDispatch();
+  const { clock, createId } = useServices();
+  const site = useRecord('site', route.params?.id);
+  const [newSiteId] = useState(createId);
+  const form = useForm({ name: 'Enter the site’s name' });
+  const draft = useDraft(
+    'site',
+    site?.id ?? NEW_RECORD_DRAFT_ID,
+    site ? createEditValues(site) : { name: '', timeZone: clock.getTimeZone() },
+  );
+  const { values, setValues, bindField } = draft;
+
+  const queueSite = ({ originalValues, ...siteValues }) =>
+    dispatch(
+      site
+        ? updateRecord('site', site.id, siteValues, { initialValues: originalValues })
+        : createRecord('site', newSiteId, siteValues),
+    );
+
+  async function saveSite() {
+    if (!(await form.submit(() => draft.submit(queueSite)))) return;
+    navigation.goBack();
+    showToast({ title: 'Site saved' });
+  }
+
+  return (
+    <Screen
+      title={site ? 'Edit site' : 'New site'}
+      form={form}
+      footer={<Button title="Save site" onPress={saveSite} />}
+    >
+      <TextField label="Site name" autoCapitalize="words" {...bindField('name')} />
+      <TimeZoneField {...bindField('timeZone')} />
+      <TextField
+        name="headcount"
+        label="Headcount"
+        placeholder="Optional"
+        hint="How many people work here on a usual day."
+        keyboardType="number-pad"
+        maxLength={6}
+        value={String(values.headcount ?? '')}
+        onChange={(text) => setValues({ headcount: parseHeadcount(text) })}
+      />
+      <LocationField value={values} onChange={setValues} />
+      <DiscardDraftButton draft={draft} title={site ? 'Discard changes' : undefined} />
+      {site && <ArchiveSiteLink site={site} />}
+    </Screen>
+  );
+}
