@@ -7,8 +7,8 @@ const SHUTDOWN_TIMEOUT_MS = 20_000;
 /** Starts the job runner and the listener, and lets both finish their work on SIGINT or SIGTERM. */
 export async function startServer(app) {
   const { services } = app;
-  const jobRunner = await startJobRunner(services);
   const address = await app.listen({ host: services.config.HOST, port: services.config.PORT });
+  const jobRunner = startJobRunner(services);
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: services.logger }, async ({ err }) => {
     if (err) services.logger.error({ err }, 'Shutting down after an uncaught error');

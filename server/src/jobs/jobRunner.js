@@ -1,7 +1,10 @@
+import { once } from 'node:events';
+import { setTimeout as delay } from 'node:timers/promises';
 import { Logger, parseCronItems, run, runOnce } from 'graphile-worker';
 import { SCHEDULES, TASKS } from './tasks.js';
 
 const CONCURRENCY = 4;
+const RESTART_DELAY_MS = 2000;
 const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' };
 
 // graphile-worker logs and stores the message of a thrown error, which can hold query parameters.
@@ -26,13 +29,47 @@ function createRunnerOptions(services) {
   };
 }
 
-export function startJobRunner(services) {
+/** Runs jobs until `signal` aborts or a database failure stops the runner or one of its workers. */
+async function runUntilInterrupted(services, signal) {
   const cronItems = Object.entries(SCHEDULES).map(([task, match]) => ({ task, match }));
-  return run({
+  const runner = await run({
     ...createRunnerOptions(services),
     concurrency: CONCURRENCY,
+    maxPoolSize: CONCURRENCY + 1,
     parsedCronItems: parseCronItems(cronItems),
   });
+  const hasStoppedItself = await Promise.race([
+    once(runner.events, 'stop').then(() => true),
+    once(runner.events, 'worker:stop', { signal }).then(
+      () => false,
+      () => false,
+    ),
+  ]);
+  if (!hasStoppedItself) await runner.stop();
+  await runner.promise;
+}
+
+/** graphile-worker does not replace a runner or a worker that has failed, so this restarts it. */
+export function startJobRunner(services) {
+  const controller = new AbortController();
+  const { signal } = controller;
+
+  async function superviseRunner() {
+    while (!signal.aborted) {
+      await runUntilInterrupted(services, signal).catch((err) =>
+        services.logger.error({ err }, 'The job runner failed'),
+      );
+      await delay(RESTART_DELAY_MS, null, { signal }).catch(() => {});
+    }
+  }
+
+  const supervision = superviseRunner();
+  return {
+    stop() {
+      controller.abort();
+      return supervision;
+    },
+  };
 }
 
 /** Runs the jobs that are due and returns when none is left. */

@@ -4,6 +4,7 @@ import { sendInviteMail } from '../modules/members/inviteMail.js';
 import { deliverNotification } from '../modules/notifications/deliveryService.js';
 import { refreshExpiredScores } from '../modules/scores/scoreService.js';
 import { generateWeeklyTasks } from '../modules/tasks/taskService.js';
+import { releaseAbandonedJobs } from './jobQueue.js';
 
 /** Every job by name. A task is `async (services, payload, { attemptNumber })`; throwing retries it. */
 export const TASKS = {
@@ -12,6 +13,7 @@ export const TASKS = {
   deliverNotification,
   generateWeeklyTasks,
   refreshExpiredScores,
+  releaseAbandonedJobs,
   sendInviteMail,
 };
 
@@ -21,4 +23,5 @@ export const SCHEDULES = {
   generateWeeklyTasks: '*/15 * * * *',
   deleteUnattachedPhotos: '43 3 * * *',
   refreshExpiredScores: '*/15 * * * *',
+  releaseAbandonedJobs: '* * * * *',
 };

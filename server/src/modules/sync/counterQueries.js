@@ -29,3 +29,7 @@ export const updateCounter = prepareStatement(
         scores_expire_at = ${placeholder('scoresExpireAt')}
       where org_id = ${placeholder('orgId')}`,
 );
+
+/** Invalidates every cursor, so that each phone replaces its records on its next sync. */
+export const replaceEpochs = (database) =>
+  database.update(syncCounters).set({ epoch: sql`gen_random_uuid()` });

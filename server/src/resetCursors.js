@@ -1,0 +1,9 @@
+import { loadDatabaseConfig } from './config.js';
+import { createDatabase } from './db/database.js';
+import { createLogger } from './logger.js';
+import { replaceEpochs } from './modules/sync/counterQueries.js';
+
+const database = createDatabase(loadDatabaseConfig(process.env), createLogger('warn'));
+const { rowCount } = await replaceEpochs(database);
+await database.$client.end();
+console.log(`The phones of ${rowCount} organizations will resync in full.`);
