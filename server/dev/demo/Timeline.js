@@ -5,6 +5,7 @@ import { addDays } from '../../../domain/dates.js';
 /** Collects what the demo's members did and when. The seed replays it through the real push. */
 export class Timeline {
   events = [];
+  photos = [];
   #timeZone;
   #now;
 
@@ -31,6 +32,13 @@ export class Timeline {
   create(at, member, entity, payload, recordId = randomUUID()) {
     this.events.push({ at, member, entity, recordId, payload, baseValues: null });
     return recordId;
+  }
+
+  /** Returns `photoKeys` for `member`'s uploads of `scenes`, which are names from photos.js. */
+  addPhotos(member, scenes = []) {
+    const photos = scenes.map((scene) => ({ member, scene, key: randomUUID() }));
+    this.photos.push(...photos);
+    return photos.map(({ key }) => key);
   }
 
   update(at, member, entity, recordId, baseValues, payload) {

@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import moment from 'moment-timezone';
 import { organizations } from '../../src/db/schema/organizations.js';
+import { savePhoto } from '../../src/modules/media/mediaService.js';
 import { refreshScores } from '../../src/modules/scores/scoreService.js';
 import { pushItems } from '../../src/modules/sync/pushService.js';
 import { addDemoEquipment } from './equipment.js';
 import { addDemoHazards } from './hazards.js';
+import { addDemoIncidents } from './incidents.js';
 import { addDemoJhas } from './jhas.js';
+import { addDemoObservations } from './observations.js';
 import { createDemoOrganization } from './organization.js';
+import { drawPhoto } from './photos.js';
 import { Timeline } from './Timeline.js';
 
 const HISTORY_DAY_COUNT = 84;
@@ -18,9 +22,13 @@ const FEATURE_SEEDS = [
 
   // Reports
   addDemoHazards,
+  addDemoObservations,
 
   // Equipment and tasks
   addDemoEquipment,
+
+  // An incident links to equipment.
+  addDemoIncidents,
 
   // Recordkeeping
 ];
@@ -50,6 +58,9 @@ export async function seedDemoData(realServices) {
   const demo = await createDemoOrganization(services, timeZone);
   const timeline = new Timeline(demo, timeZone, now);
   for (const addEvents of FEATURE_SEEDS) addEvents(timeline);
+  for (const { member, key, scene } of timeline.photos) {
+    await savePhoto(services, member, await drawPhoto(scene), key);
+  }
   const events = timeline.events.toSorted((left, right) => left.at.localeCompare(right.at));
 
   for (let dayOffset = -HISTORY_DAY_COUNT; dayOffset <= 0; dayOffset += 1) {

@@ -5,6 +5,7 @@ export * from './Button';
 export * from './Card';
 export * from './CheckboxRow';
 export * from './Chip';
+export * from './ChipField';
 export * from './ConfirmDialog';
 export * from './DateField';
 export * from './ErrorBoundary';

@@ -1,6 +1,7 @@
 import { accountRoutes } from './accountRoutes';
 import { hazardRoutes } from './hazardRoutes';
 import { jhaRoutes } from './jhaRoutes';
+import { reportRoutes } from './reportRoutes';
 import { syncRoutes } from './syncRoutes';
 
 /** Every screen above the tabs, by route name. Each feature adds one line. */
@@ -9,6 +10,7 @@ export const memberRoutes = {
 
   ...hazardRoutes,
   ...jhaRoutes,
+  ...reportRoutes,
 
   ...syncRoutes,
 };

@@ -1,4 +1,3 @@
-import { useDispatch } from 'react-redux';
 import { LIMITS } from '../../../domain/limits';
 import {
   Button,
@@ -14,13 +13,11 @@ import { MemberField } from '../../components/pickers/MemberField';
 import { SiteField } from '../../components/pickers/SiteField';
 import { DiscardDraftButton } from '../../components/records/DiscardDraftButton';
 import { RatingPicker } from '../../components/risk/RatingPicker';
-import { useDraft } from '../../hooks/useDraft';
 import { useForm } from '../../hooks/useForm';
 import { useHasPermission, useMember } from '../../hooks/useMember';
 import { useIsSoloOrganization } from '../../hooks/useMembers';
-import { useRecord } from '../../hooks/useRecords';
+import { useRecordDraft } from '../../hooks/useRecordDraft';
 import { useCurrentSite } from '../../hooks/useSites';
-import { createRecord, updateRecord } from '../../store/slices/recordsSlice';
 
 const EMPTY_VALUES = {
   title: '',
@@ -40,41 +37,20 @@ const REQUIRED_MESSAGES = {
   severity: 'Choose how bad it could be',
 };
 
-// The draft of an edit keeps what it started from, so that only the user's own changes are sent.
-function createEditValues(hazard) {
-  const values = Object.fromEntries(Object.keys(EMPTY_VALUES).map((name) => [name, hazard[name]]));
-  return { ...values, originalValues: values };
-}
-
 /** Route parameters: `id` of a hazard or draft to continue, or `initialValues` for a new one. */
 export function HazardFormScreen({ navigation, route }) {
-  const { id, initialValues } = route.params ?? {};
-  const dispatch = useDispatch();
-  const hazard = useRecord('hazard', id);
   const member = useMember();
   const currentSite = useCurrentSite();
   const isSolo = useIsSoloOrganization();
   const canManage = useHasPermission('manageHazards');
   const form = useForm(REQUIRED_MESSAGES);
   const defaultValues = { siteId: currentSite?.id ?? null, ownerId: isSolo ? member.id : null };
-  const draft = useDraft(
-    'hazard',
-    id,
-    hazard ? createEditValues(hazard) : { ...EMPTY_VALUES, ...defaultValues, ...initialValues },
-  );
-  const { values, bindField } = draft;
-  const isEditing = Boolean(values.originalValues);
+  const draft = useRecordDraft('hazard', route.params, { ...EMPTY_VALUES, ...defaultValues });
+  const { values, bindField, isEditing } = draft;
   const isAssignmentLocked = isEditing && !canManage;
 
-  const queueHazard = ({ originalValues, ...hazardValues }) =>
-    dispatch(
-      isEditing
-        ? updateRecord('hazard', draft.id, hazardValues, { initialValues: originalValues })
-        : createRecord('hazard', draft.id, hazardValues),
-    );
-
   async function saveHazard() {
-    if (!(await form.submit(() => draft.submit(queueHazard)))) return;
+    if (!(await form.submit(() => draft.submit(draft.queueRecord)))) return;
     if (isEditing) navigation.goBack();
     else navigation.replace('HazardDetail', { id: draft.id });
     showToast({ title: 'Hazard saved' });

@@ -6,7 +6,7 @@ import { HazardRow } from '../../components/hazards/HazardRow';
 import { HAZARD_STATUS_STYLES } from '../../config/hazards';
 import { RISK_BAND_STYLES } from '../../config/risk';
 import { useIsLoadingRecords, useRecords } from '../../hooks/useRecords';
-import { useSites } from '../../hooks/useSites';
+import { useSiteFilter } from '../../hooks/useSiteFilter';
 import { useSyncNow } from '../../hooks/useSync';
 import { matchesSearch } from '../../utils/matchesSearch';
 
@@ -28,13 +28,12 @@ function createStatusOptions(hazards) {
 /** The optional route parameters `siteId` and `band` preset the filters. */
 export function HazardListScreen({ navigation, route }) {
   const hazards = useRecords('hazard');
-  const sites = useSites();
   const isLoading = useIsLoadingRecords();
   const syncNow = useSyncNow();
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState('open');
   const [band, setBand] = useState(route.params?.band ?? null);
-  const [siteId, setSiteId] = useState(route.params?.siteId ?? null);
+  const { siteId, isSiteShown, siteFilters } = useSiteFilter(route.params?.siteId);
 
   const sortedHazards = useMemo(() => [...hazards].sort(compareByUrgency), [hazards]);
   const matchingHazards = sortedHazards.filter(
@@ -44,15 +43,10 @@ export function HazardListScreen({ navigation, route }) {
       matchesSearch(query, hazard.title),
   );
 
-  const hasSeveralSites = sites.length > 1;
-  const siteOptions = [
-    { value: null, label: 'All sites' },
-    ...sites.map((site) => ({ value: site.id, label: site.name })),
-  ];
   const filters = [
     { label: 'Risk', options: BAND_OPTIONS, value: band, onChange: setBand },
-    hasSeveralSites && { label: 'Site', options: siteOptions, value: siteId, onChange: setSiteId },
-  ].filter(Boolean);
+    ...siteFilters,
+  ];
   const emptyTitle =
     hazards.length === 0
       ? 'No hazards yet — report the first one'
@@ -72,7 +66,7 @@ export function HazardListScreen({ navigation, route }) {
       renderItem={(hazard) => (
         <HazardRow
           hazard={hazard}
-          isSiteShown={hasSeveralSites && !siteId}
+          isSiteShown={isSiteShown}
           onPress={() => navigation.navigate('HazardDetail', { id: hazard.id })}
         />
       )}

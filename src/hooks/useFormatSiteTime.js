@@ -1,0 +1,9 @@
+import { formatRelativeTime } from '../utils/siteTime';
+import { useSiteDate, useSiteTimeZone } from './useSites';
+
+/** Returns a function that formats an instant at the site, such as "Yesterday, 4:55 PM". */
+export function useFormatSiteTime(siteId) {
+  const timeZone = useSiteTimeZone(siteId);
+  const today = useSiteDate(siteId);
+  return (instant) => formatRelativeTime(instant, timeZone, today);
+}

@@ -1,0 +1,84 @@
+import { useMemo, useState } from 'react';
+import { EmptyState, IconButton, ListScreen } from '../../components/common';
+import { ReportRow } from '../../components/records/ReportRow';
+import { OBSERVATION_CATEGORY_STYLES, OBSERVATION_KIND_STYLES } from '../../config/observations';
+import { useGetMemberName } from '../../hooks/useMembers';
+import { useIsLoadingRecords, useRecords } from '../../hooks/useRecords';
+import { useSiteFilter } from '../../hooks/useSiteFilter';
+import { useSyncNow } from '../../hooks/useSync';
+import { createCountOptions, createOptions } from '../../utils/createOptions';
+import { matchesSearch } from '../../utils/matchesSearch';
+
+const CATEGORY_OPTIONS = [
+  { value: null, label: 'Any category' },
+  ...createOptions(OBSERVATION_CATEGORY_STYLES),
+];
+
+const getCategoryLabel = (observation) => OBSERVATION_CATEGORY_STYLES[observation.category].label;
+
+/** The optional route parameters `siteId` and `kind` preset the filters. */
+export function ObservationListScreen({ navigation, route }) {
+  const observations = useRecords('observation');
+  const getMemberName = useGetMemberName();
+  const { siteId, isSiteShown, siteFilters } = useSiteFilter(route.params?.siteId);
+  const [query, setQuery] = useState('');
+  const [kind, setKind] = useState(route.params?.kind ?? null);
+  const [category, setCategory] = useState(null);
+
+  const newestFirst = useMemo(
+    () => [...observations].sort((left, right) => (left.createdAt < right.createdAt ? 1 : -1)),
+    [observations],
+  );
+  const matches = newestFirst.filter(
+    (record) =>
+      (!siteId || record.siteId === siteId) &&
+      (!category || record.category === category) &&
+      matchesSearch(query, record.note, getCategoryLabel(record), getMemberName(record.authorId)),
+  );
+
+  const openForm = () =>
+    navigation.navigate('ObservationForm', { initialValues: siteId ? { siteId } : {} });
+
+  return (
+    <ListScreen
+      title="Observations"
+      right={<IconButton icon="add" label="New observation" onPress={openForm} />}
+      search={{ value: query, onChange: setQuery, placeholder: 'Search observations' }}
+      chips={{
+        options: createCountOptions(OBSERVATION_KIND_STYLES, matches, 'kind'),
+        value: kind,
+        onChange: setKind,
+      }}
+      filters={[
+        { label: 'Category', options: CATEGORY_OPTIONS, value: category, onChange: setCategory },
+        ...siteFilters,
+      ]}
+      items={matches.filter((record) => !kind || record.kind === kind)}
+      renderItem={(record) => (
+        <ReportRow
+          record={record}
+          title={record.note || getCategoryLabel(record)}
+          category={record.note && getCategoryLabel(record)}
+          time={record.createdAt}
+          tone={OBSERVATION_KIND_STYLES[record.kind].tone}
+          badge={OBSERVATION_KIND_STYLES[record.kind]}
+          isSiteShown={isSiteShown}
+          onPress={() => navigation.navigate('ObservationDetail', { id: record.id })}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="eye-outline"
+          title={
+            observations.length === 0
+              ? 'No observations yet — log the first one'
+              : 'No observations match these filters'
+          }
+          action={{ title: 'Log an observation', icon: 'add', onPress: openForm }}
+        />
+      }
+      isLoading={useIsLoadingRecords()}
+      onRefresh={useSyncNow()}
+    />
+  );
+}
