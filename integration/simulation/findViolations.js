@@ -2,8 +2,8 @@
 import { getInspectionHazardId } from '../../domain/entities/inspection.js';
 import { isEqual } from '../../domain/equality.js';
 import { canSeeRecord } from '../../domain/sync/visibility.js';
-import { isCreation, isFailed } from '../../src/sync/outbox.js';
-import { refersToAny } from '../../src/sync/selectBatch.js';
+import { isFailed } from '../../src/sync/outbox.js';
+import { selectBatch } from '../../src/sync/selectBatch.js';
 import { getItemMarkers } from './ledger.js';
 
 function countBy(keys) {
@@ -35,13 +35,12 @@ function findDivergence(phone, serverEntries) {
 /** An item may stay in the outbox only if it failed or waits for one that did. */
 function findStuckItems(phone) {
   const { items } = phone.getState();
-  const uncreatedRecordIds = new Set(items.filter(isCreation).map((item) => item.recordId));
-  const isFirstOfRecord = (item) =>
-    items.find(({ recordId }) => recordId === item.recordId) === item;
-  return items
-    .filter((item) => isFirstOfRecord(item) && !isFailed(item))
-    .filter((item) => !refersToAny(item, uncreatedRecordIds))
-    .map((item) => `Stuck: ${phone.name} neither sent nor failed ${item.entity} ${item.recordId}`);
+  const unsentItems = items.some(isFailed)
+    ? selectBatch(items, { isReady: (item) => !isFailed(item), maxItemCount: Infinity })
+    : items;
+  return unsentItems.map(
+    ({ entity, recordId }) => `Stuck: ${phone.name} neither sent nor failed ${entity} ${recordId}`,
+  );
 }
 
 /** Every saved write reached the server, or its author sees it or withdrew it. */

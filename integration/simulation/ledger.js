@@ -18,8 +18,11 @@ export function createLedger() {
   const withdrawnMarkers = new Set();
   const conflictMarkers = new Set();
 
-  const withdrawItems = (items) =>
-    items.flatMap(getItemMarkers).forEach((marker) => withdrawnMarkers.add(marker));
+  function withdrawItems(items, keptMarkers = []) {
+    for (const marker of items.flatMap(getItemMarkers)) {
+      if (!keptMarkers.includes(marker)) withdrawnMarkers.add(marker);
+    }
+  }
 
   return {
     savedWrites,
@@ -34,13 +37,9 @@ export function createLedger() {
       const recordItems = queuedItems.filter((item) => item.recordId === id);
       withdrawItems(recordItems.filter((item) => item.isDraft && item.op === 'upsert'));
       if (recordItems.some(isFailed)) {
-        const isOverwritten = (name) => method === 'deleteRecord' || name in values;
-        const overwrittenValues = recordItems.flatMap(({ payload }) =>
-          Object.entries(payload ?? {}).filter(([name]) => isOverwritten(name)),
-        );
-        findMarkers(overwrittenValues.map(([, value]) => value)).forEach((overwrittenMarker) =>
-          withdrawnMarkers.add(overwrittenMarker),
-        );
+        // The edit and the queued items become one item, which keeps each field's last value.
+        const lastValues = Object.assign({}, ...recordItems.map((item) => item.payload), values);
+        withdrawItems(recordItems, method === 'deleteRecord' ? [] : findMarkers(lastValues));
       }
       const savedMarker = method === 'deleteRecord' ? getDeletionMarker(id) : marker;
       savedWrites.push({ phone, method, entity, id, marker: savedMarker });

@@ -2,11 +2,11 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { addMember, createTeam, signIn } from '../../server/test/support/team.js';
 import { startTestServer } from '../../server/test/support/testServer.js';
 import { MAX_RETRY_COUNT } from '../../src/sync/outbox.js';
-import { injectRequest } from '../injectRequest.js';
 import { startChangeLog } from './changeLog.js';
 import { findViolations } from './findViolations.js';
 import { createLedger } from './ledger.js';
 import { runOperation } from './operations.js';
+import { createRequestMonitor } from './requestMonitor.js';
 import { SimulatedPhone } from './SimulatedPhone.js';
 
 const OPERATIONS_PER_ROUND = 500;
@@ -79,24 +79,13 @@ export async function runSimulation({ seed, operationCount }) {
   const changeLog = await startChangeLog(server);
   const ledger = createLedger();
   const eventCounts = {};
-  const activeRequests = new Set();
   const violations = [];
 
   function countEvent(name, count = 1) {
     eventCounts[name] = (eventCounts[name] ?? 0) + count;
   }
 
-  async function sendRequest(request) {
-    const activeRequest = injectRequest(server.app, request);
-    activeRequests.add(activeRequest);
-    const response = await activeRequest.finally(() => activeRequests.delete(activeRequest));
-    if (![200, 409].includes(response.status)) {
-      violations.push(`Unexpected status: ${request.path} answered ${response.status}`);
-    }
-    for (const { status } of response.body.results ?? []) countEvent(`push results: ${status}`);
-    if (response.body.isFullResync) countEvent('full resyncs');
-    return response;
-  }
+  const { sendRequest, waitForRequests } = createRequestMonitor(server, violations, countEvent);
 
   const phones = Object.entries(await createClients(server)).map(
     ([name, client]) =>
@@ -115,7 +104,7 @@ export async function runSimulation({ seed, operationCount }) {
     await Promise.all(phones.map((phone) => runOperations(phone, ledger, operationsPerPhone)));
     countEvent('operations', OPERATIONS_PER_ROUND);
     await Promise.all(phones.map(stopFaults));
-    await Promise.all(activeRequests);
+    await waitForRequests();
     await Promise.all(phones.map(syncUntilSettled));
     // A role change that arrived in the first pass can settle another phone's items.
     await Promise.all(phones.map(syncUntilSettled));
@@ -138,7 +127,7 @@ export async function runSimulation({ seed, operationCount }) {
     return { violations, eventCounts };
   } finally {
     phones.forEach((phone) => phone.kill());
-    await Promise.allSettled(activeRequests);
+    await waitForRequests();
     changeLog.stop();
     await server.stop();
   }

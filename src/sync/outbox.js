@@ -13,6 +13,7 @@ export const MAX_RETRY_COUNT = 5;
  * @property {object | null} baseValues
  * @property {string} performedAt
  * @property {boolean} isDraft Whether the item only saves or deletes a draft.
+ * @property {{ id: string, isCreation: boolean }[]} effects Other records that the item changes.
  * @property {string[]} pendingPhotoKeys Photos to upload before the item can be pushed.
  * @property {number} attempts How many times the server rejected the item.
  * @property {{ code: string, details?: object } | null} lastError

@@ -15,6 +15,9 @@ const pickFields = (values, names) => Object.fromEntries(names.map((name) => [na
 
 const checkItem = (item, context) => applyItem(item, { ...context, isDeleted: () => false });
 
+const describeEffects = (changes) =>
+  changes.map(({ id, previous }) => ({ id, isCreation: previous === null }));
+
 function createItem(values, { createId, now }) {
   const storedPhotoKeys = values.baseValues?.photoKeys ?? [];
   const photoKeys = values.payload?.photoKeys ?? [];
@@ -23,6 +26,7 @@ function createItem(values, { createId, now }) {
     op: 'upsert',
     performedAt: now,
     isDraft: false,
+    effects: [],
     pendingPhotoKeys: photoKeys.filter((key) => !storedPhotoKeys.includes(key)),
     attempts: 0,
     lastError: null,
@@ -39,6 +43,7 @@ function mergeItems(items, context) {
     sequence,
     performedAt,
     isDraft: items.at(-1).isDraft,
+    effects: items.flatMap((item) => item.effects),
     payload: Object.assign({}, ...items.map((item) => item.payload)),
     baseValues: baseValues && Object.assign({}, ...items.map((item) => item.baseValues).reverse()),
   };
@@ -71,14 +76,13 @@ export function planCreation(recordItems, write, context) {
   const { entity, id: recordId, values, sendsPhotosSeparately } = write;
   if (isFailedUpsert(recordItems)) return planUpdate(recordItems, write, context);
   const input = { entity, recordId, op: 'upsert', payload: values, baseValues: null };
-  const [change] = checkItem(input, context);
+  const [change, ...effectChanges] = checkItem(input, context);
   if (!change || change.changedFields.length === 0) return recordItems;
 
   const payload = parsePayload(input, context.now).values;
-  const item = createItem(
-    { ...input, payload, isDraft: ENTITIES[entity].isDraft(payload) },
-    context,
-  );
+  const isDraft = ENTITIES[entity].isDraft(payload);
+  const effects = describeEffects(effectChanges);
+  const item = createItem({ ...input, payload, isDraft, effects }, context);
   if (!sendsPhotosSeparately || item.pendingPhotoKeys.length === 0) {
     return appendItem(recordItems, item, context);
   }
@@ -92,8 +96,8 @@ function planFailedCreationEdit(recordItems, { entity, id, values }, context) {
     otherId === id ? null : context.getRecord(otherEntity, otherId);
   const write = { entity, id, values: { ...context.getRecord(entity, id), ...values } };
   const [item] = planCreation([], write, { ...context, getRecord });
-  const { sequence, performedAt } = recordItems[0];
-  return [{ ...item, sequence, performedAt }];
+  const { sequence, performedAt, effects } = recordItems[0];
+  return [{ ...item, sequence, performedAt, effects: [...effects, ...item.effects] }];
 }
 
 export function planUpdate(recordItems, write, context) {
@@ -112,7 +116,7 @@ export function planUpdate(recordItems, write, context) {
   );
   const payload = pickFields(values, editedFields);
   const input = { entity, recordId, op: 'upsert', payload, baseValues: record };
-  const [change] = checkItem(input, context);
+  const [change, ...effectChanges] = checkItem(input, context);
   if (!change) return recordItems;
 
   const parsedValues = parsePayload(input, context.now).values;
@@ -122,7 +126,12 @@ export function planUpdate(recordItems, write, context) {
     // The base is compared with stored values, so a slow device clock must not clamp it.
     undefined,
   ).values;
-  const itemValues = { ...input, payload: pickFields(parsedValues, changedFields), baseValues };
+  const itemValues = {
+    ...input,
+    payload: pickFields(parsedValues, changedFields),
+    baseValues,
+    effects: describeEffects(effectChanges),
+  };
   return appendItem(recordItems, createItem(itemValues, context), context);
 }
 

@@ -1,7 +1,7 @@
 import { LIMITS } from '../../domain/limits.js';
 import { projectItem } from '../../domain/sync/projectItem.js';
-import { isCreation } from './outbox.js';
-import { refersToAny, selectBatch, toWireItem } from './selectBatch.js';
+import { createDependencyTracker } from './dependencies.js';
+import { selectBatch, toWireItem } from './selectBatch.js';
 
 // The server refused the request's content as a whole, so sending it again cannot succeed.
 const REFUSED_REQUEST_CODES = ['invalid_request', 'payload_too_large'];
@@ -29,19 +29,18 @@ function getEffects({ records, getMember }, item) {
 /** Returns the items that the server decided, and those that it rejected for their own content. */
 function classifyResults(batch, results) {
   const resultById = new Map(results.map((result) => [result.id, result]));
-  const uncreatedRecordIds = new Set();
+  const dependencies = createDependencyTracker(batch);
   const settled = [];
   const rejected = [];
   for (const item of batch) {
     const result = resultById.get(item.id);
     if (result.status === 200 || result.status === 409) {
       settled.push({ item, result });
-      continue;
+      dependencies.release(item);
+    } else {
+      if (!dependencies.mustWait(item)) rejected.push({ item, result });
+      dependencies.hold(item);
     }
-    const isDependent =
-      result.error.code === 'dependency_rejected' || refersToAny(item, uncreatedRecordIds);
-    if (!isDependent) rejected.push({ item, result });
-    if (isCreation(item)) uncreatedRecordIds.add(item.recordId);
   }
   return { settled, rejected };
 }

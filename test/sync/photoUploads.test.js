@@ -1,9 +1,10 @@
+import { getInspectionHazardId } from '../../domain/entities/inspection';
 import { createRecord } from '../../src/store/slices/recordsSlice';
 import { selectNotices, selectOutboxItems } from '../../src/store/slices/syncSlice';
 import { buildHazard, buildIncident } from '../support/builders';
 import { startPhone } from '../support/createPhone';
 import { createTeam } from '../support/createTeam';
-import { createId, getTitles } from './support';
+import { createId, getPushedItems, getTitles, holdNextResponse } from './support';
 
 const PHOTO_KEYS = [createId(), createId()];
 
@@ -65,4 +66,50 @@ test('a record is sent without a missing photo, and the user is told', async () 
 
   expect(team.getRecords('hazard')).toMatchObject([{ photoKeys: [PHOTO_KEYS[1]] }]);
   expect(phone.select(selectNotices)).toMatchObject([{ kind: 'photo_missing' }]);
+});
+
+describe('a failed inspection that waits for its photos', () => {
+  let phone;
+  let inspectionId;
+  let finishUpload;
+
+  beforeEach(async () => {
+    const values = { siteId: team.site.id, name: 'Forklift 2', tagCode: 'F-2' };
+    const equipment = team.addRecord('equipment', values);
+    const upload = new Promise((resolve) => {
+      finishUpload = resolve;
+    });
+    const uploadPhoto = (api, key) => upload.then(() => storeUpload(api, key));
+    phone = await startPhone(team, team.worker, { uploadPhoto });
+    inspectionId = createId();
+    const items = [{ label: 'Forks', result: 'fail', note: 'Bent' }];
+    await phone.dispatch(
+      createRecord('inspection', inspectionId, {
+        equipmentId: equipment.id,
+        items,
+        photoKeys: PHOTO_KEYS,
+      }),
+    );
+  });
+
+  test('holds back an action on the hazard that it creates', async () => {
+    const hazardId = getInspectionHazardId(inspectionId);
+    await phone.dispatch(createRecord('controlAction', createId(), { hazardId, text: 'Tag out' }));
+    expect(getPushedItems(team)).toEqual([]);
+
+    finishUpload();
+    await phone.advanceTime(0);
+
+    expect(team.getRecords('controlAction')).toHaveLength(1);
+  });
+
+  test('keeps showing its hazard between the push and the next pull', async () => {
+    holdNextResponse(phone, '/sync');
+
+    finishUpload();
+    await phone.advanceTime(0);
+
+    expect(phone.select(selectOutboxItems)).toEqual([]);
+    expect(getTitles(phone.getRecords('hazard'))).toEqual(['Failed inspection: Forklift 2']);
+  });
 });
