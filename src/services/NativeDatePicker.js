@@ -30,7 +30,7 @@ function IosDatePicker({ mode, value, onConfirm, onCancel, ...rangeProps }) {
   const insets = useSafeAreaInsets();
   const [date, setDate] = useState(value);
   return (
-    <Modal transparent animationType="fade" onRequestClose={onCancel}>
+    <Modal transparent onRequestClose={onCancel}>
       <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
         <View
           style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}

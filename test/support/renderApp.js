@@ -3,11 +3,15 @@ import { createApp } from '../../src/createApp';
 import { createPhone, waitUntilIdle } from './createPhone';
 import { createTeam } from './createTeam';
 
+// The tab navigator updates its state on a timer after it mounts, which has to happen inside act().
+const TAB_TRANSITION_MS = 80;
+
 async function mountApp(phone) {
   phone.stop();
   const App = createApp(phone.services, phone.store);
   render(<App />);
   await act(waitUntilIdle);
+  await act(() => new Promise((resolve) => setTimeout(resolve, TAB_TRANSITION_MS)));
 }
 
 /** Opens a route directly, for a test that is not about the way there. */
