@@ -1,5 +1,9 @@
 // The mocks that each native library publishes for Jest.
+import { Platform } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
+
+// React Native's own switch for tests: animations end at once instead of updating outside act().
+Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => ({
