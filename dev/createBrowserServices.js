@@ -12,6 +12,9 @@ import { browserNetwork } from './standIns/browserNetwork';
 import { browserPasskeyLibrary } from './standIns/browserPasskeyLibrary';
 import { browserPhotoFiles } from './standIns/browserPhotoFiles';
 import { createFakeSecureStore } from './standIns/createFakeSecureStore';
+import { downloadFile } from './standIns/downloadFile';
+import { fakeTagScanner } from './standIns/fakeTagScanner';
+import { pickBrowserSpreadsheet } from './standIns/pickBrowserSpreadsheet';
 import { stubHaptics } from './standIns/stubHaptics';
 
 /** Services for the browser preview. An `apiPort` query parameter overrides `apiPort`. */
@@ -32,9 +35,12 @@ export function createBrowserServices({ apiPort }) {
     photoFiles: browserPhotoFiles,
     photoPicker,
     passkeys: createPasskeys(browserPasskeyLibrary),
+    pickSpreadsheet: pickBrowserSpreadsheet,
     secureStore: createFakeSecureStore(window.localStorage),
+    shareFile: downloadFile,
     shareText: ({ message }) => navigator.clipboard.writeText(message),
     storage: AsyncStorage,
+    tagScanner: fakeTagScanner,
     timers,
     uploadPhoto: createPhotoUploader(browserPhotoFiles),
   };

@@ -9,12 +9,9 @@ export const getTagKey = (tagCode) => tagCode.trim().normalize('NFC').toLowerCas
 /**
  * Returns the tag keys that a scanned code can stand for, the exact one first. A UPC-A code is an
  * EAN-13 code that begins with 0, and scanners report the same label as either.
- *
- * @param {{ data: string, type?: string }} code `type` is absent for a typed tag.
  */
-export function getScannedTagKeys({ data, type }) {
-  const tagKey = getTagKey(data);
-  if (type !== 'ean13' && type !== 'upc_a') return [tagKey];
+export function getScannedTagKeys(code) {
+  const tagKey = getTagKey(code);
   if (/^0\d{12}$/.test(tagKey)) return [tagKey, tagKey.slice(1)];
   return /^\d{12}$/.test(tagKey) ? [tagKey, `0${tagKey}`] : [tagKey];
 }

@@ -1,4 +1,5 @@
 /** The user's words for each error code and problem code. */
+import { IMPORT_PROBLEM_MESSAGES } from './imports';
 
 const NO_CONNECTION_MESSAGE = "Can't reach the server. Check your connection and try again.";
 const SERVER_PROBLEM_MESSAGE = 'The server has a problem. Try again in a few minutes.';
@@ -41,8 +42,10 @@ export const ERROR_MESSAGES = {
 
 /** A message is text, or a function of the problem. */
 const PROBLEM_MESSAGES = {
+  ...IMPORT_PROBLEM_MESSAGES,
   already_signed: 'This person has already signed',
   answer_required: 'Choose Pass, Fail or N/A',
+  category_exists: 'This category already has a checklist. Edit that one instead',
   failure_note_required: 'Say what is wrong',
   already_invited: 'This address already has an invite. Open it to resend',
   already_member: 'This address already belongs to a member',
@@ -65,7 +68,7 @@ const PROBLEM_MESSAGES = {
   signature_missing: 'Every crew member needs to sign',
   step_needs_hazard: 'Each step needs a hazard',
   suggestion_not_accepted: 'Accept or edit each AI suggestion',
-  tag_in_use: 'Another item already has this tag',
+  tag_in_use: ({ holderName = 'another item' }) => `This tag already belongs to ${holderName}`,
   unknown_time_zone: 'Choose a time zone from the list',
   too_large: ({ limit }) => `Enter ${limit} or less`,
   too_long: ({ limit }) => `Use ${limit} characters or fewer`,

@@ -21,6 +21,19 @@ export const MORE_SECTIONS = [
       },
       { title: 'Sites', icon: 'location', route: 'SiteList', permission: 'manageSites' },
       {
+        title: 'Inspection checklists',
+        icon: 'list',
+        route: 'ChecklistTemplateList',
+        permission: 'manageEquipment',
+      },
+      {
+        title: 'Import a spreadsheet',
+        subtitle: 'Sites, members or equipment',
+        icon: 'document-attach',
+        route: 'Import',
+        permission: 'importRecords',
+      },
+      {
         title: 'Organization settings',
         icon: 'business',
         route: 'Organization',

@@ -91,4 +91,10 @@ export const DRAFT_KINDS = {
   },
   incident: { label: 'Incident', route: 'IncidentForm', getTitle: (values) => values.description },
   hazard: { label: 'Hazard', route: 'HazardForm', getTitle: (values) => values.title },
+  inspection: {
+    label: 'Inspection',
+    route: 'InspectionForm',
+    getTitle: (values) => values.equipmentName,
+  },
+  equipment: { label: 'Equipment', route: 'EquipmentForm', getTitle: (values) => values.name },
 };

@@ -1,4 +1,4 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   selectCurrentSite,
@@ -7,6 +7,7 @@ import {
   setCurrentSite,
 } from '../store/slices/recordsSlice';
 import { getSiteDate } from '../utils/siteTime';
+import { useRecords } from './useRecords';
 import { useServices } from './useServices';
 
 const DATE_CHECK_INTERVAL_MS = 60_000;
@@ -31,11 +32,9 @@ export function useSiteTimeZone(siteId) {
   return timeZone ?? clock.getTimeZone();
 }
 
-/** Returns today's date (`YYYY-MM-DD`) at a site, and renders again after the site's midnight. */
-export function useSiteDate(siteId) {
+/** Returns the string `getValue(now)`, and renders again when the passing of time changes it. */
+function useClockValue(getValue) {
   const { appState, clock, timers } = useServices();
-  const timeZone = useSiteTimeZone(siteId);
-
   const subscribe = useCallback(
     (checkDate) => {
       let timer;
@@ -55,5 +54,20 @@ export function useSiteDate(siteId) {
     [appState, timers],
   );
 
-  return useSyncExternalStore(subscribe, () => getSiteDate(clock.now(), timeZone));
+  return useSyncExternalStore(subscribe, () => getValue(clock.now()));
+}
+
+/** Returns today's date (`YYYY-MM-DD`) at a site, and renders again after the site's midnight. */
+export function useSiteDate(siteId) {
+  const timeZone = useSiteTimeZone(siteId);
+  return useClockValue((now) => getSiteDate(now, timeZone));
+}
+
+/** Like `useSiteDate`, for a list that spans sites: returns each site's date by its ID. */
+export function useSiteDates() {
+  const sites = useRecords('site');
+  const datesJson = useClockValue((now) =>
+    JSON.stringify(sites.map(({ id, timeZone }) => [id, getSiteDate(now, timeZone)])),
+  );
+  return useMemo(() => Object.fromEntries(JSON.parse(datesJson)), [datesJson]);
 }

@@ -13,8 +13,11 @@ import { createNetwork } from './network';
 import { createPasskeys } from './passkeys';
 import { photoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker';
+import { pickSpreadsheet } from './pickSpreadsheet';
 import { secureStore } from './secureStore';
+import { shareFile } from './shareFile';
 import { shareText } from './shareText';
+import { tagScanner } from './tagScanner';
 import { timers } from './timers';
 
 /** Builds the phone's real services for the server at `apiUrl`. */
@@ -34,9 +37,12 @@ export function createDeviceServices({ apiUrl, passkeyLibrary }) {
     passkeys: createPasskeys(passkeyLibrary),
     photoFiles,
     photoPicker,
+    pickSpreadsheet,
     secureStore,
+    shareFile,
     shareText,
     storage: AsyncStorage,
+    tagScanner,
     timers,
     uploadPhoto: createPhotoUploader(photoFiles),
   };

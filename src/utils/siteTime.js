@@ -16,6 +16,9 @@ export const getTimeZoneNames = () => moment.tz.names();
 /** Returns the calendar date in `timeZone` at `instant`, a Date or an ISO string. */
 export const getSiteDate = (instant, timeZone) => moment.tz(instant, timeZone).format(DATE_FORMAT);
 
+/** Returns the instant at which calendar `date` begins in `timeZone`. */
+export const getSiteDayStart = (date, timeZone) => moment.tz(date, timeZone).toISOString();
+
 /** "Mar 15, 2027", or any moment `format`. */
 export const formatDate = (date, format = 'MMM D, YYYY') =>
   moment.utc(date, DATE_FORMAT).format(format);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createFakeAsyncStorage } from '../../dev/standIns/createFakeAsyncStorage';
 import { createFakeSecureStore } from '../../dev/standIns/createFakeSecureStore';
+import { fakeTagScanner } from '../../dev/standIns/fakeTagScanner';
 import { stubHaptics } from '../../dev/standIns/stubHaptics';
 import { unsupportedPasskeyLibrary } from '../../dev/standIns/unsupportedPasskeyLibrary';
 import { createPhotoUploader } from '../../src/services/mediaApi';
@@ -43,9 +44,12 @@ export function createFakeServices({ clock }) {
     photoFiles: testPhotoFiles,
     photoPicker: createFakePhotoPicker(),
     passkeys: createPasskeys(unsupportedPasskeyLibrary),
+    pickSpreadsheet: async () => ({ name: 'fleet.csv', size: 120, uploadPart: 'Tag,Name' }),
     secureStore: createFakeSecureStore(createFakeAsyncStorage()),
+    shareFile: jest.fn().mockResolvedValue(),
     shareText: jest.fn().mockResolvedValue(),
     storage: createFakeAsyncStorage(),
+    tagScanner: fakeTagScanner,
     timers: createFakeTimers(),
     uploadPhoto: createPhotoUploader(testPhotoFiles),
   };

@@ -1,6 +1,7 @@
 import { assessmentRoutes } from './assessment/assessmentRoutes.js';
 import { accountRoutes } from './account/accountRoutes.js';
 import { authRoutes } from './auth/authRoutes.js';
+import { equipmentRoutes } from './equipment/equipmentRoutes.js';
 import { healthRoutes } from './health/healthRoutes.js';
 import { importRoutes } from './imports/importRoutes.js';
 import { incidentRoutes } from './incidents/incidentRoutes.js';
@@ -21,6 +22,9 @@ export const ROUTES = [
   passkeyRoutes,
   accountRoutes,
   organizationRoutes,
+
+  // Equipment
+  equipmentRoutes,
 
   // Reports
   incidentRoutes,

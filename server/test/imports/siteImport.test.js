@@ -46,3 +46,15 @@ test('refuses a name that two sites share', async () => {
 
   assert.deepEqual(listProblems(await importSites(['Site', 'Quay'])), [[2, 'ambiguous_site']]);
 });
+
+test('does not turn a total row into a site', async () => {
+  const report = await importSites(['Site,Headcount', 'Quay,12', 'Total,12']);
+
+  assert.deepEqual(listProblems(report), [[3, 'summary_row']]);
+});
+
+test('stores tabs and no-break spaces in a name as spaces', async () => {
+  await importSites(['Site,Headcount', 'North\u00a0Quay\tWest,12']);
+
+  assert.equal((await findSite('North Quay West')).headcount, 12);
+});

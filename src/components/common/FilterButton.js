@@ -14,12 +14,12 @@ export function resetFilters(filters) {
 }
 
 /** Opens a sheet with one group of chips per `{label, options, value, defaultValue, onChange}`. */
-export function FilterButton({ filters }) {
+export function FilterButton({ filters, variant = 'tile' }) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <IconButton
-        variant="tile"
+        variant={variant}
         icon="options-outline"
         label="Filters"
         count={getActiveFilters(filters).length}

@@ -1,9 +1,81 @@
-import { EmptyState, Screen } from '../../components/common';
+import { useMemo, useState } from 'react';
+import { Button, EmptyState, FilterButton, IconButton, ListScreen } from '../../components/common';
+import { EquipmentRow } from '../../components/equipment/EquipmentRow';
+import {
+  addSectionHeaders,
+  createViewOptions,
+  EQUIPMENT_VIEWS,
+} from '../../components/equipment/equipmentViews';
+import { NoEquipmentState } from '../../components/equipment/NoEquipmentState';
+import { useEquipmentFilters } from '../../components/equipment/useEquipmentFilters';
+import { useEquipmentEntries } from '../../hooks/useEquipment';
+import { useHasPermission } from '../../hooks/useMember';
+import { useIsLoadingRecords } from '../../hooks/useRecords';
+import { useSyncNow } from '../../hooks/useSync';
+import { createSearchMatcher } from '../../utils/matchesSearch';
 
-export function EquipmentScreen() {
+/** The optional route parameter `query` fills in the search box. */
+export function EquipmentScreen({ navigation, route }) {
+  const entries = useEquipmentEntries();
+  const canManage = useHasPermission('manageEquipment');
+  const isLoading = useIsLoadingRecords();
+  const syncNow = useSyncNow();
+  const { filters, filteredEntries, isSiteShown } = useEquipmentFilters(entries);
+  const [query, setQuery] = useState('');
+  const [view, setView] = useState('all');
+  const [appliedParams, setAppliedParams] = useState();
+  if (route.params !== appliedParams) {
+    setAppliedParams(route.params);
+    setQuery(route.params?.query ?? '');
+  }
+
+  const { items, viewOptions } = useMemo(() => {
+    const isMatch = createSearchMatcher(query);
+    const matches = filteredEntries.filter((entry) => isMatch(entry.searchText));
+    return {
+      items: addSectionHeaders(matches.filter(EQUIPMENT_VIEWS[view].includes)),
+      viewOptions: createViewOptions(matches, view),
+    };
+  }, [filteredEntries, query, view]);
+
+  const screenProps = { isTab: true, title: 'Equipment', onRefresh: syncNow };
+  if (entries.length === 0) {
+    return (
+      <ListScreen {...screenProps} items={[]} isLoading={isLoading} empty={<NoEquipmentState />} />
+    );
+  }
+
+  const scanButton = (
+    <Button icon="scan" title="Scan tag" onPress={() => navigation.navigate('ScanTag')} />
+  );
   return (
-    <Screen isTab title="Equipment">
-      <EmptyState icon="construct-outline" title="No equipment yet" />
-    </Screen>
+    <ListScreen
+      {...screenProps}
+      right={
+        <>
+          <FilterButton variant="circle" filters={filters} />
+          {canManage && (
+            <IconButton
+              variant="circle"
+              icon="add"
+              label="Add equipment"
+              onPress={() => navigation.navigate('EquipmentForm')}
+            />
+          )}
+        </>
+      }
+      search={{ value: query, onChange: setQuery, placeholder: 'Name or tag', right: scanButton }}
+      chips={{ options: viewOptions, value: view, onChange: setView }}
+      filters={filters}
+      items={items}
+      renderItem={(entry) => (
+        <EquipmentRow
+          entry={entry}
+          isSiteShown={isSiteShown}
+          onPress={() => navigation.navigate('EquipmentDetail', { id: entry.id })}
+        />
+      )}
+      empty={<EmptyState icon="construct-outline" title="No equipment matches these filters" />}
+    />
   );
 }

@@ -1,6 +1,7 @@
 import { canChangeHazardStatus, canEditHazard } from '../../../domain/entities/hazard';
-import { Card, IconButton, Screen, Text } from '../../components/common';
+import { Banner, Card, IconButton, Screen, Text } from '../../components/common';
 import { ControlActions } from '../../components/controlActions/ControlActions';
+import { InspectionLink } from '../../components/equipment/InspectionLink';
 import { HazardAssignment } from '../../components/hazards/HazardAssignment';
 import { HazardHistory } from '../../components/hazards/HazardHistory';
 import { HazardStatusButtons } from '../../components/hazards/HazardStatusButtons';
@@ -15,21 +16,34 @@ import { useSyncNow } from '../../hooks/useSync';
 export function HazardDetailScreen({ navigation, route }) {
   const { id } = route.params;
   const hazard = useRecord('hazard', id);
+  const inspection = useRecord('inspection', hazard?.inspectionId);
   const member = useMember();
   const syncNow = useSyncNow();
   if (!hazard) return <MissingRecordScreen title="Hazard" noun="hazard" />;
 
-  const canEdit = canEditHazard(member, hazard) && hazard.status !== 'closed';
+  // The server creates a failed inspection's hazard, so it cannot be changed before that is sent.
+  const isReadOnly = Boolean(inspection?.syncState);
+  const canEdit = !isReadOnly && canEditHazard(member, hazard) && hazard.status !== 'closed';
   const openForm = () => navigation.navigate('HazardForm', { id });
 
   return (
     <Screen
       title="Hazard"
       right={canEdit && <IconButton icon="create-outline" label="Edit hazard" onPress={openForm} />}
-      footer={canChangeHazardStatus(member, hazard) && <HazardStatusButtons hazard={hazard} />}
+      footer={
+        !isReadOnly &&
+        canChangeHazardStatus(member, hazard) && <HazardStatusButtons hazard={hazard} />
+      }
       onRefresh={syncNow}
     >
       <HazardSummary hazard={hazard} />
+      {isReadOnly && (
+        <Banner
+          icon="cloud-upload"
+          message="You can change this hazard once its inspection is sent."
+        />
+      )}
+      <InspectionLink hazard={hazard} />
       <PhotoGallery photoKeys={hazard.photoKeys} />
       <HazardAssignment hazard={hazard} canEdit={canEdit} />
       {hazard.controlPlan !== '' && (
@@ -39,7 +53,7 @@ export function HazardDetailScreen({ navigation, route }) {
       )}
       <ControlActions parentField="hazardId" parent={hazard} canManage={canEdit} />
       <HazardHistory hazard={hazard} />
-      <DeleteRecordButton entity="hazard" id={id} noun="hazard" />
+      {!isReadOnly && <DeleteRecordButton entity="hazard" id={id} noun="hazard" />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { canAccessSite } from '../../../domain/permissions';
 import { Button, EmptyState, ListScreen } from '../../components/common';
+import { ImportButton } from '../../components/imports/ImportButton';
 import { PersonRow } from '../../components/members/PersonRow';
 import { ROLE_OPTIONS } from '../../config/roles';
 import { useIsLoadingRecords, useRecords, useRecordsById } from '../../hooks/useRecords';
@@ -82,6 +83,7 @@ export function MemberListScreen({ navigation }) {
   return (
     <ListScreen
       title="Members"
+      right={<ImportButton entity="member" />}
       items={isAlone ? [] : items}
       renderItem={(entry) => <PersonRow {...entry} sitesById={sitesById} />}
       isLoading={isLoading}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Button, ListGroup, ListRow, ListScreen } from '../../components/common';
+import { ImportButton } from '../../components/imports/ImportButton';
 import { SyncStateBadge } from '../../components/sync/SyncStateBadge';
 import { useIsLoadingRecords, useRecords } from '../../hooks/useRecords';
 import { useSyncNow } from '../../hooks/useSync';
@@ -41,6 +42,7 @@ export function SiteListScreen({ navigation }) {
   return (
     <ListScreen
       title="Sites"
+      right={<ImportButton entity="site" />}
       items={[
         ...matchingSites.filter((site) => !site.archived),
         ...(archivedSites.length > 0 ? [{ sectionTitle: 'Archived' }, ...archivedSites] : []),

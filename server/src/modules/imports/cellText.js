@@ -1,9 +1,9 @@
 import { unescapeFormula } from '../../../../domain/importColumns.js';
 
-/** Returns a cell as one line of text. A spreadsheet's date becomes `YYYY-MM-DD`. */
+/** Returns a cell as one line of plain text. A spreadsheet's date becomes `YYYY-MM-DD`. */
 export function toCellText(cell) {
   if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? String(cell);
-  const lines = String(cell ?? '').split(/[\r\n]/);
+  const lines = String(cell ?? '').replace(/\u00a0/g, ' ').split(/[\r\n\t]/);
   const text = lines
     .map((line) => line.trim())
     .filter(Boolean)

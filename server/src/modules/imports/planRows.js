@@ -16,6 +16,9 @@ import { CellError } from './importErrors.js';
  *   Checks the rules that concern the file as a whole.
  */
 
+// "Total", "Grand total:" or a line of dashes.
+const SUMMARY_PATTERN = /^((sub|grand )?totals?:?|[^\p{L}\p{N}]+)$/iu;
+
 function toProblems(error, path) {
   if (error instanceof CellError) return [{ path, code: error.code, value: error.value }];
   if (error instanceof ApiError && error.details?.problems) return error.details.problems;
@@ -35,6 +38,7 @@ function groupRowsByKey(rows, { keyField, toKey }) {
 /** Rows that share a key are all refused, because nothing says which of them is right. */
 function findKeyProblems(row, { keyField: path, toKey }, rowsByKey) {
   if (!row.texts[path]) return [{ path, code: 'required' }];
+  if (SUMMARY_PATTERN.test(row.texts[path])) return [{ path, code: 'summary_row' }];
   const otherRow = rowsByKey.get(toKey(row.texts[path])).find((other) => other !== row);
   return otherRow ? [{ path, code: 'repeated_key', otherRow: otherRow.rowNumber }] : [];
 }

@@ -1,0 +1,39 @@
+import { CONDITION_STYLES } from '../../config/equipment';
+import { useRecord } from '../../hooks/useRecords';
+import { joinDetails } from '../../utils/joinDetails';
+import { formatRelativeDate, getSiteDate } from '../../utils/siteTime';
+import { canReturnToService } from '../../../domain/equipment';
+import { Badge, Stack, StripeRow } from '../common';
+import { SyncStateBadge } from '../sync/SyncStateBadge';
+import { describeSchedule } from './equipmentEntries';
+
+function describeProgress({ equipment, schedule, timeZone, today }) {
+  if (equipment.status !== 'out_of_service' || canReturnToService(equipment)) {
+    return describeSchedule(schedule);
+  }
+  const dateText = formatRelativeDate(getSiteDate(equipment.lastFailedAt, timeZone), today);
+  return `Failed ${/\d/.test(dateText) ? dateText : dateText.toLowerCase()}`;
+}
+
+export function EquipmentRow({ entry, isSiteShown, onPress }) {
+  const { equipment, condition } = entry;
+  const site = useRecord('site', equipment.siteId);
+  const details = joinDetails(equipment.tagCode, describeProgress(entry));
+  const isFlagged = condition !== 'in_service';
+  return (
+    <StripeRow
+      tone={CONDITION_STYLES[condition].tone}
+      title={equipment.name}
+      subtitle={isSiteShown ? `${details}\n${site?.name ?? ''}` : details}
+      right={
+        Boolean(isFlagged || equipment.syncState) && (
+          <Stack gap="xs" align="flex-end">
+            {isFlagged && <Badge {...CONDITION_STYLES[condition]} />}
+            <SyncStateBadge record={equipment} />
+          </Stack>
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}

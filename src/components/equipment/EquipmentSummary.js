@@ -1,0 +1,60 @@
+import { CONDITION_STYLES } from '../../config/equipment';
+import { useRecord } from '../../hooks/useRecords';
+import { formatCount } from '../../utils/formatCount';
+import { joinDetails } from '../../utils/joinDetails';
+import { formatRelativeDate } from '../../utils/siteTime';
+import { Badge, Card, ListGroup, ListRow, Row, Stack, Text } from '../common';
+import { SyncStateBadge } from '../sync/SyncStateBadge';
+import { describeSchedule, needsInspection } from './equipmentEntries';
+
+export function EquipmentSummary({ entry }) {
+  const { equipment, schedule } = entry;
+  return (
+    <Card>
+      <Row wrap>
+        <Badge {...CONDITION_STYLES[equipment.status]} />
+        {needsInspection(entry) && <Badge {...CONDITION_STYLES[schedule.state]} />}
+        <SyncStateBadge record={equipment} />
+      </Row>
+      <Stack gap="xxs">
+        <Text variant="title" role="heading">
+          {equipment.name}
+        </Text>
+        <Text color="textSecondary">
+          {joinDetails(`Tag ${equipment.tagCode}`, equipment.category)}
+        </Text>
+      </Stack>
+    </Card>
+  );
+}
+
+export function EquipmentFacts({ entry }) {
+  const { equipment, schedule, lastInspectedDate, today } = entry;
+  const site = useRecord('site', equipment.siteId);
+  const interval = `Every ${formatCount(equipment.inspectionIntervalDays, 'day')}`;
+  return (
+    <ListGroup>
+      <ListRow
+        icon="location-outline"
+        title={joinDetails(site?.name, equipment.location)}
+        subtitle="Location"
+      />
+      <ListRow
+        icon="shield-checkmark-outline"
+        title={lastInspectedDate ? formatRelativeDate(lastInspectedDate, today) : 'Never'}
+        subtitle={joinDetails('Last inspection', interval)}
+      />
+      {schedule.dueDate && (
+        <ListRow
+          icon="calendar-outline"
+          tone={schedule.state === 'overdue' ? 'high' : undefined}
+          title={formatRelativeDate(schedule.dueDate, today)}
+          subtitle={joinDetails(
+            'Next inspection',
+            describeSchedule(schedule).replace('Next in', 'In'),
+          )}
+        />
+      )}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { useServices } from '../../hooks/useServices';
+import { Banner, Button, ButtonRow } from '../common';
+
+const NO_CODE_NOTICE = {
+  title: 'No code found in that photo',
+  message: 'Point the camera at the tag, or type it. On iPhone, photos work for QR codes only.',
+};
+
+const DENIAL_TITLES = { camera: 'Camera access is off', library: 'Photo library access is off' };
+
+/** Reads the codes in a new or stored photo, and passes them to `onRead`. */
+export function PhotoScanButtons({ onRead }) {
+  const { openSettings, photoPicker, tagScanner } = useServices();
+  const [notice, setNotice] = useState(null);
+
+  async function readPhoto(source) {
+    if (!(await photoPicker[source].requestPermission())) {
+      const action = { title: 'Open Settings', onPress: openSettings };
+      setNotice({ title: DENIAL_TITLES[source], message: 'Turn it on, or type the tag.', action });
+      return;
+    }
+    setNotice(null);
+    const [uri] = await photoPicker[source].launch(1);
+    if (!uri) return;
+    const codes = await tagScanner.readPhoto(uri);
+    if (codes.length > 0) onRead(codes);
+    else setNotice(NO_CODE_NOTICE);
+  }
+
+  const scanPhoto = (source) => readPhoto(source).catch(() => setNotice(NO_CODE_NOTICE));
+
+  return (
+    <>
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon="camera-outline"
+          title="Take photo"
+          onPress={() => scanPhoto('camera')}
+        />
+        <Button
+          variant="secondary"
+          icon="images-outline"
+          title="Choose photo"
+          onPress={() => scanPhoto('library')}
+        />
+      </ButtonRow>
+      {notice && <Banner tone="warning" {...notice} />}
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import { getInspectionHazardId } from '../../../domain/entities/inspection';
+import {
+  Badge,
+  Card,
+  ListGroup,
+  ListRow,
+  Row,
+  Screen,
+  SectionHeader,
+  Stack,
+  Text,
+} from '../../components/common';
+import { PhotoGallery } from '../../components/photos/PhotoGallery';
+import { DeleteRecordButton } from '../../components/records/DeleteRecordButton';
+import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
+import { SyncStateBadge } from '../../components/sync/SyncStateBadge';
+import {
+  INSPECTION_KIND_LABELS,
+  INSPECTION_RESULT_STYLES,
+  RESULT_STYLES,
+} from '../../config/equipment';
+import { useGetMemberName } from '../../hooks/useMembers';
+import { useRecord } from '../../hooks/useRecords';
+import { useSiteTimeZone } from '../../hooks/useSites';
+import { joinDetails } from '../../utils/joinDetails';
+import { formatDateTime } from '../../utils/siteTime';
+
+/** `olderRecord` is an inspection that was loaded from the server and is not kept on this phone. */
+export function InspectionDetailScreen({ navigation, route }) {
+  const { id, olderRecord } = route.params;
+  const storedRecord = useRecord('inspection', id);
+  const inspection = storedRecord ?? olderRecord;
+  const equipment = useRecord('equipment', inspection?.equipmentId);
+  const hazard = useRecord('hazard', getInspectionHazardId(id));
+  const timeZone = useSiteTimeZone(equipment?.siteId);
+  const getMemberName = useGetMemberName();
+  if (!inspection) return <MissingRecordScreen title="Inspection" noun="inspection" />;
+
+  return (
+    <Screen title="Inspection">
+      <Card>
+        <Row wrap>
+          <Badge {...INSPECTION_RESULT_STYLES[inspection.result]} />
+          <Badge label={INSPECTION_KIND_LABELS[inspection.kind]} />
+          <SyncStateBadge record={inspection} />
+        </Row>
+        <Stack gap="xxs">
+          <Text variant="title" role="heading">
+            {equipment?.name ?? 'Equipment'}
+          </Text>
+          <Text color="textSecondary">
+            {joinDetails(
+              getMemberName(inspection.inspectorId),
+              formatDateTime(inspection.createdAt, timeZone),
+            )}
+          </Text>
+        </Stack>
+        {inspection.note !== '' && <Text>{inspection.note}</Text>}
+      </Card>
+      {equipment && (
+        <ListGroup>
+          <ListRow
+            icon="construct-outline"
+            title="Open equipment"
+            subtitle={`Tag ${equipment.tagCode}`}
+            onPress={() =>
+              navigation.navigate('EquipmentDetail', { id: equipment.id }, { pop: true })
+            }
+          />
+          {hazard && (
+            <ListRow
+              icon="warning-outline"
+              title="Open hazard"
+              subtitle={hazard.title}
+              onPress={() => navigation.navigate('HazardDetail', { id: hazard.id })}
+            />
+          )}
+        </ListGroup>
+      )}
+      <SectionHeader title="Checklist" />
+      <ListGroup>
+        {inspection.items.map(({ label, result, note }, index) => (
+          <ListRow
+            key={index}
+            title={label}
+            titleVariant="strong"
+            subtitle={note}
+            trailing={<Badge {...RESULT_STYLES[result]} />}
+          />
+        ))}
+      </ListGroup>
+      <PhotoGallery photoKeys={inspection.photoKeys} />
+      {storedRecord && <DeleteRecordButton entity="inspection" id={id} noun="inspection" />}
+    </Screen>
+  );
+}
