@@ -11,5 +11,5 @@ export const CONTROL_LEVEL_LABELS = {
   substitution: 'Substitution',
   engineering: 'Engineering',
   administrative: 'Administrative',
-  ppe: 'Protective equipment',
+  protective_equipment: 'Protective equipment',
 };

@@ -23,6 +23,8 @@ export const ERROR_MESSAGES = {
   mail_unavailable: "We couldn't send the e-mail. Try again in a few minutes.",
   member_deactivated: 'Your account was deactivated. Ask your admin.',
   membership_required: 'Create or join an organization first.',
+  model_invalid_output: 'The AI gave an answer that could not be used. Try again.',
+  model_timeout: 'The AI took too long to answer. Try again.',
   network_unavailable: NO_CONNECTION_MESSAGE,
   not_found: "This no longer exists, or you can't see it.",
   passkey_exists: 'This phone already has a passkey for your account.',

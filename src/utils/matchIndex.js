@@ -16,7 +16,7 @@ export function createMatchIndex(entries) {
 }
 
 /** Returns the first few entries that contain every word of `query` and pass `isOffered`. */
-export function findMatches(index, query, isOffered) {
+export function findMatches(index, query, isOffered = () => true) {
   if (query.trim().length < MIN_QUERY_LENGTH) return [];
   const isMatch = createSearchMatcher(query);
   const matches = [];

@@ -28,3 +28,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // Icons would otherwise load their font asynchronously and update outside act().
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+
+// It needs functions that Reanimated's mock lacks. The browser tests drag for real.
+jest.mock('react-native-sortables', () => require('./FakeSortable'));

@@ -18,7 +18,10 @@ export function LateSignatureSheet({ jha, signers, onClose }) {
   const { clock, createId } = useServices();
   const member = useMember();
   const form = useForm({ name: 'Enter your name', isConfirmed: 'Tick the box to sign' });
-  const unsignedEntries = useSiteEntries(jha.siteId).filter((entry) => !isOnCrew(signers, entry));
+  // A member may have signed under a typed name.
+  const unsignedEntries = useSiteEntries(jha.siteId).filter(
+    (entry) => !isOnCrew(signers, entry) && !isOnCrew(signers, createGuestEntry(entry.name)),
+  );
   const [id] = useState(createId);
   const [name, setName] = useState(
     unsignedEntries.find((entry) => entry.memberId === member.id)?.name ?? '',

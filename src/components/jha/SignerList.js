@@ -5,7 +5,7 @@ import { useRecords } from '../../hooks/useRecords';
 import { useSiteTimeZone } from '../../hooks/useSites';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatDateTime, formatTime, getSiteDate } from '../../utils/siteTime';
-import { Avatar, Badge, Icon, ListGroup, ListRow, SectionHeader, TextLink } from '../common';
+import { Avatar, Badge, Icon, ListGroup, ListRow, SectionHeader, Text, TextLink } from '../common';
 import { SyncStateBadge } from '../sync/SyncStateBadge';
 import { LateSignatureSheet } from './LateSignatureSheet';
 
@@ -22,12 +22,11 @@ export function SignerList({ jha }) {
   const getMemberName = useGetMemberName();
   const [isSigning, setIsSigning] = useState(false);
 
-  function describeSignature({ signedAt, memberId, signedInMemberId }) {
+  function describeSignature({ signedAt, isLate, signedInMemberId }) {
     const format = getSiteDate(signedAt, timeZone) === jha.date ? formatTime : formatDateTime;
-    const isOwnPhone = signedInMemberId === memberId;
     return joinDetails(
-      `Signed ${format(signedAt, timeZone)}`,
-      !isOwnPhone && `on ${getMemberName(signedInMemberId)}’s phone`,
+      format(signedAt, timeZone),
+      isLate && `On ${getMemberName(signedInMemberId)}’s phone`,
     );
   }
 
@@ -50,6 +49,7 @@ export function SignerList({ jha }) {
           />
         ))}
       </ListGroup>
+      <Text variant="secondary">The crew signed on {getMemberName(jha.authorId)}’s phone.</Text>
       {isSigning && (
         <LateSignatureSheet jha={jha} signers={signers} onClose={() => setIsSigning(false)} />
       )}

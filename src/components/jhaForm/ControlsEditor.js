@@ -1,14 +1,13 @@
 import { Fragment, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { isSameText, listUnusedControls } from '../../../domain/jhaSuggestions';
 import { LIMITS } from '../../../domain/limits';
 import { selectControlIndex } from '../../store/jhaSelectors';
-import { TOUCH_TARGET } from '../../theme';
 import { findMatches } from '../../utils/matchIndex';
-import { Button, Field, IconButton, TextField } from '../common';
+import { Button, Field, IconButton } from '../common';
 import { describeControl } from './describeControl';
 import { MatchList } from './MatchList';
+import { SentenceField } from './SentenceField';
 
 export function ControlsEditor({ hazard, result, onChange }) {
   const { controls } = hazard;
@@ -36,18 +35,12 @@ export function ControlsEditor({ hazard, result, onChange }) {
     >
       {controls.map((control, index) => (
         <Fragment key={index}>
-          <TextField
+          <SentenceField
             isLabelHidden
-            multiline
-            submitBehavior="blurAndSubmit"
-            returnKeyType="done"
             label={`Control ${index + 1}`}
             placeholder="How will you prevent it?"
-            autoFocus={control === ''}
-            maxLength={LIMITS.sentenceLength}
             value={control}
             onChange={(text) => setControl(index, text)}
-            style={styles.input}
             accessory={
               <IconButton
                 tone="neutral"
@@ -84,5 +77,3 @@ export function ControlsEditor({ hazard, result, onChange }) {
     </Field>
   );
 }
-
-const styles = StyleSheet.create({ input: { minHeight: TOUCH_TARGET } });

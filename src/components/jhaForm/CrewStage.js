@@ -67,7 +67,7 @@ function SignatureList({ draft, isDisabled, showsProblems }) {
           title={entry.name}
           subtitle={
             entry.signedAt
-              ? `Signed ${formatRelativeTime(entry.signedAt, timeZone, today)}`
+              ? `Signed · ${formatRelativeTime(entry.signedAt, timeZone, today)}`
               : 'Not signed yet'
           }
           subtitleTone={showsProblems && !entry.signedAt ? 'danger' : undefined}

@@ -1,17 +1,19 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { isRated } from '../../../domain/jhaSteps';
 import { getHazardResult } from '../../../domain/jhaSuggestions';
 import { LIMITS } from '../../../domain/limits';
 import { selectHazardIndex } from '../../store/jhaSelectors';
 import { formatCount } from '../../utils/formatCount';
 import { findMatches } from '../../utils/matchIndex';
-import { Button, ButtonRow, Card, Sheet, Text, TextField, TextLink } from '../common';
+import { Button, ButtonRow, Card, Sheet, Text, TextLink } from '../common';
 import { describeRating } from '../jha/describeJha';
 import { HazardScoreBadge } from '../jha/HazardScoreBadge';
 import { RatingPicker } from '../risk/RatingPicker';
 import { ControlsEditor } from './ControlsEditor';
 import { MatchList } from './MatchList';
 import { RatingExplanation } from './RatingExplanation';
+import { SentenceField } from './SentenceField';
 
 /** A match brings its rating and controls, but only where the hazard has none of its own. */
 const mergeMatch = (hazard, match) => ({
@@ -24,14 +26,13 @@ const mergeMatch = (hazard, match) => ({
 function HazardTextField({ hazard, onChange }) {
   const hazardIndex = useSelector(selectHazardIndex);
   const [isTyping, setIsTyping] = useState(false);
-  const matches = isTyping ? findMatches(hazardIndex, hazard.text, () => true) : [];
+  const matches = isTyping ? findMatches(hazardIndex, hazard.text) : [];
   return (
     <>
-      <TextField
+      <SentenceField
         label="Hazard"
         placeholder="What could hurt someone?"
-        autoFocus={hazard.text === ''}
-        maxLength={LIMITS.sentenceLength}
+        hint={!isRated(hazard) && 'Fill in the rest, or leave it for the AI assessment.'}
         value={hazard.text}
         onChange={(text) => {
           setIsTyping(true);

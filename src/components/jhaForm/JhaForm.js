@@ -4,13 +4,14 @@ import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
+import { useSiteDate } from '../../hooks/useSites';
 import { useIsOnline } from '../../hooks/useSync';
 import { createRecord } from '../../store/slices/recordsSlice';
 import { showToast, StepIndicator } from '../common';
 import { createStepActions } from './createStepActions';
 import { CrewStage } from './CrewStage';
 import { JobStage } from './JobStage';
-import { describeProblem, findIncompleteStage, findStageProblems, STAGES } from './stages';
+import { describeProblem, findResumeStage, findStageProblems, STAGES } from './stages';
 import { StepsStage } from './StepsStage';
 import { useAssessment } from './useAssessment';
 import { useJhaDraft } from './useJhaDraft';
@@ -20,7 +21,7 @@ function getProblemStep({ steps }, problem) {
   return field === 'steps' && index ? { id: steps[index].id } : null;
 }
 
-/** The three stages of a JHA. A continued draft opens at its first incomplete stage. */
+/** The three stages of a JHA. */
 export function JhaForm({ id, initialValues }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -28,10 +29,11 @@ export function JhaForm({ id, initialValues }) {
   const isOnline = useIsOnline();
   const form = useForm();
   const draft = useJhaDraft(id, initialValues);
+  const today = useSiteDate(draft.values.siteId);
   const [stepActions] = useState(() => createStepActions(draft, createId));
   const assessor = useAssessment(draft.id, stepActions);
   const [view, setView] = useState(() => ({
-    stage: id ? (findIncompleteStage(draft.values) ?? 'Crew') : 'Job',
+    stage: id ? findResumeStage(draft.values, today) : 'Job',
     showsProblems: false,
   }));
   const { stage, showsProblems, problemStep } = view;
@@ -88,7 +90,7 @@ export function JhaForm({ id, initialValues }) {
     },
   };
 
-  if (stage === 'Job') return <JobStage {...stageProps} onNext={openNextStage} />;
+  if (stage === 'Job') return <JobStage {...stageProps} today={today} onNext={openNextStage} />;
   if (stage === 'Crew') {
     return (
       <CrewStage {...stageProps} onNext={submitJha} onFixSteps={() => showStageProblems('Steps')} />

@@ -5,7 +5,7 @@ import { SiteField } from '../pickers/SiteField';
 import { DeleteDraftLink } from './DeleteDraftLink';
 import { findProblemMessage } from './stages';
 
-export function JobStage({ draft, problems, onNext, screenProps }) {
+export function JobStage({ draft, today, problems, onNext, screenProps }) {
   const { values, bindField } = draft;
   const record = useRecord('jha', draft.id);
   const isDeletable = record ? record.status === 'draft' : draft.saveState !== 'unsaved';
@@ -22,7 +22,11 @@ export function JobStage({ draft, problems, onNext, screenProps }) {
         {...bindField('jobTitle')}
       />
       <SiteField error={findProblemMessage(problems, 'siteId')} {...bindField('siteId')} />
-      <DateField label="Date" {...bindField('date')} />
+      <DateField
+        label="Date"
+        hint={values.date < today && 'This date has passed. Change it if the job is today.'}
+        {...bindField('date')}
+      />
       {isDeletable && <DeleteDraftLink id={draft.id} />}
     </Screen>
   );

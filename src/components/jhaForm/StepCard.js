@@ -41,8 +41,15 @@ function StepHeading({ step, number, isExpanded, error, onPress }) {
 }
 
 /** Memoized, so that typing in one step renders no other. */
-export const StepCard = memo(function StepCard(props) {
-  const { step, index, isLast, isExpanded, error, assessment, actions } = props;
+export const StepCard = memo(function StepCard({
+  step,
+  index,
+  isLast,
+  isExpanded,
+  error,
+  assessment,
+  actions,
+}) {
   const number = index + 1;
   const isBlank = step.description.trim() === '';
   const [isDescribing, setIsDescribing] = useState(isBlank);

@@ -72,7 +72,7 @@ export function StepHazards({ step, showsProblems, assessment, actions }) {
         <Field error={getProblemMessage({ code: 'step_needs_hazard' })} />
       )}
       <MatchList
-        title="Does this step also have these?"
+        title="Also possible here"
         icon="sparkles"
         matches={missingHazards.map((text) => ({ text }))}
         onSelect={({ text }) => actions.addMissingHazard(step.id, text)}

@@ -30,7 +30,7 @@ export function StepToolbar({ step, index, isLast, actions, onDescribe }) {
       <Row gap="none">
         <IconButton
           tone="neutral"
-          icon="pencil-outline"
+          icon="create-outline"
           label={`Reword step ${number}`}
           onPress={onDescribe}
         />

@@ -31,8 +31,16 @@ function StepsNotice({ steps, crew, onAcceptAll }) {
   return <Banner tone="warning" message={message} />;
 }
 
-export function StepsStage(props) {
-  const { draft, stepActions, assessor, problems, problemStep, screenProps } = props;
+export function StepsStage({
+  draft,
+  stepActions,
+  assessor,
+  problems,
+  problemStep,
+  onHideProblems,
+  onNext,
+  screenProps,
+}) {
   const { steps, crew } = draft.values;
   const isOnline = useIsOnline();
   const scrollRef = useAnimatedRef();
@@ -54,10 +62,12 @@ export function StepsStage(props) {
     [stepActions, toggleStep, isOnline, runAssessment],
   );
 
-  function addStep() {
-    props.onHideProblems();
-    disclosure.revealSteps([stepActions.addStep()]);
+  function revealSteps(stepIds) {
+    onHideProblems();
+    disclosure.revealSteps(stepIds);
   }
+
+  const addStep = () => revealSteps([stepActions.addStep()]);
 
   return (
     <Screen
@@ -67,8 +77,8 @@ export function StepsStage(props) {
         <>
           {!isOnline && <Text variant="secondary">Needs connection</Text>}
           <ButtonRow>
-            <AssessmentButton draft={draft} assessor={assessor} onReveal={disclosure.revealSteps} />
-            <Button title="Next: crew" onPress={props.onNext} />
+            <AssessmentButton draft={draft} assessor={assessor} onReveal={revealSteps} />
+            <Button title="Next: crew" onPress={onNext} />
           </ButtonRow>
         </>
       }

@@ -30,11 +30,12 @@ export function SuggestionCard({ hazard, result, error, actions }) {
         <Text variant="heading">{hazard.text}</Text>
         <Text variant="secondary">{describeRating(hazard)}</Text>
       </Stack>
-      <Stack gap="none">
+      <Stack gap="xxs">
         {controls.map((control) => (
           <CheckboxRow
             key={control}
             title={control}
+            titleVariant="body"
             subtitle={describeControl(result?.controls.find(({ text }) => text === control) ?? {})}
             isChecked={hazard.controls.includes(control)}
             onChange={(isChecked) => setControlChecked(control, isChecked)}

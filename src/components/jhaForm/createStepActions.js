@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import {
   createStep,
   createStepHazard,
@@ -14,11 +15,9 @@ import { showToast } from '../common';
 export function createStepActions({ getValues, setValues }, createId) {
   function changeSteps(transform) {
     const values = getValues();
-    const changes = replaceSteps(values, transform(values.steps));
-    const isUnchanged =
-      changes.steps.length === values.steps.length &&
-      changes.steps.every((step, index) => step === values.steps[index]);
-    if (isUnchanged) return;
+    const steps = transform(values.steps);
+    if (shallowEqual(steps, values.steps)) return;
+    const changes = replaceSteps(values, steps);
     setValues(changes);
     if (changes.crew !== values.crew) {
       const message = 'The plan changed, so everyone needs to sign again.';

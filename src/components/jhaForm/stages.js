@@ -23,8 +23,11 @@ const PROBLEM_FINDERS = {
 
 export const findStageProblems = (stage, values) => PROBLEM_FINDERS[stage](values);
 
-export const findIncompleteStage = (values) =>
-  STAGES.find((stage) => findStageProblems(stage, values).length > 0);
+/** A draft opens at its first incomplete stage, or at its date if that has passed. */
+export function findResumeStage(values, today) {
+  if (values.date < today) return 'Job';
+  return STAGES.find((stage) => findStageProblems(stage, values).length > 0) ?? 'Crew';
+}
 
 export const describeProblem = (problem) =>
   problem.code === 'required'

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
+import { jha } from '../../../domain/entities/jha';
 import { createMemberEntry } from '../../../domain/jhaCrew';
 import { useDraft } from '../../hooks/useDraft';
 import { useMember } from '../../hooks/useMember';
@@ -8,6 +9,9 @@ import { useIsSoloOrganization } from '../../hooks/useMembers';
 import { useRecord } from '../../hooks/useRecords';
 import { useCurrentSite, useSiteDate } from '../../hooks/useSites';
 import { queueJhaDraft } from '../../store/jhaThunks';
+
+const pickFormValues = (record) =>
+  Object.fromEntries(Object.keys(jha.fields).map((name) => [name, record[name]]));
 
 /** `useDraft` for a JHA, which also continues a synced draft and syncs on leaving the form. */
 export function useJhaDraft(existingId, initialValues) {
@@ -27,7 +31,7 @@ export function useJhaDraft(existingId, initialValues) {
     crew: isSolo ? [createMemberEntry(member)] : [],
     ...initialValues,
   });
-  const draft = useDraft('jha', existingId, record ?? createValues);
+  const draft = useDraft('jha', existingId, record ? pickFormValues(record) : createValues);
 
   useEffect(() => {
     // A draft that cannot be queued stays on this phone and is still listed.

@@ -8,9 +8,8 @@ export function JhaFormScreen({ navigation, route }) {
   const { id, initialValues } = route.params ?? {};
   const record = useRecord('jha', id);
   // A submitted JHA can be edited only if the server refused it.
-  const [isReadOnly] = useState(
-    record !== null && record.status !== 'draft' && record.syncState !== 'failed',
-  );
+  const isRefused = record?.status === 'submitted' && record.syncState === 'failed';
+  const [isReadOnly] = useState(record !== null && record.status !== 'draft' && !isRefused);
   if (isReadOnly) return <JhaDetailScreen navigation={navigation} route={route} />;
   return <JhaForm id={id} initialValues={initialValues} />;
 }

@@ -84,6 +84,7 @@ export function JhaListScreen({ navigation, route }) {
       chips={{ options: filterOptions, value: filter, onChange: setFilter }}
       filters={filters}
       items={listJhas(filter)}
+      getKey={(jha) => `${jha.status}/${jha.id}`}
       renderItem={(jha) => (
         <JhaRow
           jha={jha}
