@@ -34,6 +34,7 @@ export function createFakeServer({ getNow, createId }) {
     createId,
     store: createRecordStore({ getNow }),
     emailByToken: new Map(),
+    passkeys: new Map(),
     receipts: new Set(),
     /** By key, `{ uploaderId, file }`. */
     photos: new Map(),

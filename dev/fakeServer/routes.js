@@ -1,5 +1,6 @@
 import { accountRoutes } from './accountRoutes.js';
 import { mediaRoutes } from './mediaRoutes.js';
+import { profileRoutes } from './profileRoutes.js';
 import { syncRoutes } from './syncRoutes.js';
 
 /**
@@ -10,6 +11,7 @@ import { syncRoutes } from './syncRoutes.js';
 export const ROUTES = {
   'GET /health': { access: 'public', handle: () => ({ status: 'ok' }) },
   ...accountRoutes,
+  ...profileRoutes,
   ...mediaRoutes,
   ...syncRoutes,
 };

@@ -1,7 +1,7 @@
 import { useSiteTimeZone } from '../../hooks/useSites';
 import { deleteSession } from '../../services/accountApi';
 import { formatDateTime } from '../../utils/siteTime';
-import { Badge, SectionHeader } from '../common';
+import { SectionHeader } from '../common';
 import { RemovableList } from './RemovableList';
 
 function describeDevice({ deviceName, createdAt, isCurrent }, timeZone) {
@@ -11,7 +11,7 @@ function describeDevice({ deviceName, createdAt, isCurrent }, timeZone) {
     title,
     subtitle: `Since ${formatDateTime(createdAt, timeZone)}`,
   };
-  if (isCurrent) return { ...row, right: <Badge tone="info" label="This phone" /> };
+  if (isCurrent) return { ...row, tone: 'info', subtitle: 'This phone' };
   return {
     ...row,
     removal: {

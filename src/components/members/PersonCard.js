@@ -1,8 +1,8 @@
 import { Avatar, Card, Row, Stack, Text } from '../common';
 import { SyncStateBadge } from '../sync/SyncStateBadge';
 
-/** The top of the screen of a member or an invite. `children` are badges. */
-export function PersonCard({ person, subtitle, right, children }) {
+/** The top of the screen of a member or an invite. `children` go below the subtitle. */
+export function PersonCard({ person, subtitle, children }) {
   const name = person.displayName || person.email;
   return (
     <Card>
@@ -18,7 +18,6 @@ export function PersonCard({ person, subtitle, right, children }) {
             </Row>
           )}
         </Stack>
-        {right}
       </Row>
     </Card>
   );

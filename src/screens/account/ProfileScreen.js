@@ -3,7 +3,7 @@ import { DeleteAccountLink } from '../../components/account/DeleteAccountLink';
 import { DeviceList } from '../../components/account/DeviceList';
 import { NameSheet } from '../../components/account/NameSheet';
 import { PasskeyList } from '../../components/account/PasskeyList';
-import { Banner, IconButton, Screen } from '../../components/common';
+import { Banner, Screen, TextLink } from '../../components/common';
 import { PersonCard } from '../../components/members/PersonCard';
 import { AppearanceControl } from '../../components/more/AppearanceControl';
 import { useMember } from '../../hooks/useMember';
@@ -23,18 +23,9 @@ export function ProfileScreen() {
       title="Profile"
       onRefresh={() => Promise.all([passkeyRequest.refresh(), sessionRequest.refresh()])}
     >
-      <PersonCard
-        person={member}
-        subtitle={member.email}
-        right={
-          <IconButton
-            variant="tile"
-            icon="pencil"
-            label="Change your name"
-            onPress={() => setIsEditingName(true)}
-          />
-        }
-      />
+      <PersonCard person={member} subtitle={member.email}>
+        <TextLink icon="pencil" title="Change name" onPress={() => setIsEditingName(true)} />
+      </PersonCard>
       <AppearanceControl />
       {!isOnline && (
         <Banner icon="cloud-offline" message="Changing passkeys or devices needs a connection." />

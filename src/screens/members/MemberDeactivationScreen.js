@@ -83,7 +83,7 @@ export function MemberDeactivationScreen({ navigation, route }) {
         <SelectField
           label="Who takes over"
           icon="person-outline"
-          hint="Work at a site where this person doesn’t work comes to you."
+          hint="Anything outside their sites comes to you."
           options={successorOptions}
           {...bindField('successorId')}
         />
