@@ -3,10 +3,13 @@ import { findOrCreateUser } from '../../src/modules/auth/sessionQueries.js';
 import { createOrganization } from '../../src/modules/organizations/organizationService.js';
 import { runWriteTransaction } from '../../src/modules/sync/WriteTransaction.js';
 
+const DEMO_INVITE = { email: 'invited@example.com', displayName: 'Noor Aziz', role: 'worker' };
+
 export const DEMO_LOGINS = [
   { email: 'admin@example.com', description: 'Maria Santos, admin' },
   { email: 'supervisor@example.com', description: 'Sam Okafor, supervisor' },
   { email: 'worker@example.com', description: 'Lee Chen, worker at North Yard' },
+  { email: DEMO_INVITE.email, description: 'Noor Aziz, with an invite to accept' },
   { email: 'anyone-else@example.com', description: 'a new user with no organization' },
 ];
 
@@ -58,6 +61,8 @@ export async function createDemoOrganization(services, timeZone) {
       const values = { ...user, displayName, role, siteIds };
       members[key] = transaction.saveRecord('member', randomUUID(), values);
     }
+    const invite = { ...DEMO_INVITE, siteIds: [sites.mill.id] };
+    transaction.saveRecord('invite', randomUUID(), invite, members.maria);
   });
   return { organization: created.organization, sites, members };
 }

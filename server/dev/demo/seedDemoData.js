@@ -44,7 +44,7 @@ export async function seedDemoData(realServices) {
   if ((await realServices.database.$count(organizations)) > 0) return;
 
   const now = realServices.clock.now();
-  const timeZone = moment.tz.guess();
+  const timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
   let simulatedNow = moment(now)
     .subtract(HISTORY_DAY_COUNT + 1, 'days')
     .toISOString();

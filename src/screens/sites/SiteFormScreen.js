@@ -6,16 +6,13 @@ import { LocationField } from '../../components/location/LocationField';
 import { DiscardDraftButton } from '../../components/records/DiscardDraftButton';
 import { ArchiveSiteLink } from '../../components/sites/ArchiveSiteLink';
 import { NEW_RECORD_DRAFT_ID } from '../../config/accounts';
-import { useDraft } from '../../hooks/useDraft';
 import { useForm } from '../../hooks/useForm';
+import { useRecordDraft } from '../../hooks/useRecordDraft';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
-import { createRecord, updateRecord } from '../../store/slices/recordsSlice';
+import { createRecord } from '../../store/slices/recordsSlice';
 
-function createEditValues({ name, timeZone, headcount, lat, lng }) {
-  const values = { name, timeZone, headcount, lat, lng };
-  return { ...values, originalValues: values };
-}
+const EMPTY_VALUES = { name: '', headcount: null, lat: null, lng: null };
 
 const parseHeadcount = (text) => Number(text.replace(/\D/g, '')) || null;
 
@@ -26,19 +23,15 @@ export function SiteFormScreen({ navigation, route }) {
   const site = useRecord('site', route.params?.id);
   const [newSiteId] = useState(createId);
   const form = useForm({ name: 'Enter the site’s name' });
-  const draft = useDraft(
+  const draft = useRecordDraft(
     'site',
-    site?.id ?? NEW_RECORD_DRAFT_ID,
-    site ? createEditValues(site) : { name: '', timeZone: clock.getTimeZone() },
+    { id: site?.id ?? NEW_RECORD_DRAFT_ID },
+    { ...EMPTY_VALUES, timeZone: clock.getTimeZone() },
   );
   const { values, setValues, bindField } = draft;
 
-  const queueSite = ({ originalValues, ...siteValues }) =>
-    dispatch(
-      site
-        ? updateRecord('site', site.id, siteValues, { initialValues: originalValues })
-        : createRecord('site', newSiteId, siteValues),
-    );
+  const queueSite = (siteValues) =>
+    site ? draft.queueRecord(siteValues) : dispatch(createRecord('site', newSiteId, siteValues));
 
   async function saveSite() {
     if (!(await form.submit(() => draft.submit(queueSite)))) return;
