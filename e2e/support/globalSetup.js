@@ -4,29 +4,14 @@ const fs = require('node:fs');
 const http = require('node:http');
 const path = require('node:path');
 const { setTimeout: delay } = require('node:timers/promises');
-const { Client, escapeIdentifier } = require('pg');
 const sirv = require('sirv');
 const { API_PORT, API_URL, HOST, PREVIEW_PORT } = require('./addresses');
+const { dropDatabase, getDatabaseUrl } = require('./database');
 
 const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 const DEV_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev');
 const SERVER_LOG_PATH = path.join(__dirname, '../output/server.log');
-const POSTGRES_URL =
-  process.env.DATABASE_URL ?? 'postgres://postgres:postgres@127.0.0.1:5432/postgres';
 const SERVER_START_TIMEOUT_MS = 120_000;
-
-function getDatabaseUrl(databaseName) {
-  const url = new URL(POSTGRES_URL);
-  url.pathname = databaseName;
-  return url.href;
-}
-
-async function dropDatabase(databaseName) {
-  const client = new Client(getDatabaseUrl('postgres'));
-  await client.connect();
-  await client.query(`DROP DATABASE IF EXISTS ${escapeIdentifier(databaseName)} WITH (FORCE)`);
-  await client.end();
-}
 
 function exportPreview() {
   execFileSync('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], {
@@ -36,7 +21,7 @@ function exportPreview() {
   });
 }
 
-function spawnDevServer(databaseName) {
+function spawnDevServer() {
   fs.mkdirSync(path.dirname(SERVER_LOG_PATH), { recursive: true });
   const logDescriptor = fs.openSync(SERVER_LOG_PATH, 'w');
   return spawn(process.execPath, ['dev/index.js'], {
@@ -46,7 +31,7 @@ function spawnDevServer(databaseName) {
       HOST,
       PORT: API_PORT,
       METRO_PORT: PREVIEW_PORT,
-      DATABASE_URL: getDatabaseUrl(databaseName),
+      DATABASE_URL: getDatabaseUrl(),
     },
     stdio: ['ignore', logDescriptor, logDescriptor],
   });
@@ -64,9 +49,8 @@ async function waitUntilHealthy(serverProcess) {
 
 /** Serves the browser preview and the dev server on a temporary database; returns the teardown. */
 module.exports = async function setUpServers() {
-  const databaseName = `midrail_e2e_${API_PORT}`;
-  await dropDatabase(databaseName);
-  const serverProcess = spawnDevServer(databaseName);
+  await dropDatabase();
+  const serverProcess = spawnDevServer();
   const serverExit = once(serverProcess, 'exit');
   const previewServer = http.createServer();
 
@@ -74,7 +58,7 @@ module.exports = async function setUpServers() {
     previewServer.close();
     serverProcess.kill();
     await serverExit;
-    await dropDatabase(databaseName);
+    await dropDatabase();
   }
 
   try {

@@ -3,18 +3,19 @@ import { computeSiteScoreTerms, SCORE_WEIGHTS, SCORE_WINDOW_DAYS } from '../../.
 import { formatCount } from '../../utils/formatCount';
 import { ListGroup, ListRow, Sheet, Text } from '../common';
 
-const roundToHundredth = (value) => Math.round(value * 100) / 100;
+const roundNumber = (value, decimalCount) => Number(value.toFixed(decimalCount));
 
 function formatPoints(points) {
   if (points === 0) return '0';
-  return `${points > 0 ? '+' : '−'}${roundToHundredth(Math.abs(points))}`;
+  return `${points > 0 ? '+' : '−'}${roundNumber(Math.abs(points), 1)}`;
 }
 
 const describeWeight = (term) => `${formatPoints(SCORE_WEIGHTS[term])} each`;
 
 function createTermRows(inputs) {
-  const averageScore = roundToHundredth(
+  const averageScore = roundNumber(
     inputs.openHazardScoreSum / Math.max(1, inputs.openHazardCount),
+    2,
   );
   return [
     {
