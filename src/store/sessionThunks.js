@@ -15,15 +15,28 @@ import {
 import { eraseConfirmedPhotos } from './photoThunks';
 import { openAccount, revokeRetiredTokens } from './sessionLifecycle';
 
+// What cannot be erased stays under that member's keys, which nobody else's session reads.
+async function eraseAccountData({ storage, photoFiles }, account, eraseData) {
+  if (!account?.memberId) return;
+  const memberStorage = createMemberStorage(storage, account.memberId);
+  await eraseData(memberStorage).catch(() => {});
+  await eraseConfirmedPhotos(photoFiles, account.memberId, memberStorage).catch(() => {});
+}
+
 /** Signs in with the response of code or passkey verification. */
 export const startSession =
   ({ token, email, member, organization, invites }) =>
-  async (dispatch, _getState, { connection, storage }) => {
+  async (dispatch, _getState, { connection, storage, photoFiles }) => {
     if (member) {
       await createMemberStorage(storage, member.id).write(KEYS.profile, { member, organization });
     }
     const account = { state: 'active', token, email, memberId: member?.id ?? null };
+    const { account: previousAccount } = await connection.credentials.read();
     await connection.credentials.saveAccount(account);
+    // A member whose session expired never signed out, so their records are still on the phone.
+    if (previousAccount?.memberId !== account.memberId) {
+      await eraseAccountData({ storage, photoFiles }, previousAccount, eraseConfirmedData);
+    }
     dispatch(revokeRetiredTokens());
     await dispatch(openAccount(account, invites));
   };
@@ -72,13 +85,8 @@ export const signOut =
     const { account } = await connection.credentials.read();
     await connection.credentials.saveAccount(null);
     connection.close();
-    if (account?.memberId) {
-      const eraseData = erasesUnsentWork ? eraseMemberData : eraseConfirmedData;
-      const memberStorage = createMemberStorage(storage, account.memberId);
-      // What cannot be erased stays under this member's keys, which nobody else's session reads.
-      await eraseData(memberStorage).catch(() => {});
-      await eraseConfirmedPhotos(photoFiles, account.memberId, memberStorage).catch(() => {});
-    }
+    const eraseData = erasesUnsentWork ? eraseMemberData : eraseConfirmedData;
+    await eraseAccountData({ storage, photoFiles }, account, eraseData);
     await dispatch(openAccount(null));
     dispatch(revokeRetiredTokens());
   };

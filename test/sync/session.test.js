@@ -165,6 +165,17 @@ test("signing out erases the member's records from the phone", async () => {
   expect(await readAllStorage(phone)).not.toContain('Admins only');
 });
 
+test("another member's sign-in erases the records of an expired session", async () => {
+  team.addRecord('incident', buildIncident(team.site, { description: 'Admins only' }));
+  const phone = await startPhone(team, team.admin);
+  team.server.emailByToken.clear();
+  await phone.sync();
+
+  await phone.signIn(team.worker);
+
+  expect(await readAllStorage(phone)).not.toContain('Admins only');
+});
+
 test('an offline sign-out revokes the token after a restart and a reconnect', async () => {
   const phone = await startPhone(team, team.supervisor);
   await phone.setOnline(false);
