@@ -36,6 +36,8 @@ const INCIDENTS = [
     causes: ['supervision'], causeSummary: 'The utility drawing in the site office was out of date.' },
 ];
 
+const OCCURRENCE_HOURS = ['10', '08', '11', '07', '09'];
+
 function addInvestigation(timeline, incidentId, incident) {
   const { day, closedDay, causes, causeSummary, notes = [], actions = [] } = incident;
   const { members } = timeline;
@@ -77,14 +79,15 @@ function addInvestigation(timeline, incidentId, incident) {
 
 export function addDemoIncidents(timeline) {
   const { members, sites, equipmentIdsByTag } = timeline;
-  for (const incident of INCIDENTS) {
+  for (const [index, incident] of INCIDENTS.entries()) {
     const { day, type, description } = incident;
+    const hour = OCCURRENCE_HOURS[index % OCCURRENCE_HOURS.length];
     const reporter = members[incident.reporter];
-    const id = timeline.create(timeline.getInstant(day, '10:52'), reporter, 'incident', {
+    const id = timeline.create(timeline.getInstant(day, `${hour}:52`), reporter, 'incident', {
       siteId: sites[incident.site].id,
       type,
       description,
-      occurredAt: timeline.getInstant(day, '10:30'),
+      occurredAt: timeline.getInstant(day, `${hour}:${30 + index}`),
       severeOutcomes: [],
       peopleInvolved: incident.people.map((key) => members[key].displayName),
       photoKeys: timeline.addPhotos(reporter, incident.scenes),

@@ -53,6 +53,7 @@ const COUNTS_BY_SITE = {
   mill: { at_risk: [3, 4], safe: [2, 5] },
   workshop: { at_risk: [1, 2], safe: [2, 3] },
 };
+const NOTE_OFFSET_PER_SITE = 4;
 const TIMES = ['07:50', '13:25', '09:35', '15:10', '10:45', '08:20', '14:05'];
 
 const listDays = (counts) =>
@@ -65,20 +66,20 @@ const listDays = (counts) =>
 
 export function addDemoObservations(timeline) {
   for (const [kind, notes] of Object.entries(NOTES)) {
-    let index = 0;
     for (const [siteIndex, [siteKey, counts]] of Object.entries(COUNTS_BY_SITE).entries()) {
       const siteId = timeline.sites[siteKey].id;
       const crew = Object.values(timeline.members).filter(
         (member) => member.role !== 'admin' && canAccessSite(member, siteId),
       );
-      for (const day of listDays(counts[kind])) {
-        const [category, note, scenes] = notes[index % notes.length];
+      for (const [index, day] of listDays(counts[kind]).entries()) {
+        const [category, note, scenes] =
+          notes[(index + siteIndex * NOTE_OFFSET_PER_SITE) % notes.length];
         const author = crew[index % crew.length];
-        const photoKeys = index < notes.length ? timeline.addPhotos(author, scenes) : [];
+        const photoKeys =
+          siteIndex === 0 && index < notes.length ? timeline.addPhotos(author, scenes) : [];
         const time = TIMES[(index + notes.length) % TIMES.length];
         const values = { siteId, kind, category, note, photoKeys };
         timeline.create(timeline.getInstant(day - siteIndex, time), author, 'observation', values);
-        index += 1;
       }
     }
   }

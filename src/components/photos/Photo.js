@@ -7,7 +7,7 @@ import { getPhotoSource } from '../../store/photoThunks';
 import { Icon, Stack, Text } from '../common';
 
 /** Fills its parent with a photo. `size` is `thumbnail` or `full`. */
-export function Photo({ photoKey, size, label }) {
+export function Photo({ photoKey, size, contentFit, label }) {
   const dispatch = useDispatch();
   const isOnline = useIsOnline();
   const source = useMemo(
@@ -16,13 +16,12 @@ export function Photo({ photoKey, size, label }) {
   );
   // A failure lasts until the connection changes, and then the photo is requested again.
   const [failure, setFailure] = useState(null);
-  const isThumbnail = size === 'thumbnail';
 
   if (failure?.isOnline === isOnline) {
     return (
       <Stack align="center" justify="center" style={StyleSheet.absoluteFill}>
         <Icon name={isOnline ? 'image-outline' : 'cloud-offline-outline'} size={24} />
-        {!isThumbnail && (
+        {size === 'full' && (
           <Text color="textSecondary">
             {isOnline ? "This photo couldn't be loaded" : 'Needs connection'}
           </Text>
@@ -34,7 +33,7 @@ export function Photo({ photoKey, size, label }) {
     <Image
       source={source}
       accessibilityLabel={label}
-      contentFit={isThumbnail ? 'cover' : 'contain'}
+      contentFit={contentFit}
       onError={() => setFailure({ isOnline })}
       style={StyleSheet.absoluteFill}
     />

@@ -9,6 +9,7 @@ import { PhotoViewer } from './PhotoViewer';
 export function PhotoThumbnails({ photoKeys, onRemove }) {
   const { colors } = useTheme();
   const [openIndex, setOpenIndex] = useState(null);
+  const isWide = photoKeys.length === 1 && !onRemove;
 
   function removePhoto(key) {
     setOpenIndex(null);
@@ -24,10 +25,16 @@ export function PhotoThumbnails({ photoKeys, onRemove }) {
           onPress={() => setOpenIndex(index)}
           style={[
             styles.thumbnail,
+            isWide && styles.wide,
             { backgroundColor: colors.inputBackground, borderColor: colors.border },
           ]}
         >
-          <Photo photoKey={key} size="thumbnail" label={`Photo ${index + 1}`} />
+          <Photo
+            photoKey={key}
+            size={isWide ? 'full' : 'thumbnail'}
+            contentFit="cover"
+            label={`Photo ${index + 1}`}
+          />
         </Touchable>
       ))}
       {openIndex !== null && openIndex < photoKeys.length && (
@@ -50,4 +57,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     overflow: 'hidden',
   },
+  wide: { width: '100%', aspectRatio: 1.6 },
 });

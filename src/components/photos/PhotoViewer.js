@@ -94,7 +94,7 @@ export function PhotoViewer({ photoKeys, initialIndex, onClose, onRemove }) {
             <IconButton icon="close" label="Close" onPress={onClose} />
           </Row>
           <ZoomableView key={key} onSwipe={showPhotoAt}>
-            <Photo photoKey={key} size="full" label={title} />
+            <Photo photoKey={key} size="full" contentFit="contain" label={title} />
           </ZoomableView>
           <Row justify="space-between" style={styles.footer}>
             {renderStepButton(-1, 'chevron-back', 'Previous photo')}

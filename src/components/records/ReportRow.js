@@ -1,24 +1,20 @@
-import { useFormatSiteTime } from '../../hooks/useFormatSiteTime';
 import { useRecord } from '../../hooks/useRecords';
-import { formatCount } from '../../utils/formatCount';
+import { useSiteDate, useSiteTimeZone } from '../../hooks/useSites';
 import { joinDetails } from '../../utils/joinDetails';
+import { formatRelativeDate, getSiteDate } from '../../utils/siteTime';
 import { Badge, Stack, StripeRow } from '../common';
 import { SyncStateBadge } from '../sync/SyncStateBadge';
 
-/** An observation or an incident in a list. `time` is an instant, shown in the site's zone. */
+/** An observation or an incident in a list. `time` is an instant, shown as the site's date. */
 export function ReportRow({ record, category, time, badge, isSiteShown, ...rowProps }) {
   const site = useRecord('site', record.siteId);
-  const formatSiteTime = useFormatSiteTime(record.siteId);
-  const photoCount = record.photoKeys.length;
+  const timeZone = useSiteTimeZone(record.siteId);
+  const date = formatRelativeDate(getSiteDate(time, timeZone), useSiteDate(record.siteId));
   return (
     <StripeRow
       titleLineCount={2}
-      subtitle={joinDetails(
-        category,
-        formatSiteTime(time),
-        isSiteShown && site?.name,
-        photoCount > 0 && formatCount(photoCount, 'photo'),
-      )}
+      subtitle={joinDetails(category, date, isSiteShown && site?.name)}
+      subtitleIcon={record.photoKeys.length > 0 ? 'camera' : undefined}
       right={
         <Stack gap="xs" align="flex-end">
           <Badge {...badge} />

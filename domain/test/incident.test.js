@@ -1,0 +1,125 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { applyItem } from '../sync/applyItem.js';
+
+const NOW = '2027-01-13T15:00:00.000Z';
+const site = { id: randomUUID() };
+
+const buildMember = (role, siteIds = [site.id]) => ({
+  id: randomUUID(),
+  role,
+  siteIds,
+  formerSiteIds: [],
+});
+const worker = buildMember('worker');
+const supervisor = buildMember('supervisor');
+
+/** Applies an upsert to a store that holds `site` and `records`, and returns the new record. */
+function applyUpsert(member, item, records = []) {
+  const getRecord = (_entity, id) => [site, ...records].find((record) => record.id === id) ?? null;
+  const store = { member, now: NOW, getRecord, isDeleted: () => false };
+  return applyItem({ op: 'upsert', recordId: randomUUID(), ...item }, store)[0].next;
+}
+
+function reportIncident(values) {
+  const report = { siteId: site.id, type: 'injury', occurredAt: NOW, description: 'Cut a hand' };
+  return applyUpsert(worker, { entity: 'incident', payload: { ...report, ...values } });
+}
+
+const updateIncident = (member, incident, payload) =>
+  applyUpsert(
+    member,
+    { entity: 'incident', recordId: incident.id, payload, baseValues: incident },
+    [incident],
+  );
+
+const addNote = (member, incident) =>
+  applyUpsert(
+    member,
+    { entity: 'investigationNote', payload: { incidentId: incident.id, text: 'Met the crew' } },
+    [incident],
+  );
+
+const FORBIDDEN = { code: 'forbidden' };
+
+test('the injury type implies an injury', () => {
+  assert.equal(reportIncident({ type: 'injury', injury: false }).injury, true);
+});
+
+test('a near miss has no injury and no severe outcome', () => {
+  const values = { type: 'near_miss', injury: true, severeOutcomes: ['fatality'] };
+
+  const { injury, severeOutcomes } = reportIncident(values);
+
+  assert.deepEqual([injury, severeOutcomes], [false, null]);
+});
+
+test('property damage can involve an injury', () => {
+  assert.equal(reportIncident({ type: 'property', injury: true }).injury, true);
+});
+
+test('an unanswered question about severe outcomes differs from "none of these"', () => {
+  assert.equal(reportIncident().severeOutcomes, null);
+  assert.deepEqual(reportIncident({ severeOutcomes: [] }).severeOutcomes, []);
+});
+
+test('a time in the future becomes the receipt time', () => {
+  assert.equal(reportIncident({ occurredAt: '2028-01-01T00:00:00Z' }).occurredAt, NOW);
+});
+
+test('rejects a sixth photo', () => {
+  const photoKeys = Array.from({ length: 6 }, () => randomUUID());
+
+  assert.throws(() => reportIncident({ photoKeys }), /photoKeys: too_many/);
+});
+
+test('a worker cannot report an incident as closed', () => {
+  assert.throws(() => reportIncident({ status: 'closed' }), FORBIDDEN);
+});
+
+test('a worker cannot record causes', () => {
+  assert.throws(() => reportIncident({ causes: ['ppe'] }), FORBIDDEN);
+});
+
+test('the reporter can add photos later', () => {
+  const photoKeys = [randomUUID()];
+
+  assert.deepEqual(updateIncident(worker, reportIncident(), { photoKeys }).photoKeys, photoKeys);
+});
+
+test('the reporter cannot rewrite the description', () => {
+  assert.throws(() => updateIncident(worker, reportIncident(), { description: 'No' }), FORBIDDEN);
+});
+
+test('the history lists each change of status', () => {
+  const closed = updateIncident(supervisor, reportIncident(), { status: 'closed' });
+
+  const { history } = updateIncident(supervisor, closed, { status: 'investigating' });
+
+  assert.deepEqual(history, [
+    { at: NOW, by: supervisor.id, status: 'closed' },
+    { at: NOW, by: supervisor.id, status: 'investigating' },
+  ]);
+});
+
+test("another site's supervisor cannot close an incident", () => {
+  const outsider = buildMember('supervisor', [randomUUID()]);
+
+  assert.throws(() => updateIncident(outsider, reportIncident(), { status: 'closed' }), FORBIDDEN);
+});
+
+test('a worker cannot add an investigation note', () => {
+  assert.throws(() => addNote(worker, reportIncident()), FORBIDDEN);
+});
+
+test('an investigation note cannot be changed', () => {
+  const incident = reportIncident();
+  const note = addNote(supervisor, incident);
+  const item = { entity: 'investigationNote', recordId: note.id, payload: { text: 'Changed' } };
+
+  assert.throws(
+    () => applyUpsert(supervisor, { ...item, baseValues: note }, [incident, note]),
+    FORBIDDEN,
+  );
+});
