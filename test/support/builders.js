@@ -50,3 +50,12 @@ export const buildJha = (site, values) => ({
   steps: [buildStep('Set up the ladder')],
   ...values,
 });
+
+export const buildEquipment = (site, values) => ({
+  siteId: site.id,
+  name: 'Forklift FL-02',
+  tagCode: '000417',
+  category: 'Forklift',
+  inspectionIntervalDays: 30,
+  ...values,
+});

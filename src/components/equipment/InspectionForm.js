@@ -73,7 +73,9 @@ export function InspectionForm({ equipment, draftId, initialValues }) {
 
   function queueInspection(values) {
     assertNoProblems(findAnswerProblems(values.items));
-    return dispatch(createRecord('inspection', draft.id, values));
+    // Other phones must learn of a failure without waiting for a slow upload.
+    const options = { sendsPhotosSeparately: result === 'fail' };
+    return dispatch(createRecord('inspection', draft.id, values, options));
   }
 
   async function submitInspection() {

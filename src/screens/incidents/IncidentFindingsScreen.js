@@ -9,6 +9,7 @@ import {
   showToast,
   TextField,
 } from '../../components/common';
+import { EquipmentField } from '../../components/equipment/EquipmentField';
 import { DiscardDraftButton } from '../../components/records/DiscardDraftButton';
 import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
 import { INCIDENT_CAUSE_STYLES } from '../../config/incidents';
@@ -77,6 +78,12 @@ function FindingsForm({ incident, onSaved }) {
         {...bindField('causeSummary')}
       />
       <JhaField siteId={siteId} {...bindField('jhaId')} />
+      <EquipmentField
+        label="Equipment involved"
+        isClearable
+        siteId={siteId}
+        {...bindField('equipmentId')}
+      />
       <DiscardDraftButton draft={draft} title="Discard changes" />
     </Screen>
   );

@@ -1,0 +1,209 @@
+import { randomUUID } from 'node:crypto';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createTeam } from '../support/createTeam';
+import { START_TIME } from '../support/fakeTime';
+import { openTab, press } from '../support/userActions';
+import {
+  answerChecklist,
+  getDaysAgo,
+  openInspection,
+  renderEquipment,
+  submitInspection,
+} from './support';
+
+const HAZARD_TITLE = 'Failed inspection: Forklift FL-02';
+
+test('acceptance check 8: one failed item takes equipment out of service and lists an open hazard', async () => {
+  const app = await renderEquipment();
+  await openInspection();
+
+  await submitInspection('Fail');
+
+  expect(await app.getStoredRecords('equipment')).toMatchObject([{ status: 'out_of_service' }]);
+  expect(screen.getByText('Out of service')).toBeOnTheScreen();
+  await app.navigate('HazardList');
+  expect(screen.getByRole('radio', { name: 'Open 1' })).toBeOnTheScreen();
+  expect(screen.getByText(HAZARD_TITLE)).toBeOnTheScreen();
+});
+
+test('shows both effects of a failure offline', async () => {
+  const app = await renderEquipment();
+  await app.goOffline();
+  await openInspection();
+
+  await submitInspection('Fail');
+
+  expect(await screen.findByText('Out of service')).toBeOnTheScreen();
+  expect(screen.getByText(HAZARD_TITLE)).toBeOnTheScreen();
+});
+
+test('the hazard of a failure is read-only until the inspection is sent', async () => {
+  const app = await renderEquipment([{}], { role: 'supervisor' });
+  await app.goOffline();
+  await openInspection();
+  await submitInspection('Fail');
+  await press(new RegExp(HAZARD_TITLE));
+  expect(screen.queryByRole('button', { name: 'Edit hazard' })).not.toBeOnTheScreen();
+
+  await app.goOnline();
+
+  expect(screen.getByRole('button', { name: 'Edit hazard' })).toBeOnTheScreen();
+});
+
+test('tapping Submit twice stores one inspection and one hazard', async () => {
+  const app = await renderEquipment();
+  await openInspection();
+  await answerChecklist('Fail');
+  const submitButton = screen.getByRole('button', { name: 'Submit inspection' });
+
+  await act(async () => {
+    fireEvent.press(submitButton);
+    fireEvent.press(submitButton);
+  });
+
+  expect(await app.getStoredRecords('inspection')).toHaveLength(1);
+  expect(await app.getStoredRecords('hazard')).toHaveLength(1);
+});
+
+test('preselects nothing and asks for every answer', async () => {
+  await renderEquipment();
+  await openInspection();
+
+  await press('Submit inspection');
+
+  expect(screen.getAllByText('Choose Pass, Fail or N/A')).toHaveLength(2);
+});
+
+test('asks for a note on a failed item', async () => {
+  await renderEquipment();
+  await openInspection();
+  await press('Tires: Pass', 'radio');
+  await press('Brakes: Fail', 'radio');
+
+  await press('Submit inspection');
+
+  expect(screen.getByText('Say what is wrong')).toBeOnTheScreen();
+});
+
+test('does not accept N/A for every item', async () => {
+  const app = await renderEquipment();
+  await openInspection();
+  await press('Tires: N/A', 'radio');
+  await press('Brakes: N/A', 'radio');
+
+  await press('Submit inspection');
+
+  expect(await screen.findByText(/Pass or fail at least one item/)).toBeOnTheScreen();
+  expect(await app.getStoredRecords('inspection')).toEqual([]);
+});
+
+test('a pre-use check leaves an item overdue', async () => {
+  await renderEquipment([{ lastInspectedAt: getDaysAgo(31) }]);
+  await openInspection();
+  await press('Pre-use', 'radio');
+
+  await submitInspection('Pass');
+
+  expect(await screen.findByText('Passed pre-use check')).toBeOnTheScreen();
+  expect(screen.getByText('Overdue')).toBeOnTheScreen();
+});
+
+test('attaches a photo taken beside a failed item', async () => {
+  const app = await renderEquipment();
+  await openInspection();
+  await answerChecklist('Fail');
+
+  await press('Take a photo of Brakes');
+  await press('Submit inspection');
+
+  expect(await app.getStoredRecords('inspection')).toMatchObject([
+    { photoKeys: [expect.any(String)] },
+  ]);
+});
+
+test('continues an inspection after the app is restarted', async () => {
+  const app = await renderEquipment();
+  await openInspection();
+  await answerChecklist('Fail');
+
+  await app.restart();
+  await openTab('Equipment');
+  await press(/Forklift FL-02/);
+  await press('Continue inspection');
+
+  expect(screen.getByDisplayValue('Pedal sinks to the floor')).toBeOnTheScreen();
+});
+
+test('does not carry answers from the day before into a new inspection', async () => {
+  const app = await renderEquipment();
+  await openInspection();
+  await answerChecklist('Pass');
+
+  app.team.clock.set(getDaysAgo(-1));
+  await app.restart();
+  await openTab('Equipment');
+  await openInspection();
+
+  expect(screen.getByText('0 of 2')).toBeOnTheScreen();
+});
+
+test('a link among the initial values reaches the record', async () => {
+  const app = await renderEquipment();
+  const equipmentId = app.items[0].id;
+  const { id, weekStart } = app.team.addRecord('safetyTask', {
+    id: randomUUID(),
+    siteId: app.team.site.id,
+    title: 'Inspect the forklift',
+    type: 'inspection',
+    equipmentId,
+    weekday: 3,
+    weekStart: '2027-01-11',
+  });
+  const taskLink = { id, recurrenceId: null, weekStart };
+  await app.sync();
+  await app.navigate('InspectionForm', { initialValues: { equipmentId, taskLink } });
+
+  await submitInspection('Pass');
+
+  expect(await app.getStoredRecords('inspection')).toMatchObject([{ taskLink }]);
+});
+
+test('a clock that is a year ahead gets a warning and does not move the next inspection', async () => {
+  const team = createTeam();
+  const clock = { ...team.clock, now: () => new Date(getDaysAgo(-365)) };
+  const app = await renderEquipment([{}], { team, services: { clock } });
+  await openInspection();
+
+  await submitInspection('Pass');
+
+  expect(await app.getStoredRecords('equipment')).toMatchObject([{ lastInspectedAt: START_TIME }]);
+  expect(screen.getByText('Feb 12, 2027')).toBeOnTheScreen();
+  await app.navigate('Sync');
+  expect(screen.getByText(/clock is wrong/)).toBeOnTheScreen();
+});
+
+test('loads inspections that are too old to be on the phone', async () => {
+  const app = await renderEquipment([{ lastPassedAt: getDaysAgo(200) }]);
+  const inspection = {
+    id: randomUUID(),
+    equipmentId: app.items[0].id,
+    inspectorId: app.team.worker.id,
+    createdAt: getDaysAgo(200),
+    kind: 'periodic',
+    result: 'pass',
+    items: [{ label: 'Mast chains', result: 'pass', note: '' }],
+    note: '',
+    photoKeys: [],
+  };
+  app.team.server.setRoute('GET /equipment/:id/inspections', () => ({
+    inspections: [inspection],
+    hasMore: false,
+  }));
+  await press(/Forklift FL-02/);
+  await press('See all');
+
+  await press('Load older inspections');
+  await press(/Passed periodic inspection/);
+
+  expect(screen.getByText('Mast chains')).toBeOnTheScreen();
+});

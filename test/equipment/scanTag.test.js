@@ -1,0 +1,111 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fakeTagScanner } from '../../dev/standIns/fakeTagScanner';
+import { fill, press } from '../support/userActions';
+import { renderEquipment } from './support';
+
+const CAMERA_LABEL = 'Code in front of the camera';
+
+const FLEET = [
+  { name: 'Forklift', tagCode: '000417' },
+  { name: 'Ladder', tagCode: '417' },
+  { name: 'Drill', tagCode: '123456789012' },
+  { name: 'Harness', tagCode: 'HAR-007' },
+];
+
+async function openScanner({ role, ...scannerOverrides } = {}) {
+  const tagScanner = { ...fakeTagScanner, ...scannerOverrides };
+  const app = await renderEquipment(FLEET, { role, services: { tagScanner } });
+  await press('Scan tag');
+  return app;
+}
+
+async function scanCode(code) {
+  fill(CAMERA_LABEL, code);
+  await act(async () => fireEvent(screen.getByLabelText(CAMERA_LABEL), 'submitEditing'));
+}
+
+const findOpenedItem = (name) => screen.findByRole('heading', { name });
+
+test.each([
+  ['000417', 'Forklift'],
+  ['417', 'Ladder'],
+  ['0123456789012', 'Drill'],
+])('scanning %s offline opens the %s', async (code, expectedName) => {
+  const app = await openScanner();
+  await app.goOffline();
+
+  await scanCode(code);
+
+  expect(await findOpenedItem(expectedName)).toBeOnTheScreen();
+});
+
+test('finds a typed tag whatever its case and surrounding spaces', async () => {
+  await openScanner();
+
+  fill('Or type the tag', ' har-007 ');
+  await press('Find');
+
+  expect(await findOpenedItem('Harness')).toBeOnTheScreen();
+});
+
+test('opens the item whose tag is among several codes in a photo', async () => {
+  await openScanner({ readPhoto: async () => ['SERIAL-99', 'HAR-007'] });
+
+  await press('Choose photo');
+
+  expect(await findOpenedItem('Harness')).toBeOnTheScreen();
+});
+
+test('says so when a photo has no code', async () => {
+  await openScanner({ readPhoto: async () => [] });
+
+  await press('Take photo');
+
+  expect(await screen.findByText('No code found in that photo')).toBeOnTheScreen();
+});
+
+test('turns the torch on', async () => {
+  await openScanner();
+
+  await press('Turn torch on');
+
+  expect(screen.getByPlaceholderText('Simulated camera, torch on')).toBeOnTheScreen();
+});
+
+test('an unknown tag offers a worker to search for it, but not to add it', async () => {
+  await openScanner();
+  await scanCode('HAR');
+  expect(screen.queryByRole('button', { name: 'Add as new equipment' })).not.toBeOnTheScreen();
+
+  await press('Search equipment');
+
+  expect(await screen.findByRole('radio', { name: 'All 1' })).toBeOnTheScreen();
+});
+
+test('an unknown tag offers an admin a form with that tag', async () => {
+  await openScanner({ role: 'admin' });
+  await scanCode('0099');
+
+  await press('Add as new equipment');
+
+  expect(screen.getByLabelText('Tag')).toHaveDisplayValue('0099');
+});
+
+test('asks for the camera again after it was denied', async () => {
+  const requestPermission = jest.fn().mockResolvedValueOnce('denied').mockResolvedValue('granted');
+  await openScanner({ requestPermission });
+
+  await press('Allow camera');
+
+  expect(await screen.findByLabelText(CAMERA_LABEL)).toBeOnTheScreen();
+});
+
+test('leads to Settings when the camera is denied for good, and scans on return', async () => {
+  const { phone } = await openScanner({ requestPermission: async () => 'blocked' });
+
+  await press('Open Settings');
+  await act(async () => phone.services.appState.emit(true));
+
+  expect(phone.services.openSettings).toHaveBeenCalled();
+  expect(await screen.findByLabelText(CAMERA_LABEL)).toBeOnTheScreen();
+});
