@@ -16,6 +16,7 @@ import { downloadFile } from './standIns/downloadFile';
 import { fakeTagScanner } from './standIns/fakeTagScanner';
 import { pickBrowserSpreadsheet } from './standIns/pickBrowserSpreadsheet';
 import { stubHaptics } from './standIns/stubHaptics';
+import { stubPushNotifications } from './standIns/stubPushNotifications';
 
 /** Services for the browser preview. An `apiPort` query parameter overrides `apiPort`. */
 export function createBrowserServices({ apiPort }) {
@@ -36,6 +37,7 @@ export function createBrowserServices({ apiPort }) {
     photoPicker,
     passkeys: createPasskeys(browserPasskeyLibrary),
     pickSpreadsheet: pickBrowserSpreadsheet,
+    pushNotifications: stubPushNotifications,
     secureStore: createFakeSecureStore(window.localStorage),
     shareFile: downloadFile,
     shareText: ({ message }) => navigator.clipboard.writeText(message),

@@ -1,4 +1,5 @@
 import { accountRoutes } from './accountRoutes.js';
+import { deviceRoutes } from './deviceRoutes.js';
 import { mediaRoutes } from './mediaRoutes.js';
 import { profileRoutes } from './profileRoutes.js';
 import { syncRoutes } from './syncRoutes.js';
@@ -13,5 +14,6 @@ export const ROUTES = {
   ...accountRoutes,
   ...profileRoutes,
   ...mediaRoutes,
+  ...deviceRoutes,
   ...syncRoutes,
 };

@@ -3,6 +3,8 @@
  * A route receives `{ id }`. `pendingHint` is shown while the record is waiting to be sent.
  */
 const ENTITY_DISPLAY = {
+  checklist: { label: 'Task checklist', icon: 'list' },
+
   checklistTemplate: {
     label: 'Checklist',
     icon: 'list',
@@ -13,6 +15,7 @@ const ENTITY_DISPLAY = {
     label: 'Action',
     icon: 'checkmark-circle',
     getTitle: (record) => record.text,
+    detailRoute: 'ControlActionDetail',
   },
 
   equipment: {
@@ -74,6 +77,8 @@ const ENTITY_DISPLAY = {
     detailRoute: 'MemberDetail',
   },
 
+  notification: { label: 'Notification', icon: 'notifications' },
+
   observation: {
     label: 'Observation',
     icon: 'eye',
@@ -84,6 +89,14 @@ const ENTITY_DISPLAY = {
   },
 
   organization: { label: 'Organization', icon: 'business' },
+
+  safetyTask: { label: 'Task', icon: 'checkbox', detailRoute: 'TaskDetail', editRoute: 'TaskForm' },
+  taskRecurrence: {
+    label: 'Weekly task',
+    icon: 'repeat',
+    detailRoute: 'TaskDetail',
+    editRoute: 'TaskForm',
+  },
 
   site: { label: 'Site', icon: 'location', editRoute: 'SiteForm' },
 };

@@ -76,6 +76,7 @@ const PROBLEM_MESSAGES = {
   too_long: ({ limit }) => `Use ${limit} characters or fewer`,
   too_many: ({ limit }) => `Use ${limit} or fewer`,
   too_small: ({ limit }) => `Enter ${limit} or more`,
+  unchecked_item_needs_note: 'Check every item, or say why you couldn’t',
 };
 
 /** @param {{ path: string, code: string, limit?: number }} problem */

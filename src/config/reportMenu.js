@@ -78,6 +78,8 @@ function describeJhaDraft({ steps = [], crew = [] }) {
  * `{ id }`. Without `describe`, a row shows the label and the time of the last change.
  */
 export const DRAFT_KINDS = {
+  safetyTask: { label: 'Task', route: 'TaskForm', getTitle: (values) => values.title },
+  checklist: { label: 'Checklist', route: 'ChecklistForm', getTitle: (values) => values.title },
   jha: {
     label: 'JHA',
     route: 'JhaForm',

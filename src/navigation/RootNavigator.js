@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSelector } from 'react-redux';
+import { usePushUnregistration } from '../hooks/useNotifications';
 import { selectSessionStatus } from '../store/slices/sessionSlice';
 import { memberRoutes } from './routes';
 import { deactivatedRoutes, onboardingRoutes, signInRoutes } from './routes/sessionRoutes';
@@ -18,6 +19,7 @@ const ROUTES_BY_STATUS = {
 
 export function RootNavigator() {
   const status = useSelector(selectSessionStatus);
+  usePushUnregistration(status === 'signedIn');
   return (
     <RootStack.Navigator screenOptions={{ headerShown: false }}>
       {Object.entries(ROUTES_BY_STATUS[status]).map(([name, component]) => (

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { usePushNotifications } from '../hooks/useNotifications';
 import { usePhotoStartup } from '../hooks/usePhotoStartup';
 import { EquipmentScreen } from '../screens/equipment/EquipmentScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -10,6 +11,7 @@ import { TabBar } from './TabBar';
 const Tabs = createBottomTabNavigator();
 
 export function TabNavigator() {
+  usePushNotifications();
   usePhotoStartup();
   return (
     <Tabs.Navigator

@@ -14,6 +14,7 @@ import { createPasskeys } from './passkeys';
 import { photoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker';
 import { pickSpreadsheet } from './pickSpreadsheet';
+import { pushNotifications } from './pushNotifications';
 import { secureStore } from './secureStore';
 import { shareFile } from './shareFile';
 import { shareText } from './shareText';
@@ -38,6 +39,7 @@ export function createDeviceServices({ apiUrl, passkeyLibrary }) {
     photoFiles,
     photoPicker,
     pickSpreadsheet,
+    pushNotifications,
     secureStore,
     shareFile,
     shareText,

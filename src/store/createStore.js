@@ -2,6 +2,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import { createConnection } from './createConnection';
 import { cacheReducer } from './slices/cacheSlice';
 import { draftsReducer } from './slices/draftsSlice';
+import { notificationsReducer } from './slices/notificationsSlice';
 import { sessionReducer } from './slices/sessionSlice';
 import { syncReducer } from './slices/syncSlice';
 
@@ -11,6 +12,7 @@ export function createStore(services) {
     reducer: {
       cache: cacheReducer,
       drafts: draftsReducer,
+      notifications: notificationsReducer,
       session: sessionReducer,
       sync: syncReducer,
     },

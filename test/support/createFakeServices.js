@@ -4,6 +4,7 @@ import { createFakeSecureStore } from '../../dev/standIns/createFakeSecureStore'
 import { fakeTagScanner } from '../../dev/standIns/fakeTagScanner';
 import { stubHaptics } from '../../dev/standIns/stubHaptics';
 import { unsupportedPasskeyLibrary } from '../../dev/standIns/unsupportedPasskeyLibrary';
+import { stubPushNotifications } from '../../dev/standIns/stubPushNotifications';
 import { createPhotoUploader } from '../../src/services/mediaApi';
 import { createPasskeys } from '../../src/services/passkeys';
 import { FakeDatePicker } from './FakeDatePicker';
@@ -45,6 +46,7 @@ export function createFakeServices({ clock }) {
     photoPicker: createFakePhotoPicker(),
     passkeys: createPasskeys(unsupportedPasskeyLibrary),
     pickSpreadsheet: async () => ({ name: 'fleet.csv', size: 120, uploadPart: 'Tag,Name' }),
+    pushNotifications: stubPushNotifications,
     secureStore: createFakeSecureStore(createFakeAsyncStorage()),
     shareFile: jest.fn().mockResolvedValue(),
     shareText: jest.fn().mockResolvedValue(),

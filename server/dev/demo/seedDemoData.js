@@ -4,13 +4,16 @@ import { organizations } from '../../src/db/schema/organizations.js';
 import { savePhoto } from '../../src/modules/media/mediaService.js';
 import { refreshScores } from '../../src/modules/scores/scoreService.js';
 import { pushItems } from '../../src/modules/sync/pushService.js';
+import { generateWeeklyTasks } from '../../src/modules/tasks/taskService.js';
 import { addDemoEquipment } from './equipment.js';
 import { addDemoHazards } from './hazards.js';
 import { addDemoIncidents } from './incidents.js';
 import { addDemoJhas } from './jhas.js';
+import { markNotificationsReadBefore } from './notifications.js';
 import { addDemoObservations } from './observations.js';
 import { createDemoOrganization } from './organization.js';
 import { drawPhoto } from './photos.js';
+import { addDemoTasks } from './tasks.js';
 import { Timeline } from './Timeline.js';
 
 const HISTORY_DAY_COUNT = 84;
@@ -26,6 +29,7 @@ const FEATURE_SEEDS = [
 
   // Equipment and tasks
   addDemoEquipment,
+  addDemoTasks,
 
   // An incident links to equipment.
   addDemoIncidents,
@@ -70,6 +74,8 @@ export async function seedDemoData(realServices) {
       await replayEvent(services, events.shift());
     }
     simulatedNow = dayEnd;
+    await generateWeeklyTasks(services);
     await refreshScores(services, demo.organization.id);
   }
+  await markNotificationsReadBefore(services, demo.organization.id, timeline.getInstant(-3));
 }

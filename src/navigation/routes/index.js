@@ -4,7 +4,9 @@ import { hazardRoutes } from './hazardRoutes';
 import { importRoutes } from './importRoutes';
 import { jhaRoutes } from './jhaRoutes';
 import { reportRoutes } from './reportRoutes';
+import { notificationRoutes } from './notificationRoutes';
 import { syncRoutes } from './syncRoutes';
+import { taskRoutes } from './taskRoutes';
 
 /** Every screen above the tabs, by route name. Each feature adds one line. */
 export const memberRoutes = {
@@ -17,5 +19,7 @@ export const memberRoutes = {
   ...jhaRoutes,
   ...reportRoutes,
 
+  ...notificationRoutes,
   ...syncRoutes,
+  ...taskRoutes,
 };

@@ -6,7 +6,10 @@ import { OpenHazardTiles } from '../../components/home/OpenHazardTiles';
 import { SiteScoreCard } from '../../components/home/SiteScoreCard';
 import { SiteSwitcherSheet } from '../../components/home/SiteSwitcherSheet';
 import { JhaHomeSection } from '../../components/jha/JhaHomeSection';
+import { InboxButton } from '../../components/notifications/InboxButton';
+import { PushPermissionCard } from '../../components/notifications/PushPrompts';
 import { SyncStatusPill } from '../../components/sync/SyncStatusPill';
+import { TasksDueThisWeek } from '../../components/tasks/TasksDueThisWeek';
 import { useIsLoadingRecords } from '../../hooks/useRecords';
 import { useCurrentSite, useSiteDate, useSites } from '../../hooks/useSites';
 import { useLastSyncedAt, useSyncNow } from '../../hooks/useSync';
@@ -17,9 +20,11 @@ function HomeSections({ site }) {
     <>
       <SiteScoreCard site={site} />
       <CriticalHazardBanners site={site} />
+      <PushPermissionCard />
       <FirstJhaPrompt site={site} />
       <OpenHazardTiles site={site} />
       <JhaHomeSection site={site} />
+      <TasksDueThisWeek site={site} />
     </>
   );
 }
@@ -56,6 +61,7 @@ export function HomeScreen() {
       right={
         <>
           <SyncStatusPill />
+          <InboxButton />
         </>
       }
       onRefresh={syncNow}

@@ -1,9 +1,178 @@
-import { EmptyState, Screen } from '../../components/common';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { getWeekday, getWeekStart } from '../../../domain/dates';
+import { createTaskLink } from '../../../domain/taskLinks';
+import {
+  Button,
+  Chip,
+  EmptyState,
+  IconButton,
+  ListScreen,
+  Row,
+  Text,
+} from '../../components/common';
+import { SiteSwitcherSheet } from '../../components/home/SiteSwitcherSheet';
+import { TaskRow } from '../../components/tasks/TaskRow';
+import { WeekStrip } from '../../components/tasks/WeekStrip';
+import { useHasPermission, useMember } from '../../hooks/useMember';
+import { useIsSoloOrganization } from '../../hooks/useMembers';
+import { useIsLoadingRecords } from '../../hooks/useRecords';
+import { useCurrentSite, useSiteDate, useSites } from '../../hooks/useSites';
+import { useSyncNow } from '../../hooks/useSync';
+import { useOpenTask, useWeekTasks } from '../../hooks/useTasks';
+import { formatDate } from '../../utils/siteTime';
 
-export function TasksScreen() {
+/** `tasks` are sorted by due date. */
+function groupByDay(tasks, today) {
+  return tasks.flatMap((task, index) => {
+    if (tasks[index - 1]?.dueDate === task.dueDate) return [task];
+    const sectionTitle = task.dueDate === today ? 'Today' : formatDate(task.dueDate, 'dddd');
+    return [{ sectionTitle }, task];
+  });
+}
+
+function NoTasksState({ period, isMineOnly, onAddTask }) {
+  if (isMineOnly) {
+    return <EmptyState icon="checkbox-outline" title={`Nothing is assigned to you ${period}`} />;
+  }
   return (
-    <Screen isTab title="Tasks">
-      <EmptyState icon="checkbox-outline" title="No tasks this week" />
-    </Screen>
+    <EmptyState
+      icon="checkbox-outline"
+      title={onAddTask ? `No tasks ${period} — plan the first one` : `No tasks ${period}`}
+      message={onAddTask ? undefined : 'Tasks that your supervisor plans show up here.'}
+      action={onAddTask && { title: 'Plan a task', icon: 'add', onPress: onAddTask }}
+    />
   );
 }
+
+/** The route parameter `weekStart` holds the week on screen; without it, the current week shows. */
+export function TasksScreen({ navigation, route }) {
+  const member = useMember();
+  const sites = useSites();
+  const site = useCurrentSite();
+  const today = useSiteDate();
+  const isSolo = useIsSoloOrganization();
+  const canManage = useHasPermission('manageTasks') && site !== null;
+  const isLoading = useIsLoadingRecords();
+  const syncNow = useSyncNow();
+  const openTask = useOpenTask(site?.id);
+  const [isMineOnly, setIsMineOnly] = useState(false);
+  const [isEditing, setIsEditing] = useState(false);
+  const [isSwitchingSite, setIsSwitchingSite] = useState(false);
+  const [pressedDate, setPressedDate] = useState(null);
+
+  const weekStart = route.params?.weekStart ?? getWeekStart(today);
+  const isCurrentWeek = weekStart === getWeekStart(today);
+  const selectedDate = pressedDate && getWeekStart(pressedDate) === weekStart ? pressedDate : null;
+  const week = useWeekTasks(site?.id, weekStart);
+  const matchesAssignee = (task) => !isMineOnly || task.assigneeId === member.id;
+  const tasks = week.tasks.filter(matchesAssignee);
+  const listedTasks = tasks.filter((task) => !selectedDate || task.dueDate === selectedDate);
+  const missedTasks =
+    isCurrentWeek && !selectedDate ? week.missedTasks.filter(matchesAssignee) : [];
+  const doneCount = tasks.filter((task) => task.status === 'done').length;
+  const items = [
+    ...groupByDay(listedTasks, today),
+    ...(missedTasks.length > 0 ? [{ sectionTitle: 'Missed earlier' }, ...missedTasks] : []),
+  ];
+
+  const showWeek = (nextWeekStart) => navigation.setParams({ weekStart: nextWeekStart });
+
+  function addTask() {
+    const weekday = getWeekday(selectedDate ?? (isCurrentWeek ? today : weekStart));
+    setPressedDate(null);
+    navigation.navigate('TaskForm', {
+      initialValues: { weekStart, weekday },
+      showsWeekAfterSave: true,
+    });
+  }
+
+  function renderTask(task) {
+    const isEditable = canManage && isEditing && task.status === 'pending';
+    const editTask = () => navigation.navigate('TaskForm', createTaskLink(task));
+    return (
+      <TaskRow
+        task={task}
+        today={today}
+        dateText={task.weekStart < weekStart ? formatDate(task.dueDate, 'ddd, MMM D') : undefined}
+        isEditing={isEditable}
+        onPress={isEditable ? editTask : () => openTask(task)}
+      />
+    );
+  }
+
+  const header = (
+    <>
+      <WeekStrip
+        weekStart={weekStart}
+        tasks={tasks}
+        today={today}
+        selectedDate={selectedDate}
+        onChangeWeek={showWeek}
+        onSelectDate={setPressedDate}
+      />
+      <Row wrap>
+        {!isSolo && (
+          <>
+            <Chip label="Everyone" isSelected={!isMineOnly} onPress={() => setIsMineOnly(false)} />
+            <Chip label="Mine" isSelected={isMineOnly} onPress={() => setIsMineOnly(true)} />
+          </>
+        )}
+        {!isCurrentWeek && <Chip label="This week" onPress={() => showWeek(null)} />}
+        {tasks.length > 0 && (
+          <Text variant="secondary" align="right" style={styles.progress}>
+            {`${doneCount} of ${tasks.length} done`}
+          </Text>
+        )}
+      </Row>
+    </>
+  );
+
+  return (
+    <>
+      <ListScreen
+        isTab
+        title="Tasks"
+        eyebrow={sites.length > 1 ? site.name : undefined}
+        titleLabel={`Tasks. Switch site: ${site?.name}`}
+        onTitlePress={sites.length > 1 ? () => setIsSwitchingSite(true) : undefined}
+        right={
+          canManage && (
+            <Row wrap gap="xs" justify="flex-end">
+              {(isEditing || items.length > 0) && (
+                <IconButton
+                  variant="circle"
+                  icon={isEditing ? 'checkmark' : 'create-outline'}
+                  label={isEditing ? 'Finish editing' : 'Edit tasks'}
+                  onPress={() => setIsEditing(!isEditing)}
+                />
+              )}
+              <Button isCompact title="Add task" icon="add" onPress={addTask} />
+            </Row>
+          )
+        }
+        header={header}
+        items={items}
+        renderItem={renderTask}
+        isLoading={isLoading}
+        onRefresh={syncNow}
+        empty={
+          <NoTasksState
+            period={selectedDate ? 'on this day' : 'this week'}
+            isMineOnly={isMineOnly}
+            onAddTask={canManage ? addTask : undefined}
+          />
+        }
+      />
+      {isSwitchingSite && (
+        <SiteSwitcherSheet
+          sites={sites}
+          currentSiteId={site.id}
+          onClose={() => setIsSwitchingSite(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ progress: { flexGrow: 1 } });

@@ -1,0 +1,102 @@
+import { StyleSheet, View } from 'react-native';
+import { addDays } from '../../../domain/dates';
+import { addWeeks, getTaskStatus } from '../../../domain/tasks';
+import { TASK_STATUS_STYLES, WEEKDAY_NAMES } from '../../config/tasks';
+import { radii, spacing, useTheme } from '../../theme';
+import { formatCount } from '../../utils/formatCount';
+import { formatDate } from '../../utils/siteTime';
+import { Card, IconButton, Row, Text, Touchable } from '../common';
+
+// Seven columns share the phone's width, whatever the text size.
+const MAX_FONT_SCALE = 1.3;
+
+function formatWeek(weekStart) {
+  const weekEnd = addDays(weekStart, 6);
+  const isSameMonth = weekStart.slice(0, 7) === weekEnd.slice(0, 7);
+  return `${formatDate(weekStart, 'MMM D')} – ${formatDate(weekEnd, isSameMonth ? 'D' : 'MMM D')}`;
+}
+
+/** Returns the tone of the most urgent task of a day, or null if it has none. */
+function getDayTone(tasks, date, today) {
+  const statuses = tasks.map((task) => getTaskStatus(task, today));
+  const status = Object.keys(TASK_STATUS_STYLES).find((key) => statuses.includes(key));
+  if (!status) return null;
+  return status === 'pending' && date > today ? 'neutral' : TASK_STATUS_STYLES[status].tone;
+}
+
+function Day({ date, tasks, today, isSelected, onPress }) {
+  const { colors, tones } = useTheme();
+  const isToday = date === today;
+  const tone = getDayTone(tasks, date, today);
+  const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALE, ...(isToday && { color: 'surface' }) };
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      label={`${formatDate(date, 'dddd, MMM D')}, ${formatCount(tasks.length, 'task')}`}
+      onPress={onPress}
+      style={[
+        styles.day,
+        isToday && { backgroundColor: colors.textPrimary },
+        { borderColor: isSelected ? colors.primary : colors.surface },
+      ]}
+    >
+      <Text variant="secondary" {...textProps}>
+        {formatDate(date, 'dd')[0]}
+      </Text>
+      <Text variant="heading" {...textProps}>
+        {formatDate(date, 'D')}
+      </Text>
+      <View style={[styles.dot, tone && { backgroundColor: tones[tone].indicator }]} />
+    </Touchable>
+  );
+}
+
+/** Moves between weeks. Pressing a day selects it, and pressing it again selects none. */
+export function WeekStrip({ weekStart, tasks, today, selectedDate, onChangeWeek, onSelectDate }) {
+  const dates = WEEKDAY_NAMES.map((_name, index) => addDays(weekStart, index));
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <IconButton
+          icon="chevron-back"
+          label="Previous week"
+          onPress={() => onChangeWeek(addWeeks(weekStart, -1))}
+        />
+        <Text flex variant="heading" align="center" aria-live="polite">
+          {formatWeek(weekStart)}
+        </Text>
+        <IconButton
+          icon="chevron-forward"
+          label="Next week"
+          onPress={() => onChangeWeek(addWeeks(weekStart, 1))}
+        />
+      </Row>
+      <Row gap="none">
+        {dates.map((date) => (
+          <Day
+            key={date}
+            date={date}
+            today={today}
+            tasks={tasks.filter((task) => task.dueDate === date)}
+            isSelected={date === selectedDate}
+            onPress={() => onSelectDate(date === selectedDate ? null : date)}
+          />
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: 0, paddingBottom: spacing.sm, paddingHorizontal: spacing.sm },
+  day: {
+    flex: 1,
+    minWidth: 0,
+    alignItems: 'center',
+    paddingVertical: spacing.xs,
+    borderRadius: radii.button,
+    borderWidth: 2,
+  },
+  dot: { width: 6, height: 6, marginVertical: spacing.xxs, borderRadius: radii.pill },
+});

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { shallowEqual, useSelector, useStore } from 'react-redux';
+import { createTaskLink } from '../../domain/taskLinks';
+import { listTasksThrough } from '../../domain/tasks';
+import { TASK_TYPE_STYLES } from '../config/tasks';
+import { selectTask, selectTaskDraftId } from '../store/slices/tasksSlice';
+import { useRecords } from './useRecords';
+import { useSiteDate } from './useSites';
+
+const compareTasks = (left, right) =>
+  left.dueDate.localeCompare(right.dueDate) || left.title.localeCompare(right.title);
+
+/** Returns a site's tasks of one week, and those left pending in earlier weeks, by due date. */
+export function useWeekTasks(siteId, weekStart) {
+  const storedTasks = useRecords('safetyTask');
+  const recurrences = useRecords('taskRecurrence');
+  return useMemo(() => {
+    const isAtSite = (record) => record.siteId === siteId;
+    const tasks = listTasksThrough(
+      storedTasks.filter(isAtSite),
+      recurrences.filter(isAtSite),
+      weekStart,
+    );
+    const isMissed = (task) => task.weekStart < weekStart && task.status === 'pending';
+    return {
+      tasks: tasks.filter((task) => task.weekStart === weekStart).sort(compareTasks),
+      missedTasks: tasks.filter(isMissed).sort(compareTasks),
+    };
+  }, [recurrences, siteId, storedTasks, weekStart]);
+}
+
+/** Returns the task for a route's parameters; see `selectTask`. */
+export const useTask = (link) => useSelector((state) => selectTask(state, link), shallowEqual);
+
+/** Returns a function that opens the form that completes a task, or its unfinished draft. */
+export function useStartTask(siteId) {
+  const navigation = useNavigation();
+  const store = useStore();
+  const today = useSiteDate(siteId);
+  return (task) => {
+    const { route, getInitialValues } = TASK_TYPE_STYLES[task.type];
+    const id = selectTaskDraftId(store.getState(), task);
+    const initialValues = { ...getInitialValues(task, today), taskLink: createTaskLink(task) };
+    navigation.navigate(route, id ? { id } : { initialValues });
+  };
+}
+
+/** Like `useStartTask`, but a task that is done, or has no equipment yet, opens its details. */
+export function useOpenTask(siteId) {
+  const navigation = useNavigation();
+  const startTask = useStartTask(siteId);
+  return (task) => {
+    const needsEquipment = task.type === 'inspection' && task.equipmentId === null;
+    if (task.status === 'done' || needsEquipment) {
+      navigation.navigate('TaskDetail', createTaskLink(task));
+    } else {
+      startTask(task);
+    }
+  };
+}

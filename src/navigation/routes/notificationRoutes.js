@@ -1,0 +1,9 @@
+import { ControlActionScreen } from '../../screens/controlActions/ControlActionScreen';
+import { InboxScreen } from '../../screens/notifications/InboxScreen';
+import { NotificationTargetScreen } from '../../screens/notifications/NotificationTargetScreen';
+
+export const notificationRoutes = {
+  Inbox: InboxScreen,
+  NotificationTarget: NotificationTargetScreen,
+  ControlActionDetail: ControlActionScreen,
+};

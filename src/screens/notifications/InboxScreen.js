@@ -1,0 +1,68 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { EmptyState, IconButton, ListScreen } from '../../components/common';
+import { NotificationRow } from '../../components/notifications/NotificationRow';
+import { PushPermissionBanner } from '../../components/notifications/PushPrompts';
+import { showErrorToast } from '../../hooks/useForm';
+import { useHasPermission } from '../../hooks/useMember';
+import { useIsLoadingRecords } from '../../hooks/useRecords';
+import { useSiteDate, useSiteTimeZone } from '../../hooks/useSites';
+import { useSyncNow } from '../../hooks/useSync';
+import {
+  markAllNotificationsRead,
+  selectNotifications,
+  selectUnreadNotifications,
+} from '../../store/slices/notificationsSlice';
+import { formatRelativeTime } from '../../utils/siteTime';
+
+const createSection = (sectionTitle, items) =>
+  items.length > 0 ? [{ sectionTitle }, ...items] : [];
+
+export function InboxScreen() {
+  const dispatch = useDispatch();
+  const unreadNotifications = useSelector(selectUnreadNotifications);
+  const readNotifications = useSelector(selectNotifications).filter(({ read }) => read);
+  const isSupervisor = useHasPermission('investigateIncidents');
+  const timeZone = useSiteTimeZone();
+  const today = useSiteDate();
+  const isLoading = useIsLoadingRecords();
+  const syncNow = useSyncNow();
+
+  return (
+    <ListScreen
+      title="Notifications"
+      right={
+        unreadNotifications.length > 0 && (
+          <IconButton
+            icon="checkmark-done"
+            label="Mark all as read"
+            onPress={() => dispatch(markAllNotificationsRead()).catch(showErrorToast)}
+          />
+        )
+      }
+      header={<PushPermissionBanner />}
+      items={[
+        ...createSection('Unread', unreadNotifications),
+        ...createSection('Read', readNotifications),
+      ]}
+      renderItem={(notification) => (
+        <NotificationRow
+          notification={notification}
+          timeText={formatRelativeTime(notification.createdAt, timeZone, today)}
+        />
+      )}
+      isLoading={isLoading}
+      onRefresh={syncNow}
+      empty={
+        <EmptyState
+          icon="notifications-outline"
+          title="No notifications yet"
+          message={
+            isSupervisor
+              ? 'Incidents, failed inspections and work assigned to you show up here.'
+              : 'Tasks, hazards and actions assigned to you show up here.'
+          }
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,155 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createTeam } from '../support/createTeam';
+import { renderApp } from '../support/renderApp';
+import { fill, openTab, press, select } from '../support/userActions';
+import { DAY_MS, findTaskRow, planTask, renderTasks } from './support';
+
+async function addRepeatingTask(weekdayName) {
+  await openTab('Tasks');
+  await press('Add task');
+  fill('Title', 'Loading dock walk');
+  await press('Observation', 'radio');
+  await select('Assignee', 'Lee Chen');
+  await press(weekdayName, 'radio');
+  fireEvent(screen.getByLabelText('Repeat weekly'), 'valueChange', true);
+  await press('Save task');
+}
+
+async function editTask() {
+  await press('Edit tasks');
+  await press('Edit First aid kits');
+}
+
+test('acceptance check 10: a repeating Wednesday task appears next week and is overdue on Thursday', async () => {
+  const app = await renderApp({ role: 'supervisor' });
+  await addRepeatingTask('Wednesday');
+  expect(await findTaskRow(/Loading dock walk.*Pending/)).toBeOnTheScreen();
+
+  await press('Next week');
+  expect(screen.getByText('Jan 18 – 24')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Wednesday' })).toBeOnTheScreen();
+  expect(await findTaskRow(/Loading dock walk.*Pending/)).toBeOnTheScreen();
+
+  await press('This week');
+  await app.advanceTime(DAY_MS);
+  expect(await findTaskRow(/Loading dock walk.*Overdue/)).toBeOnTheScreen();
+});
+
+test('acceptance check 12: a worker sees no Add task button', async () => {
+  await renderTasks('worker');
+
+  expect(await findTaskRow(/First aid kits/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add task' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Edit tasks' })).toBeNull();
+});
+
+test('a repeating task planned offline after its weekday starts next week', async () => {
+  const app = await renderApp({ role: 'supervisor' });
+  await app.goOffline();
+
+  await addRepeatingTask('Monday');
+
+  expect(await screen.findByText('Jan 18 – 24')).toBeOnTheScreen();
+  expect(await findTaskRow(/Loading dock walk.*Pending/)).toBeOnTheScreen();
+});
+
+test('the form starts from initialValues and asks for the items of a checklist', async () => {
+  const app = await renderApp({ role: 'supervisor' });
+  await app.navigate('TaskForm', { initialValues: { title: 'Ladder sweep', type: 'checklist' } });
+
+  await press('Save task');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Ladder sweep');
+  expect(screen.getByText('Add at least one item')).toBeOnTheScreen();
+});
+
+test('an edit for every week changes this task and the following ones', async () => {
+  const app = await renderTasks('supervisor', { repeatWeekly: true });
+  await editTask();
+
+  await press('Friday', 'radio');
+  await press('Save changes');
+  await app.waitUntilIdle();
+
+  expect(app.team.getRecord('safetyTask', app.task.id).dueDate).toBe('2027-01-15');
+  expect(app.team.getRecord('taskRecurrence', app.task.recurrenceId).weekday).toBe(5);
+});
+
+test('an edit of one upcoming week leaves the recurrence as it is', async () => {
+  const app = await renderTasks('supervisor', { repeatWeekly: true });
+  await press('Next week');
+  await editTask();
+
+  await press('Friday', 'radio');
+  await press('This week only', 'radio');
+  await press('Save changes');
+  await app.waitUntilIdle();
+
+  const dueDates = app.team.getRecords('safetyTask').map((task) => task.dueDate);
+  expect(dueDates.sort()).toEqual(['2027-01-13', '2027-01-22']);
+  expect(app.team.getRecord('taskRecurrence', app.task.recurrenceId).weekday).toBe(3);
+});
+
+test('a task that stops repeating is gone from next week', async () => {
+  await renderTasks('supervisor', { repeatWeekly: true });
+  await editTask();
+
+  await press('Stop repeating');
+  await press('Stop');
+  await press('Next week');
+
+  expect(await screen.findByText('No tasks this week — plan the first one')).toBeOnTheScreen();
+});
+
+test('a removed task leaves the week', async () => {
+  await renderTasks('supervisor');
+  await editTask();
+
+  await press('Remove task');
+  await press('Remove');
+
+  expect(await screen.findByText('No tasks this week — plan the first one')).toBeOnTheScreen();
+});
+
+test("Mine hides other people's tasks", async () => {
+  await renderTasks('supervisor');
+
+  await press('Mine', 'radio');
+
+  expect(screen.getByText('Nothing is assigned to you this week')).toBeOnTheScreen();
+});
+
+test('a missed task stays visible after Sunday, offline too', async () => {
+  const app = await renderTasks('worker');
+  await app.goOffline();
+
+  await app.advanceTime(5 * DAY_MS);
+
+  expect(screen.getByRole('heading', { name: 'Missed earlier' })).toBeOnTheScreen();
+  expect(await findTaskRow(/First aid kits.*Wed, Jan 13.*Overdue/)).toBeOnTheScreen();
+});
+
+test.each(['Pacific/Honolulu', 'America/Chicago', 'Pacific/Auckland'])(
+  "a phone in %s shows the site's due date and status",
+  async (timeZone) => {
+    const team = createTeam();
+    const task = await planTask(team, { weekStart: '2027-03-15', weekday: 1 });
+    team.clock.set('2027-03-15T23:30:00-05:00');
+    const clock = { ...team.clock, getTimeZone: () => timeZone };
+    const app = await renderApp({ team, role: 'worker', services: { clock } });
+
+    await app.navigate('TaskDetail', { id: task.id });
+
+    expect(screen.getByText('Monday, Mar 15')).toBeOnTheScreen();
+    expect(screen.getByText('Pending')).toBeOnTheScreen();
+  },
+);
+
+test("Home lists the week's open tasks", async () => {
+  const team = createTeam();
+  await planTask(team);
+
+  await renderApp({ team, role: 'worker' });
+
+  expect(await findTaskRow(/First aid kits.*Today · You.*Pending/)).toBeOnTheScreen();
+});
