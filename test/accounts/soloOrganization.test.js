@@ -1,0 +1,80 @@
+import { screen } from '@testing-library/react-native';
+import { buildHazard, buildIncident, buildJha, buildObservation } from '../support/builders';
+import { createTeam } from '../support/createTeam';
+import { renderApp } from '../support/renderApp';
+import { fill, openTab, press } from '../support/userActions';
+
+const TEAM_WORDING = /owner|assign|review|supervisor|reported by|^mine|^everyone|^members/i;
+
+const RECORD_BUILDERS = {
+  hazard: buildHazard,
+  incident: buildIncident,
+  jha: buildJha,
+  observation: buildObservation,
+};
+
+// Route name, and the entity of the record that it opens.
+const ROUTES = [
+  ['HazardList'],
+  ['HazardForm'],
+  ['HazardDetail', 'hazard'],
+  ['JhaList'],
+  ['JhaStart'],
+  ['JhaForm'],
+  ['JhaDetail', 'jha'],
+  ['ObservationList'],
+  ['ObservationForm'],
+  ['ObservationDetail', 'observation'],
+  ['IncidentList'],
+  ['IncidentForm'],
+  ['IncidentDetail', 'incident'],
+];
+
+async function renderSoloApp() {
+  const team = createTeam();
+  for (const { id } of [team.supervisor, team.worker]) team.deleteRecord('member', id);
+  for (const [entity, buildRecord] of Object.entries(RECORD_BUILDERS)) {
+    team.addRecord(entity, buildRecord(team.site));
+  }
+  return renderApp({ team, role: 'admin' });
+}
+
+const listTeamWording = () => screen.queryAllByText(TEAM_WORDING).map(({ props }) => props.children);
+
+test.each(['Home', 'Tasks', 'Report', 'Equipment', 'More'])(
+  'the %s tab has no team wording in an organization of one',
+  async (tab) => {
+    await renderSoloApp();
+    await openTab(tab);
+    expect(listTeamWording()).toEqual([]);
+  },
+);
+
+test.each(ROUTES.map(([route, entity]) => ({ route, entity })))(
+  '$route has no team wording in an organization of one',
+  async ({ route, entity }) => {
+    const app = await renderSoloApp();
+    await app.navigate(route, entity && { id: app.team.getRecords(entity)[0].id });
+    expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
+    expect(listTeamWording()).toEqual([]);
+  },
+);
+
+test('an organization of one can invite its first colleague', async () => {
+  const app = await renderSoloApp();
+  await openTab('More');
+  await press('Invite a colleague');
+  await press('Invite someone');
+  fill('E-mail', 'noor@example.com');
+  await press('Send invite');
+  await app.waitUntilIdle();
+  expect(app.team.getRecords('invite')).toMatchObject([{ email: 'noor@example.com' }]);
+});
+
+test('assignment appears once a colleague has joined', async () => {
+  const app = await renderSoloApp();
+  await app.navigate('HazardForm');
+  app.team.addMember('Noor Aziz', 'worker');
+  await app.sync();
+  expect(listTeamWording()).toEqual(['Owner']);
+});
