@@ -2,13 +2,24 @@ import { ENTITIES } from '../../domain/entities';
 import { getEntityDisplay } from '../config/entities';
 import { describeValues } from './describeValues';
 
+// The draft kinds that are not named after their entity.
+const ENTITY_BY_DRAFT_KIND = {
+  incidentFindings: 'incident',
+  newControlAction: 'controlAction',
+  newInvestigationNote: 'investigationNote',
+};
+
 /** Returns `{ id, entity, values }` for each record or draft that exists only on this phone. */
 export function listUnsentRecords({ items, drafts }) {
   const writes = [
     ...items
       .filter(({ op }) => op === 'upsert')
       .map(({ recordId, entity, payload }) => ({ id: recordId, entity, values: payload })),
-    ...drafts.map(({ id, kind, values }) => ({ id, entity: kind, values })),
+    ...drafts.map(({ id, kind, values }) => ({
+      id,
+      entity: ENTITY_BY_DRAFT_KIND[kind] ?? kind,
+      values,
+    })),
   ];
   const recordsByKey = new Map();
   for (const write of writes) {

@@ -7,10 +7,10 @@ import { fill, openTab, press } from '../support/userActions';
 const TEAM_WORDING = /owner|assign|review|supervisor|reported by|^mine|^everyone|^members/i;
 
 const RECORD_BUILDERS = {
-  hazard: buildHazard,
-  incident: buildIncident,
-  jha: buildJha,
-  observation: buildObservation,
+  hazard: ({ site, admin }) => buildHazard(site, { ownerId: admin.id }),
+  incident: ({ site }) => buildIncident(site),
+  jha: ({ site }) => buildJha(site),
+  observation: ({ site }) => buildObservation(site),
 };
 
 // Route name, and the entity of the record that it opens.
@@ -34,12 +34,13 @@ async function renderSoloApp() {
   const team = createTeam();
   for (const { id } of [team.supervisor, team.worker]) team.deleteRecord('member', id);
   for (const [entity, buildRecord] of Object.entries(RECORD_BUILDERS)) {
-    team.addRecord(entity, buildRecord(team.site));
+    team.addRecord(entity, buildRecord(team));
   }
   return renderApp({ team, role: 'admin' });
 }
 
-const listTeamWording = () => screen.queryAllByText(TEAM_WORDING).map(({ props }) => props.children);
+const listTeamWording = () =>
+  screen.queryAllByText(TEAM_WORDING).map(({ props }) => props.children);
 
 test.each(['Home', 'Tasks', 'Report', 'Equipment', 'More'])(
   'the %s tab has no team wording in an organization of one',
@@ -59,6 +60,13 @@ test.each(ROUTES.map(([route, entity]) => ({ route, entity })))(
     expect(listTeamWording()).toEqual([]);
   },
 );
+
+test('the hazard list names no owner in an organization of one', async () => {
+  const app = await renderSoloApp();
+  await app.navigate('HazardList');
+  expect(screen.getByText('Loose handrail')).toBeOnTheScreen();
+  expect(screen.queryByText(/Maria Santos/)).toBeNull();
+});
 
 test('an organization of one can invite its first colleague', async () => {
   const app = await renderSoloApp();

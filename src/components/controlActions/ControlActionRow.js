@@ -1,6 +1,6 @@
 import { useDispatch } from 'react-redux';
 import { useForm } from '../../hooks/useForm';
-import { useGetMemberName } from '../../hooks/useMembers';
+import { useGetMemberName, useIsSoloOrganization } from '../../hooks/useMembers';
 import { useSiteDate, useSiteTimeZone } from '../../hooks/useSites';
 import { updateRecord } from '../../store/slices/recordsSlice';
 import { formatDueDate } from '../../utils/formatDueDate';
@@ -12,12 +12,19 @@ export function ControlActionRow({ action, siteId, canComplete, onEdit }) {
   const dispatch = useDispatch();
   const form = useForm();
   const getMemberName = useGetMemberName();
+  const isSolo = useIsSoloOrganization();
   const timeZone = useSiteTimeZone(siteId);
   const today = useSiteDate(siteId);
   const { done, doneAt, doneBy, assigneeId, dueDate } = action;
   const details = done
-    ? [`Done by ${getMemberName(doneBy)}`, formatRelativeTime(doneAt, timeZone, today)]
-    : [assigneeId && getMemberName(assigneeId), dueDate && formatDueDate(dueDate, today)];
+    ? [
+        isSolo ? 'Done' : `Done by ${getMemberName(doneBy)}`,
+        formatRelativeTime(doneAt, timeZone, today),
+      ]
+    : [
+        !isSolo && assigneeId && getMemberName(assigneeId),
+        dueDate && formatDueDate(dueDate, today),
+      ];
   const isOverdue = !done && dueDate !== null && dueDate < today;
 
   const setDone = (isDone) =>

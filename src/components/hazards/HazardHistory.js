@@ -1,5 +1,5 @@
 import { RATING_SCALES } from '../../config/risk';
-import { useGetMemberName } from '../../hooks/useMembers';
+import { useGetMemberName, useIsSoloOrganization } from '../../hooks/useMembers';
 import { useSiteDate, useSiteTimeZone } from '../../hooks/useSites';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatDate, formatRelativeTime } from '../../utils/siteTime';
@@ -37,9 +37,11 @@ const DESCRIBERS = {
 
 export function HazardHistory({ hazard }) {
   const getMemberName = useGetMemberName();
+  const isSolo = useIsSoloOrganization();
   const timeZone = useSiteTimeZone(hazard.siteId);
   const today = useSiteDate(hazard.siteId);
-  const items = hazard.history.map((entry, index) => ({
+  const entries = hazard.history.filter(({ field }) => !isSolo || field !== 'ownerId');
+  const items = entries.map((entry, index) => ({
     id: String(index),
     subtitle: joinDetails(getMemberName(entry.by), formatRelativeTime(entry.at, timeZone, today)),
     ...DESCRIBERS[entry.field](entry, getMemberName),

@@ -1,5 +1,6 @@
 import { getRiskBand } from '../../../domain/risk';
 import { HAZARD_STATUS_STYLES } from '../../config/hazards';
+import { useIsSoloOrganization } from '../../hooks/useMembers';
 import { useRecord } from '../../hooks/useRecords';
 import { useSiteDate } from '../../hooks/useSites';
 import { formatDueDate } from '../../utils/formatDueDate';
@@ -11,6 +12,8 @@ import { SyncStateBadge } from '../sync/SyncStateBadge';
 export function HazardRow({ hazard, isSiteShown, onPress }) {
   const site = useRecord('site', hazard.siteId);
   const owner = useRecord('member', hazard.ownerId);
+  const isSolo = useIsSoloOrganization();
+  const ownerName = !isSolo && (owner?.displayName ?? 'No owner');
   const today = useSiteDate(hazard.siteId);
   const isOpen = hazard.status === 'open';
   const isOverdue = isOpen && hazard.dueDate !== null && hazard.dueDate < today;
@@ -21,7 +24,7 @@ export function HazardRow({ hazard, isSiteShown, onPress }) {
     <StripeRow
       tone={isOpen ? getRiskBand(hazard.riskScore) : 'neutral'}
       title={hazard.title}
-      subtitle={joinDetails(progress, owner?.displayName ?? 'No owner', isSiteShown && site?.name)}
+      subtitle={joinDetails(progress, ownerName, isSiteShown && site?.name)}
       subtitleTone={isOverdue ? 'danger' : undefined}
       right={
         <Stack gap="xs" align="flex-end">

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { getEntityDisplay } from '../../config/entities';
 import { getErrorMessage } from '../../config/messages';
+import { useIsSoloOrganization } from '../../hooks/useMembers';
 import { useSiteDate, useSiteTimeZone } from '../../hooks/useSites';
 import { formatRelativeTime } from '../../utils/siteTime';
 import { ListGroup, ListRow } from '../common';
@@ -15,6 +16,7 @@ function describeChange({ op, baseValues, pendingPhotoKeys }) {
 
 export function PendingItemRow({ entry: item }) {
   const navigation = useNavigation();
+  const isSolo = useIsSoloOrganization();
   const title = useEntryTitle(item);
   const time = formatRelativeTime(item.performedAt, useSiteTimeZone(), useSiteDate());
   const { icon, tone, detailRoute, pendingHint } = getEntityDisplay(item.entity);
@@ -22,7 +24,7 @@ export function PendingItemRow({ entry: item }) {
 
   function getSubtitle() {
     if (item.lastError) return `Trying again. ${getErrorMessage(item.lastError)}`;
-    return (!item.baseValues && pendingHint) || `${describeChange(item)} · ${time}`;
+    return (!isSolo && !item.baseValues && pendingHint) || `${describeChange(item)} · ${time}`;
   }
 
   return (
