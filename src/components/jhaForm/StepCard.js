@@ -49,6 +49,7 @@ export const StepCard = memo(function StepCard({
   error,
   assessment,
   actions,
+  onHeightChange,
 }) {
   const number = index + 1;
   const isBlank = step.description.trim() === '';
@@ -56,58 +57,60 @@ export const StepCard = memo(function StepCard({
   if (isDescribing && !isExpanded && !isBlank) setIsDescribing(false);
 
   return (
-    <Card style={styles.card}>
-      <Row gap="none" style={styles.header}>
-        {isExpanded && isDescribing ? (
-          <Row flex gap="md" style={styles.editor}>
-            <Avatar label={number} size={28} isFilled />
-            <View style={styles.field}>
-              <TextField
-                isLabelHidden
-                autoFocus
-                label={`Step ${number}`}
-                placeholder="What is done in this step?"
-                maxLength={LIMITS.sentenceLength}
-                value={step.description}
-                error={isBlank ? error : undefined}
-                onChange={(description) => actions.describeStep(step.id, description)}
-                onSubmitEditing={() => setIsDescribing(isBlank)}
-              />
+    <View onLayout={(event) => onHeightChange(step.id, event.nativeEvent.layout.height)}>
+      <Card style={styles.card}>
+        <Row gap="none" style={styles.header}>
+          {isExpanded && isDescribing ? (
+            <Row flex gap="md" style={styles.editor}>
+              <Avatar label={number} size={28} isFilled />
+              <View style={styles.field}>
+                <TextField
+                  isLabelHidden
+                  autoFocus
+                  label={`Step ${number}`}
+                  placeholder="What is done in this step?"
+                  maxLength={LIMITS.sentenceLength}
+                  value={step.description}
+                  error={isBlank ? error : undefined}
+                  onChange={(description) => actions.describeStep(step.id, description)}
+                  onSubmitEditing={() => setIsDescribing(isBlank)}
+                />
+              </View>
+            </Row>
+          ) : (
+            <StepHeading
+              step={step}
+              number={number}
+              isExpanded={isExpanded}
+              error={error}
+              onPress={() => actions.toggleStep(step.id)}
+            />
+          )}
+          <Sortable.Handle>
+            <View testID={`step-handle-${number}`} style={styles.handle}>
+              <Icon name="reorder-three" size={26} />
             </View>
-          </Row>
-        ) : (
-          <StepHeading
-            step={step}
-            number={number}
-            isExpanded={isExpanded}
-            error={error}
-            onPress={() => actions.toggleStep(step.id)}
-          />
+          </Sortable.Handle>
+        </Row>
+        {isExpanded && (
+          <>
+            <StepHazards
+              step={step}
+              showsProblems={Boolean(error)}
+              assessment={assessment}
+              actions={actions}
+            />
+            <StepToolbar
+              step={step}
+              index={index}
+              isLast={isLast}
+              actions={actions}
+              onDescribe={() => setIsDescribing(!isDescribing || isBlank)}
+            />
+          </>
         )}
-        <Sortable.Handle>
-          <View testID={`step-handle-${number}`} style={styles.handle}>
-            <Icon name="reorder-three" size={26} />
-          </View>
-        </Sortable.Handle>
-      </Row>
-      {isExpanded && (
-        <>
-          <StepHazards
-            step={step}
-            showsProblems={Boolean(error)}
-            assessment={assessment}
-            actions={actions}
-          />
-          <StepToolbar
-            step={step}
-            index={index}
-            isLast={isLast}
-            actions={actions}
-            onDescribe={() => setIsDescribing(!isDescribing || isBlank)}
-          />
-        </>
-      )}
-    </Card>
+      </Card>
+    </View>
   );
 });
 

@@ -1,5 +1,4 @@
 import { createContext, useContext, useMemo } from 'react';
-import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme';
@@ -17,17 +16,16 @@ function StepListItem({ stepId }) {
   const index = steps.findIndex(({ id }) => id === stepId);
   if (index === -1) return null;
   return (
-    <View onLayout={(event) => setHeight(stepId, event.nativeEvent.layout.height)}>
-      <StepCard
-        step={steps[index]}
-        index={index}
-        isLast={index === steps.length - 1}
-        isExpanded={disclosure.expandedIds.includes(stepId)}
-        error={findProblemMessage(problems, `steps.${index}`)}
-        assessment={assessment}
-        actions={actions}
-      />
-    </View>
+    <StepCard
+      step={steps[index]}
+      index={index}
+      isLast={index === steps.length - 1}
+      isExpanded={disclosure.expandedIds.includes(stepId)}
+      error={findProblemMessage(problems, `steps.${index}`)}
+      assessment={assessment}
+      actions={actions}
+      onHeightChange={setHeight}
+    />
   );
 }
 

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme';
 
@@ -24,5 +24,5 @@ export function useScrollToStep(scrollRef, steps, target) {
     return () => timers.clearTimeout(timer);
   }, [target, timers]);
 
-  return (stepId, height) => heightsRef.current.set(stepId, height);
+  return useCallback((stepId, height) => heightsRef.current.set(stepId, height), []);
 }
