@@ -1,13 +1,14 @@
 import { useRef, useState } from 'react';
-import { shallowEqual, useDispatch, useSelector, useStore } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 import { deleteDraft, saveDraft, selectDraft, selectDrafts } from '../store/slices/draftsSlice';
+import { useFocusedSelector } from './useFocusedSelector';
 import { useFormValues } from './useFormValues';
 import { useServices } from './useServices';
 
 const SAVE_LABELS = { unsaved: '', saved: 'Saved', failed: 'Not saved' };
 
 /** Returns every draft, `{ kind, id, values, updatedAt }`, the most recently changed first. */
-export const useDrafts = () => useSelector(selectDrafts, shallowEqual);
+export const useDrafts = () => useFocusedSelector(selectDrafts);
 
 /**
  * Holds a form's values and stores them on the phone at each change. The arguments are read once.

@@ -1,9 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { repeatCrew } from '../../domain/jhaCrew';
 import { JHA_STARTERS } from '../../domain/jhaStarters';
 import { selectJhaDrafts, selectSubmittedJhas } from '../store/jhaSelectors';
+import { useFocusedSelector } from './useFocusedSelector';
 import { useHasPermission, useOrganization } from './useMember';
 import { useIsSoloOrganization } from './useMembers';
 import { useRecords, useRecordsById } from './useRecords';
@@ -11,11 +11,7 @@ import { useSites } from './useSites';
 
 export const useSubmittedJhas = () => useSelector(selectSubmittedJhas);
 
-/** A screen behind the form keeps its last list, so that typing does not render it again. */
-export function useJhaDrafts() {
-  const isFocused = useIsFocused();
-  return useSelector(selectJhaDrafts, (previous, next) => !isFocused || previous === next);
-}
+export const useJhaDrafts = () => useFocusedSelector(selectJhaDrafts);
 
 export function useCanReviewJhas() {
   const isSolo = useIsSoloOrganization();

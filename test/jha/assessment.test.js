@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { createTimeoutError } from '../../dev/fakeServer/createHttpAdapter';
 import { createStepHazard } from '../../domain/jhaSteps';
+import { createApiClient } from '../../src/services/apiClient';
+import { postAssessment } from '../../src/services/assessmentApi';
 import { fill, press } from '../support/userActions';
 import { buildCrew, getDraftValues, openForm } from './support';
 
@@ -71,6 +73,14 @@ test('disables the assessment offline with "Needs connection"', async () => {
 
   expect(screen.getByRole('button', { name: 'Run AI assessment' })).toBeDisabled();
   expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+});
+
+test('waits 15 seconds for an assessment', async () => {
+  const httpAdapter = jest.fn(async (config) => ({ config, status: 200, data: {} }));
+
+  await postAssessment(createApiClient({ httpAdapter }), { hazards: [] });
+
+  expect(httpAdapter.mock.calls[0][0].timeout).toBe(15_000);
 });
 
 test('says that the assessment is unavailable after a timeout', async () => {

@@ -66,6 +66,17 @@ test('syncs a draft on leaving the form', async () => {
   ]);
 });
 
+test('lists a draft on the screen that the form returns to', async () => {
+  const app = await renderApp();
+  await openTab('Report');
+  await app.navigate('JhaForm');
+  fill('Job title', 'Gutter repair');
+
+  await press('Back');
+
+  expect(await screen.findByText('JHA · 0 steps · 0 of 0 signed')).toBeOnTheScreen();
+});
+
 test('leaves no draft behind a form that was only looked at', async () => {
   const app = await openForm('Steps', { steps: STEPS });
 

@@ -7,7 +7,8 @@ import { useCanReviewJhas, useJhaDrafts, useSubmittedJhas } from '../../hooks/us
 import { useMember } from '../../hooks/useMember';
 import { useIsSoloOrganization } from '../../hooks/useMembers';
 import { useIsLoadingRecords } from '../../hooks/useRecords';
-import { useSiteDate, useSites } from '../../hooks/useSites';
+import { useSiteFilter } from '../../hooks/useSiteFilter';
+import { useSiteDate } from '../../hooks/useSites';
 import { useSyncNow } from '../../hooks/useSync';
 
 const isDraft = (jha) => jha.status === 'draft';
@@ -42,7 +43,6 @@ export function JhaListScreen({ navigation, route }) {
   const drafts = useJhaDrafts();
   const submittedJhas = useSubmittedJhas();
   const member = useMember();
-  const sites = useSites();
   const today = useSiteDate();
   const isSolo = useIsSoloOrganization();
   const canReview = useCanReviewJhas();
@@ -50,7 +50,7 @@ export function JhaListScreen({ navigation, route }) {
   const syncNow = useSyncNow();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState(route.params?.filter ?? 'all');
-  const [siteId, setSiteId] = useState(route.params?.siteId ?? null);
+  const { siteId, isSiteShown, siteFilters } = useSiteFilter(route.params?.siteId);
   const [dayCount, setDayCount] = useState(null);
 
   const firstDate = dayCount && addDays(today, 1 - dayCount);
@@ -63,15 +63,10 @@ export function JhaListScreen({ navigation, route }) {
   const filterOptions = ['all', canReview && 'toReview', !isSolo && 'mine', 'drafts']
     .filter(Boolean)
     .map((key) => ({ value: key, label: `${FILTERS[key].label} ${listJhas(key).length}` }));
-  const hasSeveralSites = sites.length > 1;
-  const siteOptions = [
-    { value: null, label: 'All sites' },
-    ...sites.map((site) => ({ value: site.id, label: site.name })),
-  ];
   const filters = [
     { label: 'Date', options: PERIOD_OPTIONS, value: dayCount, onChange: setDayCount },
-    hasSeveralSites && { label: 'Site', options: siteOptions, value: siteId, onChange: setSiteId },
-  ].filter(Boolean);
+    ...siteFilters,
+  ];
 
   const startJha = () =>
     navigation.navigate('JhaStart', { initialValues: siteId ? { siteId } : {} });
@@ -88,7 +83,7 @@ export function JhaListScreen({ navigation, route }) {
       renderItem={(jha) => (
         <JhaRow
           jha={jha}
-          isSiteShown={hasSeveralSites && !siteId}
+          isSiteShown={isSiteShown}
           onPress={() =>
             navigation.navigate(isDraft(jha) ? 'JhaForm' : 'JhaDetail', { id: jha.id })
           }
