@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { buildHazard, buildIncident, buildJha, buildObservation } from '../support/builders';
+import {
+  buildEquipment,
+  buildHazard,
+  buildIncident,
+  buildJha,
+  buildObservation,
+} from '../support/builders';
 import { createTeam } from '../support/createTeam';
 import { renderApp } from '../support/renderApp';
 import { fill, openTab, press } from '../support/userActions';
@@ -7,10 +13,19 @@ import { fill, openTab, press } from '../support/userActions';
 const TEAM_WORDING = /owner|assign|review|supervisor|reported by|^mine|^everyone|^members/i;
 
 const RECORD_BUILDERS = {
+  equipment: ({ site }) => buildEquipment(site),
   hazard: ({ site, admin }) => buildHazard(site, { ownerId: admin.id }),
   incident: ({ site }) => buildIncident(site),
   jha: ({ site }) => buildJha(site),
   observation: ({ site }) => buildObservation(site),
+  safetyTask: ({ site, admin }) => ({
+    siteId: site.id,
+    title: 'Walk the yard',
+    type: 'observation',
+    assigneeId: admin.id,
+    weekday: 5,
+    weekStart: '2027-01-11',
+  }),
 };
 
 // Route name, and the entity of the record that it opens.
@@ -28,6 +43,10 @@ const ROUTES = [
   ['IncidentList'],
   ['IncidentForm'],
   ['IncidentDetail', 'incident'],
+  ['TaskForm'],
+  ['TaskDetail', 'safetyTask'],
+  ['EquipmentForm'],
+  ['EquipmentDetail', 'equipment'],
 ];
 
 async function renderSoloApp() {
