@@ -17,6 +17,7 @@ const FIXED_METHODS = {
     hazards: hazards.map(({ id }) => ({ id, ...FIXED_RATING })),
     missingHazards: [],
   }),
+  predictIncident: () => ({ probability: 0.05, factors: [{ name: 'Fixed answer', weight: 0.25 }] }),
 };
 
 const replaceEveryMethod = (method) =>

@@ -390,7 +390,10 @@ CREATE TABLE "risk_snapshots" (
 	"computed_at" timestamp(3) with time zone NOT NULL,
 	"score" smallint NOT NULL,
 	"score_inputs" jsonb NOT NULL,
+	"headcount" integer,
+	"predicted_at" timestamp(3) with time zone,
 	"probability" double precision,
+	"typical_probability" double precision,
 	"factors" jsonb NOT NULL,
 	CONSTRAINT "risk_snapshots_org_id_id_pk" PRIMARY KEY("org_id","id")
 );

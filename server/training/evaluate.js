@@ -1,5 +1,6 @@
 import { evaluateEventCoder } from './assessment/evaluateEventCoder.js';
 import { evaluateTypedHazards } from './assessment/evaluateTypedHazards.js';
+import { evaluateProbability } from './probability/evaluateProbability.js';
 import { runSteps } from './runSteps.js';
 
-await runSteps([evaluateTypedHazards, evaluateEventCoder]);
+await runSteps([evaluateTypedHazards, evaluateEventCoder, evaluateProbability]);

@@ -1,4 +1,5 @@
 import { trainAssessment } from './assessment/trainAssessment.js';
+import { trainProbability } from './probability/trainProbability.js';
 import { runSteps } from './runSteps.js';
 
-await runSteps([trainAssessment]);
+await runSteps([trainAssessment, trainProbability]);

@@ -5,6 +5,7 @@ import { savePhoto } from '../../src/modules/media/mediaService.js';
 import { refreshScores } from '../../src/modules/scores/scoreService.js';
 import { pushItems } from '../../src/modules/sync/pushService.js';
 import { generateWeeklyTasks } from '../../src/modules/tasks/taskService.js';
+import { createRiskModel } from '../../src/risk-model/index.js';
 import { addDemoEquipment } from './equipment.js';
 import { addDemoHazards } from './hazards.js';
 import { addDemoIncidents } from './incidents.js';
@@ -55,6 +56,8 @@ export async function seedDemoData(realServices) {
   const services = {
     ...realServices,
     clock: { now: () => simulatedNow },
+    // The history comes from the trained model even when AI_STUB_MODE selects a fake.
+    riskModel: createRiskModel(),
     // Past events send no mail and no push.
     jobQueue: { enqueue: async () => {} },
   };

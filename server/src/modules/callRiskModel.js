@@ -5,11 +5,11 @@ export const MODEL_TIMEOUT_MS = 15_000;
 
 const ajv = new Ajv();
 
-async function runWithTimeout(operation) {
+async function runWithTimeout(operation, timeoutMs) {
   let timer;
   const timeout = new Promise((_resolve, reject) => {
-    const message = `The risk model gave no answer within ${MODEL_TIMEOUT_MS} ms`;
-    timer = setTimeout(() => reject(new ApiError('model_timeout', message)), MODEL_TIMEOUT_MS);
+    const message = `The risk model gave no answer within ${timeoutMs} ms`;
+    timer = setTimeout(() => reject(new ApiError('model_timeout', message)), timeoutMs);
   });
   try {
     return await Promise.race([timeout, operation()]);
@@ -25,8 +25,8 @@ async function runWithTimeout(operation) {
  * @param {() => object | Promise<object>} operation
  * @param {object} outputSchema A constant, since Ajv caches what it compiles by identity.
  */
-export async function callRiskModel(operation, outputSchema) {
-  const output = await runWithTimeout(operation);
+export async function callRiskModel(operation, outputSchema, timeoutMs = MODEL_TIMEOUT_MS) {
+  const output = await runWithTimeout(operation, timeoutMs);
   if (!ajv.validate(outputSchema, output)) {
     const problems = ajv.errorsText(ajv.errors, { dataVar: 'output' });
     throw new ApiError('model_invalid_output', `The risk model's answer is invalid: ${problems}`);

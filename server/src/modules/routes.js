@@ -9,6 +9,7 @@ import { mediaRoutes } from './media/mediaRoutes.js';
 import { deviceRoutes } from './notifications/deviceRoutes.js';
 import { organizationRoutes } from './organizations/organizationRoutes.js';
 import { passkeyRoutes } from './passkeys/passkeyRoutes.js';
+import { predictionRoutes } from './prediction/predictionRoutes.js';
 import { syncRoutes } from './sync/syncRoutes.js';
 
 export const ROUTES = [
@@ -32,6 +33,7 @@ export const ROUTES = [
 
   // Analysis
   assessmentRoutes,
+  predictionRoutes,
 
   // Files
   importRoutes,

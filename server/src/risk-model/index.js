@@ -1,4 +1,5 @@
 import { createHazardAssessor } from './assessment/createHazardAssessor.js';
+import { createIncidentPredictor } from './probability/createIncidentPredictor.js';
 
 let hazardAssessor;
 
@@ -11,7 +12,8 @@ function getHazardAssessor() {
 /** Returns the trained implementation of the risk model's interface. */
 export function createRiskModel() {
   const { assessHazards } = getHazardAssessor();
-  return { assessHazards };
+  const { predictIncident } = createIncidentPredictor();
+  return { assessHazards, predictIncident };
 }
 
 /** @returns {{key: string, name: string}[]} Up to three hazard types of `text`, best match first. */

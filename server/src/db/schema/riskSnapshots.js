@@ -1,4 +1,12 @@
-import { date, doublePrecision, jsonb, smallint, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  date,
+  doublePrecision,
+  integer,
+  jsonb,
+  smallint,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { defineRecordTable, defineReference, instant } from '../columns.js';
 import { sites } from './organizations.js';
 
@@ -10,7 +18,10 @@ export const riskSnapshots = defineRecordTable(
     computedAt: instant().notNull(),
     score: smallint().notNull(),
     scoreInputs: jsonb().notNull(),
+    headcount: integer(),
+    predictedAt: instant(),
     probability: doublePrecision(),
+    typicalProbability: doublePrecision(),
     factors: jsonb().notNull(),
   },
   (table) => [

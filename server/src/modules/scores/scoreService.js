@@ -1,11 +1,18 @@
+import moment from 'moment-timezone';
 import { addDays } from '../../../../domain/dates.js';
 import { getRiskSnapshotId } from '../../../../domain/entities/riskSnapshot.js';
 import { isEqual } from '../../../../domain/equality.js';
-import { computeSiteScore, getScoreWindowStart } from '../../../../domain/risk.js';
+import { callRiskModel } from '../callRiskModel.js';
+import { predictionSchema } from '../prediction/predictionSchemas.js';
 import { selectActiveSites } from '../sites/siteQueries.js';
 import { getSiteDate, getSiteDayStart } from '../siteTime.js';
 import { runWriteTransaction } from '../sync/WriteTransaction.js';
-import { selectOrganizationsWithExpiredScores, selectScoreInputs } from './scoreQueries.js';
+import { loadSiteRisks } from './loadSiteRisks.js';
+import { selectOrganizationsWithExpiredScores } from './scoreQueries.js';
+
+/** A pull waits for the forecast while holding the organization's write lock. */
+const FORECAST_TIMEOUT_MS = 50;
+const FORECAST_RETRY_MINUTES = 10;
 
 const haveScoresExpired = ({ scoresExpireAt }, now) =>
   scoresExpireAt !== null && scoresExpireAt <= now;
@@ -13,36 +20,49 @@ const haveScoresExpired = ({ scoresExpireAt }, now) =>
 export const areScoresStale = (counter, now) =>
   counter.staleSiteIds.length > 0 || haveScoresExpired(counter, now);
 
-function saveSnapshotIfChanged(transaction, id, values) {
-  const snapshot = transaction.getRecord('riskSnapshot', id);
-  if (snapshot && isEqual(snapshot, { ...snapshot, ...values })) return;
-  transaction.saveRecord('riskSnapshot', id, { ...values, computedAt: transaction.now });
-}
-
-async function saveSnapshots(transaction, sites) {
-  const { database, orgId, now } = transaction;
-  const siteDays = sites.map((site) => {
-    const date = getSiteDate(site, now);
+/** Returns a snapshot's forecast fields, or null if the model fails, which must not fail a sync. */
+async function tryForecast({ riskModel, logger }, modelInput) {
+  try {
+    const { probability, comparison, factors } = await callRiskModel(
+      () => riskModel.predictIncident(modelInput),
+      predictionSchema,
+      FORECAST_TIMEOUT_MS,
+    );
     return {
-      siteId: site.id,
-      date,
-      snapshotId: getRiskSnapshotId(site.id, date),
-      windowStart: getSiteDayStart(site, getScoreWindowStart(date)),
+      probability,
+      typicalProbability: comparison?.typicalProbability ?? null,
+      factors: factors.map(({ name, weight }) => ({ name, weight })),
     };
-  });
-  const inputsBySiteId = await selectScoreInputs(database, orgId, siteDays);
-  await transaction.loadRecords(siteDays.map(({ snapshotId }) => snapshotId));
-  for (const { siteId, date, snapshotId } of siteDays) {
-    const scoreInputs = inputsBySiteId.get(siteId);
-    const score = computeSiteScore(scoreInputs);
-    saveSnapshotIfChanged(transaction, snapshotId, { siteId, date, score, scoreInputs });
+  } catch (err) {
+    logger.error({ err }, 'The risk model gave no forecast for a snapshot');
+    return null;
   }
 }
 
-function getNextSiteMidnight(sites, now) {
-  const midnights = sites.map((site) => getSiteDayStart(site, addDays(getSiteDate(site, now), 1)));
-  return midnights.sort()[0] ?? null;
+function saveSnapshotIfChanged(transaction, values, forecast) {
+  const { now } = transaction;
+  const id = getRiskSnapshotId(values.siteId, values.date);
+  const snapshot = transaction.getRecord('riskSnapshot', id);
+  if (snapshot && isEqual(snapshot, { ...snapshot, ...values, ...forecast })) return;
+  const forecastValues = forecast && { ...forecast, predictedAt: now };
+  transaction.saveRecord('riskSnapshot', id, { ...values, ...forecastValues, computedAt: now });
 }
+
+/** @returns {Promise<boolean>} Whether every site got a forecast. */
+async function saveSnapshots(transaction, sites) {
+  const { services, database, orgId, now } = transaction;
+  const risks = await loadSiteRisks(database, orgId, sites, now);
+  const forecasts = await Promise.all(risks.map((risk) => tryForecast(services, risk.modelInput)));
+  await transaction.loadRecords(
+    risks.map(({ values }) => getRiskSnapshotId(values.siteId, values.date)),
+  );
+  risks.forEach(({ values }, index) =>
+    saveSnapshotIfChanged(transaction, values, forecasts[index]),
+  );
+  return forecasts.every(Boolean);
+}
+
+const getNextMidnight = (site, now) => getSiteDayStart(site, addDays(getSiteDate(site, now), 1));
 
 /** Recomputes today's snapshot of every site whose inputs or date have changed. */
 export function refreshScores(services, orgId) {
@@ -50,12 +70,18 @@ export function refreshScores(services, orgId) {
     const { database, counter, now } = transaction;
     if (!areScoresStale(counter, now)) return;
     const sites = await selectActiveSites(database, orgId);
-    const staleSites = haveScoresExpired(counter, now)
-      ? sites
-      : sites.filter((site) => counter.staleSiteIds.includes(site.id));
-    await saveSnapshots(transaction, staleSites);
+    const haveExpired = haveScoresExpired(counter, now);
+    const staleSites = sites.filter(({ id }) => haveExpired || counter.staleSiteIds.includes(id));
+    const isComplete = await saveSnapshots(transaction, staleSites);
+
+    const expiryTimes = [
+      ...sites.map((site) => getNextMidnight(site, now)),
+      // An earlier retry may still be pending for a site that was not recomputed.
+      !haveExpired && counter.scoresExpireAt,
+      !isComplete && moment.utc(now).add(FORECAST_RETRY_MINUTES, 'minutes').toISOString(),
+    ];
     counter.staleSiteIds = [];
-    counter.scoresExpireAt = getNextSiteMidnight(sites, now);
+    counter.scoresExpireAt = expiryTimes.filter(Boolean).sort()[0] ?? null;
   });
 }
 
