@@ -40,7 +40,9 @@ test('acceptance check 5: an observation with a photo waits offline, then syncs'
   await phone.expectAccessible();
   await phone.press('Save observation');
   await phone.press(/^Observations/);
-  await expect(phone.getByText('Everyone in gloves')).toBeVisible();
+  await phone.press(/^Everyone in gloves/);
+  await expectLoadedPhoto(phone);
+  await phone.goBack();
   await phone.goBack();
   await phone.openTab('More');
   const pendingLabel = phone.getByText(/1 pending/).first();

@@ -82,6 +82,23 @@ test('records causes and the JHA', async () => {
   expect(queryButton(/Gutter repair/)).toBeOnTheScreen();
 });
 
+test('links the equipment involved', async () => {
+  const forklift = team.addRecord('equipment', {
+    siteId: team.site.id,
+    name: 'Forklift FL-02',
+    tagCode: '000417',
+    category: 'Forklift',
+    inspectionIntervalDays: 30,
+  });
+  const app = await renderDetail();
+
+  await press('Add findings');
+  await select('Equipment involved', 'Forklift FL-02');
+  await pressAndWait(app, 'Save findings');
+
+  expect(getStoredIncident().equipmentId).toBe(forklift.id);
+});
+
 test('a supervisor corrects the description', async () => {
   const app = await renderDetail();
 

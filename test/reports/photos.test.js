@@ -171,8 +171,11 @@ describe('queued photos', () => {
   test('display and upload after the documents directory moves', async () => {
     const { app, id, photoKeys } = await saveOfflineObservation();
     const movedDirectory = new Directory(Paths.document.parentDirectory, 'moved');
-    movedDirectory.create({ intermediates: true });
-    await new Directory(Paths.document, 'photos').move(new Directory(movedDirectory, 'photos'));
+    const movedPhotos = new Directory(movedDirectory, 'photos', app.member.id);
+    movedPhotos.create({ intermediates: true });
+    for (const key of photoKeys) {
+      await new File(getFileUri(app, key)).move(new File(movedPhotos, `${key}.jpg`));
+    }
     jest.spyOn(Paths, 'document', 'get').mockReturnValue(movedDirectory);
 
     await app.restart();

@@ -38,6 +38,20 @@ describe("a worker cannot obtain a colleague's incident", () => {
     assert.doesNotMatch(JSON.stringify(changes), new RegExp(`${DESCRIPTION}|${incident.id}`));
   });
 
+  test('from any GET route that the API documents', async () => {
+    const { colleague, incident, site, key } = await reportIncident();
+    const parameters = { id: incident.id, entity: 'incident', siteId: site.id, key };
+    const paths = Object.entries(server.app.swagger().paths).filter(([, methods]) => methods.get);
+    assert.ok(paths.length > 0);
+
+    for (const [path] of paths) {
+      const url = path.replace(/{(\w+)}/g, (_match, name) => parameters[name]);
+      const { rawBody } = await colleague.get(`${url}?siteId=${site.id}`);
+
+      assert.ok(!rawBody.includes(DESCRIPTION), `GET ${path} reveals the description`);
+    }
+  });
+
   test('by pushing a conflicting update', async () => {
     const { colleague, incident } = await reportIncident();
     const staleIncident = { ...incident, description: 'stale' };
