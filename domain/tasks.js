@@ -1,5 +1,5 @@
 /** The weekly schedule. Dates are site dates; a week is named by its Monday, `weekStart`. */
-import { addDays, getWeekday, getWeekStart } from './dates.js';
+import { addDays, countDaysBetween, getWeekday, getWeekStart } from './dates.js';
 import { deriveId } from './ids.js';
 
 export const TASK_TYPES = ['jha', 'inspection', 'observation', 'checklist'];
@@ -44,12 +44,15 @@ export const expandRecurrence = (recurrence, weekStart) => ({
 });
 
 /** Returns the tasks of `recurrence` that the weekly job stores once `lastWeekStart` begins. */
-export const expandRecurrenceThrough = (recurrence, lastWeekStart) =>
-  Array.from({ length: MAX_CATCH_UP_WEEK_COUNT + 1 }, (_, index) =>
-    addWeeks(lastWeekStart, index - MAX_CATCH_UP_WEEK_COUNT),
-  )
-    .filter((weekStart) => isUpcomingWeek(recurrence, weekStart))
-    .map((weekStart) => expandRecurrence(recurrence, weekStart));
+export function expandRecurrenceThrough(recurrence, lastWeekStart) {
+  const weekCount = countDaysBetween(recurrence.nextWeekStart, lastWeekStart) / 7;
+  const tasks = [];
+  for (let weeksAgo = Math.min(weekCount, MAX_CATCH_UP_WEEK_COUNT); weeksAgo >= 0; weeksAgo -= 1) {
+    const weekStart = addWeeks(lastWeekStart, -weeksAgo);
+    if (isUpcomingWeek(recurrence, weekStart)) tasks.push(expandRecurrence(recurrence, weekStart));
+  }
+  return tasks;
+}
 
 /** Returns the tasks of `lastWeekStart` and earlier weeks, whether or not they are stored yet. */
 export function listTasksThrough(storedTasks, recurrences, lastWeekStart) {
