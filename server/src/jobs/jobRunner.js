@@ -22,7 +22,6 @@ const wrapTask =
 function createRunnerOptions(services) {
   const tasks = Object.entries(TASKS).map(([name, task]) => [name, wrapTask(services, name, task)]);
   return {
-    connectionString: services.config.DATABASE_URL,
     taskList: Object.fromEntries(tasks),
     logger: new Logger(() => (level, message) => services.logger[LOG_LEVELS[level]](message)),
     noHandleSignals: true,
@@ -34,6 +33,7 @@ async function runUntilInterrupted(services, signal) {
   const cronItems = Object.entries(SCHEDULES).map(([task, match]) => ({ task, match }));
   const runner = await run({
     ...createRunnerOptions(services),
+    connectionString: services.config.DATABASE_URL,
     concurrency: CONCURRENCY,
     maxPoolSize: CONCURRENCY + 1,
     parsedCronItems: parseCronItems(cronItems),
@@ -73,4 +73,6 @@ export function startJobRunner(services) {
 }
 
 /** Runs the jobs that are due and returns when none is left. */
-export const runDueJobs = (services) => runOnce(createRunnerOptions(services));
+export const runDueJobs = (services) =>
+  // A pool of the runner's own could close before the last job's outcome is recorded.
+  runOnce({ ...createRunnerOptions(services), pgPool: services.database.$client });

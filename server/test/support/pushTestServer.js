@@ -9,6 +9,8 @@ import { startFakeApnsServer } from './fakeApnsServer.js';
 import { startFakeFcmServer } from './fakeFcmServer.js';
 import { startTestServer } from './testServer.js';
 
+const UNLOCK_TIMEOUT_MS = 10_000;
+
 /** Like `setUpTestServer`, with the real push senders connected to `server.fcm` and `server.apns`. */
 export function setUpPushTestServer() {
   const server = {};
@@ -40,7 +42,8 @@ export async function registerDevice(client, platform, token = randomBytes(32).t
 // graphile-worker does not await the statement that records a failure and unlocks the job.
 async function waitUntilJobsUnlocked(database) {
   const query = sql`select 1 from graphile_worker.jobs where locked_at is not null`;
-  while ((await database.execute(query)).rowCount > 0) await setTimeout(10);
+  const signal = AbortSignal.timeout(UNLOCK_TIMEOUT_MS);
+  while ((await database.execute(query)).rowCount > 0) await setTimeout(10, null, { signal });
 }
 
 /** Runs the failed jobs again without waiting for their backoff. */
