@@ -1,7 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { radii, spacing, useTheme } from '../../theme';
 import { Icon } from './Icon';
-import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -48,10 +47,10 @@ export function ChipRow({ options = [], value, onChange, wrap = false, children 
   ));
   if (wrap) {
     return (
-      <Row wrap gap="none" style={styles.wrapped}>
+      <View style={styles.wrapped}>
         {chips}
         {children}
-      </Row>
+      </View>
     );
   }
   return (
@@ -82,7 +81,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   label: { fontWeight: '600' },
-  wrapped: { columnGap: spacing.sm },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   scroller: {
     flexGrow: 0,
     flexShrink: 0,
