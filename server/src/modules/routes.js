@@ -5,6 +5,7 @@ import { equipmentRoutes } from './equipment/equipmentRoutes.js';
 import { healthRoutes } from './health/healthRoutes.js';
 import { importRoutes } from './imports/importRoutes.js';
 import { incidentRoutes } from './incidents/incidentRoutes.js';
+import { insightRoutes } from './insights/insightRoutes.js';
 import { mediaRoutes } from './media/mediaRoutes.js';
 import { deviceRoutes } from './notifications/deviceRoutes.js';
 import { organizationRoutes } from './organizations/organizationRoutes.js';
@@ -34,6 +35,7 @@ export const ROUTES = [
   // Analysis
   assessmentRoutes,
   predictionRoutes,
+  insightRoutes,
 
   // Files
   importRoutes,

@@ -1,0 +1,45 @@
+import { classifyHazard } from '../../risk-model/index.js';
+import { selectAtRiskCategories, selectLatestHazardTitles } from './insightQueries.js';
+import { groupByField, sumField } from './rowTotals.js';
+
+const MIN_RECURRENCE_COUNT = 2;
+const MAX_THEME_COUNT = 3;
+const UNSPECIFIC_KEY = 'other';
+
+const compareByCount = (left, right) =>
+  right.count - left.count || left.key.localeCompare(right.key);
+
+/** Groups `rows` by `field` into `{ key, count, rows }`, the most frequent first. */
+const rankGroups = (rows, field) =>
+  [...groupByField(rows, field)]
+    .map(([key, groupRows]) => ({ key, count: sumField(groupRows, 'count'), rows: groupRows }))
+    .sort(compareByCount);
+
+function findThemes(kind, allRows) {
+  return rankGroups(allRows, 'key')
+    .filter(({ key, count }) => key !== UNSPECIFIC_KEY && count >= MIN_RECURRENCE_COUNT)
+    .slice(0, MAX_THEME_COUNT)
+    .map(({ key, count, rows }) => {
+      const [topSite] = rankGroups(rows, 'siteId');
+      return {
+        kind,
+        key,
+        name: rows[0].name ?? null,
+        count,
+        total: sumField(allRows, 'count'),
+        siteId: topSite.key,
+        countAtSite: topSite.count,
+      };
+    });
+}
+
+/** Returns the at-risk categories and hazard types that recur, each with its most affected site. */
+export async function loadThemes(scope) {
+  const categoryRows = await selectAtRiskCategories(scope);
+  const hazardRows = (await selectLatestHazardTitles(scope)).map(({ siteId, title }) => {
+    const [type = { key: UNSPECIFIC_KEY }] = classifyHazard(title);
+    return { ...type, siteId, count: 1 };
+  });
+  const themes = [...findThemes('category', categoryRows), ...findThemes('hazard', hazardRows)];
+  return themes.sort(compareByCount);
+}

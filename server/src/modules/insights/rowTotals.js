@@ -1,0 +1,20 @@
+export const sumField = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
+
+/** Returns null when there is nothing to measure, which is not the same as zero. */
+export function computeRatio(rows) {
+  const total = sumField(rows, 'total');
+  return total > 0 ? sumField(rows, 'count') / total : null;
+}
+
+export const filterByPeriod = (rows, isCurrent) =>
+  rows.filter((row) => row.isCurrent === isCurrent);
+
+/** @returns {Map<unknown, object[]>} */
+export function groupByField(rows, field) {
+  const groups = new Map();
+  for (const row of rows) {
+    if (!groups.has(row[field])) groups.set(row[field], []);
+    groups.get(row[field]).push(row);
+  }
+  return groups;
+}
