@@ -22,6 +22,7 @@ export const LIMITS = {
   importRows: 20_000,
   importBytes: 5 * 1024 * 1024,
   itemsPerPush: 500,
+  replacedItemsPerItem: 20,
   pushBytes: 5 * 1024 * 1024,
 };
 

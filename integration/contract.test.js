@@ -140,6 +140,19 @@ for (const [serverName, startServer] of Object.entries(SERVER_STARTERS)) {
       assert.deepEqual([status, record.title], [200, 'Changed']);
     });
 
+    test('an item that arrives after the one that replaced it changes nothing', async () => {
+      const lateItem = buildCreation('jha', buildJha(site, { status: 'draft', jobTitle: 'Old' }));
+      const payload = { ...lateItem.payload, jobTitle: 'New' };
+      await worker.pushAccepted({
+        ...buildCreation('jha', payload, lateItem.recordId),
+        replacedItemIds: [lateItem.id],
+      });
+
+      const { record } = await worker.push(lateItem);
+
+      assert.equal(record.jobTitle, 'New');
+    });
+
     test("a conflict is 409 with the server's record and the conflicting fields", async () => {
       const hazard = await admin.create('hazard', buildHazard(site));
       await admin.update('hazard', hazard, { title: 'First' });

@@ -49,6 +49,7 @@ function pullChanges({ member, query }, server) {
 function storeItem(server, member, item, rejectedRecordIds) {
   const { store, receipts } = server;
   const receipt = `${member.id}:${item.id}`;
+  for (const id of item.replacedItemIds ?? []) receipts.add(`${member.id}:${id}`);
   if (receipts.has(receipt)) return null;
   try {
     assertNoRejectedDependency(item, rejectedRecordIds);

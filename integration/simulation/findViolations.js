@@ -77,6 +77,23 @@ function findRepeatedWrites({ ledger, changes }, appliedMarkers) {
   ];
 }
 
+/** A phone's saves of one JHA reach the server in the order in which they were made. */
+function findReorderedWrites({ ledger, changes }) {
+  const indexByMarker = new Map(
+    changes.flatMap(({ markers }, index) => markers.map((marker) => [marker, index])),
+  );
+  const lastIndexByKey = new Map();
+  return ledger.savedWrites
+    .filter(({ entity, method }) => entity === 'jha' && method !== 'deleteRecord')
+    .filter(({ marker }) => indexByMarker.has(marker))
+    .flatMap(({ phone, id, marker }) => {
+      const key = `${phone.name} ${id}`;
+      const isReordered = indexByMarker.get(marker) < lastIndexByKey.get(key);
+      lastIndexByKey.set(key, indexByMarker.get(marker));
+      return isReordered ? [`Reordered: ${key} ${marker}`] : [];
+    });
+}
+
 function findWrongSideEffects({ changes, sentMails }) {
   const getCreations = (entity) =>
     changes.filter((change) => change.entity === entity && change.isCreation);
@@ -111,6 +128,7 @@ export function findViolations(state) {
     ...phones.flatMap(findStuckItems),
     ...findLostWrites(state, appliedMarkers),
     ...findRepeatedWrites(state, appliedMarkers),
+    ...findReorderedWrites(state),
     ...findWrongSideEffects(state),
   ];
 }

@@ -3,7 +3,13 @@ import { createConfirmedRecords, TIERS } from './confirmedRecords.js';
 import { migrateStorage, readUnsentWork } from './memberStorage.js';
 import { createNotices } from './notices.js';
 import { createOutbox } from './outbox.js';
-import { planCreation, planDeletion, planDiscard, planUpdate } from './planWrite.js';
+import {
+  linkReplacedItems,
+  planCreation,
+  planDeletion,
+  planDiscard,
+  planUpdate,
+} from './planWrite.js';
 import { getProjectedRecord, projectOutbox } from './projectOutbox.js';
 import { createRetrySchedule } from './retrySchedule.js';
 import { createSyncLoop } from './syncLoop.js';
@@ -112,7 +118,8 @@ export async function openSyncEngine(options) {
       const getRecord = createRecordReader();
       const member = getRecord('member', options.member.id) ?? options.member;
       const now = new Date(clock.now()).toISOString();
-      return planWrite(recordItems, write, { member, now, getRecord, createId });
+      const plannedItems = planWrite(recordItems, write, { member, now, getRecord, createId });
+      return linkReplacedItems(recordItems, plannedItems);
     });
     const record = createRecordReader()(write.entity, write.id);
     publishState();

@@ -12,6 +12,7 @@ export const MAX_RETRY_COUNT = 5;
  * @property {object | null} payload
  * @property {object | null} baseValues
  * @property {string} performedAt
+ * @property {string[]} replacedItemIds Queued items that this one took the place of.
  * @property {boolean} isDraft Whether the item only saves or deletes a draft.
  * @property {{ id: string, isCreation: boolean }[]} effects Other records that the item changes.
  * @property {string[]} pendingPhotoKeys Photos to upload before the item can be pushed.

@@ -7,6 +7,7 @@
 import { ENTITIES } from '../../domain/entities/index.js';
 import { isEqual } from '../../domain/equality.js';
 import { ApiError } from '../../domain/errors.js';
+import { LIMITS } from '../../domain/limits.js';
 import { applyItem } from '../../domain/sync/applyItem.js';
 import { parsePayload } from '../../domain/sync/parseItem.js';
 import { isCreation, isFailed } from './outbox.js';
@@ -27,6 +28,7 @@ function createItem(values, { createId, now }) {
     performedAt: now,
     isDraft: false,
     effects: [],
+    replacedItemIds: [],
     pendingPhotoKeys: photoKeys.filter((key) => !storedPhotoKeys.includes(key)),
     attempts: 0,
     lastError: null,
@@ -150,6 +152,16 @@ export function planDeletion(recordItems, { entity, id: recordId, reason }, cont
   checkItem(input, context);
   const keptItems = isDraft || isFailedUpsert(recordItems) ? [] : recordItems;
   return [...keptItems, createItem(input, context)];
+}
+
+/** Names the items that a plan drops in the first one that it adds, in case they are in transit. */
+export function linkReplacedItems(previousItems, plannedItems) {
+  const replacedItemIds = previousItems
+    .filter((item) => !plannedItems.includes(item))
+    .flatMap((item) => [...item.replacedItemIds, item.id])
+    .slice(-LIMITS.replacedItemsPerItem);
+  const newItem = plannedItems.find((item) => !previousItems.includes(item));
+  return plannedItems.map((item) => (item === newItem ? { ...item, replacedItemIds } : item));
 }
 
 /** Later items edit the record that a creation makes, so they are discarded with it. */

@@ -3,14 +3,15 @@ import { createDependencyTracker } from './dependencies.js';
 
 const MAX_BYTES_PER_CODE_UNIT = 3;
 
-export const toWireItem = ({ id, entity, recordId, op, payload, baseValues, performedAt }) => ({
-  id,
-  entity,
-  recordId,
-  op,
-  payload,
-  baseValues,
-  performedAt,
+export const toWireItem = (item) => ({
+  id: item.id,
+  entity: item.entity,
+  recordId: item.recordId,
+  op: item.op,
+  payload: item.payload,
+  baseValues: item.baseValues,
+  performedAt: item.performedAt,
+  replacedItemIds: item.replacedItemIds,
 });
 
 /** Returns the next items to push, in order: those that are ready and wait for no other item. */

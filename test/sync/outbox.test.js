@@ -1,3 +1,4 @@
+import { createTimeoutError } from '../../dev/fakeServer/createHttpAdapter';
 import { createRecord, deleteRecord, updateRecord } from '../../src/store/slices/recordsSlice';
 import { selectOutboxItems } from '../../src/store/slices/syncSlice';
 import { buildHazard, buildJha } from '../support/builders';
@@ -156,6 +157,22 @@ test('hides a deleted draft at once and deletes it on the server', async () => {
   await phone.dispatch(deleteRecord('jha', id));
   expect(phone.getRecords('jha')).toEqual([]);
   await phone.setOnline(true);
+
+  expect(team.getRecords('jha')).toEqual([]);
+});
+
+test('a draft whose request arrives late does not come back after it was deleted', async () => {
+  const id = createId();
+  let lateRequest;
+  phone.interceptRequest = (request) => {
+    lateRequest = request;
+    return Promise.reject(createTimeoutError());
+  };
+  await phone.dispatch(createRecord('jha', id, buildJha(team.site, { status: 'draft' })));
+  restoreNetwork(phone);
+  await phone.dispatch(deleteRecord('jha', id));
+
+  await team.server.handleRequest(lateRequest);
 
   expect(team.getRecords('jha')).toEqual([]);
 });

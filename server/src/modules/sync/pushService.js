@@ -58,6 +58,11 @@ async function applyItems(transaction, memberId, items) {
   if (unappliedItemIds.size > 0) {
     await deleteReceipts(database, { orgId, memberId, itemIds: [...unappliedItemIds] });
   }
+  // A request that timed out can still arrive, and must not undo the item that replaced its own.
+  const replacedItemIds = items.flatMap((item) => item.replacedItemIds ?? []);
+  if (replacedItemIds.length > 0) {
+    await insertReceipts(database, { orgId, memberId, itemIds: replacedItemIds });
+  }
   return results;
 }
 

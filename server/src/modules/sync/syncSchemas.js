@@ -20,6 +20,13 @@ export const pushItemSchema = Type.Object({
   performedAt: Type.Optional(
     Type.String({ maxLength: 40, description: 'The time on the device.' }),
   ),
+  replacedItemIds: Type.Optional(
+    Type.Array(uuidSchema, {
+      maxItems: LIMITS.replacedItemsPerItem,
+      description:
+        'Earlier items that this one replaces. They have no effect if they arrive later.',
+    }),
+  ),
 });
 
 export const pushResultSchema = Type.Object({
