@@ -13,6 +13,7 @@ import { browserPasskeyLibrary } from './standIns/browserPasskeyLibrary';
 import { browserPhotoFiles } from './standIns/browserPhotoFiles';
 import { createFakeSecureStore } from './standIns/createFakeSecureStore';
 import { downloadFile } from './standIns/downloadFile';
+import { downloadPrintablePage } from './standIns/downloadPrintablePage';
 import { fakeTagScanner } from './standIns/fakeTagScanner';
 import { pickBrowserSpreadsheet } from './standIns/pickBrowserSpreadsheet';
 import { stubHaptics } from './standIns/stubHaptics';
@@ -40,6 +41,7 @@ export function createBrowserServices({ apiPort }) {
     pushNotifications: stubPushNotifications,
     secureStore: createFakeSecureStore(window.localStorage),
     shareFile: downloadFile,
+    sharePdf: downloadPrintablePage,
     shareText: ({ message }) => navigator.clipboard.writeText(message),
     storage: AsyncStorage,
     tagScanner: fakeTagScanner,

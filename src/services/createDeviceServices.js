@@ -17,6 +17,7 @@ import { pickSpreadsheet } from './pickSpreadsheet';
 import { pushNotifications } from './pushNotifications';
 import { secureStore } from './secureStore';
 import { shareFile } from './shareFile';
+import { sharePdf } from './sharePdf';
 import { shareText } from './shareText';
 import { tagScanner } from './tagScanner';
 import { timers } from './timers';
@@ -42,6 +43,7 @@ export function createDeviceServices({ apiUrl, passkeyLibrary }) {
     pushNotifications,
     secureStore,
     shareFile,
+    sharePdf,
     shareText,
     storage: AsyncStorage,
     tagScanner,

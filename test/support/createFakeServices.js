@@ -49,6 +49,7 @@ export function createFakeServices({ clock }) {
     pushNotifications: stubPushNotifications,
     secureStore: createFakeSecureStore(createFakeAsyncStorage()),
     shareFile: jest.fn().mockResolvedValue(),
+    sharePdf: jest.fn().mockResolvedValue(),
     shareText: jest.fn().mockResolvedValue(),
     storage: createFakeAsyncStorage(),
     tagScanner: fakeTagScanner,
