@@ -11,19 +11,12 @@ function getDatabaseUrl(databaseName = DATABASE_NAME) {
   return url.href;
 }
 
-async function runQuery(databaseName, text, values) {
-  const client = new Client(getDatabaseUrl(databaseName));
+async function dropDatabase() {
+  const client = new Client(getDatabaseUrl('postgres'));
   await client.connect();
-  await client.query(text, values).finally(() => client.end());
+  await client
+    .query(`DROP DATABASE IF EXISTS ${escapeIdentifier(DATABASE_NAME)} WITH (FORCE)`)
+    .finally(() => client.end());
 }
 
-const dropDatabase = () =>
-  runQuery('postgres', `DROP DATABASE IF EXISTS ${escapeIdentifier(DATABASE_NAME)} WITH (FORCE)`);
-
-/** Journeys share the demo logins, and together exceed the limit on code requests per address. */
-const resetCodeRequestLimits = (email) =>
-  runQuery(DATABASE_NAME, "DELETE FROM rate_limit_counters WHERE split_part(key, ':', 2) = $1", [
-    email,
-  ]);
-
-module.exports = { dropDatabase, getDatabaseUrl, resetCodeRequestLimits };
+module.exports = { dropDatabase, getDatabaseUrl };

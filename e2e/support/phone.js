@@ -2,7 +2,6 @@ const path = require('node:path');
 const { AxeBuilder } = require('@axe-core/playwright');
 const { expect } = require('@playwright/test');
 const { SIGN_IN_CODE } = require('./api');
-const { resetCodeRequestLimits } = require('./database');
 
 const SCREENSHOT_DIRECTORY = path.join(__dirname, '../output/screenshots');
 
@@ -36,7 +35,6 @@ function createPhone(page) {
     },
 
     async signIn(email) {
-      await resetCodeRequestLimits(email);
       await phone.fill('Work e-mail', email);
       await phone.press('Send me a code');
       await phone.fill('Six-digit code', SIGN_IN_CODE);

@@ -14,6 +14,13 @@ const acceptAnyCodeForTestLogins = (signInCodes) => ({
   consume: async (email, code) => isTestLogin(email) || signInCodes.consume(email, code),
 });
 
+const exemptTestLogins = (accountLimits) => ({
+  ...accountLimits,
+  async consume(limitName, subject) {
+    if (!isTestLogin(subject)) await accountLimits.consume(limitName, subject);
+  },
+});
+
 // Browsers allow passkeys over plain HTTP on localhost only.
 const createPreviewRelyingParty = () => ({
   id: 'localhost',
@@ -26,6 +33,7 @@ export function createDevServices(config, { aiStubMode } = {}) {
     ...services,
     relyingParty: services.relyingParty ?? createPreviewRelyingParty(),
     riskModel: aiStubMode ? createFakeRiskModel(aiStubMode) : services.riskModel,
+    accountLimits: exemptTestLogins(services.accountLimits),
     signInCodes: acceptAnyCodeForTestLogins(services.signInCodes),
   };
 }

@@ -4,6 +4,7 @@ import { createSmtpMailer } from './adapters/smtpMailer.js';
 import { createDatabase } from './db/database.js';
 import { jobQueue } from './jobs/jobQueue.js';
 import { createLogger } from './logger.js';
+import { createAccountLimits } from './modules/auth/accountLimits.js';
 import { createSignInCodes } from './modules/auth/signInCodes.js';
 import { createRiskModel } from './risk-model/index.js';
 import { createRelyingParty } from './modules/passkeys/relyingParty.js';
@@ -28,6 +29,7 @@ export function createServices(config, overrides = {}) {
     riskModel: createRiskModel(),
     pushSenders: createPushSenders(config),
     relyingParty: createRelyingParty(config),
+    accountLimits: createAccountLimits({ database, clock }),
     signInCodes: createSignInCodes({ database, clock, secret: config.SIGN_IN_CODE_SECRET }),
     ...overrides,
   };

@@ -14,7 +14,7 @@ export const ACCOUNT_LIMITS = {
 };
 
 /** Counts one use of the named limit by `subject`, and throws `rate_limited` past its maximum. */
-export async function consumeLimit({ database, clock }, limitName, subject) {
+async function consumeLimit({ database, clock }, limitName, subject) {
   const { maxCount, windowMs } = ACCOUNT_LIMITS[limitName];
   const now = clock.now();
   const expiresAt = new Date(Date.parse(now) + windowMs).toISOString();
@@ -36,5 +36,7 @@ export async function consumeLimit({ database, clock }, limitName, subject) {
   });
 }
 
-export const deleteExpiredLimits = ({ database, clock }) =>
-  database.delete(rateLimitCounters).where(lte(rateLimitCounters.expiresAt, clock.now()));
+export const createAccountLimits = ({ database, clock }) => ({
+  consume: (limitName, subject) => consumeLimit({ database, clock }, limitName, subject),
+  deleteExpired: () => database.delete(rateLimitCounters).where(lte(rateLimitCounters.expiresAt, clock.now())),
+});

@@ -2,7 +2,6 @@ import { ApiError } from '../../../../domain/errors.js';
 import { CODE_VALIDITY_MINUTES, SIGN_IN_FIELDS } from '../../../../domain/onboarding.js';
 import { parseValidFields } from '../../../../domain/parseFields.js';
 import { deleteExpiredChallenges } from '../passkeys/passkeyQueries.js';
-import { consumeLimit, deleteExpiredLimits } from './accountLimits.js';
 import { startSession } from './sessionService.js';
 
 const normalizeEmail = (email) => parseValidFields(SIGN_IN_FIELDS, { email }).email;
@@ -16,9 +15,9 @@ const createCodeMail = (email, code) => ({
 /** The mail is sent here, not by a job, so the code is never stored and a failure is reported. */
 export async function requestCode(services, input, remoteAddress) {
   const email = normalizeEmail(input.email);
-  await consumeLimit(services, 'codeRequestsPerAddress', remoteAddress);
-  await consumeLimit(services, 'codeRequestsPerEmail', email);
-  await consumeLimit(services, 'dailyCodeRequestsPerEmail', email);
+  await services.accountLimits.consume('codeRequestsPerAddress', remoteAddress);
+  await services.accountLimits.consume('codeRequestsPerEmail', email);
+  await services.accountLimits.consume('dailyCodeRequestsPerEmail', email);
   const code = await services.signInCodes.issue(email);
   try {
     await services.mailer.send(createCodeMail(email, code));
@@ -39,5 +38,5 @@ export async function verifyCode(services, input) {
 export async function deleteExpiredSignInData(services) {
   await services.signInCodes.deleteExpired();
   await deleteExpiredChallenges(services.database, services.clock.now());
-  await deleteExpiredLimits(services);
+  await services.accountLimits.deleteExpired();
 }

@@ -7,7 +7,6 @@ import {
 import { decodeAttestationObject } from '@simplewebauthn/server/helpers';
 import { ApiError } from '../../../../domain/errors.js';
 import { LIMITS } from '../../../../domain/limits.js';
-import { consumeLimit } from '../auth/accountLimits.js';
 import { startSession } from '../auth/sessionService.js';
 import {
   consumeChallenge,
@@ -65,7 +64,7 @@ async function verifyRegistration(options) {
 
 export async function startRegistration(services, { userId, email }) {
   const { id: rpID } = getRelyingParty(services);
-  await consumeLimit(services, 'passkeyRegistrationsPerUser', userId);
+  await services.accountLimits.consume('passkeyRegistrationsPerUser', userId);
   const passkeys = await selectPasskeys(services.database, userId);
   if (passkeys.length >= LIMITS.passkeysPerUser) {
     throw new ApiError(
@@ -105,7 +104,7 @@ export async function finishRegistration(services, { userId }, input) {
 /** Names no credentials, so the phone offers its own and the answer reveals nothing about users. */
 export async function startAssertion(services, remoteAddress) {
   const { id: rpID } = getRelyingParty(services);
-  await consumeLimit(services, 'passkeySignInsPerAddress', remoteAddress);
+  await services.accountLimits.consume('passkeySignInsPerAddress', remoteAddress);
   const options = await generateAuthenticationOptions({
     rpID,
     timeout: CHALLENGE_VALIDITY_MS,
