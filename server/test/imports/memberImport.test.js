@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { importLines, listActions, listProblems } from '../support/imports.js';
+import { buildIncident } from '../support/payloads.js';
 import { createEmail, createTeam } from '../support/team.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -98,4 +99,16 @@ test('refuses an unknown role, an unknown site and a malformed address', async (
       [{ code: 'invalid_email', column: 'E-mail', value: 'c at example.com' }],
     ],
   );
+});
+
+test('notifies of an incident before it sends the invites that were queued earlier', async () => {
+  await importMembers(['E-mail', ...Array.from({ length: 20 }, createEmail)]);
+  await worker.create('incident', buildIncident(site));
+  server.sentMails.length = 0;
+
+  await server.runJobs();
+
+  const subjects = server.sentMails.map(({ subject }) => subject);
+  assert.match(subjects[0], /incident/i);
+  assert.match(subjects.at(-1), /^Join /);
 });

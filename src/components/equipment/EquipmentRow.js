@@ -7,7 +7,9 @@ import { Badge, Stack, StripeRow } from '../common';
 import { SyncStateBadge } from '../sync/SyncStateBadge';
 import { describeSchedule } from './equipmentEntries';
 
-function describeProgress({ equipment, schedule, timeZone, today }) {
+function describeProgress({ equipment, condition, schedule, timeZone, today }) {
+  // The badge already says it.
+  if (condition === 'never_inspected') return null;
   if (equipment.status !== 'out_of_service' || canReturnToService(equipment)) {
     return describeSchedule(schedule);
   }
