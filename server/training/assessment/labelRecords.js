@@ -6,7 +6,17 @@ import {
 import { tokenize } from '../../src/risk-model/assessment/text/tokenize.js';
 
 /** The rest of a long narrative describes the rescue and the treatment. */
-const MAXIMUM_TOKEN_COUNT = 70;
+const EXCERPT_LENGTH = 400;
+
+function createMatchersByEvent({ types, typeTerms }) {
+  const namingTerms = typeTerms.filter(({ role }) => role === 'terms' || role === 'sources');
+  return new Map(
+    [...new Set(types.flatMap(({ events }) => events))].map((event) => [
+      event,
+      createTermMatcher(namingTerms.filter(({ type }) => type.events.includes(event))),
+    ]),
+  );
+}
 
 /**
  * Gives a record each type that both its event code and its words support. "Fell from a ladder" with
@@ -15,15 +25,13 @@ const MAXIMUM_TOKEN_COUNT = 70;
  * @returns {{tokens: object[], types: object[]}[]} The records that have an event, with their types.
  */
 export function* labelRecords(records, taxonomy, predictEvent) {
-  const findMatches = createTermMatcher(
-    taxonomy.typeTerms.filter(({ role }) => role === 'terms' || role === 'sources'),
-  );
+  const matchersByEvent = createMatchersByEvent(taxonomy);
   const { separateCompounds } = createSpellingCorrector(taxonomy.phrases, () => true);
   for (const record of records) {
-    const tokens = tokenize(record.text).slice(0, MAXIMUM_TOKEN_COUNT);
+    const tokens = tokenize(record.text.slice(0, EXCERPT_LENGTH));
     const event = record.event ?? predictEvent(tokens);
     const words = separateCompounds([...tokens, ...tokenize(record.sourceTitle ?? '')]);
-    const matches = findMatches(words).filter(({ term }) => term.type.events.includes(event));
+    const matches = matchersByEvent.get(event)?.(words) ?? [];
     const types = [...new Set(keepLongestMatches(matches).map(({ term }) => term.type))];
     yield { ...record, event, types, tokens: separateCompounds(tokens) };
   }

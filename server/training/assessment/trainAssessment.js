@@ -2,6 +2,7 @@ import { writeFileSync } from 'node:fs';
 import {
   TYPE_STATISTICS_URL,
   WEIGHT_TABLE_URL,
+  STEM_COUNTS_URL,
 } from '../../src/risk-model/assessment/loadParameters.js';
 import { loadTaxonomy } from '../../src/risk-model/assessment/taxonomy/loadTaxonomy.js';
 import { assertCitationsExist } from './assertCitationsExist.js';
@@ -19,15 +20,16 @@ import {
 import { trainClassifier } from './trainClassifier.js';
 import { trainEventCoder } from './trainEventCoder.js';
 
-const EVENT_CODER_RECORD_COUNT = 120_000;
+const EVENT_CODER_RECORD_COUNT = 80_000;
 const NARRATIVES_PER_TYPE = 2000;
+const MINIMUM_STEM_COUNT = 20;
 const MINIMUM_WEIGHT = 0.4;
 const WEIGHTS_PER_FEATURE = 12;
 
 /** The minimum counts also keep the names and typing errors in narratives out of the parameters. */
 const CLASSIFIER_SETTINGS = {
-  epochCount: 3,
-  learningRate: 0.8,
+  epochCount: 2,
+  learningRate: 1,
   getMinimumCount: (feature) => (feature.includes(' ') ? 12 : 6),
 };
 
@@ -42,6 +44,14 @@ function formatWeightTable({ labels, features, getWeights }) {
     return entries.length > 0 ? [`${feature}\t${entries.join(' ')}\n`] : [];
   });
   return lines.join('');
+}
+
+/** Lists the stems that the records use, and how often. Text made of other words is off topic. */
+function formatStemCounts(countsByStem) {
+  const stems = [...countsByStem]
+    .filter(([stem, count]) => count >= MINIMUM_STEM_COUNT && /^[a-z]+$/.test(stem))
+    .map(([stem, count]) => `${stem}\t${count}\n`);
+  return stems.sort().join('');
 }
 
 function formatStatistics(statisticsByType) {
@@ -68,9 +78,11 @@ export async function trainAssessment(dataDirectory) {
 
   const statistics = createTypeStatistics(taxonomy.types, await readRecordableCases(dataDirectory));
   const narrativesByType = new Map(taxonomy.types.map((type) => [type, []]));
+  const countsByStem = new Map();
   let labelledCount = 0;
   for (const record of labelRecords(records, taxonomy, predictEvent)) {
     statistics.addRecord(record);
+    for (const { stem } of record.tokens) countsByStem.set(stem, (countsByStem.get(stem) ?? 0) + 1);
     if (record.types.length > 0) labelledCount += 1;
     for (const narratives of record.types.map((type) => narrativesByType.get(type))) {
       if (narratives.length < NARRATIVES_PER_TYPE) {
@@ -82,6 +94,7 @@ export async function trainAssessment(dataDirectory) {
   const examples = buildExamples(taxonomy, narrativesByType, random);
   const weightTable = formatWeightTable(trainClassifier(examples, CLASSIFIER_SETTINGS));
   writeFileSync(WEIGHT_TABLE_URL, weightTable);
+  writeFileSync(STEM_COUNTS_URL, formatStemCounts(countsByStem));
   writeFileSync(TYPE_STATISTICS_URL, formatStatistics(statistics.getStatistics()));
   console.log(
     `Hazard assessment: ${labelledCount} of ${records.length} records labelled with ` +

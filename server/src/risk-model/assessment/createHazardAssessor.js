@@ -1,11 +1,15 @@
 import { createTextAnalyzer } from './createTextAnalyzer.js';
 import { findMissingHazards } from './findMissingHazards.js';
 import { loadParameters } from './loadParameters.js';
+import { memoize } from './memoize.js';
 import { rateLikelihood } from './rateLikelihood.js';
 import { getTypeSeverity, rateSeverity, summarizeOutcomes } from './rateSeverity.js';
 import { selectControls } from './selectControls.js';
 import { findNamedTypes, selectTypes } from './selectTypes.js';
 import { loadTaxonomy } from './taxonomy/loadTaxonomy.js';
+
+/** Every assessment in an organization classifies the same recent reports. */
+const CACHED_REPORT_COUNT = 5000;
 
 const UNRECOGNIZED = {
   isRecognized: false,
@@ -41,14 +45,17 @@ function rateHazard({ id, analysis, types }, context) {
 /** Loads the taxonomy and the trained parameters. */
 export function createHazardAssessor() {
   const taxonomy = loadTaxonomy();
-  const { weightTable, statisticsByType } = loadParameters();
+  const parameters = loadParameters();
   for (const type of taxonomy.types) {
-    const statistics = statisticsByType[type.key];
+    const statistics = parameters.statisticsByType[type.key];
     if (!statistics) throw new Error(`Hazard type "${type.key}" has no parameters; run training`);
     Object.assign(type, statistics, { severity: getTypeSeverity(type, statistics.outcomeCounts) });
   }
-  const analyzeText = createTextAnalyzer(taxonomy, weightTable);
-  const classifyText = (text) => selectTypes(analyzeText(text), taxonomy.types);
+  const analyzeText = createTextAnalyzer(taxonomy, parameters);
+  const classifyText = memoize(
+    (text) => selectTypes(analyzeText(text), taxonomy.types),
+    CACHED_REPORT_COUNT,
+  );
 
   function analyzeActivity(description) {
     const analysis = analyzeText(description);
@@ -86,7 +93,7 @@ export function createHazardAssessor() {
         ...activityTypes,
       ]);
       const analysis = analyzeText(text);
-      return { id, stepId, analysis, types: selectTypes(analysis, taxonomy.types, contextTypes) };
+      return { id, analysis, types: selectTypes(analysis, taxonomy.types, contextTypes) };
     });
     const context = {
       industry,

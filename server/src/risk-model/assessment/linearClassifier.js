@@ -1,10 +1,9 @@
-/** The label of text that describes no hazard. */
-export const NO_HAZARD_LABEL = 'none';
+import { memoize } from './memoize.js';
 
 /** Converts scores to probabilities, in place. */
 export function applySoftmax(scores) {
   let maximum = -Infinity;
-  for (const score of scores) maximum = Math.max(maximum, score);
+  for (let index = 0; index < scores.length; index += 1) maximum = Math.max(maximum, scores[index]);
   let sum = 0;
   for (let index = 0; index < scores.length; index += 1) {
     scores[index] = Math.exp(scores[index] - maximum);
@@ -18,24 +17,32 @@ export function applySoftmax(scores) {
 export const getFeatureValue = (featureCount) => 1 / Math.sqrt(Math.max(1, featureCount));
 
 /**
- * Reads a multinomial logistic regression from lines of `feature<TAB>label:weight label:weight`.
- * A line is parsed when its feature is used, which keeps loading fast and memory small.
+ * Applies a multinomial logistic regression. Each feature's weights, `label:weight label:weight`, are
+ * parsed on first use, which keeps loading fast and memory small.
+ *
+ * @returns {(features: string[]) => (label: string) => number} Gives each label's probability.
  */
-export function createLinearClassifier(weightTable, labels) {
+export function createLinearClassifier(weightListsByFeature, labels) {
   const indexesByLabel = new Map(labels.map((label, index) => [label, index]));
-  const weightListsByFeature = new Map(weightTable.split('\n').map((line) => line.split('\t')));
+  const getWeights = memoize((feature) =>
+    weightListsByFeature
+      .get(feature)
+      .split(' ')
+      .map((entry) => {
+        const [label, weight] = entry.split(':');
+        return { labelIndex: indexesByLabel.get(label), weight: Number(weight) };
+      }),
+  );
 
-  function predictProbabilities(features) {
+  return function predictProbabilities(features) {
+    const knownFeatures = features.filter((feature) => weightListsByFeature.has(feature));
+    const value = getFeatureValue(knownFeatures.length);
     const scores = new Float64Array(labels.length);
-    const weightLists = features.flatMap((feature) => weightListsByFeature.get(feature) ?? []);
-    const value = getFeatureValue(weightLists.length);
-    for (const entry of weightLists.flatMap((weightList) => weightList.split(' '))) {
-      const [label, weight] = entry.split(':');
-      scores[indexesByLabel.get(label)] += value * Number(weight);
+    for (const feature of knownFeatures) {
+      for (const { labelIndex, weight } of getWeights(feature))
+        scores[labelIndex] += value * weight;
     }
     applySoftmax(scores);
     return (label) => scores[indexesByLabel.get(label)];
-  }
-
-  return { predictProbabilities, hasFeature: (feature) => weightListsByFeature.has(feature) };
+  };
 }

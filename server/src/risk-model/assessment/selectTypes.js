@@ -1,4 +1,3 @@
-import { NO_HAZARD_LABEL } from './linearClassifier.js';
 import { isContentToken } from './text/extractFeatures.js';
 
 const MAXIMUM_TYPE_COUNT = 3;
@@ -7,23 +6,35 @@ const MAXIMUM_TYPE_COUNT = 3;
 const WORD_SCORES = { terms: 1, sources: 0.8, cues: 0.3 };
 const CONTEXT_SCORE = 0.8;
 
-/** Above this probability of no hazard, one matched word is a figure of speech ("bull market"). */
-const OFF_TOPIC_PROBABILITY = 0.6;
-const MINIMUM_SCORE_WITH_HARM_WORDING = 0.3;
-const MINIMUM_SCORE_WITHOUT_HARM_WORDING = 0.75;
+/** The share of foreign words from which a text can be off topic. */
+const OFF_TOPIC_SHARE = 0.25;
 
-const hasHarmWording = ({ wordingMatches }) =>
-  wordingMatches.some(({ term }) => term.role === 'harm' || term.role.endsWith('Outcome'));
+/** The least score at which cues and the classifier alone decide the type, by the kind of text. */
+const MINIMUM_SCORES = { hazardWording: 0.35, workplaceWords: 0.6 };
+const MINIMUM_WORKPLACE_WORD_COUNT = 3;
 
-/** In "noise from the excavator" the hazard is the noise, and the excavator is only its source. */
+/** The least probability at which the classifier adds a type to those that the text names. */
+const MINIMUM_ADDED_PROBABILITY = 0.2;
+
+/** A runner-up this close to the best inferred type is as plausible, and is kept with it. */
+const RUNNER_UP_RATIO = 0.8;
+
+const LOCATION_WORDS = new Set(['in', 'inside', 'into', 'on', 'under', 'up']);
+
+/**
+ * In "noise from the excavator" the hazard is the noise, and the excavator is only its source. In
+ * "wasps on the ladder" the person is on the ladder, so it remains a hazard.
+ */
 function dropExplainedSources(matches, tokens) {
   const getClauseIndex = ({ indexes }) => tokens[indexes[0]].clauseIndex;
+  const isLocation = ({ indexes }) => LOCATION_WORDS.has(tokens[indexes[0] - 1]?.word);
   const harmMatches = matches.filter(
     ({ term }) => term.role === 'terms' && term.type.isSpecificHarm,
   );
   return matches.filter(
     (match) =>
       match.term.role !== 'sources' ||
+      isLocation(match) ||
       !harmMatches.some((harmMatch) => getClauseIndex(harmMatch) === getClauseIndex(match)),
   );
 }
@@ -49,29 +60,51 @@ export function findNamedTypes(analysis) {
     .map(({ type }) => type);
 }
 
-function isOffTopic(analysis) {
-  const matchedIndexes = new Set(analysis.matches.flatMap(({ indexes }) => indexes));
-  const contentWordCount = analysis.tokens.filter(isContentToken).length;
-  return (
-    matchedIndexes.size * 2 <= contentWordCount &&
-    analysis.getProbability(NO_HAZARD_LABEL) > OFF_TOPIC_PROBABILITY &&
-    !hasHarmWording(analysis)
-  );
+/** True when a hazard word is incidental: "booked a trip to Italy", "my cat is named Whiskers". */
+function isOffTopic({ tokens, matches, wordingMatches, foreignWordCount }) {
+  const evidence = [
+    ...matches.filter(({ term }) => term.role !== 'cues'),
+    ...wordingMatches.filter(({ term }) => term.role !== 'adverseCondition'),
+  ];
+  const evidenceWordCount = new Set(evidence.flatMap(({ indexes }) => indexes)).size;
+  const foreignShare = foreignWordCount / tokens.filter(isContentToken).length;
+  return foreignWordCount > evidenceWordCount && foreignShare >= OFF_TOPIC_SHARE;
+}
+
+/** The less a text reads like a hazard at work, the more evidence a type needs. */
+function getMinimumScore({ tokens, matches, wordingMatches, foreignWordCount }) {
+  const isOnlyCues = new Set(matches.flatMap(({ indexes }) => indexes)).size === tokens.length;
+  if (isOnlyCues || wordingMatches.length > 0) return MINIMUM_SCORES.hazardWording;
+  const isWorkplaceText =
+    foreignWordCount === 0 && tokens.filter(isContentToken).length >= MINIMUM_WORKPLACE_WORD_COUNT;
+  return isWorkplaceText ? MINIMUM_SCORES.workplaceWords : Infinity;
 }
 
 /** Chooses among weak evidence: cues, the classifier, and the types that the step suggests. */
-function inferType(analysis, types, contextTypes) {
+function inferTypes(analysis, types, contextTypes) {
   const cuedTypes = new Set(analysis.matches.map(({ term }) => term.type));
-  const [best] = types
+  const ranking = (cuedTypes.size > 0 ? [...cuedTypes] : types)
     .map((type) => {
       const isInContext = cuedTypes.has(type) && contextTypes.includes(type);
       return { type, score: scoreType(type, analysis) + (isInContext ? CONTEXT_SCORE : 0) };
     })
     .sort((a, b) => b.score - a.score);
-  const minimumScore = hasHarmWording(analysis)
-    ? MINIMUM_SCORE_WITH_HARM_WORDING
-    : MINIMUM_SCORE_WITHOUT_HARM_WORDING;
-  return best.score >= minimumScore ? [best.type] : [];
+  const minimumScore = Math.max(getMinimumScore(analysis), RUNNER_UP_RATIO * ranking[0].score);
+  return ranking
+    .slice(0, 2)
+    .filter(({ score }) => score >= minimumScore)
+    .map(({ type }) => type);
+}
+
+/** Equipment alone leaves the harm open, so the classifier may add it: a buried cable for "core drilling". */
+function addProbableType(namedTypes, types, { matches, getProbability }) {
+  const probableType = types.reduce((a, b) =>
+    getProbability(b.key) > getProbability(a.key) ? b : a,
+  );
+  const isSupported =
+    getProbability(probableType.key) >= MINIMUM_ADDED_PROBABILITY &&
+    !matches.some(({ term }) => term.role === 'terms');
+  return isSupported ? [...new Set([...namedTypes, probableType])] : namedTypes;
 }
 
 /** Keeps the best matches, and always the gravest, so that the limit never lowers the severity. */
@@ -90,5 +123,7 @@ function limitTypes(types) {
 export function selectTypes(analysis, types, contextTypes = []) {
   if (isOffTopic(analysis)) return [];
   const namedTypes = findNamedTypes(analysis);
-  return namedTypes.length > 0 ? limitTypes(namedTypes) : inferType(analysis, types, contextTypes);
+  return namedTypes.length > 0
+    ? limitTypes(addProbableType(namedTypes, types, analysis))
+    : inferTypes(analysis, types, contextTypes);
 }

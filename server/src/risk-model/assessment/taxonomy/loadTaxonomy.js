@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { load } from 'js-yaml';
-import { parseTerms } from '../text/parseTerms.js';
+import { createTermParser } from '../text/createTermParser.js';
 
 /** The hierarchy of controls, most effective first. */
 export const CONTROL_LEVELS = [
@@ -36,16 +36,35 @@ function parseType(definition) {
   };
 }
 
+/** Terms share most of their phrases, and the parser returns one object for each. */
+function collectPhrases(terms) {
+  const phrases = new Set();
+  for (const { slots } of terms) {
+    for (const slot of slots) slot.forEach((phrase) => phrases.add(phrase));
+  }
+  return [...phrases];
+}
+
+/** Where one term spells "sunburn" and another "sun burn", lets the second match both spellings. */
+function addJoinedSpellings(terms, tokensByWord) {
+  for (const phrases of terms.flatMap(({ slots }) => slots)) {
+    for (const [first, second] of phrases.filter(({ length }) => length === 2)) {
+      const joinedToken = tokensByWord.get(first.word + second.word);
+      if (joinedToken) phrases.push([joinedToken]);
+    }
+  }
+}
+
 /** Reads the hazard types, the terms that indicate each, and the wording that adjusts a rating. */
 export function loadTaxonomy() {
-  const wordClasses = readYaml('word-classes.yaml');
+  const parseTerms = createTermParser(readYaml('word-classes.yaml'));
   const definitions = readdirSync(new URL('types', import.meta.url))
     .sort()
     .flatMap((fileName) => readYaml(`types/${fileName}`));
   const types = definitions.map(parseType);
   const typeTerms = definitions.flatMap((definition, index) =>
     TERM_ROLES.flatMap((role) =>
-      parseTerms(definition[role], wordClasses).map((slots) => ({
+      parseTerms(definition[role]).map((slots) => ({
         type: types[index],
         role,
         slots,
@@ -53,8 +72,12 @@ export function loadTaxonomy() {
     ),
   );
   const wordingTerms = Object.entries(readYaml('wording.yaml')).flatMap(([role, termList]) =>
-    parseTerms(termList, wordClasses).map((slots) => ({ role, slots })),
+    parseTerms(termList).map((slots) => ({ role, slots })),
   );
-  const phrases = [...typeTerms, ...wordingTerms].flatMap(({ slots }) => slots.flat());
-  return { types, typeTerms, wordingTerms, phrases };
+  const phrases = collectPhrases([...typeTerms, ...wordingTerms]);
+  const tokensByWord = new Map();
+  for (const phrase of phrases) phrase.forEach((token) => tokensByWord.set(token.word, token));
+  addJoinedSpellings(typeTerms, tokensByWord);
+  const stems = new Set([...tokensByWord.values()].map(({ stem }) => stem));
+  return { types, typeTerms, wordingTerms, phrases, stems };
 }

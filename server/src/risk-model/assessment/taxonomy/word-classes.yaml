@@ -1,7 +1,7 @@
 # Alternatives that several terms share. A term refers to one as $name.
 fall: fall|fall off|fall from|fall through|tumble|plunge
-damaged: damaged|broken|cracked|frayed|worn|defective|faulty|bent|torn|rusty|rusted|corroded|rotten|rotted|loose|bad|busted|split|nicked|chewed|dodgy|wobbly|rickety|unstable|shaky|malfunctioning|failing|failure|deteriorated
-missing: no|not|without|missing|lack|lacking|removed|bypassed|defeated|disabled|nobody|never|absent|inadequate|insufficient|poor|isnt|arent|doesnt|dont|wont|cant
+damaged: damaged|broken|cracked|frayed|worn|defective|faulty|bent|torn|rusty|rusted|corroded|rotten|rotted|loose|bad|busted|split|nicked|chewed|dodgy|wobbly|rickety|unstable|shaky|malfunctioning|failing|failure|deteriorated|fail|ripped|kinked|dented|crushed|warped|sagging|wonky|sketchy|janky|shot|decayed|snapped
+missing: no|not|without|missing|lack|lacking|removed|bypassed|defeated|disabled|nobody|never|absent|inadequate|insufficient|poor|isnt|arent|doesnt|dont|wont|cant|hasnt|wasnt|didnt|forgot|skipped|taken off|took off|left off|gone|none|jumpered|jumped out|overridden|tied back|wedged|pinned back
 blocked: blocked|obstructed|locked|chained|padlocked|covered|hidden|buried|inaccessible|in front|expired|empty|discharged|out date
 hit: hit|strike|struck by|run over|run into|back over|back into|collision|collide|pinned|crush|clipped|knocked down|knocked over
 overturn: overturn|roll over|rollover|tip|tip over|tipover|topple|flip|turn over|capsize
@@ -16,5 +16,8 @@ lifting: lifting|carry|moving|hauling|lugging|loading|unloading|stacking|handlin
 patient: patient|resident|client|bariatric|elderly|pt
 aggressive: aggressive|angry|violent|abusive|irate|hostile|combative|agitated|threatening|threat|drunk|intoxicated|unruly|belligerent|upset|rude|difficult|disgruntled|assault|attack|yelling|shouting|punch|spit|lash out|aggression|abuse
 tool: tool|wrench|hammer|bolt|brick|block|material|object|debris|item|stuff|part|lumber|pipe|box|thing|equipment|gear|spanner|tile
+above: overhead|above|over head|over people|over crew|over worker|over us|over aisle|over walkway
+leak: leak|leaky|spill|spilt|drip|seep|overflow|release|escaping|hissing|spray out|rupture
+enter: enter|entry|inside|go in|go into|going in|going into|go down|going down|get in|get into|climb in|climb into|climb down|descend|crawl in|crawl into|work in|down in|clean out
 floor: floor|ground|surface|walkway|aisle|tile|path|deck|entrance|lobby|hallway|corridor|ramp|sidewalk|pavement|mat|entry|flooring
 enclosed: indoors|inside|indoor|enclosed|closed|basement|garage|tent|unventilated|ventilation|crawl space|container|shop|building|room

@@ -9,7 +9,7 @@ adverseCondition:
   blocked, crowded, congested, busy, cluttered, rushing, hurry, tired, alone, poor, blind, frequent, frequently,
   constant, constantly, repeated, daily, often, always, all day/shift/night, every day, hours, inexperienced,
   new hire/worker/guy, steep, uneven, makeshift
-fatalOutcome: fatal, fatality, death, deadly, die, lethal, get/be killed, kill someone/somebody/you, life threatening
+fatalOutcome: fatal, fatality, death, deadly, could/can/might/will/may die, lethal, get/be killed, kill someone/somebody/you, life threatening
 permanentOutcome:
   amputation, amputate, sever, severed, dismember, maim, paralysis, paralyzed, blindness, cancer, degloving,
   lose/losing/loss finger/hand/arm/leg/eye/limb/sight/thumb/foot, third degree, cut/chop/take off + finger|hand|thumb|arm

@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 import { stemWord } from './stemWord.js';
 
 const MINIMUM_LENGTH_FOR_ONE_EDIT = 4;
-const MINIMUM_LENGTH_FOR_TWO_EDITS = 7;
+const MINIMUM_LENGTH_FOR_TWO_EDITS = 8;
 const MINIMUM_COMPOUND_PART_LENGTH = 3;
 
 const sortLetters = (word) => [...word].sort().join('');
@@ -93,11 +93,18 @@ export function createSpellingCorrector(phrases, isKnownWord) {
 
   function correctToken(token) {
     if (stems.has(token.stem) || isKnownWord(token) || /\d/.test(token.word)) return [token];
+    // "sliping" lacks its doubled consonant, so its stem gains an "e".
+    const shortStem = token.stem.replace(/e$/, '');
+    if (/(ing|ed)$/.test(token.word) && stems.has(shortStem))
+      return [{ ...token, stem: shortStem }];
     const phrase = findNearestPhrase(token) ?? splitCompound(token) ?? [token];
     return phrase.map(({ word, stem }) => ({ word, stem, clauseIndex: token.clauseIndex }));
   }
 
-  /** Rewrites two words that the taxonomy spells as one: "stair well" to "stairwell". */
+  /**
+   * Rewrites two words that the taxonomy spells as one: "stair well" to "stairwell". A word that is
+   * part of a phrase stays in it, so "nail gun firing" doesn't become gunfire.
+   */
   function joinCompounds(tokens) {
     const joinedTokens = [];
     for (const token of tokens) {
@@ -107,7 +114,8 @@ export function createSpellingCorrector(phrases, isKnownWord) {
         previous?.word.length >= MINIMUM_COMPOUND_PART_LENGTH &&
         token.word.length >= MINIMUM_COMPOUND_PART_LENGTH &&
         stems.has(stemWord(word)) &&
-        !stemPairs.has(`${previous.stem} ${token.stem}`);
+        !stemPairs.has(`${previous.stem} ${token.stem}`) &&
+        !stemPairs.has(`${joinedTokens.at(-2)?.stem} ${previous.stem}`);
       if (isCompound) joinedTokens.splice(-1, 1, { ...previous, word, stem: stemWord(word) });
       else joinedTokens.push(token);
     }

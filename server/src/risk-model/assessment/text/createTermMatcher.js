@@ -1,75 +1,100 @@
+import { isContentToken } from './extractFeatures.js';
+
 /** Greatest distance, in tokens, between the slots of one term. */
 const MAXIMUM_SLOT_DISTANCE = 6;
 
 /** Bounds the work on a text that repeats the same words. */
-const MAXIMUM_MATCHES_PER_TERM = 4;
+const MAXIMUM_COMBINATION_COUNT = 3;
 
-const createTrieNode = () => ({ children: new Map(), slotReferences: [] });
+/** After a preposition a phrase may skip modifiers: "on floor" matches "on the shower room floor". */
+const PREPOSITIONS = new Set(
+  'across beneath from in inside into near off on onto under'.split(' '),
+);
+const MAXIMUM_MODIFIER_COUNT = 2;
+
+const createTrieNode = () => ({ children: new Map(), entries: [] });
+
+function addPhrase(root, phrase) {
+  let node = root;
+  for (const { stem } of phrase) {
+    if (!node.children.has(stem)) node.children.set(stem, createTrieNode());
+    node = node.children.get(stem);
+  }
+  return node;
+}
 
 /** A lone participle means something other than its stem: milking and milk, benching and bench. */
 function getRequiredWord(slots, phrase) {
   const isLoneWord = slots.length === 1 && phrase.length === 1;
-  return isLoneWord && /(ing|ed)$/.test(phrase[0].word) ? phrase[0].word : null;
+  return isLoneWord && /(ings?|ed)$/.test(phrase[0].word) ? phrase[0].word : null;
 }
 
+/** Every phrase gets a node, and each term is entered at the nodes of its first slot. */
 function buildTrie(terms) {
   const root = createTrieNode();
   for (const term of terms) {
-    term.slots.forEach((phrases, slotIndex) => {
-      for (const phrase of phrases) {
-        let node = root;
-        for (const { stem } of phrase) {
-          if (!node.children.has(stem)) node.children.set(stem, createTrieNode());
-          node = node.children.get(stem);
-        }
-        const requiredWord = getRequiredWord(term.slots, phrase);
-        node.slotReferences.push({ term, slotIndex, requiredWord });
-      }
-    });
+    const [firstSlot, ...otherSlots] = term.slots;
+    const otherSlotNodes = otherSlots.map(
+      (phrases) => new Set(phrases.map((phrase) => addPhrase(root, phrase))),
+    );
+    for (const phrase of firstSlot) {
+      const requiredWord = getRequiredWord(term.slots, phrase);
+      addPhrase(root, phrase).entries.push({ term, requiredWord, otherSlotNodes });
+    }
   }
   return root;
 }
 
-/** @returns {Map<object, number[][][]>} For each term and slot, the token indexes of each occurrence. */
-function findSlotOccurrences(root, tokens) {
-  const occurrencesByTerm = new Map();
-  tokens.forEach(({ word, stem }, start) => {
-    let indexes = [start];
-    let node = root.children.get(stem);
-    while (node) {
-      for (const { term, slotIndex, requiredWord } of node.slotReferences) {
-        if (requiredWord && requiredWord !== word) continue;
-        if (!occurrencesByTerm.has(term)) {
-          occurrencesByTerm.set(
-            term,
-            term.slots.map(() => []),
-          );
-        }
-        occurrencesByTerm.get(term)[slotIndex].push(indexes);
-      }
-      const nextIndex = start + indexes.length;
-      node = node.children.get(tokens[nextIndex]?.stem);
-      indexes = [...indexes, nextIndex];
-    }
-  });
-  return occurrencesByTerm;
+/** @returns {number[]} The indexes at which a phrase that has matched `indexes` can continue. */
+function getNextIndexes(tokens, indexes) {
+  const lastIndex = indexes.at(-1);
+  const { word, clauseIndex } = tokens[lastIndex];
+  const nextIndexes = [lastIndex + 1];
+  if (!PREPOSITIONS.has(word)) return nextIndexes;
+  for (let index = lastIndex + 2; index <= lastIndex + 1 + MAXIMUM_MODIFIER_COUNT; index += 1) {
+    if (tokens[index]?.clauseIndex !== clauseIndex || !isContentToken(tokens[index - 1])) break;
+    nextIndexes.push(index);
+  }
+  return nextIndexes;
 }
 
-const canCombine = (indexes, occurrence) =>
-  occurrence.every((index) => !indexes.includes(index)) &&
-  indexes.some((index) => Math.abs(index - occurrence[0]) <= MAXIMUM_SLOT_DISTANCE);
+/** @returns {{node: object, indexes: number[]}[]} Each phrase of the trie in `tokens`. */
+function findPhrases(root, tokens) {
+  const occurrences = [];
 
-/** Extends each occurrence of the first slot by the other slots. */
-function combineSlots([firstOccurrences, ...otherSlots]) {
-  return otherSlots.reduce(
-    (combinations, occurrences) =>
-      combinations.flatMap((indexes) =>
-        occurrences
-          .filter((occurrence) => canCombine(indexes, occurrence))
-          .map((occurrence) => [...indexes, ...occurrence]),
-      ),
-    firstOccurrences,
-  );
+  function visitNode(node, indexes) {
+    occurrences.push({ node, indexes });
+    for (const nextIndex of getNextIndexes(tokens, indexes)) {
+      const child = node.children.get(tokens[nextIndex]?.stem);
+      if (child) visitNode(child, [...indexes, nextIndex]);
+    }
+  }
+
+  tokens.forEach(({ stem }, index) => {
+    if (root.children.has(stem)) visitNode(root.children.get(stem), [index]);
+  });
+  return occurrences;
+}
+
+const canCombine = (indexes, otherIndexes) =>
+  indexes.some((index) => Math.abs(index - otherIndexes[0]) <= MAXIMUM_SLOT_DISTANCE) &&
+  otherIndexes.every((index) => !indexes.includes(index));
+
+/** @returns {number[][]} The ways to extend a match of a term's first slot by its other slots. */
+function combineSlots(firstIndexes, otherSlotNodes, occurrences) {
+  let combinations = [firstIndexes];
+  for (const nodes of otherSlotNodes) {
+    const candidates = occurrences.filter(({ node }) => nodes.has(node));
+    if (candidates.length === 0) return [];
+    combinations = combinations
+      .flatMap((indexes) =>
+        candidates
+          .filter((candidate) => canCombine(indexes, candidate.indexes))
+          .map((candidate) => [...indexes, ...candidate.indexes]),
+      )
+      .slice(0, MAXIMUM_COMBINATION_COUNT);
+  }
+  return combinations;
 }
 
 /**
@@ -79,11 +104,15 @@ function combineSlots([firstOccurrences, ...otherSlots]) {
 export function createTermMatcher(terms) {
   const root = buildTrie(terms);
   return function findMatches(tokens) {
+    const occurrences = findPhrases(root, tokens);
     const matches = [];
-    for (const [term, slotOccurrences] of findSlotOccurrences(root, tokens)) {
-      if (slotOccurrences.some((occurrences) => occurrences.length === 0)) continue;
-      const combinations = combineSlots(slotOccurrences).slice(0, MAXIMUM_MATCHES_PER_TERM);
-      for (const indexes of combinations) matches.push({ term, indexes });
+    for (const { node, indexes: firstIndexes } of occurrences) {
+      for (const { term, requiredWord, otherSlotNodes } of node.entries) {
+        if (requiredWord && requiredWord !== tokens[firstIndexes[0]].word) continue;
+        for (const indexes of combineSlots(firstIndexes, otherSlotNodes, occurrences)) {
+          matches.push({ term, indexes });
+        }
+      }
     }
     return matches;
   };
@@ -91,12 +120,13 @@ export function createTermMatcher(terms) {
 
 /** Drops each match that lies inside a longer one: "fire" in "fire ant", "slip" in "knife slips". */
 export function keepLongestMatches(matches) {
+  const spansByIndex = [];
+  for (const { indexes } of matches.filter((match) => match.indexes.length > 1)) {
+    for (const index of indexes) (spansByIndex[index] ??= []).push(indexes);
+  }
+  const isInside = (indexes, span) =>
+    span.length > indexes.length && indexes.every((index) => span.includes(index));
   return matches.filter(
-    ({ indexes }) =>
-      !matches.some(
-        (other) =>
-          other.indexes.length > indexes.length &&
-          indexes.every((index) => other.indexes.includes(index)),
-      ),
+    ({ indexes }) => !spansByIndex[indexes[0]]?.some((span) => isInside(indexes, span)),
   );
 }

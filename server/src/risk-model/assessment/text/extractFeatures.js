@@ -1,7 +1,7 @@
 /** Words that say nothing of the topic. Terms match them, but the linear classifier ignores them. */
 const FUNCTION_WORDS = new Set(
   `about after all also any as at because before but by can could did do does during each for from get
-  gets getting got had has have he him i if in into it may me might near no not on onto possible possibly
+  gets getting got had has have he him how i if in into it may me might near no not on onto possible possibly
   potential s she so some someone than that them then there these they this those to too us used using
   very we what when where which while who will with would you`.split(/\s+/),
 );

@@ -19,7 +19,7 @@ const STEM_EXCEPTIONS = new Map([
     tied: 'tie',
     tying: 'tie',
   }),
-  ...'armed bearing boring cutting driving glasses heating leading lifting lighting sharps tired training wiring'
+  ...'armed bearing boring cutting driving fines glasses heating leading lifting lighting opening sharps tired training wiring'
     .split(' ')
     .map((word) => [word, word]),
 ]);

@@ -1,3 +1,4 @@
+import { memoize } from '../memoize.js';
 import { stemWord } from './stemWord.js';
 
 const TOKEN_PATTERN = /\d+(?:\.\d+)?|[a-z][a-z\d]*|[,;.&/\n]/g;
@@ -6,6 +7,9 @@ const IGNORED_WORDS = new Set(
 );
 const CONJUNCTIONS = new Set([',', ';', '.', '&', '/', '\n', 'and', 'or']);
 const CLAUSE_OPENERS = new Set(['near', 'around', 'beside', 'next', 'plus', 'also']);
+
+/** Stemming is most of the cost of tokenizing, and a few thousand words make up nearly all text. */
+const getStem = memoize(stemWord, 20_000);
 
 /** @typedef {{word: string, stem: string, clauseIndex: number}} Token */
 
@@ -21,7 +25,7 @@ export function tokenize(text) {
   for (const word of normalizedText.match(TOKEN_PATTERN) ?? []) {
     if (CONJUNCTIONS.has(word) || CLAUSE_OPENERS.has(word)) clauseIndex += 1;
     if (!CONJUNCTIONS.has(word) && !IGNORED_WORDS.has(word)) {
-      tokens.push({ word, stem: stemWord(word), clauseIndex });
+      tokens.push({ word, stem: getStem(word), clauseIndex });
     }
   }
   return tokens;
