@@ -9,6 +9,7 @@ export const text = (maxLength) => ({ type: 'string', maxLength, default: '' });
 export const email = () => ({ ...requiredText(LIMITS.emailLength), format: 'email' });
 export const integer = (minimum, maximum) => ({ type: 'integer', minimum, maximum });
 export const number = (minimum, maximum) => ({ type: 'number', minimum, maximum });
+export const requiredBoolean = () => ({ type: 'boolean' });
 export const boolean = () => ({ type: 'boolean', default: false });
 export const oneOf = (values) => ({ type: 'string', enum: values });
 export const calendarDate = () => ({ type: 'string', format: 'date' });

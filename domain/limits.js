@@ -10,6 +10,8 @@ export const LIMITS = {
   controlsPerHazard: 20,
   crewPerJha: 100,
   peoplePerIncident: 50,
+  absencesPerCase: 20,
+  employeesPerSite: 100_000,
   sitesPerMember: 500,
   passkeysPerUser: 20,
   itemsPerChecklist: 100,

@@ -4,6 +4,7 @@ import { controlAction } from './controlAction.js';
 import { equipment } from './equipment.js';
 import { hazard } from './hazard.js';
 import { incident } from './incident.js';
+import { injuryCase } from './injuryCase.js';
 import { inspection } from './inspection.js';
 import { investigationNote } from './investigationNote.js';
 import { invite } from './invite.js';
@@ -17,6 +18,7 @@ import { organization } from './organization.js';
 import { riskSnapshot } from './riskSnapshot.js';
 import { safetyTask } from './safetyTask.js';
 import { site } from './site.js';
+import { siteHours } from './siteHours.js';
 import { taskRecurrence } from './taskRecurrence.js';
 
 /** Every synced entity by wire name. An entity comes after those that its table references. */
@@ -44,6 +46,9 @@ export const ENTITIES = {
   safetyTask,
   checklist,
   notification,
+
+  injuryCase,
+  siteHours,
 
   riskSnapshot,
 };

@@ -5,6 +5,7 @@ import {
   integer,
   optional,
   requiredText,
+  text,
   withDefault,
 } from '../fields.js';
 import { LIMITS } from '../limits.js';
@@ -19,7 +20,8 @@ export const site = defineEntity({
   fields: {
     name: requiredText(LIMITS.nameLength),
     timeZone: withDefault(requiredText(LIMITS.nameLength), 'UTC'),
-    headcount: optional(integer(1, 100_000)),
+    headcount: optional(integer(1, LIMITS.employeesPerSite)),
+    address: text(LIMITS.titleLength),
     archived: boolean(),
     ...coordinateFields(),
   },

@@ -359,6 +359,10 @@ CREATE TABLE "organizations" (
 	"updated_by" uuid,
 	"name" text NOT NULL,
 	"industry" text NOT NULL,
+	"is_osha_enabled" boolean NOT NULL,
+	"address" text NOT NULL,
+	"industry_description" text NOT NULL,
+	"naics_code" text NOT NULL,
 	CONSTRAINT "organizations_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint
@@ -372,10 +376,53 @@ CREATE TABLE "sites" (
 	"name" text NOT NULL,
 	"time_zone" text NOT NULL,
 	"headcount" integer,
+	"address" text NOT NULL,
 	"archived" boolean NOT NULL,
 	"lat" double precision,
 	"lng" double precision,
 	CONSTRAINT "sites_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "injury_cases" (
+	"org_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"received_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"updated_by" uuid,
+	"incident_id" uuid,
+	"site_id" uuid NOT NULL,
+	"employee_name" text NOT NULL,
+	"job_title" text NOT NULL,
+	"injury_date" date NOT NULL,
+	"location" text NOT NULL,
+	"description" text NOT NULL,
+	"case_type" text NOT NULL,
+	"is_employee" boolean NOT NULL,
+	"is_work_related" boolean NOT NULL,
+	"is_new_case" boolean NOT NULL,
+	"treatments" text[] NOT NULL,
+	"findings" text[] NOT NULL,
+	"absences" jsonb NOT NULL,
+	"incident_at" timestamp(3) with time zone,
+	"severe_events" jsonb NOT NULL,
+	"privacy_reason" text,
+	"classification" text NOT NULL,
+	CONSTRAINT "injury_cases_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "site_hours" (
+	"org_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"received_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"updated_by" uuid,
+	"site_id" uuid NOT NULL,
+	"month" date NOT NULL,
+	"hours" integer NOT NULL,
+	"average_employees" integer NOT NULL,
+	CONSTRAINT "site_hours_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "risk_snapshots" (
@@ -498,6 +545,8 @@ ALTER TABLE "jhas" ADD CONSTRAINT "jhas_site_fk" FOREIGN KEY ("org_id","site_id"
 ALTER TABLE "photo_attachments" ADD CONSTRAINT "photo_attachments_photo_fk" FOREIGN KEY ("org_id","key") REFERENCES "public"."photos"("org_id","key") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "observations" ADD CONSTRAINT "observations_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "injury_cases" ADD CONSTRAINT "injury_cases_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "site_hours" ADD CONSTRAINT "site_hours_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "risk_snapshots" ADD CONSTRAINT "risk_snapshots_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checklists" ADD CONSTRAINT "checklists_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "safety_tasks" ADD CONSTRAINT "safety_tasks_site_fk" FOREIGN KEY ("org_id","site_id") REFERENCES "public"."sites"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -519,6 +568,9 @@ CREATE INDEX "observations_site_index" ON "observations" USING btree ("org_id","
 CREATE UNIQUE INDEX "invites_email_index" ON "invites" USING btree ("email","org_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_active_user_index" ON "members" USING btree ("user_id") WHERE "members"."active";--> statement-breakpoint
 CREATE UNIQUE INDEX "members_email_index" ON "members" USING btree ("org_id","email");--> statement-breakpoint
+CREATE INDEX "injury_cases_site_index" ON "injury_cases" USING btree ("org_id","site_id","injury_date");--> statement-breakpoint
+CREATE INDEX "injury_cases_incident_index" ON "injury_cases" USING btree ("org_id","incident_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "site_hours_month_index" ON "site_hours" USING btree ("org_id","site_id","month");--> statement-breakpoint
 CREATE UNIQUE INDEX "risk_snapshots_date_index" ON "risk_snapshots" USING btree ("org_id","site_id","date");--> statement-breakpoint
 CREATE INDEX "change_feed_version_index" ON "change_feed" USING btree ("org_id","version");--> statement-breakpoint
 CREATE INDEX "change_feed_parent_index" ON "change_feed" USING btree ("org_id","parent_id") WHERE "change_feed"."parent_id" is not null;--> statement-breakpoint

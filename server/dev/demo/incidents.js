@@ -79,6 +79,7 @@ function addInvestigation(timeline, incidentId, incident) {
 
 export function addDemoIncidents(timeline) {
   const { members, sites, equipmentIdsByTag } = timeline;
+  timeline.incidentIdsByDay = {};
   for (const [index, incident] of INCIDENTS.entries()) {
     const { day, type, description } = incident;
     const hour = OCCURRENCE_HOURS[index % OCCURRENCE_HOURS.length];
@@ -93,6 +94,7 @@ export function addDemoIncidents(timeline) {
       photoKeys: timeline.addPhotos(reporter, incident.scenes),
       equipmentId: equipmentIdsByTag[incident.equipmentTag],
     });
+    timeline.incidentIdsByDay[day] = id;
     if (incident.causes) addInvestigation(timeline, id, incident);
   }
 }

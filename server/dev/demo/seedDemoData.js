@@ -13,6 +13,7 @@ import { addDemoJhas } from './jhas.js';
 import { markNotificationsReadBefore } from './notifications.js';
 import { addDemoObservations } from './observations.js';
 import { createDemoOrganization } from './organization.js';
+import { addDemoRecordkeeping } from './osha.js';
 import { drawPhoto } from './photos.js';
 import { addDemoTasks } from './tasks.js';
 import { Timeline } from './Timeline.js';
@@ -36,6 +37,7 @@ const FEATURE_SEEDS = [
   addDemoIncidents,
 
   // Recordkeeping
+  addDemoRecordkeeping,
 ];
 
 async function replayEvent(services, { at, member, ...fields }) {

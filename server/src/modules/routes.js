@@ -1,5 +1,6 @@
 import { assessmentRoutes } from './assessment/assessmentRoutes.js';
 import { accountRoutes } from './account/accountRoutes.js';
+import { auditRoutes } from './audit/auditRoutes.js';
 import { authRoutes } from './auth/authRoutes.js';
 import { equipmentRoutes } from './equipment/equipmentRoutes.js';
 import { healthRoutes } from './health/healthRoutes.js';
@@ -24,6 +25,7 @@ export const ROUTES = [
   passkeyRoutes,
   accountRoutes,
   organizationRoutes,
+  auditRoutes,
 
   // Equipment
   equipmentRoutes,

@@ -79,3 +79,17 @@ export const buildTask = (site, values) => ({
   status: 'pending',
   ...values,
 });
+
+export const buildInjuryCase = (site, values) => ({
+  siteId: site.id,
+  employeeName: 'Rosa Peñaloza',
+  jobTitle: 'Mason',
+  injuryDate: '2027-01-11',
+  location: 'Loading dock',
+  description: 'Cut to the left palm from steel banding',
+  isEmployee: true,
+  isWorkRelated: true,
+  isNewCase: true,
+  treatments: ['stitches'],
+  ...values,
+});

@@ -16,12 +16,17 @@ export const role = pgEnum('role', ROLES);
 export const organizations = defineRecordTable('organizations', {
   name: text().notNull(),
   industry: text().notNull(),
+  isOshaEnabled: boolean().notNull(),
+  address: text().notNull(),
+  industryDescription: text().notNull(),
+  naicsCode: text().notNull(),
 });
 
 export const sites = defineRecordTable('sites', {
   name: text().notNull(),
   timeZone: text().notNull(),
   headcount: integer(),
+  address: text().notNull(),
   archived: boolean().notNull(),
   lat: doublePrecision(),
   lng: doublePrecision(),

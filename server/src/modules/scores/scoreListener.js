@@ -8,6 +8,8 @@ const SITE_ID_GETTERS = {
   hazard: getOwnSiteId,
   incident: getOwnSiteId,
   observation: getOwnSiteId,
+  injuryCase: getOwnSiteId,
+  siteHours: getOwnSiteId,
 };
 
 /** Fields that can affect the snapshot of any site. */

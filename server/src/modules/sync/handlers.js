@@ -5,6 +5,7 @@ import { jhas, jhaSignatures, jhaTemplates } from '../../db/schema/jhas.js';
 import { notifications } from '../../db/schema/notifications.js';
 import { observations } from '../../db/schema/observations.js';
 import { organizations } from '../../db/schema/organizations.js';
+import { injuryCases, siteHours } from '../../db/schema/osha.js';
 import { riskSnapshots } from '../../db/schema/riskSnapshots.js';
 import { checklists, safetyTasks, taskRecurrences } from '../../db/schema/tasks.js';
 import { auditChanges } from '../audit/auditListener.js';
@@ -48,6 +49,9 @@ export const HANDLERS = {
   safetyTask: { table: safetyTasks },
   checklist: { table: checklists },
   notification: { table: notifications },
+
+  injuryCase: { table: injuryCases },
+  siteHours: { table: siteHours },
 
   riskSnapshot: { table: riskSnapshots },
 };
