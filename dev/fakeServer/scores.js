@@ -3,6 +3,12 @@ import { getRiskSnapshotId } from '../../domain/entities/riskSnapshot.js';
 import { isEqual } from '../../domain/equality.js';
 import { computeSiteScore, getScoreWindowStart } from '../../domain/risk.js';
 
+const FIXED_FORECAST = {
+  probability: 0.09,
+  typicalProbability: 0.06,
+  factors: [{ name: 'Fixed answer', weight: 0.5 }],
+};
+
 const getSiteDate = (site, instant) => moment.tz(instant, site.timeZone).format('YYYY-MM-DD');
 
 function getScoreInputs(store, site, date) {
@@ -33,6 +39,7 @@ export function refreshScores({ store, getNow }, orgId) {
     if (isEqual(store.getRecord('riskSnapshot', id)?.scoreInputs, scoreInputs)) continue;
     const score = computeSiteScore(scoreInputs);
     const values = { siteId: site.id, date, computedAt: getNow(), score, scoreInputs };
-    store.saveRecord('riskSnapshot', id, values, { orgId });
+    const forecast = { ...FIXED_FORECAST, predictedAt: getNow() };
+    store.saveRecord('riskSnapshot', id, { ...values, ...forecast }, { orgId });
   }
 }

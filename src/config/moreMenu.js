@@ -1,3 +1,19 @@
+/** Listed on Home too. */
+export const ANALYSIS_ITEMS = [
+  {
+    title: 'Risk predictor',
+    subtitle: 'A job’s chance of an injury',
+    icon: 'sparkles',
+    route: 'Predictor',
+  },
+  {
+    title: 'Insights',
+    subtitle: 'Trends and recurring hazards',
+    icon: 'stats-chart',
+    route: 'Insights',
+  },
+];
+
 /**
  * The sections of the More tab. An item is `{ title, subtitle?, icon, route, permission? }`, where
  * `permission` is a key of the table in domain/permissions.js. An organization of one sees
@@ -6,7 +22,7 @@
 export const MORE_SECTIONS = [
   {
     title: 'Analysis',
-    items: [],
+    items: ANALYSIS_ITEMS,
   },
 
   {

@@ -1,16 +1,10 @@
 import { loadParameters } from '../../src/risk-model/probability/parameterFiles.js';
 import { forecastMineQuarters } from './forecastMineQuarters.js';
 import { computeAuc, computeBrierScore, computeMean } from './metrics.js';
-import {
-  buildMineQuarters,
-  measureRates,
-  readMines,
-  TEST_YEARS,
-  TRAINING_YEARS,
-} from './mineQuarters.js';
+import { buildMineQuarters, readMines, TEST_YEARS } from './mineQuarters.js';
 
-function measureForecasts(mineQuarters, parameters) {
-  const forecasts = forecastMineQuarters(mineQuarters, parameters);
+function measureForecasts(mineQuarters, prior) {
+  const forecasts = forecastMineQuarters(mineQuarters, prior);
   return {
     AUC: computeAuc(forecasts).toFixed(4),
     Brier: computeBrierScore(forecasts).toFixed(5),
@@ -22,17 +16,14 @@ function measureForecasts(mineQuarters, parameters) {
 const removeHistory = (row) => ({ ...row, input: { ...row.input, history: [] } });
 
 export async function evaluateProbability(dataDirectory) {
-  const mines = await readMines(dataDirectory);
-  const testRows = buildMineQuarters(mines, TEST_YEARS);
-  const shipped = loadParameters();
-  // BLS's rate was published after the test years, so the back-test proper must not use it.
-  const fitted = { ...shipped, rates: measureRates(buildMineQuarters(mines, TRAINING_YEARS)) };
+  const rows = buildMineQuarters(await readMines(dataDirectory), TEST_YEARS);
+  const { rates, prior } = loadParameters();
+  const blsPrior = { ...prior, miningRate: rates.industries.mining };
 
-  const baseRate = fitted.rates.industries.mining.toFixed(2);
-  console.log(`Any operator injury in ${testRows.length} mine-quarters of ${TEST_YEARS.join('-')}`);
+  console.log(`\nAny operator injury in ${rows.length} mine-quarters of ${TEST_YEARS.join('-')}`);
   console.table({
-    [`training years' base rate (${baseRate})`]: measureForecasts(testRows, fitted),
-    'the same, without history': measureForecasts(testRows.map(removeHistory), fitted),
-    "BLS's base rate, as shipped": measureForecasts(testRows, shipped),
+    'fitted on the training years': measureForecasts(rows, prior),
+    'the same, without history': measureForecasts(rows.map(removeHistory), prior),
+    "with BLS's 2024 mining rate": measureForecasts(rows, blsPrior),
   });
 }

@@ -1,5 +1,4 @@
 import { HISTORY_MONTHS } from '../../src/risk-model/probability/exposure.js';
-import { RATE_BASE_HOURS } from '../../src/risk-model/probability/gammaPoisson.js';
 import { MSHA_FORMAT, readTable } from '../readTable.js';
 
 export const TRAINING_YEARS = [2017, 2018, 2019, 2020, 2021];
@@ -58,11 +57,4 @@ export function buildMineQuarters(mines, years) {
         injuryCount,
       })),
   );
-}
-
-/** Returns rates in the model's form, with the mining rate measured on `mineQuarters`. */
-export function measureRates(mineQuarters) {
-  const injuryCount = mineQuarters.reduce((sum, row) => sum + row.injuryCount, 0);
-  const hours = mineQuarters.reduce((sum, row) => sum + row.input.siteHours, 0);
-  return { industries: { mining: (injuryCount * RATE_BASE_HOURS) / hours }, jobTypes: {} };
 }

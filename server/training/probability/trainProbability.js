@@ -2,24 +2,29 @@ import { writeFile } from 'node:fs/promises';
 import { PRIOR_FILE, RATES_FILE } from '../../src/risk-model/probability/parameterFiles.js';
 import { forecastMineQuarters } from './forecastMineQuarters.js';
 import { computeLogLoss } from './metrics.js';
-import { buildMineQuarters, measureRates, readMines, TRAINING_YEARS } from './mineQuarters.js';
+import { buildMineQuarters, readMines, TRAINING_YEARS } from './mineQuarters.js';
 import { readInjuryRates } from './readInjuryRates.js';
 
-const PRIOR_SHAPES = [1, 1.5, 2, 2.5, 3, 4];
-const HALF_LIVES_MONTHS = [12, 18, 24, 36, 48];
+const PRIOR_SHAPES = [0.75, 1, 1.5, 2];
+const HALF_LIVES_MONTHS = [24, 36, 48, 72];
+const MINING_RATES = [1.4, 1.6, 1.8, 2];
 
 const writeJson = (file, value) => writeFile(file, `${JSON.stringify(value, null, 2)}\n`);
 
-/** Returns the prior with the lowest log loss on `mineQuarters`. */
+/**
+ * Returns the candidate with the lowest log loss on `mineQuarters`. Only the back-test reads
+ * `miningRate`: it stands in for BLS's rate, which was published after the test years.
+ */
 function fitPrior(mineQuarters) {
-  const rates = measureRates(mineQuarters);
   const candidates = PRIOR_SHAPES.flatMap((priorShape) =>
-    HALF_LIVES_MONTHS.map((halfLifeMonths) => {
-      const prior = { priorShape, halfLifeMonths };
-      return { prior, loss: computeLogLoss(forecastMineQuarters(mineQuarters, { rates, prior })) };
-    }),
+    HALF_LIVES_MONTHS.flatMap((halfLifeMonths) =>
+      MINING_RATES.map((miningRate) => ({ priorShape, halfLifeMonths, miningRate })),
+    ),
   );
-  return candidates.sort((left, right) => left.loss - right.loss)[0].prior;
+  const losses = candidates.map((prior) =>
+    computeLogLoss(forecastMineQuarters(mineQuarters, prior)),
+  );
+  return candidates[losses.indexOf(Math.min(...losses))];
 }
 
 export async function trainProbability(dataDirectory) {

@@ -11,7 +11,9 @@ import { Touchable } from './Touchable';
 export function MetricTile({ label, value, caption, badge, onPress }) {
   return (
     <Card onPress={onPress} style={styles.metric}>
-      <Text variant="label">{label}</Text>
+      <Text variant="label" style={styles.metricLabel}>
+        {label}
+      </Text>
       <Text variant="number">{value}</Text>
       {Boolean(caption) && <Text variant="secondary">{caption}</Text>}
       {badge && (
@@ -56,6 +58,8 @@ export function ChooserTile({ icon, tone, title, description, onPress }) {
 
 const styles = StyleSheet.create({
   metric: { flexGrow: 1, gap: spacing.xs, padding: 14 },
+  // Aligns the figures of tiles whose labels wrap differently.
+  metricLabel: { flexGrow: 1 },
   count: {
     flexGrow: 1,
     gap: spacing.xxs,

@@ -1,4 +1,5 @@
 import { accountRoutes } from './accountRoutes';
+import { analysisRoutes } from './analysisRoutes';
 import { equipmentRoutes } from './equipmentRoutes';
 import { hazardRoutes } from './hazardRoutes';
 import { importRoutes } from './importRoutes';
@@ -13,6 +14,7 @@ export const memberRoutes = {
   ...accountRoutes,
   ...importRoutes,
 
+  ...analysisRoutes,
   ...equipmentRoutes,
 
   ...hazardRoutes,

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { EmptyState, ErrorState, Screen, SkeletonList } from '../../components/common';
+import { AnalysisLinks } from '../../components/home/AnalysisLinks';
 import { CriticalHazardBanners } from '../../components/home/CriticalHazardBanners';
 import { FirstJhaPrompt } from '../../components/home/FirstJhaPrompt';
 import { OpenHazardTiles } from '../../components/home/OpenHazardTiles';
+import { ProbabilityCard } from '../../components/home/ProbabilityCard';
 import { SiteScoreCard } from '../../components/home/SiteScoreCard';
 import { SiteSwitcherSheet } from '../../components/home/SiteSwitcherSheet';
 import { JhaHomeSection } from '../../components/jha/JhaHomeSection';
@@ -23,8 +25,10 @@ function HomeSections({ site }) {
       <PushPermissionCard />
       <FirstJhaPrompt site={site} />
       <OpenHazardTiles site={site} />
+      <ProbabilityCard site={site} />
       <JhaHomeSection site={site} />
       <TasksDueThisWeek site={site} />
+      <AnalysisLinks />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { selectAtRiskCategories, selectLatestHazardTitles } from './insightQueri
 import { groupByField, sumField } from './rowTotals.js';
 
 const MIN_RECURRENCE_COUNT = 2;
-const MAX_THEME_COUNT = 3;
+const MAX_THEMES_PER_KIND = 2;
 const UNSPECIFIC_KEY = 'other';
 
 const compareByCount = (left, right) =>
@@ -18,7 +18,7 @@ const rankGroups = (rows, field) =>
 function findThemes(kind, allRows) {
   return rankGroups(allRows, 'key')
     .filter(({ key, count }) => key !== UNSPECIFIC_KEY && count >= MIN_RECURRENCE_COUNT)
-    .slice(0, MAX_THEME_COUNT)
+    .slice(0, MAX_THEMES_PER_KIND)
     .map(({ key, count, rows }) => {
       const [topSite] = rankGroups(rows, 'siteId');
       return {

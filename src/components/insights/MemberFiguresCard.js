@@ -1,0 +1,33 @@
+import { formatCount } from '../../utils/formatCount';
+import { joinDetails } from '../../utils/joinDetails';
+import { Avatar, Card, Grid, ProgressBar, RowContent, Stack, Text } from '../common';
+
+function OnTimeFigure({ label, onTimeCount, dueCount }) {
+  return (
+    <Stack accessible gap="xs">
+      <Text variant="secondary">{label}</Text>
+      <Text variant="strong">{dueCount > 0 ? `${onTimeCount} of ${dueCount}` : 'None due'}</Text>
+      <ProgressBar value={onTimeCount / Math.max(1, dueCount)} />
+    </Stack>
+  );
+}
+
+export function MemberFiguresCard({ figures }) {
+  return (
+    <Card>
+      <RowContent
+        left={<Avatar name={figures.displayName} />}
+        title={figures.displayName}
+        subtitle={joinDetails(
+          formatCount(figures.jhaCount, 'JHA'),
+          formatCount(figures.inspectionCount, 'inspection'),
+          formatCount(figures.observationCount, 'observation'),
+        )}
+      />
+      <Grid minItemWidth={110} gap="lg">
+        <OnTimeFigure label="Tasks on time" {...figures.tasks} />
+        <OnTimeFigure label="Actions on time" {...figures.actions} />
+      </Grid>
+    </Card>
+  );
+}

@@ -1,0 +1,26 @@
+export const PERIOD_OPTIONS = [
+  { value: 'month', label: '30 days' },
+  { value: 'quarter', label: 'Quarter' },
+  { value: 'year', label: 'Year' },
+];
+
+/** `unit` is `share`, `days` or `count`. */
+export const INSIGHT_METRICS = [
+  { key: 'tasksOnTime', label: 'Tasks on time', unit: 'share', emptyText: 'No tasks due' },
+  {
+    key: 'daysToControl',
+    label: 'Days to control',
+    unit: 'days',
+    isLowerBetter: true,
+    emptyText: 'No hazards controlled',
+  },
+  { key: 'overdueActions', label: 'Overdue actions', unit: 'count', isLowerBetter: true },
+  {
+    key: 'inspectionsCurrent',
+    label: 'Inspections current',
+    unit: 'share',
+    emptyText: 'No equipment',
+  },
+  { key: 'peopleReporting', label: 'People reporting', unit: 'share', emptyText: 'No members' },
+  { key: 'jhasReviewed', label: 'JHAs reviewed', unit: 'share', emptyText: 'No JHAs' },
+];

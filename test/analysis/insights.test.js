@@ -1,0 +1,96 @@
+import { screen } from '@testing-library/react-native';
+import { describeMetric } from '../../src/components/insights/describeMetric';
+import { renderApp } from '../support/renderApp';
+import { press } from '../support/userActions';
+
+const NOT_MEASURED = { value: null, previousValue: null };
+
+const buildInsights = ({ site }, tasksOnTime) => ({
+  startDate: '2026-12-15',
+  endDate: '2027-01-13',
+  metrics: {
+    tasksOnTime: { value: tasksOnTime, previousValue: 0.8 },
+    daysToControl: NOT_MEASURED,
+    overdueActions: { value: 0, previousValue: 0 },
+    inspectionsCurrent: NOT_MEASURED,
+    peopleReporting: NOT_MEASURED,
+    jhasReviewed: NOT_MEASURED,
+  },
+  sites: [{ id: site.id, name: site.name, score: 54, previousScore: 46 }],
+  members: [],
+  themes: [{ kind: 'category', key: 'fire', count: 7, total: 12, siteId: site.id, countAtSite: 7 }],
+});
+
+async function startApp(role = 'supervisor') {
+  const app = await renderApp({ role });
+  app.team.server.setRoute('GET /insights', ({ query }) =>
+    buildInsights(app.team, query.period === 'year' ? 0.71 : 0.86),
+  );
+  return app;
+}
+
+async function openInsights(role) {
+  const app = await startApp(role);
+  await press(/^Insights/);
+  await screen.findByText('86%');
+  return app;
+}
+
+test('shows each figure with its change', async () => {
+  await openInsights();
+
+  expect(screen.getByText('Up 6 points')).toBeOnTheScreen();
+  expect(screen.getByText('High · Up 8')).toBeOnTheScreen();
+});
+
+test('loads another period', async () => {
+  await openInsights();
+
+  await press('Year', 'radio');
+
+  expect(await screen.findByText('71%')).toBeOnTheScreen();
+});
+
+test('keeps the last result readable offline, with its time', async () => {
+  const app = await openInsights();
+  await app.goOffline();
+  await app.restart();
+
+  await app.navigate('Insights');
+
+  expect(await screen.findByText('As of Jan 13, 2027, 9:00 AM')).toBeOnTheScreen();
+  expect(screen.getByText('86%')).toBeOnTheScreen();
+});
+
+test('shows an error, not zeros, when nothing has been loaded', async () => {
+  const app = await startApp();
+  await app.goOffline();
+
+  await app.navigate('Insights');
+
+  expect(await screen.findByText('Couldn’t load insights')).toBeOnTheScreen();
+});
+
+test('leads a supervisor from a recurring category to a weekly task', async () => {
+  await openInsights();
+
+  await press('Schedule a weekly check: Fire');
+
+  expect(await screen.findByDisplayValue('Weekly check: Fire')).toBeOnTheScreen();
+});
+
+test('leads a worker from a recurring category to an observation', async () => {
+  await openInsights('worker');
+
+  await press('Log an observation: Fire');
+
+  expect(await screen.findByRole('radio', { name: 'Fire' })).toBeChecked();
+});
+
+test('marks a rise as bad where lower is better', () => {
+  const metric = { label: 'Days to control', unit: 'days', isLowerBetter: true };
+
+  const { badge } = describeMetric(metric, { value: 4.2, previousValue: 3.1 });
+
+  expect(badge).toEqual({ label: 'Up 1.1 days', tone: 'danger' });
+});
