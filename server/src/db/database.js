@@ -13,6 +13,8 @@ export function createDatabase(config, logger) {
     connectionString: config.DATABASE_URL,
     max: config.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // On large tables PostgreSQL would spend 500 ms compiling index scans that take 2 ms.
+    options: '-c jit=off',
   });
   // Without both listeners, a database restart would end the process. The pool reconnects.
   const logError = (err) => logger.warn({ err }, 'A database connection was lost');
