@@ -30,13 +30,26 @@ function loadDictionary() {
 /** The least probability at which a source inside a longer match still counts as a hazard of its own. */
 const MINIMUM_SOURCE_PROBABILITY = 0.05;
 
-/** The roof is a hazard in "high wind on the roof", and is not in "the roof leaks onto the floor". */
+/**
+ * Keeps the longest matches, and a source inside one if it is a hazard in its own right: the roof in
+ * "high wind on the roof" and the ladder in "ladder near the line", not the roof in "roof leak".
+ */
 function resolveOverlaps(matches, getProbability) {
-  const probableSources = matches.filter(
-    ({ term }) =>
-      term.role === 'sources' && getProbability(term.type.key) >= MINIMUM_SOURCE_PROBABILITY,
+  const longestMatches = keepLongestMatches(matches);
+  const isInGraverPairing = ({ term, indexes }) =>
+    longestMatches.some(
+      (other) =>
+        other.term.slots.length > 1 &&
+        other.term.type.severity > term.type.severity &&
+        other.indexes.includes(indexes[0]),
+    );
+  const sources = matches.filter(
+    (match) =>
+      match.term.role === 'sources' &&
+      (getProbability(match.term.type.key) >= MINIMUM_SOURCE_PROBABILITY ||
+        isInGraverPairing(match)),
   );
-  return [...new Set([...keepLongestMatches(matches), ...probableSources])];
+  return [...new Set([...longestMatches, ...sources])];
 }
 
 /**

@@ -43,7 +43,7 @@ export function summarizeOutcomes({ outcomeCounts }) {
   if (similarRecordCount < MINIMUM_RECORD_COUNT) return { similarRecordCount, outcomes: [] };
   const outcomes = OUTCOME_LABELS.map((label, index) => ({
     label,
-    share: Math.round((1000 * outcomeCounts[index]) / similarRecordCount) / 1000,
+    share: outcomeCounts[index] / similarRecordCount,
   }));
   return {
     similarRecordCount,

@@ -9,12 +9,18 @@ const CONTEXT_SCORE = 0.8;
 /** The share of foreign words from which a text can be off topic. */
 const OFF_TOPIC_SHARE = 0.25;
 
+/** From this probability of a type, its cues count as evidence that a text is on topic. */
+const CERTAIN_PROBABILITY = 0.9;
+
 /** The least score at which cues and the classifier alone decide the type, by the kind of text. */
-const MINIMUM_SCORES = { hazardWording: 0.35, workplaceWords: 0.6 };
+const MINIMUM_SCORES = { hazardWording: 0.35, workplaceWords: 0.5, other: 1.3 };
 const MINIMUM_WORKPLACE_WORD_COUNT = 3;
 
-/** The least probability at which the classifier adds a type to those that the text names. */
-const MINIMUM_ADDED_PROBABILITY = 0.2;
+/** The least probability at which the classifier adds a type, by what the text has matched. */
+const MINIMUM_ADDED_PROBABILITIES = { terms: 0.5, sources: 0.2 };
+
+/** From this probability a source is a hazard of its own, whatever other harm the text names. */
+const PROBABLE_SOURCE_PROBABILITY = 0.15;
 
 /** A runner-up this close to the best inferred type is as plausible, and is kept with it. */
 const RUNNER_UP_RATIO = 0.8;
@@ -25,7 +31,7 @@ const LOCATION_WORDS = new Set(['in', 'inside', 'into', 'on', 'under', 'up']);
  * In "noise from the excavator" the hazard is the noise, and the excavator is only its source. In
  * "wasps on the ladder" the person is on the ladder, so it remains a hazard.
  */
-function dropExplainedSources(matches, tokens) {
+function dropExplainedSources({ matches, tokens, getProbability }) {
   const getClauseIndex = ({ indexes }) => tokens[indexes[0]].clauseIndex;
   const isLocation = ({ indexes }) => LOCATION_WORDS.has(tokens[indexes[0] - 1]?.word);
   const harmMatches = matches.filter(
@@ -35,6 +41,7 @@ function dropExplainedSources(matches, tokens) {
     (match) =>
       match.term.role !== 'sources' ||
       isLocation(match) ||
+      getProbability(match.term.type.key) >= PROBABLE_SOURCE_PROBABILITY ||
       !harmMatches.some((harmMatch) => getClauseIndex(harmMatch) === getClauseIndex(match)),
   );
 }
@@ -51,19 +58,19 @@ function scoreType(type, { matches, getProbability }) {
 
 /** @returns {object[]} The types that the text names by a term or a source, best match first. */
 export function findNamedTypes(analysis) {
-  const namingMatches = dropExplainedSources(analysis.matches, analysis.tokens).filter(
-    ({ term }) => term.role !== 'cues',
-  );
+  const namingMatches = dropExplainedSources(analysis).filter(({ term }) => term.role !== 'cues');
   return [...new Set(namingMatches.map(({ term }) => term.type))]
     .map((type) => ({ type, score: scoreType(type, analysis) }))
     .sort((a, b) => b.score - a.score)
     .map(({ type }) => type);
 }
 
-/** True when a hazard word is incidental: "booked a trip to Italy", "my cat is named Whiskers". */
-function isOffTopic({ tokens, matches, wordingMatches, foreignWordCount }) {
+/** True when a hazard word is incidental: "booked a trip to Italy". */
+function isOffTopic({ tokens, matches, wordingMatches, foreignWordCount, getProbability }) {
   const evidence = [
-    ...matches.filter(({ term }) => term.role !== 'cues'),
+    ...matches.filter(
+      ({ term }) => term.role !== 'cues' || getProbability(term.type.key) >= CERTAIN_PROBABILITY,
+    ),
     ...wordingMatches.filter(({ term }) => term.role !== 'adverseCondition'),
   ];
   const evidenceWordCount = new Set(evidence.flatMap(({ indexes }) => indexes)).size;
@@ -77,7 +84,7 @@ function getMinimumScore({ tokens, matches, wordingMatches, foreignWordCount }) 
   if (isOnlyCues || wordingMatches.length > 0) return MINIMUM_SCORES.hazardWording;
   const isWorkplaceText =
     foreignWordCount === 0 && tokens.filter(isContentToken).length >= MINIMUM_WORKPLACE_WORD_COUNT;
-  return isWorkplaceText ? MINIMUM_SCORES.workplaceWords : Infinity;
+  return isWorkplaceText ? MINIMUM_SCORES.workplaceWords : MINIMUM_SCORES.other;
 }
 
 /** Chooses among weak evidence: cues, the classifier, and the types that the step suggests. */
@@ -96,14 +103,14 @@ function inferTypes(analysis, types, contextTypes) {
     .map(({ type }) => type);
 }
 
-/** Equipment alone leaves the harm open, so the classifier may add it: a buried cable for "core drilling". */
+/** Adds the classifier's choice if the terms missed it: a buried cable for "core drilling". */
 function addProbableType(namedTypes, types, { matches, getProbability }) {
   const probableType = types.reduce((a, b) =>
     getProbability(b.key) > getProbability(a.key) ? b : a,
   );
+  const hasTerm = matches.some(({ term }) => term.role === 'terms');
   const isSupported =
-    getProbability(probableType.key) >= MINIMUM_ADDED_PROBABILITY &&
-    !matches.some(({ term }) => term.role === 'terms');
+    getProbability(probableType.key) >= MINIMUM_ADDED_PROBABILITIES[hasTerm ? 'terms' : 'sources'];
   return isSupported ? [...new Set([...namedTypes, probableType])] : namedTypes;
 }
 

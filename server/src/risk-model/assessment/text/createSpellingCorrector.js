@@ -56,21 +56,24 @@ export function createSpellingCorrector(phrases, isKnownWord) {
     candidatesByInitial.get(initial).push(candidate);
   }
 
-  function findNearestPhrase({ word, stem }) {
-    if (word.length < MINIMUM_LENGTH_FOR_ONE_EDIT) return null;
-    let editLimit = word.length >= MINIMUM_LENGTH_FOR_TWO_EDITS ? 2 : 1;
-    let nearestPhrase = null;
-    for (const candidate of candidatesByInitial.get(word[0]) ?? []) {
-      if (Math.abs(candidate.stem.length - stem.length) > 2) continue;
-      const stemEditCount =
-        stem.length >= MINIMUM_LENGTH_FOR_ONE_EDIT ? countEdits(stem, candidate.stem) : Infinity;
-      const editCount = Math.min(countEdits(word, candidate.word), stemEditCount);
-      if (editCount > editLimit) continue;
-      if (editCount <= 1) return candidate.phrase;
-      nearestPhrase = candidate.phrase;
-      editLimit = 1;
+  /** Compares whole words before stems, so that "opning" becomes "opening" and not "open". */
+  function findNearestPhrase(token) {
+    const editLimit = token.word.length >= MINIMUM_LENGTH_FOR_TWO_EDITS ? 2 : 1;
+    const nearCandidates = (candidatesByInitial.get(token.word[0]) ?? []).filter(
+      ({ stem }) => Math.abs(stem.length - token.stem.length) <= 3,
+    );
+    const forms = ['word', 'stem'].filter(
+      (form) => token[form].length >= MINIMUM_LENGTH_FOR_ONE_EDIT,
+    );
+    for (let editCount = 1; editCount <= editLimit; editCount += 1) {
+      for (const form of forms) {
+        const nearest = nearCandidates.find(
+          (candidate) => countEdits(token[form], candidate[form]) <= editCount,
+        );
+        if (nearest) return nearest.phrase;
+      }
     }
-    return nearestPhrase;
+    return null;
   }
 
   function splitCompound({ word }) {

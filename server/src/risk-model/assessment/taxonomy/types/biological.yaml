@@ -135,6 +135,7 @@
     lion, elephant
   sources: milking, sheep, goat, calf + pull|pen|tag, feedlot, dairy + cow|parlor|barn,
     stable + horse|stall, farrowing, stall + horse|muck
+  exclusions: ram + die|press|blank|hydraulic|cylinder|baler|compactor
   cues: animal, kick, pen, chute, horn, hoof, barn, pasture, gate, stall, calf, spook, charge, alley
   suggestion: Being kicked or pinned by an animal
   controls:

@@ -87,7 +87,7 @@
     hot mop, crack seal/sealant, thermoplastic + striping|melt|hot,
     steam + blow down|blowdown|header|flange|gasket|hose|psi|boiler|burst|pipe|line, black liquor,
     hot oil system, thermal oil/fluid, clinker, red hot, glass + gob|furnace|blowing, solder pot,
-    salt bath, quench, heat treat
+    salt bath, quench, heat treat, steam + gland|packing|blowing
   sources:
     foundry, furnace, crucible, smelter, smelting, galvanizing, ladle + metal|pour|steel, bitumen,
     forge, cupola, induction/arc/blast furnace, pot line, tundish, casting + pour|hot|floor|pit,

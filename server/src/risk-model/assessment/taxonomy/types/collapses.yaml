@@ -13,7 +13,11 @@
     in hole/ditch + laborer|guy|worker|crew|working|pipe|down, spoil + edge|lip|close|piled,
     wall|bank|side + sloughing|caving|crumbling|cracking|fissure|undermined|sliding in,
     sandy/saturated/wet/loose/disturbed soil, undermine + footing|foundation|sidewalk|wall|road,
-    sheet pile/piling, speed shore, grave + digging, basement + dig|excavate, protective system
+    sheet pile/piling, speed shore, grave + digging, basement + dig|excavate, protective system,
+    hole|dig|cut|pit + straight side|vertical side|vertical wall|straight wall|sheer side,
+    bank|face|wall + sand|dirt|clay|soil|earth + let go|give way|come in|slide|slump,
+    dig|digging + under footing|under foundation|under slab|under wall,
+    5/6/7/8/9/10/12/14/15/20 foot/ft hole/trench/ditch/cut/excavation
   sources: trench, excavation, test pit, shoring
   cues:
     collapse, ditch, dig, soil, cave, excavate, spoil, deep, slough, dirt, clay, bank, box, slope,
@@ -45,7 +49,8 @@
     remove|cutting|knock out|take out|tear down + support|column|beam|bearing wall|post|header,
     condemned, derelict, dilapidated, rotten + beam|post|joist|structure,
     tent|stage|canopy|bleacher + collapse|blow,
-    formwork|shoring|falsework|support|beam|prop + fail|failure|give way
+    formwork|shoring|falsework|support|beam|prop + fail|failure|give way,
+    barn|shed|building|structure|wall + leaning|about to fall|falling down|unsound
   sources: demolition, demo + wall|building, tilt up, falsework, underpinning, wrecking, implosion,
     gang/flying form, shore post, knock down wall
   cues: collapse, wall, structure, formwork, brace, form, pour, masonry, cmu, truss, column, beam,
@@ -92,7 +97,9 @@
     stock pile + undercut|collapse|walking|face|standing, silage + face|pile|avalanche, surge pile,
     $enter + bin|silo|hopper|bunker|gravity wagon|grain,
     grain|corn|bean|wheat|sand|gravel|sawdust|salt|pellet|cement|feed|fertilizer|coal|cottonseed + bridge|crust|clump|hung up|collapse|avalanche|sink|bury|buried|flowing|sucked|quicksand|swallow,
-    standing on + grain|pile|stockpile, rat hole + bin|silo|hopper, draw point
+    standing on + grain|pile|stockpile, rat hole + bin|silo|hopper, draw point,
+    stand|walk + on grain|on corn|on bean|on wheat|on soybean,
+    bin|silo + unloading|emptying|drawing down
   sources: grain bin/silo/elevator/wagon, silo
   cues:
     grain, hopper, bin, corn, soybean, wheat, pile, stockpile, bunker, crust, bridged, sand, bury,

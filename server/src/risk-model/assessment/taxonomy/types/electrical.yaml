@@ -13,7 +13,8 @@
     primary + limb|branch|tree|near|close|boom|touch|contact,
     wire|line|conductor + on ground|down|sagging|low hanging + storm|pole|street|road|utility|live,
     low hanging wire/line, utility/pole line/wire, ohp, ohpl, weather head,
-    triplex + service|overhead
+    triplex + service|overhead,
+    tipper|dump body|dump bed|boom|mast|crane|ladder|pole + hit|touch|catch|snag|clip + cable|wire|line
   exclusions: gas + transmission line|distribution line
   cues: overhead, line, wire, primary, clearance, pole, boom, conductor, sagging, utility, secondary
   activities:
@@ -49,16 +50,23 @@
     shock + risk|hazard|from|off|possible, hi pot, electric fence,
     panel|circuit|wire|breaker|switch|disconnect|conductor|feeder + live|hot|not dead|not locked|mislabeled|unlabeled|no cover|knockout|exposed|energized,
     open panel/breaker/switchboard, panel + left open|door open,
-    live service/supply/equipment/system, power + restored|restoring|turned back on|comes back on
+    live service/supply/equipment/system, power + restored|restoring|turned back on|comes back on,
+    breaker|power|circuit + turned on|switched on|flipped on|turn back on|not turned off,
+    cant + switched off|shut off|turned off|de energized + solar|string|circuit|panel|power,
+    water|leak|drip|rain + into panel|on panel|onto panel|into switchgear|on breaker|into junction,
+    across + terminal|phase|bus|lug,
+    casing|housing|frame|enclosure|fence|pipe|metal + live|electrified|energized|hot to ground,
+    electrified, suicide cord, solar string, service mast, think + dead + cable|wire|circuit
   sources:
     breaker panel/box, circuit breaker, fuse box, junction box, distribution board, panel board,
     wiring, rewire, ballast, inverter, disconnect switch, bus bar, meter base/socket, electrical,
     vfd, control panel/cabinet, pv array/string, conduit, electrician, sparky,
     feeder + cable|circuit|breaker, load center, sub panel, transfer switch,
     ups + battery|bypass|cabinet, rectifier, knob tube, bus duct/way
+  exclusions: hot part + die|oven|mold|caster|furnace|coming off
   cues: shock, wire, panel, circuit, breaker, electric, live, power, outlet, current, amp, terminal,
     conductor, fuse, switch, fixture, neutral, phase, splice, meter, dead, energy, lug, receptacle,
-    ground
+    ground, bus, solar
   activities: outlet, receptacle, light fixture, terminate, splice, troubleshoot, breaker, replace motor
   suggestion: Shock from a circuit that is still live
   controls:
@@ -178,7 +186,7 @@
   sources: directional drill/boring, hdd, post hole
   cues:
     utility, dig, underground, buried, locate, marking, pipeline, main, conduit, fiber, excavate,
-    stake, bore, ticket, service
+    stake, bore, service
   activities: dig, excavate, trench, auger, boring, fence post, saw cut, coring, drive stake, ground rod
   suggestion: Striking a buried gas or power line
   controls:

@@ -47,7 +47,8 @@
     fibc, coil|reel|roll|drum|pipe|pole|log|spool + tip|topple|roll|not chocked|cradle|on end,
     lumber|steel|bar|pipe|door|window|form|plate|panel + leaning against|propped against|stood up|stored vertical|on edge,
     aframe + slab|glass|stone, shrink wrap + loose|missing|torn + load|pallet,
-    pallet + on end|on edge|standing up, high bay + rack|storage|pallet
+    pallet + on end|on edge|standing up, high bay + rack|storage|pallet,
+    beam|pipe|steel|plate|slab|log + balanced|precarious|propped|teetering|not blocked
   sources:
     racking, pallet rack, granite/stone/marble slab, steel coil, cantilever rack, drive in rack,
     push back rack, log deck, hay stack, paper roll, lumber stack/pile, block stack
@@ -125,7 +126,8 @@
     lifting with + excavator|backhoe|loader|fork|bucket, plate clamp,
     lifting lug/beam/device/operation/point, vacuum lifter, concrete bucket/skip, headache ball,
     wll, swl, hoisting operation, material hoist, engine hoist, pulley + rope|bucket|hoist,
-    hand line + hoist|raise
+    hand line + hoist|raise, load + pass over|travel over|go over|carried over,
+    hang|hanging + ton|valve|motor|pump|beam + come along|chain|strap|rope|hook
   sources:
     crane, overhead/bridge/gantry/jib/tower crane, hoist, chain fall/block/hoist, derrick, davit,
     gin wheel, boom truck, precast, hiab, gantry, monorail, carry deck, picker truck,
@@ -169,7 +171,8 @@
   maximumSeverity: 4
   terms: crush hazard/point/zone/injury/risk, caught/pinned/trapped/crushed/sandwiched between,
     pinned against, struck by hazard/object/material, line fire,
-    heavy|large + tip over|topple|fall over|shift|roll off, crushed + load|object|material|by
+    heavy|large + tip over|topple|fall over|shift|roll off, crushed + load|object|material|by,
+    motor|gearbox|pump|valve|part|section|door|plate + fall|drop|swing + unbolt|last bolt|bolt come out|cut free|cut loose|released
   sources:
     skidding + machine|equipment, machine skate, moving + safe|vending machine|piano|transformer,
     sliding/rolling/automatic gate

@@ -29,7 +29,17 @@
     fall from/off/through/out + story|storey|balcony|mezzanine|platform|beam|bridge|catwalk|loft|rafter|joist|truss|ledge|elevation|formwork|tank|silo|window|wall|transformer|structure|top|steel,
     fall + height|elevation|balcony|mezzanine|catwalk|ledge,
     wash|washing|clean|cleaning + window + floor|story|storey|high|outside|upper,
-    high bay + light|bulb|lamp|fixture
+    high bay + light|bulb|lamp|fixture,
+    top + form|formwork|wall|machine|rack + working|walking|standing|off,
+    climb + machine|equipment + reach|top|access, pick module + gate|edge|open|rail,
+    at/up 10/12/15/18/20/25/30/35/40/45/50/60/70/80/100/150/200 foot/ft/meter/metre, unclip,
+    unclipped, unhook + harness|lanyard|move, nothing to + hook|tie|clip|anchor,
+    nowhere to + hook|tie|clip|anchor,
+    up on + steel|iron|beam|truss|rafter|wall|tank|structure|frame,
+    stand|standing|climb|sit|sitting + on guardrail|on guard rail|on handrail|on railing|on rail|over rail|over railing|on ledge|on parapet,
+    hanging off/over + side|edge|tank|building|bridge,
+    step|walk|back|slide|go + off deck|off edge|off side|off platform|off slab|off end,
+    no net/netting + below|under
   sources:
     mezzanine, catwalk, balcony, hay loft, steel erection, iron work, ironworker, setting/set truss,
     high rise, gantry walkway, top tank/silo/bin, billboard, mezz, hay mow, top plate,
@@ -108,7 +118,8 @@
     hole|opening|cutout|void + plywood|not secured|unsecured|not covered|no cover|no barricade|unguarded|unprotected|stair|duct|step in|step into|walk into|nailed,
     pit|shaft|sump|manhole|hatch|vault|well|chase|trench drain|floor drain|catch basin + open|unguarded|uncovered|no cover|no lid|no barrier|not barricaded|no rail|lid off|lid missing|grate missing|grate removed,
     elevator pit, caisson, drilled shaft/pier, pier hole, raised floor + tile|panel|open,
-    missing grate/grating/lid, fall/slip into + vat|tank|kettle|hopper|channel|drain
+    missing grate/grating/lid, fall/slip into + vat|tank|kettle|hopper|channel|drain,
+    uncovered + floor|deck|hole
   exclusions: spoil|dirt|soil|rock|tool + fall back|fall into,
     rotating/spinning/drive/pto/motor/pump/turning shaft
   cues: hole, pit, shaft, hatch, void, cover, lid, grate, penetration, sump, well, cellar, gap, chase
@@ -125,7 +136,7 @@
   minimumSeverity: 5
   terms: pole|tower|mast|turbine|antenna|pylon + climb|$fall|rotten|decayed|top, gaff, gaff out,
     tower work, climber, pole + rot|butt|broken|leaning|cracked|woodpecker|hook|belt|unsound|snap,
-    climbing hook/spur/spike/gaff, step bolt, cross arm
+    climbing hook/spur/spike/gaff, step bolt, cross arm, on pole + working|cutting out|slip|belt
   sources: utility/power/telephone/wood/wooden pole, cell/transmission/radio/water/lattice tower,
     wind turbine, nacelle, monopole
   cues: pole, tower, climb, hook, spur, antenna, mast, turbine, guy wire

@@ -111,6 +111,7 @@
     heat lamp, halogen, engine|motor|bearing|brake|dryer|combine + overheating|smoking|on fire,
     burning + trash|brush|field|stubble|smell, bonfire, controlled/prescribed burn, fuel load,
     dumpster fire, hot ash/coal, incense, smell smoke, surgical fire, on fire
+  exclusions: fire sale
   cues: flame, smoke, ignite, smoking, heater, burning, ember, ash, lint, cigarette, lighter, match,
     chimney, overheat
   suggestion: Fire in the work area
@@ -159,7 +160,7 @@
     hydrant|hose reel|pull station|fire lane|riser|standpipe + blocked|obstructed,
     stacked + sprinkler, eye wash + $missing|expired|dirty|untested,
     first aid + $missing|empty|expired, emergency access, rescue plan + $missing, panic bar,
-    emergency light
+    emergency light, back/rear/side door + blocked|obstructed, only/single/one exit, no exit
   cues: exit, emergency, sprinkler, door, alarm, escape, drill, route, blocked, egress
   suggestion: Blocked exits or extinguishers in an emergency
   controls:
@@ -178,7 +179,8 @@
     magnesium, titanium fines,
     dust|sawdust|flour|powder|chaff|lint + piling|piled|thick|coating|caked|built up|settled|everywhere + rafter|motor|beam|duct|light|bearing|ledge|panel|heater,
     dust cloud + spark|weld|flame|static, bearing + hot + dust|grain|leg|elevator,
-    aluminum/aluminium dust/fines/powder, sugar/coal/starch dust, powder coat + static|spark
+    aluminum/aluminium dust/fines/powder, sugar/coal/starch dust, powder coat + static|spark,
+    powder|dust + build up|accumulate + duct|ductwork|ceiling|equipment
   sources: dust collector, bag house
   cues: dust, flour, starch, fines, rafter, cyclone
   activities: grain elevator, flour mill

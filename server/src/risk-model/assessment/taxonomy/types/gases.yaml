@@ -18,7 +18,8 @@
     ca room/storage, black damp, dry ice + van|closed|walk in|enclosed,
     overcome + gas|fume|tank|pit, manway, one way in,
     limited access/egress/entry + space|tank|crawl, rescue + tank|manhole|pit|hole, entrant,
-    rescuer + collapse|follow|overcome
+    rescuer + collapse|follow|overcome,
+    clean|cleaning|scrub|inspect|paint|painting|repair + vessel|tank interior|silo interior|vat|fermenter|digester|cistern
   sources: manhole, wet well, septic tank, utility/underground/electrical/valve vault, lift station,
     cistern, culvert, ballast tank, fermenter, storm drain,
     wine/beer/milk/fuel/frac/storage/water/holding/mix tank + clean|cleaning|inspect|coat|weld,
@@ -48,7 +49,8 @@
     genny|genset + $enclosed, propane|lp + $fume + forklift|lift|heater|door,
     headache|dizzy|drowsy + heater|forklift|engine|exhaust|generator|furnace,
     flue|vent|chimney + blocked|cracked|backdraft|disconnected, heat exchanger + cracked,
-    unvented heater, co + ppm|high|danger|risk, gas/oil fired + $enclosed|greenhouse
+    unvented heater, co + ppm|high|danger|risk, gas/oil fired + $enclosed|greenhouse,
+    running|run|warming up + car|truck|engine|vehicle|motor|tractor + closed|enclosed|indoors|garage|door down
   cues: generator, exhaust, co, engine, heater, propane, headache, garage, indoors, fume, idle
   activities: generator, power trowel, temporary heat
   suggestion: Carbon monoxide from engines or heaters

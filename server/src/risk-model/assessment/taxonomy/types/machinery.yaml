@@ -19,7 +19,10 @@
     running/moving/turning/spinning belt/chain/blade/roller/shaft/machine/line + lean|reach|over|near|hand|grab|next to,
     blade|paddle|shaft|roller|drum|rotor + still turning|still spinning|still moving,
     lid|door|cover|gate + open|opened + while + running|turning|spinning|moving, roll stand,
-    machine + $body|injury|unsafe|hazard
+    machine + $body|injury|unsafe|hazard,
+    wound/wind/wrapped up/around + spinning|rotating|turning|shaft|roller|mandrel|drum|spindle,
+    sleeve|glove|hair|clothing|jacket + spinning|rotating|turning|wound|winding,
+    light beam + reach|bypass|blocked|safety, open/exposed gear
   sources:
     pulley, sprocket, flywheel, drive belt/shaft/chain, v belt, belt/chain drive, calender, winder,
     rewinder, slitter, extruder, agitator, impeller,
@@ -33,7 +36,7 @@
     sewing/knitting/carding machine, debarker, edger + sawmill|lumber, gearbox, serpentine belt,
     fan belt, line shaft, pump jack + oil|well, cathead, rotary table, top drive,
     drill string/stem/rod, tong + rig|pipe|power, threading machine, sewer/drain machine,
-    air lock + rotary, blower + belt|wheel, escalator + repair|pit|step chain
+    air lock + rotary, blower + belt|wheel, escalator + repair|pit|step chain, mandrel, arbor
   cues: machine, gear, belt, shaft, catch, guard, rotating, fan, motor, pump, chain, blade, sleeve,
     hair, glove, running, moving, spin, cover, shield, sensor, line, feed, web, drum, mechanism,
     cam, coupling, bearing

@@ -55,9 +55,9 @@
     table/circular/skill/skil/miter/mitre/chop/band/panel/radial/reciprocating/concrete/demo/jig/tile/rip/cutoff saw,
     sawzall, jointer, planer, wood router, router bit/table, shaper, spindle moulder, quickie saw,
     skilsaw, worm drive, cut off saw, cold saw, wet saw, brick/block/masonry saw, partner saw,
-    stihl saw, k12, walk behind saw, road saw, wall saw, scroll saw, track saw, recip, porta band,
+    stihl saw, k12, walk behind saw, road saw, wall saw, scroll saw, track saw, porta band,
     head rig, resaw, buzz saw, thicknesser, moulder, router + wood|hand|bit, multi tool,
-    oscillating tool, rotozip
+    oscillating tool, rotozip, recip saw
   exclusions: i/we/he/she/they/just saw, saw coworker/worker/someone/guy/him/them/people/employee
   cues: blade, cutting, ripping, router, lumber, plywood, board, fence, woodworking, timber, teeth
   activities: cutting/cut + lumber|plywood|board|stud|timber|wood|trim|pipe|tile

@@ -15,7 +15,9 @@
     ttc, traffic management, lollipop, stop slow paddle, busy road/street/intersection/highway,
     along + road|highway|street, roadside, cart + parking lot|car park|lot,
     high vis|hi vis|hi viz|reflective vest|safety vest + $missing, drunk/distracted driver,
-    crosswalk + street|road, school crossing, tow + shoulder
+    crosswalk + street|road, school crossing, tow + shoulder,
+    on shoulder + flat|tire|parked|stopped|breakdown|broken down|truck|van,
+    ignore + cone|sign|flagger|barricade
   sources: traffic, highway, freeway, motorway, interstate, roadway, median, carriageway
   cues:
     road, street, car, lane, intersection, parking lot, cone, shoulder, vehicle, driver, passing,
@@ -50,6 +52,7 @@
     bike|bicycle|scooter|moped + traffic|rain|street|courier|rider, windshield + cracked|icy|fog,
     journey management, drive/driving home
   sources: driving, commute, company car/vehicle/van/truck, towing, motorcycle
+  exclusions: driving + forklift|stake|pile|nail|screw|post|rod|scissor lift|boom lift|reach truck
   cues:
     drive, driver, crash, collision, road, speeding, seat belt, van, car, travel, brake, highway,
     mile, commute, wreck, truck, vehicle, wheel, tire, route, intersection, deer, merge, gps,

@@ -5,7 +5,8 @@
   terms:
     forklift|lift truck|reach truck|fork truck|hilo|hi lo|tow motor|flt + $people|$hit|traffic|blind|backing|reversing|speeding|corner|horn|aisle|intersection|shared|near|around|fast|view,
     lift|reach|jitney + $people|blind corner|backing|speeding|horn|aisle + driver|driving|operator|traffic|around,
-    pit + operator|traffic|pedestrian, mhe
+    pit + operator|traffic|pedestrian, mhe,
+    forklift + license|licence|certified|certification|untrained|ticket
   sources: forklift, lift/reach/fork/clamp/turret truck, hilo, hi lo, tow motor, flt,
     powered industrial truck, tugger, side loader, counterbalance, agv, stand up lift, jitney,
     reach + driving|driver|operator, sit down + lift|driver, stand up + driver|forklift, vna,
@@ -108,6 +109,7 @@
     back over, backup/reverse/reversing alarm/beeper/camera, between + $vehicle + dock|wall,
     blind spot, behind + $vehicle|equipment|loader|mixer + stand|walk|working|pinned,
     backing + blind|up to|in dark|without|into dock|toward, $vehicle + no beeper|no alarm
+  exclusions: back door/room/pain/injury/strain
   cues: backing, reversing, spotter, behind, beeper, reverse, mirror, alarm
   activities: delivery, dump truck, concrete truck, hitch, back truck/trailer, pour concrete
   suggestion: Being hit by a backing truck
@@ -130,7 +132,8 @@
     ride|riding|passenger + tractor|fender|drawbar|truck bed|back pickup|trailer,
     stock pile + dozer|loader|truck|driving,
     unloading|loading + equipment|excavator|skid steer|roller + ramp|lowboy|trailer,
-    silage + packing
+    silage + packing, truck|trailer + dumping + tilt|slope|uneven|lean|soft,
+    seat belt + $missing + tractor|skid steer|loader|dozer|roller|excavator|mower
   sources: tractor, zero turn, riding mower, ride on mower
   cues: slope, tip, hill, embankment, steep, ditch, roll, bank, incline, grade, berm, flip, cab,
     seat belt

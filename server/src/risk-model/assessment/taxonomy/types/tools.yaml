@@ -48,7 +48,8 @@
     coil fin,
     cut|laceration|slice|sharp + sheet metal|duct|ductwork|flashing|metal|steel|tin|strapping|fin|wire|edge,
     glass|glassware|stemware + snap|chip|crack|polishing|cut,
-    cut|laceration + on enclosure|on edge|on conductor|on metal
+    cut|laceration + on enclosure|on edge|on conductor|on metal,
+    cutting + band|banding|strap + steel|metal|crate|pallet
   sources: sheet metal, ductwork, glassware, scrap metal, glazing, ampoule, ampule,
     glass + opening|handling|carrying|washing
   cues:
@@ -129,7 +130,7 @@
     bump fire/firing, double fire, shot pin, bolt gun, contact trigger,
     nail + ricochet|misfire|shoot, framing/roofing/finish/brad/coil/air/pin gun,
     gun + nail|double tap|framing|stud|shoot through, shoot/shot + nail, paslode, hog ring gun,
-    captive bolt, powder tool/load, pat + fastener
+    captive bolt, powder tool/load, pat + fastener, shoot|shooting|firing + pin|nail|fastener
   cues: trigger, fastener, pneumatic, stud
   activities: framing, sheathing, shingle, nailing, fasten
   suggestion: A nail gun firing into a hand or a coworker

@@ -69,7 +69,8 @@
     on floor + left|lying|laying|scattered|pile|loose,
     left|lying|laying|dropped|scattered|piled + $floor, trip fall, trip over, fall on same level,
     same level fall,
-    trip + welding lead|welding cable|welding hose|ladder leg|outrigger|forklift fork
+    trip + welding lead|welding cable|welding hose|ladder leg|outrigger|forklift fork,
+    cable|cord|wire + behind|around|tangle|mess + machine|desk|bed|floor
   exclusions: road/business/field/round/day/camping/fishing trip, trip + vacation|holiday|booked,
     breaker|gfci|relay + trip, booked trip, trip to, fall from + floor
   cues:

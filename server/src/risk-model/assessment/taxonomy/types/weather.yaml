@@ -21,6 +21,7 @@
     acclimatize, acclimate, radiant heat, tyvek|coverall|suit|turnout + hot|sweat|summer,
     heat related, working|work|outside|outdoor + july|august|midday|noon sun,
     100|105|110 + summer|kitchen|outside|attic
+  exclusions: no/without heat, heat + broken|off|out
   cues: hot, sun, summer, temperature, sweat, weather, shade, degree, thirsty, water, july, august,
     attic, cramp, dizzy, desert, greenhouse, paving, outdoors, warm
   activities: pave, harvest, attic, outdoor, roof, asphalt, picking + field|fruit|crop
@@ -47,7 +48,7 @@
     minus + degree|10|20|30|40|temperature, negative + degree|temperature,
     numb + cold|freezing|freezer, frigid, polar vortex, arctic, trench foot, chilblain,
     frozen + finger|hand|toe|product handling, low temperature/temp, shivering,
-    winter + weather|work|condition|outdoor, cold injury/related
+    winter + weather|work|condition|outdoor, cold injury/related, no/without heat/heating
   sources:
     freezer, walk in cooler, blast chiller, reefer, cold chain, chiller + working|room, meat locker,
     ice house

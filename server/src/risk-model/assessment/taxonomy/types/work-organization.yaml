@@ -65,8 +65,8 @@
     grief, death patient, moral injury/distress, vicarious trauma, disturbing + content|image|call,
     panic attack, suicide, suicidal, emotional + strain|toll|demand|exhaustion, psychological,
     wellbeing, work life balance, quota + pressure|unrealistic, abusive call,
-    conflict + team|coworker|staff
-  exclusions: stress crack/fracture/test/corrosion, bolt|beam|cable|steel|pipe|boom + stress
+    conflict + team|coworker|staff, too many + patient|resident|task|call|table
+  exclusions: stress crack/fracture/test/corrosion, bolt|beam|cable|steel|pipe|boom + stress, suicide cord
   cues: deadline, morale, boss, manager, pressure, emotional, mental, anxious, cry, conflict
   suggestion: Stress from workload
   controls:
@@ -119,8 +119,8 @@
     mind on task, overconfident, scope + change|creep, change + plan|condition|scope,
     handover + poor|shift|missed, trade stacking, simultaneous operation, congested work,
     wrong/improper ppe, ppe, expired + certification|license|ticket|card
-  cues: training, apprentice, trainee, hurry, communication, ppe, new, procedure, rush, phone,
-    experience, supervise, instruction, mistake, attention, contractor
+  cues: training, apprentice, trainee, hurry, communication, ppe, procedure, rush, experience,
+    supervise, instruction, mistake, attention, contractor
   suggestion: Mistakes by someone new to the task
   controls:
     - administrative: Train and check each person on the task, in a language they understand, before they do it alone [1926.21, 1910.132]
