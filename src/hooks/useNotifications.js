@@ -33,6 +33,7 @@ export function useOpenNotification() {
 export function usePushNotifications() {
   const { appState, network, pushNotifications } = useServices();
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const memberId = useMember()?.id;
   const openNotification = useOpenNotification();
 
@@ -53,10 +54,11 @@ export function usePushNotifications() {
         onReceive: () => dispatch(syncNow()),
         onTap(data) {
           if (data?.recipientId !== memberId) return;
-          openNotification({ ...data, id: data.notificationId });
+          if (data.targetId) openNotification({ ...data, id: data.notificationId });
+          else navigation.navigate('Inbox');
         },
       }),
-    [dispatch, memberId, openNotification, pushNotifications],
+    [dispatch, memberId, navigation, openNotification, pushNotifications],
   );
 }
 

@@ -71,6 +71,15 @@ test('a tap while offline opens the incident once the phone reconnects', async (
   expect(await screen.findByText(DESCRIPTION)).toBeOnTheScreen();
 });
 
+test('a message that stands for several assignments opens the inbox', async () => {
+  const app = await renderWithPush();
+  const data = { recipientId: app.member.id };
+
+  await tap(app, { fcmData: { body: JSON.stringify(data) }, apnsPayload: { body: data } });
+
+  expect(await screen.findByText('No notifications yet')).toBeOnTheScreen();
+});
+
 test("a tap on another member's message opens nothing", async () => {
   const app = await renderWithPush({ role: 'worker' });
 

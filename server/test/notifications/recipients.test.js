@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { expandRecurrence } from '../../../domain/tasks.js';
 import { generateWeeklyTasks } from '../../src/modules/tasks/taskService.js';
 import {
   buildEquipment,
@@ -110,6 +111,69 @@ test('announces a repeating task once, not every week', async () => {
   await generateWeeklyTasks(server.services);
 
   assert.deepEqual(await listTitles(worker), ['Task assigned to you']);
+});
+
+test('announces a reassigned task and its recurrence once, though they are pushed apart', async () => {
+  const { supervisor, worker, site } = await createTeam(server);
+  const task = await supervisor.create('safetyTask', buildTask(site, { repeatWeekly: true }));
+  const [recurrence] = await supervisor.listRecords('taskRecurrence');
+
+  await supervisor.update('safetyTask', task, { assigneeId: worker.member.id });
+  await supervisor.update('taskRecurrence', recurrence, { assigneeId: worker.member.id });
+
+  assert.deepEqual(await listTitles(worker), ['Task assigned to you']);
+});
+
+test('announces a recurrence that is reassigned a day after one of its tasks', async () => {
+  const { supervisor, worker, site } = await createTeam(server);
+  const task = await supervisor.create('safetyTask', buildTask(site, { repeatWeekly: true }));
+  const [recurrence] = await supervisor.listRecords('taskRecurrence');
+  await supervisor.update('safetyTask', task, { assigneeId: worker.member.id });
+  server.clock.advance({ days: 1 });
+
+  await supervisor.update('taskRecurrence', recurrence, { assigneeId: worker.member.id });
+
+  assert.equal((await listTitles(worker)).at(-1), 'Weekly task assigned to you');
+});
+
+test('does not announce an edit of an upcoming week that keeps its assignee', async () => {
+  const { supervisor, worker, site } = await createTeam(server);
+  const values = { assigneeId: worker.member.id, repeatWeekly: true };
+  await supervisor.create('safetyTask', buildTask(site, values));
+  const [recurrence] = await supervisor.listRecords('taskRecurrence');
+  const upcomingTask = expandRecurrence(recurrence, recurrence.nextWeekStart);
+  server.clock.advance({ days: 1 });
+
+  await supervisor.create('safetyTask', { ...upcomingTask, weekday: 5 }, upcomingTask.id);
+
+  assert.deepEqual(await listTitles(worker), ['Task assigned to you']);
+});
+
+test('sends a successor one message for all the work that is handed over', async () => {
+  const { admin, supervisor, worker, site } = await createTeam(server);
+  const assigneeId = worker.member.id;
+  const hazard = await admin.create('hazard', buildHazard(site, { ownerId: assigneeId }));
+  await admin.create('controlAction', { hazardId: hazard.id, text: 'Cover it', assigneeId });
+  await admin.create('safetyTask', buildTask(site, { assigneeId, repeatWeekly: true }));
+
+  await admin.update('member', worker.member, { active: false, successorId: supervisor.member.id });
+  await server.runJobs();
+
+  const [mail, ...otherMails] = listNotificationMails(supervisor);
+  assert.match(mail.text, /^3 tasks, hazards or actions are now yours/);
+  assert.deepEqual(otherMails, []);
+});
+
+test('sends a message for each incident of one push', async () => {
+  const { supervisor, worker, site } = await createTeam(server);
+  const items = [buildIncident(site), buildIncident(site)].map((values) =>
+    buildCreation('incident', values),
+  );
+
+  await worker.post('/sync/push', { items });
+  await server.runJobs();
+
+  assert.equal(listNotificationMails(supervisor).length, 2);
 });
 
 test('lets only the recipient mark a notification read', async () => {

@@ -4,17 +4,19 @@ import { findDeliverableNotification } from './notificationQueries.js';
 // The queue's backoff starts the fourth attempt about 30 seconds after the first.
 const PUSH_ATTEMPT_COUNT = 4;
 
-const createPushMessage = ({ id, title, body, recipientId, targetEntity, targetId }) => ({
-  id,
-  title,
-  body,
-  data: { notificationId: id, recipientId, targetEntity, targetId },
-});
+/** A message that stands for several assignments has no target, so it opens the inbox. */
+function createMessage({ id, title, body, recipientId, targetEntity, targetId }, count) {
+  if (count > 1) {
+    const summary = `${count} tasks, hazards or actions are now yours.`;
+    return { id, title: 'Work assigned to you', body: summary, data: { recipientId } };
+  }
+  return { id, title, body, data: { notificationId: id, recipientId, targetEntity, targetId } };
+}
 
 /** Returns `sent`, `unregistered` or `failed`. */
-async function pushToDevice({ database, logger, pushSenders }, { platform, token }, notification) {
+async function pushToDevice({ database, logger, pushSenders }, { platform, token }, message) {
   try {
-    const outcome = await pushSenders[platform].send(token, createPushMessage(notification));
+    const outcome = await pushSenders[platform].send(token, message);
     if (outcome === 'unregistered') await deleteDevice(database, token);
     return outcome;
   } catch (err) {
@@ -23,31 +25,33 @@ async function pushToDevice({ database, logger, pushSenders }, { platform, token
   }
 }
 
-const sendMail = ({ mailer }, { notification, recipient }) =>
+const sendMail = ({ mailer }, recipient, message) =>
   mailer.send({
     to: recipient.email,
-    subject: `Midrail: ${notification.title}`,
+    subject: `Midrail: ${message.title}`,
     text: [
-      notification.body,
+      message.body,
       'Open Midrail and tap the bell on Home to see it. This came by e-mail because no phone of yours could be notified.',
     ].join('\n\n'),
   });
 
 /**
  * A job: pushes a notification to its recipient's phones, or e-mails it if none accepts it.
- * `sessionId` limits the job to one phone that failed when another succeeded.
+ * `sessionId` limits the job to one phone that failed when another succeeded. `count` is the number
+ * of notifications that the message stands for.
  */
 export async function deliverNotification(services, payload, { attemptNumber }) {
   const { database, jobQueue, pushSenders } = services;
-  const { orgId, notificationId, sessionId } = payload;
+  const { orgId, notificationId, sessionId, count } = payload;
   const delivery = await findDeliverableNotification(database, orgId, notificationId);
   if (!delivery) return;
 
+  const message = createMessage(delivery.notification, count);
   const devices = (await selectUserDevices(database, delivery.recipient.userId)).filter(
     (device) => pushSenders[device.platform] && (!sessionId || device.sessionId === sessionId),
   );
   const outcomes = await Promise.all(
-    devices.map((device) => pushToDevice(services, device, delivery.notification)),
+    devices.map((device) => pushToDevice(services, device, message)),
   );
   const failedDevices = devices.filter((_device, index) => outcomes[index] === 'failed');
 
@@ -57,6 +61,6 @@ export async function deliverNotification(services, payload, { attemptNumber }) 
   } else if (failedDevices.length > 0 && attemptNumber < PUSH_ATTEMPT_COUNT) {
     throw new Error(`Attempt ${attemptNumber} to push notification ${notificationId} failed`);
   } else if (!sessionId) {
-    await sendMail(services, delivery);
+    await sendMail(services, delivery.recipient, message);
   }
 }

@@ -1,15 +1,28 @@
 import { canAccessSite, hasRole } from '../../../../domain/permissions.js';
-import { hasRecurrenceEnded } from '../../../../domain/tasks.js';
+import { hasRecurrenceEnded, isUpcomingWeek } from '../../../../domain/tasks.js';
 
 const isSiteSupervisor = (member, _record, site) =>
   hasRole(member, 'supervisor') && canAccessSite(member, site.id);
 
-const createAssignmentRule = ({ field, isOpen, ...text }) => ({
-  ...text,
+/** An upcoming week's task belonged to its recurrence's assignee before it was stored. */
+function getPreviousTask({ previous, next, getRecord }) {
+  if (previous) return previous;
+  const recurrence = getRecord('taskRecurrence', next.recurrenceId);
+  return recurrence && isUpcomingWeek(recurrence, next.weekStart) ? recurrence : null;
+}
+
+const createAssignmentRule = ({
+  field,
+  isOpen,
+  getPrevious = (change) => change.previous,
+  ...rule
+}) => ({
+  ...rule,
+  isAssignment: true,
   // A job has no member, so the tasks that it generates at midnight wake nobody.
   isTriggered: (change) =>
     Boolean(change.member && change.next[field]) &&
-    change.next[field] !== change.previous?.[field] &&
+    change.next[field] !== getPrevious(change)?.[field] &&
     isOpen(change),
   isRecipient: (member, record) => member.id === record[field],
 });
@@ -48,6 +61,8 @@ export const NOTIFICATION_RULES = {
     getBody: (site) => `You have a new safety task at ${site.name}.`,
     field: 'assigneeId',
     isOpen: ({ next }) => next.status === 'pending',
+    getPrevious: getPreviousTask,
+    getRecurrenceId: (task) => task.recurrenceId,
   }),
   taskRecurrence: createAssignmentRule({
     title: 'Weekly task assigned to you',
@@ -55,5 +70,6 @@ export const NOTIFICATION_RULES = {
     field: 'assigneeId',
     // A new recurrence is announced by its first task.
     isOpen: ({ previous, next }) => previous !== null && !hasRecurrenceEnded(next),
+    getRecurrenceId: (recurrence) => recurrence.id,
   }),
 };
