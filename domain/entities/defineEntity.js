@@ -36,6 +36,8 @@ const DEFAULT_DEFINITION = {
   authorField: null,
   /** Whether a creation is accepted from a member who has since left the site. */
   acceptsLateReports: false,
+  /** Whether a late report may name this record, which `member` could once see but now cannot. */
+  wasVisibleTo: (_member, _record) => false,
   needsDeletionReason: true,
   isDraft: () => false,
   /** Returns `{ entity, id }` of the record that this one is visible and deleted with. */

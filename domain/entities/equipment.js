@@ -2,18 +2,25 @@ import { canReturnToService, EQUIPMENT_STATUSES, getTagKey } from '../equipment.
 import {
   instant,
   integer,
+  list,
   oneOf,
   optional,
   pastInstant,
   reference,
   requiredText,
   text,
+  uuid,
   withDefault,
 } from '../fields.js';
 import { LIMITS } from '../limits.js';
-import { hasPermission } from '../permissions.js';
+import { canAccessSite, hasPermission } from '../permissions.js';
 import { GENERAL_CATEGORY } from '../starterChecklists.js';
 import { defineEntity } from './defineEntity.js';
+
+function getFormerSiteIds({ previous, next }) {
+  if (!previous || previous.siteId === next.siteId) return next.formerSiteIds;
+  return [...new Set([...previous.formerSiteIds, previous.siteId])];
+}
 
 export const equipment = defineEntity({
   fields: {
@@ -32,8 +39,15 @@ export const equipment = defineEntity({
     tagKey: { type: 'string' },
     lastPassedAt: optional(instant()),
     lastFailedAt: optional(instant()),
+    formerSiteIds: list(uuid()),
   },
-  derive: ({ next }) => ({ tagKey: getTagKey(next.tagCode ?? '') }),
+  derive: (change) => ({
+    tagKey: getTagKey(change.next.tagCode ?? ''),
+    formerSiteIds: getFormerSiteIds(change),
+  }),
+  // A failed inspection that was queued offline must still arrive after the item has been moved.
+  wasVisibleTo: (member, { formerSiteIds }) =>
+    formerSiteIds.some((siteId) => canAccessSite(member, siteId)),
   canWrite: ({ member }) => hasPermission(member, 'manageEquipment'),
   validate: ({ next }) =>
     next.status === 'in_service' && !canReturnToService(next)

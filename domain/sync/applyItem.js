@@ -31,12 +31,20 @@ function assertNoConflict(item, { previous, changedFields }, values) {
   throw new ApiError('conflict', message, { fields });
 }
 
-function assertReferences(references, change, viewer) {
+function canReferTo({ member, getRecord }, entity, record, isLateReport) {
+  if (!isLateReport) return canSeeRecord(member, entity, record, getRecord);
+  const viewer = includeFormerSites(member);
+  return (
+    canSeeRecord(viewer, entity, record, getRecord) || ENTITIES[entity].wasVisibleTo(viewer, record)
+  );
+}
+
+function assertReferences(references, change, isLateReport) {
   for (const { path, entity, id } of references) {
     if (!change.changedFields.includes(path.split('.')[0])) continue;
     const record = change.getRecord(entity, id);
     if (!record) assertNoProblems([{ path, code: 'reference_not_found' }]);
-    if (!canSeeRecord(viewer, entity, record, change.getRecord)) {
+    if (!canReferTo(change, entity, record, isLateReport)) {
       throw new ApiError('forbidden', `${path} names ${entity} ${id}, which is not accessible`);
     }
   }
@@ -60,8 +68,7 @@ function applyUpsert(item, previous, context) {
     if (change.changedFields.some(isFixed)) throw createForbiddenError(item, member);
   }
 
-  const isLateReportAllowed = !isUpdate && definition.acceptsLateReports;
-  assertReferences(references, change, isLateReportAllowed ? includeFormerSites(member) : member);
+  assertReferences(references, change, !isUpdate && definition.acceptsLateReports);
   if (!definition.canWrite(change)) throw createForbiddenError(item, member);
   assertNoProblems(definition.validate(change));
   if (JSON.stringify(values).length > LIMITS.recordLength) {

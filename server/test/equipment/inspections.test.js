@@ -102,11 +102,19 @@ test('accepts a failed inspection of retired equipment, which stays retired', as
 });
 
 test('rejects an inspection of equipment at a site the worker does not belong to', async () => {
-  await admin.update('equipment', lift, { siteId: otherSite.id });
+  const hoist = await admin.create('equipment', buildEquipment(otherSite, { tagCode: 'H-1' }));
 
-  const result = await worker.push(buildCreation('inspection', buildInspection(lift, 'pass')));
+  const result = await worker.push(buildCreation('inspection', buildInspection(hoist, 'pass')));
 
   assert.equal(result.status, 403);
+});
+
+test("accepts a queued failure of equipment that has since left the worker's site", async () => {
+  await admin.update('equipment', lift, { siteId: otherSite.id });
+
+  await worker.pushAccepted(buildCreation('inspection', buildInspection(lift, 'fail')));
+
+  assert.equal((await getLift()).status, 'out_of_service');
 });
 
 test('rejects a change to the answers of a stored inspection', async () => {

@@ -22,6 +22,7 @@ export const equipment = defineRecordTable(
     lastInspectedAt: instant(),
     lastPassedAt: instant(),
     lastFailedAt: instant(),
+    formerSiteIds: uuid().array().notNull(),
   },
   (table) => [
     defineReference('equipment_site_fk', table, 'siteId', sites),
