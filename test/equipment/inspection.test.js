@@ -50,6 +50,20 @@ test('the hazard of a failure is read-only until the inspection is sent', async 
   expect(screen.getByRole('button', { name: 'Edit hazard' })).toBeOnTheScreen();
 });
 
+test("the hazard of a failure can be edited while the inspection's photo is unsent", async () => {
+  const uploadPhoto = () => Promise.reject(new Error('The upload timed out'));
+  const app = await renderEquipment([{}], { role: 'supervisor', services: { uploadPhoto } });
+  await openInspection();
+  await answerChecklist('Fail');
+  await press('Take a photo of Brakes');
+  await press('Submit inspection');
+  await app.waitUntilIdle();
+
+  await press(new RegExp(HAZARD_TITLE));
+
+  expect(screen.getByRole('button', { name: 'Edit hazard' })).toBeOnTheScreen();
+});
+
 test('tapping Submit twice stores one inspection and one hazard', async () => {
   const app = await renderEquipment();
   await openInspection();

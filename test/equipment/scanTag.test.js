@@ -72,6 +72,17 @@ test('turns the torch on', async () => {
   expect(screen.getByPlaceholderText('Simulated camera, torch on')).toBeOnTheScreen();
 });
 
+test('a dismissed unknown code does not stop the camera from reading the tag beside it', async () => {
+  await openScanner();
+  await scanCode('SERIAL-99');
+  await press('Close');
+
+  await scanCode('SERIAL-99');
+  await scanCode('HAR-007');
+
+  expect(await findOpenedItem('Harness')).toBeOnTheScreen();
+});
+
 test('an unknown tag offers a worker to search for it, but not to add it', async () => {
   await openScanner();
   await scanCode('HAR');

@@ -12,6 +12,7 @@ export function RowContent({
   titleVariant = 'heading',
   titleTone,
   titleLineCount,
+  minTextWidth = MIN_TEXT_WIDTH,
   subtitle,
   subtitleIcon,
   subtitleTone,
@@ -24,7 +25,7 @@ export function RowContent({
     <Row gap="md">
       {left}
       <Row flex wrap>
-        <Stack gap="xxs" style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+        <Stack gap="xxs" style={[styles.text, { flexBasis: minTextWidth * fontScale }]}>
           <Text variant={titleVariant} tone={titleTone} numberOfLines={titleLineCount}>
             {title}
           </Text>

@@ -7,6 +7,9 @@ import { Badge, Stack, StripeRow } from '../common';
 import { SyncStateBadge } from '../sync/SyncStateBadge';
 import { describeSchedule } from './equipmentEntries';
 
+// Fits a tag and its due date on one line. With less room, the badge goes below the text.
+const MIN_TEXT_WIDTH = 160;
+
 function describeProgress({ equipment, condition, schedule, timeZone, today }) {
   // The badge already says it.
   if (condition === 'never_inspected') return null;
@@ -26,10 +29,11 @@ export function EquipmentRow({ entry, isSiteShown, onPress }) {
     <StripeRow
       tone={CONDITION_STYLES[condition].tone}
       title={equipment.name}
+      minTextWidth={MIN_TEXT_WIDTH}
       subtitle={isSiteShown ? `${details}\n${site?.name ?? ''}` : details}
       right={
         Boolean(isFlagged || equipment.syncState) && (
-          <Stack gap="xs" align="flex-end">
+          <Stack gap="xs" align="flex-start">
             {isFlagged && <Badge {...CONDITION_STYLES[condition]} />}
             <SyncStateBadge record={equipment} />
           </Stack>

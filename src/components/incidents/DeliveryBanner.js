@@ -1,17 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSelector } from 'react-redux';
 import { useIsSoloOrganization } from '../../hooks/useMembers';
-import { selectOutboxItems } from '../../store/slices/syncSlice';
-import { isCreation, isFailed } from '../../sync/outbox';
+import { useUnsentCreation } from '../../hooks/useUnsentCreation';
+import { isFailed } from '../../sync/outbox';
 import { Banner } from '../common';
 
 /** Says whether the report's text has reached the server, whatever the state of its photos. */
 export function DeliveryBanner({ incidentId, isJustReported }) {
   const navigation = useNavigation();
   const isSolo = useIsSoloOrganization();
-  const unsentCreation = useSelector((state) =>
-    selectOutboxItems(state).find((item) => item.recordId === incidentId && isCreation(item)),
-  );
+  const unsentCreation = useUnsentCreation(incidentId);
 
   if (!unsentCreation) {
     if (!isJustReported) return null;

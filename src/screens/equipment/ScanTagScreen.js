@@ -7,6 +7,8 @@ import { UnknownTagSheet } from '../../components/equipment/UnknownTagSheet';
 import { useFindEquipment } from '../../hooks/useEquipment';
 import { useServices } from '../../hooks/useServices';
 
+const toUnknownTag = (code) => code.trim().slice(0, LIMITS.titleLength);
+
 export function ScanTagScreen({ navigation }) {
   const { haptics } = useServices();
   const findEquipment = useFindEquipment();
@@ -14,6 +16,7 @@ export function ScanTagScreen({ navigation }) {
   const [unknownTag, setUnknownTag] = useState(null);
   // The camera reports a code on every frame, also while this screen is closing.
   const hasResultRef = useRef(false);
+  const dismissedCodesRef = useRef(new Set());
 
   const openItem = (id) => navigation.replace('EquipmentDetail', { id });
 
@@ -27,11 +30,17 @@ export function ScanTagScreen({ navigation }) {
       openItem(item.id);
     } else {
       haptics.notifyError();
-      setUnknownTag(codes[0].trim().slice(0, LIMITS.titleLength));
+      setUnknownTag(toUnknownTag(codes[0]));
     }
   }
 
+  /** An unknown code that was dismissed is still in view, and must not hide the tag beside it. */
+  function lookUpLiveCode(code) {
+    if (!dismissedCodesRef.current.has(toUnknownTag(code))) lookUpCodes([code]);
+  }
+
   function resumeScanning() {
+    dismissedCodesRef.current.add(unknownTag);
     setUnknownTag(null);
     hasResultRef.current = false;
   }
@@ -41,7 +50,7 @@ export function ScanTagScreen({ navigation }) {
 
   return (
     <Screen title="Scan tag">
-      <LiveScanner onScan={(code) => lookUpCodes([code])} />
+      <LiveScanner onScan={lookUpLiveCode} />
       <Text variant="secondary" align="center">
         Barcodes and QR codes. Works offline.
       </Text>

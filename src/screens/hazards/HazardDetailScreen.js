@@ -12,17 +12,18 @@ import { MissingRecordScreen } from '../../components/records/MissingRecordScree
 import { useMember } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecords';
 import { useSyncNow } from '../../hooks/useSync';
+import { useUnsentCreation } from '../../hooks/useUnsentCreation';
 
 export function HazardDetailScreen({ navigation, route }) {
   const { id } = route.params;
   const hazard = useRecord('hazard', id);
-  const inspection = useRecord('inspection', hazard?.inspectionId);
+  const unsentInspection = useUnsentCreation(hazard?.inspectionId);
   const member = useMember();
   const syncNow = useSyncNow();
   if (!hazard) return <MissingRecordScreen title="Hazard" noun="hazard" />;
 
   // The server creates a failed inspection's hazard, so it cannot be changed before that is sent.
-  const isReadOnly = Boolean(inspection?.syncState);
+  const isReadOnly = Boolean(unsentInspection);
   const canEdit = !isReadOnly && canEditHazard(member, hazard) && hazard.status !== 'closed';
   const openForm = () => navigation.navigate('HazardForm', { id });
 
