@@ -99,6 +99,7 @@ CREATE TABLE "equipment" (
 	"last_inspected_at" timestamp(3) with time zone,
 	"last_passed_at" timestamp(3) with time zone,
 	"last_failed_at" timestamp(3) with time zone,
+	"former_site_ids" uuid[] NOT NULL,
 	CONSTRAINT "equipment_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint

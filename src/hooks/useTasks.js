@@ -6,17 +6,17 @@ import { listTasksThrough } from '../../domain/tasks';
 import { TASK_TYPE_STYLES } from '../config/tasks';
 import { selectTask, selectTaskDraftId } from '../store/slices/tasksSlice';
 import { useRecords } from './useRecords';
-import { useSiteDate } from './useSites';
+import { useSiteDates } from './useSites';
 
 const compareTasks = (left, right) =>
   left.dueDate.localeCompare(right.dueDate) || left.title.localeCompare(right.title);
 
-/** Returns a site's tasks of one week, and those left pending in earlier weeks, by due date. */
-export function useWeekTasks(siteId, weekStart) {
+/** Returns the tasks of one week at `sites`, and those left pending in earlier weeks, by due date. */
+export function useWeekTasks(sites, weekStart) {
   const storedTasks = useRecords('safetyTask');
   const recurrences = useRecords('taskRecurrence');
   return useMemo(() => {
-    const isAtSite = (record) => record.siteId === siteId;
+    const isAtSite = (record) => sites.some(({ id }) => id === record.siteId);
     const tasks = listTasksThrough(
       storedTasks.filter(isAtSite),
       recurrences.filter(isAtSite),
@@ -27,19 +27,20 @@ export function useWeekTasks(siteId, weekStart) {
       tasks: tasks.filter((task) => task.weekStart === weekStart).sort(compareTasks),
       missedTasks: tasks.filter(isMissed).sort(compareTasks),
     };
-  }, [recurrences, siteId, storedTasks, weekStart]);
+  }, [recurrences, sites, storedTasks, weekStart]);
 }
 
 /** Returns the task for a route's parameters; see `selectTask`. */
 export const useTask = (link) => useSelector((state) => selectTask(state, link), shallowEqual);
 
 /** Returns a function that opens the form that completes a task, or its unfinished draft. */
-export function useStartTask(siteId) {
+export function useStartTask() {
   const navigation = useNavigation();
   const store = useStore();
-  const today = useSiteDate(siteId);
+  const datesBySiteId = useSiteDates();
   return (task) => {
     const { route, getInitialValues } = TASK_TYPE_STYLES[task.type];
+    const today = datesBySiteId[task.siteId];
     const id = selectTaskDraftId(store.getState(), task);
     const initialValues = { ...getInitialValues(task, today), taskLink: createTaskLink(task) };
     navigation.navigate(route, id ? { id } : { initialValues });
@@ -47,9 +48,9 @@ export function useStartTask(siteId) {
 }
 
 /** Like `useStartTask`, but a task that is done, or has no equipment yet, opens its details. */
-export function useOpenTask(siteId) {
+export function useOpenTask() {
   const navigation = useNavigation();
-  const startTask = useStartTask(siteId);
+  const startTask = useStartTask();
   return (task) => {
     const needsEquipment = task.type === 'inspection' && task.equipmentId === null;
     if (task.status === 'done' || needsEquipment) {

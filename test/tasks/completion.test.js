@@ -1,12 +1,31 @@
 import { screen } from '@testing-library/react-native';
+import { addStep, sign } from '../jha/support';
+import { buildEquipment } from '../support/builders';
 import { createTeam } from '../support/createTeam';
-import { fill, press } from '../support/userActions';
+import { fill, press, select } from '../support/userActions';
 import { DAY_MS, findTaskRow, renderTasks } from './support';
 
 async function submitChecklist() {
   await press(/First aid kits/);
   await press('Kit is stocked', 'checkbox');
   await press('Submit checklist');
+}
+
+async function writeJha() {
+  await press('Next: steps');
+  await addStep(1, 'Set up the ladder');
+  await press('Add hazard to step 1');
+  fill('Hazard', 'Soft ground');
+  await press('Likelihood 3, possible', 'radio');
+  await press('Severity 4, permanent harm', 'radio');
+  await press('Add control');
+  fill('Control 1', 'Use a base plate');
+  await press('Done');
+  await press('Next: crew');
+  await press('Add crew');
+  await press('Lee Chen is on the crew', 'checkbox');
+  await press('Done');
+  await sign('Lee Chen');
 }
 
 test('a checklist submitted offline turns its task Done at once', async () => {
@@ -113,4 +132,35 @@ test('a JHA task opens a JHA with its title, linked to the task', async () => {
 
   expect(app.team.getRecords('jha')).toMatchObject([{ taskLink: { id: app.task.id } }]);
   expect(await findTaskRow(/Roof deck.*Pending/)).toBeOnTheScreen();
+});
+
+test('a JHA submitted offline from its task turns it Done', async () => {
+  const app = await renderTasks('worker', { title: 'Roof deck', type: 'jha' });
+  await app.goOffline();
+  await press(/Roof deck/);
+  await writeJha();
+
+  await press('Submit JHA');
+  await press('Back');
+
+  expect(await findTaskRow(/Roof deck.*Done/)).toBeOnTheScreen();
+  await app.goOnline();
+  expect(app.team.getRecord('safetyTask', app.task.id).status).toBe('done');
+});
+
+test("choosing other equipment for a task does not continue the first item's inspection", async () => {
+  const team = createTeam();
+  team.addRecord('equipment', buildEquipment(team.site, { name: 'Hoist 1', tagCode: 'H1' }));
+  team.addRecord('equipment', buildEquipment(team.site, { name: 'Hoist 2', tagCode: 'H2' }));
+  await renderTasks('worker', { title: 'Hoist check', type: 'inspection' }, team);
+  await press(/Hoist check/);
+  await select('Equipment', /Hoist 1/);
+  await press('Start inspection');
+  fill('Notes', 'Chain is dry');
+  await press('Back');
+
+  await select('Equipment', /Hoist 2/);
+  await press('Start inspection');
+
+  expect(screen.getByText('Inspect Hoist 2')).toBeOnTheScreen();
 });

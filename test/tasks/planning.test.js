@@ -119,6 +119,35 @@ test("Mine hides other people's tasks", async () => {
   expect(screen.getByText('Nothing is assigned to you this week')).toBeOnTheScreen();
 });
 
+test("Mine lists the member's tasks at each of their sites", async () => {
+  const team = createTeam();
+  const quarry = team.addRecord('site', { name: 'South Quarry', timeZone: 'America/Chicago' });
+  await renderTasks('worker', { siteId: quarry.id }, team);
+
+  await press('Mine', 'radio');
+
+  expect(await findTaskRow(/First aid kits.*South Quarry.*Pending/)).toBeOnTheScreen();
+});
+
+test("Mine shows a task's status by the date at its own site", async () => {
+  const team = createTeam();
+  const wharf = team.addRecord('site', { name: 'Wharf', timeZone: 'Pacific/Auckland' });
+  await renderTasks('worker', { siteId: wharf.id }, team);
+
+  await press('Mine', 'radio');
+
+  expect(await findTaskRow(/First aid kits.*Wharf.*Overdue/)).toBeOnTheScreen();
+});
+
+test('a task of a past week cannot start repeating', async () => {
+  await renderTasks('supervisor', { weekStart: '2026-12-21' });
+
+  await editTask();
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('First aid kits');
+  expect(screen.queryByLabelText('Repeat weekly')).toBeNull();
+});
+
 test('a missed task stays visible after Sunday, offline too', async () => {
   const app = await renderTasks('worker');
   await app.goOffline();

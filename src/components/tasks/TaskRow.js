@@ -6,12 +6,18 @@ import { SyncStateBadge } from '../sync/SyncStateBadge';
 import { useAssigneeName } from './useAssigneeName';
 import { useRepeatsAfter } from './useRepeatsAfter';
 
-/** `dateText` replaces the task's type, for a list that is not grouped by day. */
-export function TaskRow({ task, today, dateText, isEditing = false, onPress }) {
+/**
+ * `today` is the date at the task's site. `dateText` replaces the task's type, for a list that is
+ * not grouped by day, and `siteName` its assignee, for a list of one member's tasks.
+ */
+export function TaskRow({ task, today, dateText, siteName, isEditing = false, onPress }) {
   const statusStyle = TASK_STATUS_STYLES[getTaskStatus(task, today)];
   const assigneeName = useAssigneeName(task.assigneeId);
   const isRepeating = useRepeatsAfter(task);
-  const details = joinDetails(dateText ?? TASK_TYPE_STYLES[task.type].label, assigneeName);
+  const details = joinDetails(
+    dateText ?? TASK_TYPE_STYLES[task.type].label,
+    siteName ?? assigneeName,
+  );
   return (
     <StripeRow
       tone={statusStyle.tone}

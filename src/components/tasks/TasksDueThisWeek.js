@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { getWeekStart } from '../../../domain/dates';
 import { useHasPermission, useMember } from '../../hooks/useMember';
 import { useSiteDate } from '../../hooks/useSites';
@@ -30,8 +31,9 @@ export function TasksDueThisWeek({ site }) {
   const navigation = useNavigation();
   const member = useMember();
   const today = useSiteDate(site.id);
-  const { tasks, missedTasks } = useWeekTasks(site.id, getWeekStart(today));
-  const openTask = useOpenTask(site.id);
+  const sites = useMemo(() => [site], [site]);
+  const { tasks, missedTasks } = useWeekTasks(sites, getWeekStart(today));
+  const openTask = useOpenTask();
   const isOwn = (task) => task.assigneeId === member.id;
   const openTasks = tasks
     .filter((task) => task.status === 'pending')

@@ -1,14 +1,17 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { addDays } from '../../../domain/dates';
 import { addWeeks, getTaskStatus } from '../../../domain/tasks';
 import { TASK_STATUS_STYLES, WEEKDAY_NAMES } from '../../config/tasks';
-import { radii, spacing, useTheme } from '../../theme';
+import { useSiteDates } from '../../hooks/useSites';
+import { radii, spacing, TOUCH_TARGET, useTheme } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
 import { formatDate } from '../../utils/siteTime';
-import { Card, IconButton, Row, Text, Touchable } from '../common';
+import { Card, IconButton, Row, Stack, Text, Touchable } from '../common';
 
 // Seven columns share the phone's width, whatever the text size.
 const MAX_FONT_SCALE = 1.3;
+// Below this width, seven touch targets fit only if the strip reaches the screen's edges.
+const MIN_INSET_WINDOW_WIDTH = 7 * TOUCH_TARGET + 2 * (spacing.lg + spacing.sm);
 
 function formatWeek(weekStart) {
   const weekEnd = addDays(weekStart, 6);
@@ -17,23 +20,22 @@ function formatWeek(weekStart) {
 }
 
 /** Returns the tone of the most urgent task of a day, or null if it has none. */
-function getDayTone(tasks, date, today) {
-  const statuses = tasks.map((task) => getTaskStatus(task, today));
+function getDayTone(statuses, date, today) {
   const status = Object.keys(TASK_STATUS_STYLES).find((key) => statuses.includes(key));
   if (!status) return null;
   return status === 'pending' && date > today ? 'neutral' : TASK_STATUS_STYLES[status].tone;
 }
 
-function Day({ date, tasks, today, isSelected, onPress }) {
+function Day({ date, statuses, today, isSelected, onPress }) {
   const { colors, tones } = useTheme();
   const isToday = date === today;
-  const tone = getDayTone(tasks, date, today);
+  const tone = getDayTone(statuses, date, today);
   const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALE, ...(isToday && { color: 'surface' }) };
   return (
     <Touchable
       role="checkbox"
       aria-checked={isSelected}
-      label={`${formatDate(date, 'dddd, MMM D')}, ${formatCount(tasks.length, 'task')}`}
+      label={`${formatDate(date, 'dddd, MMM D')}, ${formatCount(statuses.length, 'task')}`}
       onPress={onPress}
       style={[
         styles.day,
@@ -55,17 +57,25 @@ function Day({ date, tasks, today, isSelected, onPress }) {
 /** Moves between weeks. Pressing a day selects it, and pressing it again selects none. */
 export function WeekStrip({ weekStart, tasks, today, selectedDate, onChangeWeek, onSelectDate }) {
   const dates = WEEKDAY_NAMES.map((_name, index) => addDays(weekStart, index));
+  const datesBySiteId = useSiteDates();
+  const isNarrow = useWindowDimensions().width < MIN_INSET_WINDOW_WIDTH;
+  const doneCount = tasks.filter((task) => task.status === 'done').length;
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isNarrow && styles.edgeToEdgeCard]}>
       <Row>
         <IconButton
           icon="chevron-back"
           label="Previous week"
           onPress={() => onChangeWeek(addWeeks(weekStart, -1))}
         />
-        <Text flex variant="heading" align="center" aria-live="polite">
-          {formatWeek(weekStart)}
-        </Text>
+        <Stack flex gap="none" align="center">
+          <Text variant="heading" aria-live="polite">
+            {formatWeek(weekStart)}
+          </Text>
+          {tasks.length > 0 && (
+            <Text variant="secondary">{`${doneCount} of ${tasks.length} done`}</Text>
+          )}
+        </Stack>
         <IconButton
           icon="chevron-forward"
           label="Next week"
@@ -78,7 +88,9 @@ export function WeekStrip({ weekStart, tasks, today, selectedDate, onChangeWeek,
             key={date}
             date={date}
             today={today}
-            tasks={tasks.filter((task) => task.dueDate === date)}
+            statuses={tasks
+              .filter((task) => task.dueDate === date)
+              .map((task) => getTaskStatus(task, datesBySiteId[task.siteId]))}
             isSelected={date === selectedDate}
             onPress={() => onSelectDate(date === selectedDate ? null : date)}
           />
@@ -89,7 +101,14 @@ export function WeekStrip({ weekStart, tasks, today, selectedDate, onChangeWeek,
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: 0, paddingBottom: spacing.sm, paddingHorizontal: spacing.sm },
+  card: { gap: spacing.xxs, padding: spacing.xs, paddingBottom: spacing.sm },
+  edgeToEdgeCard: {
+    marginHorizontal: -spacing.lg,
+    paddingHorizontal: 0,
+    borderRadius: 0,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+  },
   day: {
     flex: 1,
     minWidth: 0,

@@ -67,7 +67,7 @@ function TaskSummary({ task }) {
 export function TaskDetailScreen({ navigation, route }) {
   const task = useTask(route.params);
   const canManage = useHasPermission('manageTasks');
-  const startTask = useStartTask(task?.siteId);
+  const startTask = useStartTask();
   const syncNow = useSyncNow();
   const form = useForm();
   const [chosenEquipmentId, setChosenEquipmentId] = useState(null);

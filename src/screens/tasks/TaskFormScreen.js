@@ -91,6 +91,9 @@ function TaskForm({ navigation, route: { params = {} } }) {
   const taskValues = toTaskValues(draft.values, today);
   const dueText = `Due ${formatDate(getDueDate(taskValues), 'dddd, MMM D')}`;
 
+  // Repeating a task of a past week would fill the weeks since with overdue tasks.
+  const canStartRepeating =
+    !originalTask?.recurrenceId && taskValues.weekStart >= getWeekStart(today);
   const includesUpcomingWeeks = isRepeating && draft.values.includesUpcomingWeeks;
   const queueTask = () =>
     dispatch(
@@ -123,11 +126,15 @@ function TaskForm({ navigation, route: { params = {} } }) {
         <SegmentedControl
           label="Apply changes to"
           options={SCOPE_OPTIONS}
-          hint="Earlier tasks stay as they are"
+          hint={
+            includesUpcomingWeeks
+              ? 'Changes this task and every week that hasn’t begun'
+              : 'Other weeks stay as they are'
+          }
           {...draft.bindField('includesUpcomingWeeks')}
         />
       )}
-      {!originalTask?.recurrenceId && (
+      {canStartRepeating && (
         <ListGroup>
           <SwitchRow
             title="Repeat weekly"

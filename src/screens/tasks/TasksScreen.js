@@ -1,23 +1,15 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { getWeekday, getWeekStart } from '../../../domain/dates';
 import { createTaskLink } from '../../../domain/taskLinks';
-import {
-  Button,
-  Chip,
-  EmptyState,
-  IconButton,
-  ListScreen,
-  Row,
-  Text,
-} from '../../components/common';
+import { Button, Chip, EmptyState, ListScreen, Row, TextLink } from '../../components/common';
 import { SiteSwitcherSheet } from '../../components/home/SiteSwitcherSheet';
 import { TaskRow } from '../../components/tasks/TaskRow';
 import { WeekStrip } from '../../components/tasks/WeekStrip';
 import { useHasPermission, useMember } from '../../hooks/useMember';
 import { useIsSoloOrganization } from '../../hooks/useMembers';
 import { useIsLoadingRecords } from '../../hooks/useRecords';
-import { useCurrentSite, useSiteDate, useSites } from '../../hooks/useSites';
+import { useCurrentSite, useSiteDate, useSiteDates, useSites } from '../../hooks/useSites';
 import { useSyncNow } from '../../hooks/useSync';
 import { useOpenTask, useWeekTasks } from '../../hooks/useTasks';
 import { formatDate } from '../../utils/siteTime';
@@ -51,11 +43,12 @@ export function TasksScreen({ navigation, route }) {
   const sites = useSites();
   const site = useCurrentSite();
   const today = useSiteDate();
+  const datesBySiteId = useSiteDates();
   const isSolo = useIsSoloOrganization();
   const canManage = useHasPermission('manageTasks') && site !== null;
   const isLoading = useIsLoadingRecords();
   const syncNow = useSyncNow();
-  const openTask = useOpenTask(site?.id);
+  const openTask = useOpenTask();
   const [isMineOnly, setIsMineOnly] = useState(false);
   const [isEditing, setIsEditing] = useState(false);
   const [isSwitchingSite, setIsSwitchingSite] = useState(false);
@@ -64,13 +57,19 @@ export function TasksScreen({ navigation, route }) {
   const weekStart = route.params?.weekStart ?? getWeekStart(today);
   const isCurrentWeek = weekStart === getWeekStart(today);
   const selectedDate = pressedDate && getWeekStart(pressedDate) === weekStart ? pressedDate : null;
-  const week = useWeekTasks(site?.id, weekStart);
+  const listedSites = useMemo(
+    () => sites.filter(({ id }) => isMineOnly || id === site.id),
+    [isMineOnly, site, sites],
+  );
+  const spansSites = listedSites.length > 1;
+  const canSwitchSite = sites.length > 1 && !spansSites;
+  const scopeName = spansSites ? 'All your sites' : site?.name;
+  const week = useWeekTasks(listedSites, weekStart);
   const matchesAssignee = (task) => !isMineOnly || task.assigneeId === member.id;
   const tasks = week.tasks.filter(matchesAssignee);
   const listedTasks = tasks.filter((task) => !selectedDate || task.dueDate === selectedDate);
   const missedTasks =
     isCurrentWeek && !selectedDate ? week.missedTasks.filter(matchesAssignee) : [];
-  const doneCount = tasks.filter((task) => task.status === 'done').length;
   const items = [
     ...groupByDay(listedTasks, today),
     ...(missedTasks.length > 0 ? [{ sectionTitle: 'Missed earlier' }, ...missedTasks] : []),
@@ -93,7 +92,8 @@ export function TasksScreen({ navigation, route }) {
     return (
       <TaskRow
         task={task}
-        today={today}
+        today={datesBySiteId[task.siteId]}
+        siteName={spansSites ? sites.find(({ id }) => id === task.siteId).name : undefined}
         dateText={task.weekStart < weekStart ? formatDate(task.dueDate, 'ddd, MMM D') : undefined}
         isEditing={isEditable}
         onPress={isEditable ? editTask : () => openTask(task)}
@@ -119,10 +119,15 @@ export function TasksScreen({ navigation, route }) {
           </>
         )}
         {!isCurrentWeek && <Chip label="This week" onPress={() => showWeek(null)} />}
-        {tasks.length > 0 && (
-          <Text variant="secondary" align="right" style={styles.progress}>
-            {`${doneCount} of ${tasks.length} done`}
-          </Text>
+        {canManage && (isEditing || items.length > 0) && (
+          <Row justify="flex-end" style={styles.editLink}>
+            <TextLink
+              icon={isEditing ? 'checkmark' : 'create-outline'}
+              title={isEditing ? 'Finish' : 'Edit'}
+              label={isEditing ? 'Finish editing' : 'Edit tasks'}
+              onPress={() => setIsEditing(!isEditing)}
+            />
+          </Row>
         )}
       </Row>
     </>
@@ -133,24 +138,10 @@ export function TasksScreen({ navigation, route }) {
       <ListScreen
         isTab
         title="Tasks"
-        eyebrow={sites.length > 1 ? site.name : undefined}
-        titleLabel={`Tasks. Switch site: ${site?.name}`}
-        onTitlePress={sites.length > 1 ? () => setIsSwitchingSite(true) : undefined}
-        right={
-          canManage && (
-            <Row wrap gap="xs" justify="flex-end">
-              {(isEditing || items.length > 0) && (
-                <IconButton
-                  variant="circle"
-                  icon={isEditing ? 'checkmark' : 'create-outline'}
-                  label={isEditing ? 'Finish editing' : 'Edit tasks'}
-                  onPress={() => setIsEditing(!isEditing)}
-                />
-              )}
-              <Button isCompact title="Add task" icon="add" onPress={addTask} />
-            </Row>
-          )
-        }
+        eyebrow={sites.length > 1 ? scopeName : undefined}
+        titleLabel={canSwitchSite ? `Tasks. Switch site: ${site.name}` : undefined}
+        onTitlePress={canSwitchSite ? () => setIsSwitchingSite(true) : undefined}
+        right={canManage && <Button isCompact title="Add task" icon="add" onPress={addTask} />}
         header={header}
         items={items}
         renderItem={renderTask}
@@ -175,4 +166,4 @@ export function TasksScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({ progress: { flexGrow: 1 } });
+const styles = StyleSheet.create({ editLink: { flexGrow: 1 } });

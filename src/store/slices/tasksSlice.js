@@ -11,9 +11,10 @@ export function selectTask(state, link) {
   return findLinkedTask(taskLink, getRecord);
 }
 
-/** Returns the ID of the draft that the member has started for `task`, or undefined. */
+/** Returns the ID of the draft that the member has started for `task` and its equipment, or undefined. */
 export function selectTaskDraftId(state, task) {
-  const isForTask = (values) => values.taskLink?.id === task.id;
+  const isForTask = (values) =>
+    values.taskLink?.id === task.id && (values.equipmentId ?? null) === task.equipmentId;
   const draft =
     selectDrafts(state).find(({ kind, values }) => kind === task.type && isForTask(values)) ??
     selectRecords(state, task.type).find(
