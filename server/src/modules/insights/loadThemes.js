@@ -15,7 +15,7 @@ const rankGroups = (rows, field) =>
     .map(([key, groupRows]) => ({ key, count: sumField(groupRows, 'count'), rows: groupRows }))
     .sort(compareByCount);
 
-function findThemes(kind, allRows) {
+function findThemes(kind, allRows, total) {
   return rankGroups(allRows, 'key')
     .filter(({ key, count }) => key !== UNSPECIFIC_KEY && count >= MIN_RECURRENCE_COUNT)
     .slice(0, MAX_THEMES_PER_KIND)
@@ -26,7 +26,7 @@ function findThemes(kind, allRows) {
         key,
         name: rows[0].name ?? null,
         count,
-        total: sumField(allRows, 'count'),
+        total,
         siteId: topSite.key,
         countAtSite: topSite.count,
       };
@@ -36,10 +36,12 @@ function findThemes(kind, allRows) {
 /** Returns the at-risk categories and hazard types that recur, each with its most affected site. */
 export async function loadThemes(scope) {
   const categoryRows = await selectAtRiskCategories(scope);
-  const hazardRows = (await selectLatestHazardTitles(scope)).map(({ siteId, title }) => {
-    const [type = { key: UNSPECIFIC_KEY }] = classifyHazard(title);
-    return { ...type, siteId, count: 1 };
-  });
-  const themes = [...findThemes('category', categoryRows), ...findThemes('hazard', hazardRows)];
-  return themes.sort(compareByCount);
+  const hazards = await selectLatestHazardTitles(scope);
+  const typeRows = hazards.flatMap(({ siteId, title }) =>
+    classifyHazard(title).map((type) => ({ ...type, siteId, count: 1 })),
+  );
+  return [
+    ...findThemes('category', categoryRows, sumField(categoryRows, 'count')),
+    ...findThemes('hazard', typeRows, hazards.length),
+  ].sort(compareByCount);
 }
