@@ -9,9 +9,10 @@ import {
   uuid,
 } from '../fields.js';
 import { LIMITS } from '../limits.js';
-import { hasPermission } from '../permissions.js';
+import { canAccessSite } from '../permissions.js';
 import { changesOnly, defineEntity, validateAssignee } from './defineEntity.js';
 import { canEditHazard } from './hazard.js';
+import { canInvestigateIncident } from './incident.js';
 
 function getParent({ hazardId, incidentId }) {
   if (hazardId) return { entity: 'hazard', id: hazardId };
@@ -24,9 +25,10 @@ function getParentRecord(action, getRecord) {
 }
 
 function canManageAction(member, action, getRecord) {
-  if (!action.hazardId) return hasPermission(member, 'investigateIncidents');
-  const hazard = getRecord('hazard', action.hazardId);
-  return hazard !== null && canEditHazard(member, hazard);
+  const parent = getParentRecord(action, getRecord);
+  // An assignee still sees the action after leaving its site.
+  if (!parent || !canAccessSite(member, parent.siteId)) return false;
+  return action.hazardId ? canEditHazard(member, parent) : canInvestigateIncident(member, parent);
 }
 
 /** A step toward fixing a hazard or an incident; exactly one of the two is its parent. */

@@ -31,6 +31,16 @@ function assertNoConflict(item, { previous, changedFields }, values) {
   throw new ApiError('conflict', message, { fields });
 }
 
+/** An update that asks only for values the server derives would succeed and change nothing. */
+function assertNoDerivedChange({ entity, recordId, payload, baseValues }, previous) {
+  if (!baseValues || !payload) return;
+  const fields = Object.keys(ENTITIES[entity].derivedFields).filter(
+    (field) => payload[field] !== undefined && !isEqual(previous[field], payload[field]),
+  );
+  if (fields.length === 0) return;
+  throw new ApiError('forbidden', `Only the server writes ${fields} of ${entity} ${recordId}`);
+}
+
 function canReferTo({ member, getRecord }, entity, record, isLateReport) {
   if (!isLateReport) return canSeeRecord(member, entity, record, getRecord);
   const viewer = includeFormerSites(member);
@@ -62,7 +72,10 @@ function applyUpsert(item, previous, context) {
   // A draft is replaced by the last write to arrive, so submitting one counts as a creation.
   const isUpdate = previous !== null && !definition.isDraft(previous);
   if (isUpdate) {
-    if (change.changedFields.length === 0) return [];
+    if (change.changedFields.length === 0) {
+      assertNoDerivedChange(item, previous);
+      return [];
+    }
     assertNoConflict(item, change, values);
     const isFixed = (field) => definition.immutableFields.includes(field);
     if (change.changedFields.some(isFixed)) throw createForbiddenError(item, member);

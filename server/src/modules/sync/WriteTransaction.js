@@ -34,6 +34,7 @@ class WriteTransaction {
   loadRecords = (ids) => this.#cache.load(ids);
   getRecord = (entity, id) => this.#cache.getEntry(entity, id)?.record ?? null;
   getVersion = (entity, id) => this.#cache.getEntry(entity, id)?.version;
+  getAudience = (entity, id) => this.#cache.getEntry(entity, id)?.audience;
   isDeleted = (entity, id) => this.#cache.getEntry(entity, id)?.record === null;
 
   enqueueJobs = (taskName, payloads) =>

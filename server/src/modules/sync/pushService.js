@@ -1,3 +1,4 @@
+import { isInAudience } from '../../../../domain/audience.js';
 import { ApiError } from '../../../../domain/errors.js';
 import { applyItem } from '../../../../domain/sync/applyItem.js';
 import { getReferencedIds } from '../../../../domain/sync/parseItem.js';
@@ -17,11 +18,26 @@ function createStore({ now, getRecord, getVersion, isDeleted }, memberId) {
   return { member: getRecord('member', memberId), now, getRecord, getVersion, isDeleted };
 }
 
+// An earlier item of the same push can deactivate its sender.
+function assertActive({ id, active }) {
+  if (!active) throw new ApiError('forbidden', `Member ${id} is deactivated`);
+}
+
+// Other records derive their IDs from a record's own, so reusing its ID would reach them.
+function assertCanReuseId({ entity, recordId, op, baseValues }, member, transaction) {
+  if (op !== 'upsert' || baseValues || !transaction.isDeleted(entity, recordId)) return;
+  if (isInAudience(member, transaction.getAudience(entity, recordId))) return;
+  throw new ApiError('forbidden', `Member ${member.id} may not create ${entity} ${recordId} again`);
+}
+
 /** Stages the item's changes and returns null, or stages nothing and returns the ApiError. */
 async function stageItem(transaction, memberId, item, rejectedRecordIds) {
   try {
     assertNoRejectedDependency(item, rejectedRecordIds);
-    const changes = applyItem(item, createStore(transaction, memberId));
+    const store = createStore(transaction, memberId);
+    assertActive(store.member);
+    assertCanReuseId(item, store.member, transaction);
+    const changes = applyItem(item, store);
     if (changes.length > 0) {
       await verifyPhotoUploads(changes[0], transaction);
       await HANDLERS[item.entity].verify?.(changes[0], transaction);
