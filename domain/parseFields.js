@@ -10,8 +10,11 @@ const UNSTORABLE_CHARACTER_PATTERN = /[\0\ud800-\udfff]/u;
 const isPlainObject = (value) =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
+/** Both the written date and the UTC date must exist, since an offset can leave the valid years. */
 export const isInstant = (value) =>
-  INSTANT_PATTERN.test(value) && isCalendarDate(value.slice(0, 10));
+  INSTANT_PATTERN.test(value) &&
+  isCalendarDate(value.slice(0, 10)) &&
+  isCalendarDate(new Date(value).toISOString().slice(0, 10));
 
 export const isStorableText = (value) => !UNSTORABLE_CHARACTER_PATTERN.test(value);
 

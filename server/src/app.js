@@ -3,7 +3,7 @@ import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import { ROUTES } from './modules/routes.js';
 import { authentication } from './plugins/authentication.js';
-import { errorHandler } from './plugins/errorHandler.js';
+import { errorHandler, sendError } from './plugins/errorHandler.js';
 import { openApi } from './plugins/openApi.js';
 import { rateLimit } from './plugins/rateLimit.js';
 
@@ -19,6 +19,10 @@ export function buildApp(services, plugins = []) {
     loggerInstance: services.logger,
     trustProxy: services.config.TRUSTED_PROXIES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // Refusing the whole body instead would let one item of a push block the others.
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
+    frameworkErrors: sendError,
     // Coercion would turn a null coordinate into 0.
     ajv: { customOptions: { coerceTypes: false, keywords: ['x-entity', 'x-past'] } },
   });

@@ -1,9 +1,12 @@
 import moment from 'moment-timezone';
 
-export const isTimeZone = (name) => moment.tz.zone(name) !== null;
+// moment.tz.zone also accepts "america_chicago", which PostgreSQL does not.
+const TIME_ZONE_NAMES = new Map(moment.tz.names().map((name) => [name.toLowerCase(), name]));
 
 /** Returns the IANA spelling of `name`, in which case does not matter, or null. */
-export const findTimeZoneName = (name) => moment.tz.zone(name)?.name ?? null;
+export const findTimeZoneName = (name) => TIME_ZONE_NAMES.get(name.toLowerCase()) ?? null;
+
+export const isTimeZone = (name) => findTimeZoneName(name) !== null;
 
 export const getSiteDate = (site, instant) =>
   moment.tz(instant, site.timeZone).format('YYYY-MM-DD');

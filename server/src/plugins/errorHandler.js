@@ -22,13 +22,15 @@ function toApiError(error) {
   return new ApiError('internal_error', 'The server could not complete the request');
 }
 
-/** Answers every failure as `{ code, message, details? }` from the error catalogue. */
+/** Answers a failure as `{ code, message, details? }` from the error catalogue. */
+export function sendError(error, request, reply) {
+  const apiError = toApiError(error);
+  if (apiError.status >= 500) request.log.error({ err: error }, 'Request failed');
+  return reply.code(apiError.status).send(apiError.toJSON());
+}
+
 export const errorHandler = fastifyPlugin(async (app) => {
-  app.setErrorHandler((error, request, reply) => {
-    const apiError = toApiError(error);
-    if (apiError.status >= 500) request.log.error({ err: error }, 'Request failed');
-    return reply.code(apiError.status).send(apiError.toJSON());
-  });
+  app.setErrorHandler(sendError);
 
   app.setNotFoundHandler((request) => {
     throw new ApiError('not_found', `No route matches ${request.method} ${request.url}`);

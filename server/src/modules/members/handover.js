@@ -16,7 +16,8 @@ export async function handOverOpenWork(transaction, { member: actor, next: forme
     await transaction.loadRecords(rows.map(({ id }) => id));
     for (const { id } of rows) {
       const record = getRecord(entity, id);
-      if (!isOpenWorkOf(formerMember.id, entity, record)) continue;
+      // The record is null if this transaction is deleting it with its parent.
+      if (!record || !isOpenWorkOf(formerMember.id, entity, record)) continue;
       const values = getHandoverValues(entity, record, candidates, getRecord);
       transaction.saveRecord(entity, id, values, actor);
     }

@@ -9,9 +9,11 @@ const RECURRENCE_ANNOUNCEMENT_WINDOW_MS = 10 * 60 * 1000;
 
 async function buildNotifications({ entity, id, member: actor, next }, members, transaction) {
   const { title, getBody, isRecipient, getRecurrenceId } = NOTIFICATION_RULES[entity];
-  const { siteId } = getScope(entity, next, transaction.getRecord).audience;
-  await transaction.loadRecords([siteId]);
-  const site = transaction.getRecord('site', siteId);
+  const { getRecord, loadRecords } = transaction;
+  // Later changes in the transaction may have moved the record and deleted the parent of `next`.
+  const { siteId } = getScope(entity, getRecord(entity, id), getRecord).audience;
+  await loadRecords([siteId]);
+  const site = getRecord('site', siteId);
   const values = { title, body: getBody(site), targetEntity: entity, targetId: id };
   return members
     .filter((member) => member.id !== actor?.id && isRecipient(member, next, site))
