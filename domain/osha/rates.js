@@ -22,6 +22,7 @@ export function sumSiteHours(entries) {
   const sumField = (field) => entries.reduce((sum, entry) => sum + entry[field], 0);
   const monthCount = new Set(entries.map(({ month }) => month)).size;
   return {
+    monthCount,
     hours: sumField('hours'),
     averageEmployees: monthCount === 0 ? 0 : Math.ceil(sumField('averageEmployees') / monthCount),
   };

@@ -215,7 +215,7 @@ test('average employees add up across sites and round up', () => {
     { month: '2027-02-01', hours: 1600, averageEmployees: 10 },
   ];
 
-  assert.deepEqual(sumSiteHours(entries), { hours: 4000, averageEmployees: 13 });
+  assert.deepEqual(sumSiteHours(entries), { monthCount: 2, hours: 4000, averageEmployees: 13 });
 });
 
 test('recent rates cover the 12 months that end with the last hours entered', () => {

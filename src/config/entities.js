@@ -44,6 +44,14 @@ const ENTITY_DISPLAY = {
     editRoute: 'IncidentForm',
   },
 
+  injuryCase: {
+    label: 'Injury case',
+    icon: 'reader',
+    getTitle: (record) => record.employeeName,
+    detailRoute: 'InjuryCaseDetail',
+    editRoute: 'InjuryCaseForm',
+  },
+
   inspection: {
     label: 'Inspection',
     icon: 'shield-checkmark',
@@ -99,6 +107,7 @@ const ENTITY_DISPLAY = {
   },
 
   site: { label: 'Site', icon: 'location', editRoute: 'SiteForm' },
+  siteHours: { label: 'Hours worked', icon: 'time' },
 };
 
 const DEFAULT_DISPLAY = {

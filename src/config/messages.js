@@ -1,5 +1,6 @@
 /** The user's words for each error code and problem code. */
 import { IMPORT_PROBLEM_MESSAGES } from './imports';
+import { OSHA_PROBLEM_MESSAGES } from './osha';
 
 const NO_CONNECTION_MESSAGE = "Can't reach the server. Check your connection and try again.";
 const SERVER_PROBLEM_MESSAGE = 'The server has a problem. Try again in a few minutes.';
@@ -45,6 +46,7 @@ export const ERROR_MESSAGES = {
 /** A message is text, or a function of the problem. */
 const PROBLEM_MESSAGES = {
   ...IMPORT_PROBLEM_MESSAGES,
+  ...OSHA_PROBLEM_MESSAGES,
   already_signed: 'This person has already signed',
   answer_required: 'Choose Pass, Fail or N/A',
   category_exists: 'This category already has a checklist. Edit that one instead',

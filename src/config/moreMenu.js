@@ -26,6 +26,20 @@ export const MORE_SECTIONS = [
   },
 
   {
+    title: 'Records',
+    items: [
+      {
+        title: 'OSHA log',
+        subtitle: 'Injury cases, hours and forms',
+        icon: 'reader',
+        route: 'OshaLog',
+        permission: 'manageInjuryCases',
+      },
+      { title: 'Audit log', icon: 'time', route: 'AuditLog', permission: 'viewAuditLog' },
+    ],
+  },
+
+  {
     title: 'Organization',
     items: [
       {

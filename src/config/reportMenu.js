@@ -92,6 +92,11 @@ export const DRAFT_KINDS = {
     getTitle: (values) => values.note,
   },
   incident: { label: 'Incident', route: 'IncidentForm', getTitle: (values) => values.description },
+  injuryCase: {
+    label: 'Injury case',
+    route: 'InjuryCaseForm',
+    getTitle: (values) => values.employeeName,
+  },
   hazard: { label: 'Hazard', route: 'HazardForm', getTitle: (values) => values.title },
   inspection: {
     label: 'Inspection',

@@ -6,12 +6,20 @@ import { formatDate, formatDateTime } from './siteTime';
 const EMPTY_TEXT = 'None';
 const FIELD_LABELS = {
   aiAssessedAt: 'AI assessment',
+  incidentAt: 'Time of the incident',
+  isEmployee: 'Works for you',
+  isNewCase: 'New case',
+  isOshaEnabled: 'Keep OSHA records',
+  isWorkRelated: 'Work-related',
   lat: 'Latitude',
   lng: 'Longitude',
+  naicsCode: 'NAICS code',
   photoKeys: 'Photos',
 };
 // Bookkeeping inside a step or a crew entry.
 const HIDDEN_PROPERTIES = ['id', 'order', 'aiSuggested', 'memberId', 'signedInMemberId'];
+
+const isBareId = (field) => field.format === 'uuid' && !field['x-entity'];
 
 const isEmptyValue = (value) => value === null || value === undefined || value.length === 0;
 
@@ -37,7 +45,7 @@ function formatObject({ properties }, value, context) {
 }
 
 function formatList({ items }, values, context) {
-  if (items.format === 'uuid' && !items['x-entity']) return String(values.length);
+  if (isBareId(items)) return String(values.length);
   const separator = items.type === 'object' ? '\n\n' : '; ';
   return values.map((value) => formatValue(items, value, context)).join(separator);
 }
@@ -61,7 +69,7 @@ function formatValue(field, value, context) {
  */
 export const describeValues = (entity, values, context) =>
   Object.entries(ENTITIES[entity].fields)
-    .filter(([name]) => name in values)
+    .filter(([name, field]) => name in values && !isBareId(field))
     .map(([name, field]) => ({
       name,
       label: getLabel(name),

@@ -4,6 +4,7 @@ import { equipmentRoutes } from './equipmentRoutes';
 import { hazardRoutes } from './hazardRoutes';
 import { importRoutes } from './importRoutes';
 import { jhaRoutes } from './jhaRoutes';
+import { recordkeepingRoutes } from './recordkeepingRoutes';
 import { reportRoutes } from './reportRoutes';
 import { notificationRoutes } from './notificationRoutes';
 import { syncRoutes } from './syncRoutes';
@@ -20,6 +21,7 @@ export const memberRoutes = {
   ...hazardRoutes,
   ...jhaRoutes,
   ...reportRoutes,
+  ...recordkeepingRoutes,
 
   ...notificationRoutes,
   ...syncRoutes,

@@ -10,6 +10,7 @@ import {
 import { InsightFilters } from '../../components/insights/InsightFilters';
 import { InsightSummary } from '../../components/insights/InsightSummary';
 import { MemberFiguresCard } from '../../components/insights/MemberFiguresCard';
+import { InjuryRatesSection } from '../../components/osha/InjuryRatesSection';
 import { getErrorMessage } from '../../config/messages';
 import { useCachedRequest } from '../../hooks/useRequest';
 import { useSiteFilter } from '../../hooks/useSiteFilter';
@@ -65,6 +66,7 @@ export function InsightsScreen() {
         <Stack>
           <InsightFilters period={period} onPeriodChange={setPeriod} siteFilter={siteFilter} />
           <InsightsContent request={request} period={period} onSelectSite={siteFilter?.onChange} />
+          <InjuryRatesSection siteId={siteId} />
         </Stack>
       }
       items={createMemberItems(request.data?.members)}

@@ -10,6 +10,7 @@ import { SiteSwitcherSheet } from '../../components/home/SiteSwitcherSheet';
 import { JhaHomeSection } from '../../components/jha/JhaHomeSection';
 import { InboxButton } from '../../components/notifications/InboxButton';
 import { PushPermissionCard } from '../../components/notifications/PushPrompts';
+import { OshaReminders } from '../../components/osha/OshaReminders';
 import { SyncStatusPill } from '../../components/sync/SyncStatusPill';
 import { TasksDueThisWeek } from '../../components/tasks/TasksDueThisWeek';
 import { useIsLoadingRecords } from '../../hooks/useRecords';
@@ -21,6 +22,7 @@ function HomeSections({ site }) {
   return (
     <>
       <SiteScoreCard site={site} />
+      <OshaReminders />
       <CriticalHazardBanners site={site} />
       <PushPermissionCard />
       <FirstJhaPrompt site={site} />

@@ -6,6 +6,7 @@ import { DeliveryBanner } from '../../components/incidents/DeliveryBanner';
 import { IncidentFindings } from '../../components/incidents/IncidentFindings';
 import { IncidentSummary } from '../../components/incidents/IncidentSummary';
 import { IncidentTimeline } from '../../components/incidents/IncidentTimeline';
+import { IncidentCases, IncidentReportPrompts } from '../../components/osha/IncidentCases';
 import { PhotoGallery } from '../../components/photos/PhotoGallery';
 import { DeleteRecordButton } from '../../components/records/DeleteRecordButton';
 import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
@@ -57,6 +58,7 @@ export function IncidentDetailScreen({ navigation, route }) {
       onRefresh={syncNow}
     >
       {needsCall && <CallNowBanner />}
+      <IncidentReportPrompts incident={incident} />
       <DeliveryBanner incidentId={id} isJustReported={isJustReported} />
       <IncidentSummary incident={incident} />
       <PhotoGallery photoKeys={incident.photoKeys} />
@@ -69,6 +71,7 @@ export function IncidentDetailScreen({ navigation, route }) {
           />
         )}
       </ReportFacts>
+      <IncidentCases incident={incident} />
       <IncidentFindings incident={incident} canEdit={canEdit} />
       {(canEdit || actions.length > 0) && (
         <ControlActions

@@ -7,12 +7,13 @@ import { DiscardDraftButton } from '../../components/records/DiscardDraftButton'
 import { ArchiveSiteLink } from '../../components/sites/ArchiveSiteLink';
 import { NEW_RECORD_DRAFT_ID } from '../../config/accounts';
 import { useForm } from '../../hooks/useForm';
+import { useIsOshaEnabled } from '../../hooks/useOsha';
 import { useRecordDraft } from '../../hooks/useRecordDraft';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { createRecord } from '../../store/slices/recordsSlice';
 
-const EMPTY_VALUES = { name: '', headcount: null, lat: null, lng: null };
+const EMPTY_VALUES = { name: '', address: '', headcount: null, lat: null, lng: null };
 
 const parseHeadcount = (text) => Number(text.replace(/\D/g, '')) || null;
 
@@ -21,6 +22,7 @@ export function SiteFormScreen({ navigation, route }) {
   const dispatch = useDispatch();
   const { clock, createId } = useServices();
   const site = useRecord('site', route.params?.id);
+  const isOshaEnabled = useIsOshaEnabled();
   const [newSiteId] = useState(createId);
   const form = useForm({ name: 'Enter the site’s name' });
   const draft = useRecordDraft(
@@ -46,6 +48,15 @@ export function SiteFormScreen({ navigation, route }) {
       footer={<Button title="Save site" onPress={saveSite} />}
     >
       <TextField label="Site name" autoCapitalize="words" {...bindField('name')} />
+      {isOshaEnabled && (
+        <TextField
+          label="Address"
+          placeholder="Optional"
+          hint="Printed on this site’s OSHA forms."
+          autoCapitalize="words"
+          {...bindField('address')}
+        />
+      )}
       <TimeZoneField {...bindField('timeZone')} />
       <TextField
         name="headcount"

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { isPrivacyCase } from '../../../domain/osha/classification';
+import { getCaseNumber } from '../../../domain/osha/log';
+import { CLASSIFICATION_STYLES } from '../../config/osha';
+import { joinDetails } from '../../utils/joinDetails';
+import { formatDate } from '../../utils/siteTime';
+import { Badge, StripeRow } from '../common';
+
+export function InjuryCaseRow({ injuryCase }) {
+  const navigation = useNavigation();
+  const { id, employeeName, injuryDate, classification } = injuryCase;
+  const { label, tone } = CLASSIFICATION_STYLES[classification];
+  return (
+    <StripeRow
+      tone={tone}
+      title={employeeName}
+      subtitle={joinDetails(
+        formatDate(injuryDate, 'MMM D'),
+        `No. ${getCaseNumber(injuryCase)}`,
+        isPrivacyCase(injuryCase) && 'Privacy case',
+      )}
+      right={<Badge label={label} tone={tone} />}
+      onPress={() => navigation.navigate('InjuryCaseDetail', { id })}
+    />
+  );
+}

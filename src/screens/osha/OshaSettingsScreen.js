@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import {
+  Button,
+  ListGroup,
+  Screen,
+  SectionHeader,
+  showToast,
+  SwitchRow,
+  Text,
+  TextField,
+} from '../../components/common';
+import { useForm } from '../../hooks/useForm';
+import { useFormValues } from '../../hooks/useFormValues';
+import { useOrganization } from '../../hooks/useMember';
+import { updateRecord } from '../../store/slices/recordsSlice';
+
+const REQUIRED_MESSAGES = {
+  address: 'Enter the street, city, state and ZIP code',
+  industryDescription: 'Say what the company does',
+  naicsCode: 'Enter the NAICS code',
+};
+
+export function OshaSettingsScreen({ navigation }) {
+  const dispatch = useDispatch();
+  const { id, isOshaEnabled, address, industryDescription, naicsCode } = useOrganization();
+  const form = useForm(REQUIRED_MESSAGES);
+  const [initialValues] = useState({ isOshaEnabled, address, industryDescription, naicsCode });
+  const { values, setValues, bindField } = useFormValues({ ...initialValues, isOshaEnabled: true });
+
+  async function saveSettings() {
+    const queueUpdate = () => dispatch(updateRecord('organization', id, values, { initialValues }));
+    if (!(await form.submit(queueUpdate))) return;
+    navigation.goBack();
+    showToast({ title: `OSHA recordkeeping is ${values.isOshaEnabled ? 'on' : 'off'}` });
+  }
+
+  return (
+    <Screen
+      title="OSHA settings"
+      form={form}
+      footer={<Button title="Save settings" onPress={saveSettings} />}
+    >
+      <ListGroup>
+        <SwitchRow
+          title="Keep OSHA records"
+          subtitle="Turning this off hides the log and its reminders. No case is deleted."
+          value={values.isOshaEnabled}
+          onChange={(value) => setValues({ isOshaEnabled: value })}
+        />
+      </ListGroup>
+      <SectionHeader title="Printed on form 300A" />
+      <TextField
+        label="Address"
+        placeholder="Street, city, state and ZIP code"
+        hint="A site with its own address uses that one. Add it under Sites."
+        autoCapitalize="words"
+        {...bindField('address')}
+      />
+      <TextField
+        label="Industry description"
+        placeholder="Commercial building construction"
+        {...bindField('industryDescription')}
+      />
+      <TextField
+        label="NAICS code"
+        hint="It is on your federal tax return, as the business activity code."
+        keyboardType="number-pad"
+        maxLength={6}
+        {...bindField('naicsCode')}
+      />
+      <Text variant="secondary">
+        Midrail follows the federal rules in 29 CFR 1904 and helps you classify. You decide what is
+        recordable, and you report to OSHA yourself.
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+/** "600,000" */
+export const formatNumber = (value) => value.toLocaleString('en-US');
