@@ -102,8 +102,22 @@ export const SITE_NAME_SEPARATOR = '; ';
 export const getTemplateColumns = (entity) =>
   IMPORT_COLUMNS[entity].filter((column) => !column.isImportOnly);
 
-/** Prefixes an apostrophe to text that a spreadsheet would run as a formula. */
-export const escapeFormula = (text) => text.replace(/^(?='*[=+\-@\t\r])/, "'");
+// What a spreadsheet does not keep as typed: a formula, a number such as 000417 or 1E5, and a date
+// such as 3-4 or MAR-01. A whole number of up to 11 digits is safe.
+const CONVERTED_TEXT_PATTERNS = [
+  /^[=+\-@\t\r]/,
+  /^(?![1-9]\d{0,10}$)[$(.]?\d[\d .,:/%()e+-]*$/i,
+  /^(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*[ /-]?\d{1,4}$/i,
+];
 
-/** The inverse of `escapeFormula`. */
-export const unescapeFormula = (text) => text.replace(/^'(?='*[=+\-@\t\r])/, '');
+function needsApostrophe(text) {
+  const bareText = text.replace(/^'+/, '');
+  return CONVERTED_TEXT_PATTERNS.some((pattern) => pattern.test(bareText));
+}
+
+/** Prefixes an apostrophe to text that a spreadsheet would run or convert. */
+export const escapeCellText = (text) => (needsApostrophe(text) ? `'${text}` : text);
+
+/** The inverse of `escapeCellText`. */
+export const unescapeCellText = (text) =>
+  text.startsWith("'") && needsApostrophe(text) ? text.slice(1) : text;

@@ -18,4 +18,4 @@ export const INSPECTION_RESULT_STYLES = {
   fail: { label: 'Failed', icon: 'close-circle', tone: 'danger' },
 };
 
-export const INSPECTION_KIND_LABELS = { periodic: 'Periodic inspection', pre_use: 'Pre-use check' };
+export { INSPECTION_KIND_LABELS } from '../../domain/labels';

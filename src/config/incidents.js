@@ -1,8 +1,11 @@
+import { INCIDENT_CAUSE_LABELS, INCIDENT_TYPE_LABELS } from '../../domain/labels';
+import { createLabelStyles } from '../utils/createOptions';
+
 export const INCIDENT_TYPE_STYLES = {
-  injury: { label: 'Injury', icon: 'medkit', tone: 'danger' },
-  near_miss: { label: 'Near miss', icon: 'flash', tone: 'warning' },
-  property: { label: 'Property damage', icon: 'construct', tone: 'high' },
-  environmental: { label: 'Environmental', icon: 'leaf', tone: 'info' },
+  injury: { label: INCIDENT_TYPE_LABELS.injury, icon: 'medkit', tone: 'danger' },
+  near_miss: { label: INCIDENT_TYPE_LABELS.near_miss, icon: 'flash', tone: 'warning' },
+  property: { label: INCIDENT_TYPE_LABELS.property, icon: 'construct', tone: 'high' },
+  environmental: { label: INCIDENT_TYPE_LABELS.environmental, icon: 'leaf', tone: 'info' },
 };
 
 export const INCIDENT_STATUS_STYLES = {
@@ -18,15 +21,4 @@ export const SEVERE_OUTCOME_LABELS = {
   eye_loss: 'Someone lost an eye',
 };
 
-export const INCIDENT_CAUSE_STYLES = {
-  equipment: { label: 'Equipment fault' },
-  procedure: { label: 'Procedure missing or unclear' },
-  training: { label: 'Training' },
-  ppe: { label: 'PPE' },
-  housekeeping: { label: 'Housekeeping' },
-  communication: { label: 'Communication' },
-  supervision: { label: 'Planning or supervision' },
-  workload: { label: 'Fatigue or time pressure' },
-  environment: { label: 'Weather or site conditions' },
-  other: { label: 'Other' },
-};
+export const INCIDENT_CAUSE_STYLES = createLabelStyles(INCIDENT_CAUSE_LABELS);

@@ -13,3 +13,7 @@ export function createCountOptions(stylesByValue, records, field) {
     })),
   ];
 }
+
+/** Turns `{ value: label }` into `{ value: { label } }`. */
+export const createLabelStyles = (labelsByValue) =>
+  Object.fromEntries(Object.entries(labelsByValue).map(([value, label]) => [value, { label }]));

@@ -1,15 +1,6 @@
-export function normalizeText(text) {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
+import { createSearchMatcher, normalizeText } from '../../domain/search';
 
-/** Returns a test of whether a text from `normalizeText` contains every word of `query`. */
-export function createSearchMatcher(query) {
-  const words = normalizeText(query).split(/\s+/);
-  return (normalizedText) => words.every((word) => normalizedText.includes(word));
-}
+export { createSearchMatcher, normalizeText };
 
 /** True when every word of `query` occurs in one of `texts`, ignoring case and accents. */
 export function matchesSearch(query, ...texts) {

@@ -2,8 +2,9 @@ import { assessmentRoutes } from './assessment/assessmentRoutes.js';
 import { accountRoutes } from './account/accountRoutes.js';
 import { auditRoutes } from './audit/auditRoutes.js';
 import { authRoutes } from './auth/authRoutes.js';
-import { equipmentRoutes } from './equipment/equipmentRoutes.js';
+import { exportRoutes } from './exports/exportRoutes.js';
 import { healthRoutes } from './health/healthRoutes.js';
+import { historyRoutes } from './history/historyRoutes.js';
 import { importRoutes } from './imports/importRoutes.js';
 import { incidentRoutes } from './incidents/incidentRoutes.js';
 import { insightRoutes } from './insights/insightRoutes.js';
@@ -18,6 +19,7 @@ export const ROUTES = [
   // Platform
   healthRoutes,
   syncRoutes,
+  historyRoutes,
 
   // Accounts
   authRoutes,
@@ -26,9 +28,6 @@ export const ROUTES = [
   accountRoutes,
   organizationRoutes,
   auditRoutes,
-
-  // Equipment
-  equipmentRoutes,
 
   // Reports
   incidentRoutes,
@@ -41,4 +40,5 @@ export const ROUTES = [
 
   // Files
   importRoutes,
+  exportRoutes,
 ];

@@ -13,3 +13,10 @@ export const getSiteDate = (site, instant) =>
 
 /** Returns the instant at which calendar `date` begins at `site`. */
 export const getSiteDayStart = (site, date) => moment.tz(date, site.timeZone).toISOString();
+
+/** Returns `YYYY-MM-DD HH:mm` at `site`. It builds no moment, because an export calls it per row. */
+export function formatSiteTime(site, instant) {
+  const timestamp = Date.parse(instant);
+  const offsetMs = moment.tz.zone(site.timeZone).utcOffset(timestamp) * 60_000;
+  return new Date(timestamp - offsetMs).toISOString().slice(0, 16).replace('T', ' ');
+}

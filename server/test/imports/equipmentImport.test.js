@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, test } from 'node:test';
-import { escapeFormula } from '../../../domain/importColumns.js';
+import { escapeCellText } from '../../../domain/importColumns.js';
 import { importLines, listActions, listProblems, postImport } from '../support/imports.js';
 import { buildEquipment, buildInspection } from '../support/payloads.js';
 import { createOrganization, createTeam } from '../support/team.js';
@@ -120,7 +120,7 @@ test('refuses a new item without a site in an organization with several', async 
 
 test('keeps tags as text, also those that an export escapes', async () => {
   const tags = ['000417', '417', '123456789012', '=A1', '+15', '-7', '@dock', "'=B2", "'plain"];
-  const lines = tags.map((tag) => `${escapeFormula(tag)},Ladder,Harbor Depot`);
+  const lines = tags.map((tag) => `${escapeCellText(tag)},Ladder,Harbor Depot`);
 
   await importEquipment(['Tag,Name,Site', ...lines]);
 

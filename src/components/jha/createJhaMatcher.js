@@ -1,20 +1,12 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { createSearchMatcher, normalizeText } from '../../utils/matchesSearch';
+import { createSearchMatcher, getSearchText, normalizeText } from '../../../domain/search';
 
 // Normalized once per record, not once per keystroke.
-const getSearchText = weakMapMemoize(({ jobTitle, name, crew = [], steps }) => {
-  const stepTexts = steps.flatMap((step) => [
-    step.description,
-    ...step.hazards.map(({ text }) => text),
-  ]);
-  return normalizeText(
-    [jobTitle ?? name, ...crew.map((entry) => entry.name), ...stepTexts].join(' '),
-  );
-});
+const getNormalizedText = weakMapMemoize((record) => normalizeText(getSearchText('jha', record)));
 
 /** Returns a test of whether a JHA or a template has `query` in its title, crew, steps or hazards. */
 export function createJhaMatcher(query) {
   if (query.trim() === '') return () => true;
   const isMatch = createSearchMatcher(query);
-  return (record) => isMatch(getSearchText(record));
+  return (record) => isMatch(getNormalizedText(record));
 }

@@ -43,6 +43,7 @@ export const inspections = defineRecordTable(
     taskLink: jsonb(),
   },
   (table) => [
+    index('inspections_history_index').on(table.orgId, table.createdAt, table.id),
     index('inspections_equipment_index').on(table.orgId, table.equipmentId, table.createdAt),
   ],
 );

@@ -41,6 +41,7 @@ export const hazards = defineRecordTable(
     index('hazards_open_index')
       .on(table.orgId, table.siteId)
       .where(sql`${table.status} = 'open'`),
+    index('hazards_history_index').on(table.orgId, table.createdAt, table.id),
     index('hazards_created_index').on(table.orgId, table.siteId, table.createdAt),
     index('hazards_controlled_index').on(table.orgId, table.siteId, table.controlledAt),
   ],
@@ -61,6 +62,7 @@ export const controlActions = defineRecordTable(
   },
   (table) => [
     check('control_actions_parent', sql`num_nonnulls(${table.hazardId}, ${table.incidentId}) = 1`),
+    index('control_actions_history_index').on(table.orgId, table.createdAt, table.id),
     index('control_actions_due_date_index').on(table.orgId, table.dueDate),
     index('control_actions_done_index').on(table.orgId, sql`coalesce(${table.doneAt}, 'infinity')`),
   ],

@@ -27,6 +27,7 @@ export const incidents = defineRecordTable(
   },
   (table) => [
     defineReference('incidents_site_fk', table, 'siteId', sites),
+    index('incidents_history_index').on(table.orgId, table.occurredAt, table.id),
     index('incidents_site_index').on(table.orgId, table.siteId, table.occurredAt),
   ],
 );

@@ -23,7 +23,7 @@ export const jhas = defineRecordTable(
   },
   (table) => [
     defineReference('jhas_site_fk', table, 'siteId', sites),
-    index('jhas_date_index').on(table.orgId, table.date),
+    index('jhas_date_index').on(table.orgId, table.date, table.id),
     index('jhas_site_index').on(table.orgId, table.siteId, table.date),
   ],
 );

@@ -20,6 +20,7 @@ export const observations = defineRecordTable(
   },
   (table) => [
     defineReference('observations_site_fk', table, 'siteId', sites),
+    index('observations_history_index').on(table.orgId, table.createdAt, table.id),
     index('observations_site_index').on(table.orgId, table.siteId, table.createdAt),
   ],
 );

@@ -41,7 +41,7 @@ export const safetyTasks = defineRecordTable(
   },
   (table) => [
     defineReference('safety_tasks_site_fk', table, 'siteId', sites),
-    index('safety_tasks_due_date_index').on(table.orgId, table.dueDate),
+    index('safety_tasks_due_date_index').on(table.orgId, table.dueDate, table.id),
     index('safety_tasks_site_index').on(table.orgId, table.siteId, table.dueDate),
   ],
 );

@@ -1,4 +1,4 @@
-import { unescapeFormula } from '../../../../domain/importColumns.js';
+import { unescapeCellText } from '../../../../domain/importColumns.js';
 
 /** Returns a cell as one line of plain text. A spreadsheet's date becomes `YYYY-MM-DD`. */
 export function toCellText(cell) {
@@ -9,7 +9,7 @@ export function toCellText(cell) {
     .filter(Boolean)
     .join(' ');
   // ="000417" is how some systems keep leading zeros in a CSV file.
-  return unescapeFormula(text.replace(/^="([^"]*)"$/, '$1')).normalize('NFC');
+  return unescapeCellText(text.replace(/^="([^"]*)"$/, '$1')).normalize('NFC');
 }
 
 /** Reduces a header or keyword to letters and digits: "E-Mail:" and "email" are the same. */
