@@ -6,6 +6,7 @@ import { location } from '../src/services/location';
 import { createPhotoUploader } from '../src/services/mediaApi';
 import { createPasskeys } from '../src/services/passkeys';
 import { photoPicker } from '../src/services/photoPicker';
+import { readPhotoDataUrl } from '../src/services/readPhotoDataUrl';
 import { timers } from '../src/services/timers';
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
 import { browserNetwork } from './standIns/browserNetwork';
@@ -13,6 +14,7 @@ import { browserPasskeyLibrary } from './standIns/browserPasskeyLibrary';
 import { browserPhotoFiles } from './standIns/browserPhotoFiles';
 import { createFakeSecureStore } from './standIns/createFakeSecureStore';
 import { downloadFile } from './standIns/downloadFile';
+import { downloadFromServer } from './standIns/downloadFromServer';
 import { downloadPrintablePage } from './standIns/downloadPrintablePage';
 import { fakeTagScanner } from './standIns/fakeTagScanner';
 import { pickBrowserSpreadsheet } from './standIns/pickBrowserSpreadsheet';
@@ -39,7 +41,9 @@ export function createBrowserServices({ apiPort }) {
     passkeys: createPasskeys(browserPasskeyLibrary),
     pickSpreadsheet: pickBrowserSpreadsheet,
     pushNotifications: stubPushNotifications,
+    readPhotoDataUrl,
     secureStore: createFakeSecureStore(window.localStorage),
+    shareDownload: downloadFromServer,
     shareFile: downloadFile,
     sharePdf: downloadPrintablePage,
     shareText: ({ message }) => navigator.clipboard.writeText(message),

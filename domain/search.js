@@ -1,9 +1,17 @@
 /** What a search matches. The phone and the server share it, so both find the same records. */
-import { INCIDENT_TYPE_LABELS, INSPECTION_KIND_LABELS, OBSERVATION_CATEGORY_LABELS } from './labels.js';
+import {
+  INCIDENT_TYPE_LABELS,
+  INSPECTION_KIND_LABELS,
+  OBSERVATION_CATEGORY_LABELS,
+} from './labels.js';
 
 const SEARCH_TEXT_GETTERS = {
   hazard: ({ title }) => [title],
-  incident: ({ description, type, peopleInvolved }) => [description, INCIDENT_TYPE_LABELS[type], ...peopleInvolved],
+  incident: ({ description, type, peopleInvolved }) => [
+    description,
+    INCIDENT_TYPE_LABELS[type],
+    ...peopleInvolved,
+  ],
   inspection: ({ kind, result, note, items, inspectorId }, getMemberName) => [
     INSPECTION_KIND_LABELS[kind],
     `${result}ed`,

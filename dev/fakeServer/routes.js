@@ -1,5 +1,6 @@
 import { accountRoutes } from './accountRoutes.js';
 import { deviceRoutes } from './deviceRoutes.js';
+import { historyRoutes } from './historyRoutes.js';
 import { mediaRoutes } from './mediaRoutes.js';
 import { profileRoutes } from './profileRoutes.js';
 import { syncRoutes } from './syncRoutes.js';
@@ -16,4 +17,5 @@ export const ROUTES = {
   ...mediaRoutes,
   ...deviceRoutes,
   ...syncRoutes,
+  ...historyRoutes,
 };

@@ -556,15 +556,20 @@ CREATE INDEX "passkeys_user_index" ON "passkeys" USING btree ("user_id");--> sta
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_organization_index" ON "audit_entries" USING btree ("org_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "equipment_tag_index" ON "equipment" USING btree ("org_id","tag_key");--> statement-breakpoint
+CREATE INDEX "inspections_history_index" ON "inspections" USING btree ("org_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "inspections_equipment_index" ON "inspections" USING btree ("org_id","equipment_id","created_at");--> statement-breakpoint
+CREATE INDEX "control_actions_history_index" ON "control_actions" USING btree ("org_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "control_actions_due_date_index" ON "control_actions" USING btree ("org_id","due_date");--> statement-breakpoint
 CREATE INDEX "control_actions_done_index" ON "control_actions" USING btree ("org_id",coalesce("done_at", 'infinity'));--> statement-breakpoint
 CREATE INDEX "hazards_open_index" ON "hazards" USING btree ("org_id","site_id") WHERE "hazards"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "hazards_history_index" ON "hazards" USING btree ("org_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "hazards_created_index" ON "hazards" USING btree ("org_id","site_id","created_at");--> statement-breakpoint
 CREATE INDEX "hazards_controlled_index" ON "hazards" USING btree ("org_id","site_id","controlled_at");--> statement-breakpoint
+CREATE INDEX "incidents_history_index" ON "incidents" USING btree ("org_id","occurred_at","id");--> statement-breakpoint
 CREATE INDEX "incidents_site_index" ON "incidents" USING btree ("org_id","site_id","occurred_at");--> statement-breakpoint
-CREATE INDEX "jhas_date_index" ON "jhas" USING btree ("org_id","date");--> statement-breakpoint
+CREATE INDEX "jhas_date_index" ON "jhas" USING btree ("org_id","date","id");--> statement-breakpoint
 CREATE INDEX "jhas_site_index" ON "jhas" USING btree ("org_id","site_id","date");--> statement-breakpoint
+CREATE INDEX "observations_history_index" ON "observations" USING btree ("org_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "observations_site_index" ON "observations" USING btree ("org_id","site_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "invites_email_index" ON "invites" USING btree ("email","org_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_active_user_index" ON "members" USING btree ("user_id") WHERE "members"."active";--> statement-breakpoint
@@ -575,6 +580,6 @@ CREATE UNIQUE INDEX "site_hours_month_index" ON "site_hours" USING btree ("org_i
 CREATE UNIQUE INDEX "risk_snapshots_date_index" ON "risk_snapshots" USING btree ("org_id","site_id","date");--> statement-breakpoint
 CREATE INDEX "change_feed_version_index" ON "change_feed" USING btree ("org_id","version");--> statement-breakpoint
 CREATE INDEX "change_feed_parent_index" ON "change_feed" USING btree ("org_id","parent_id") WHERE "change_feed"."parent_id" is not null;--> statement-breakpoint
-CREATE INDEX "safety_tasks_due_date_index" ON "safety_tasks" USING btree ("org_id","due_date");--> statement-breakpoint
+CREATE INDEX "safety_tasks_due_date_index" ON "safety_tasks" USING btree ("org_id","due_date","id");--> statement-breakpoint
 CREATE INDEX "safety_tasks_site_index" ON "safety_tasks" USING btree ("org_id","site_id","due_date");--> statement-breakpoint
 CREATE INDEX "task_recurrences_next_week_index" ON "task_recurrences" USING btree ("next_week_start");

@@ -29,6 +29,18 @@ export const MORE_SECTIONS = [
     title: 'Records',
     items: [
       {
+        title: 'Export records',
+        subtitle: 'Your whole history as a spreadsheet',
+        icon: 'download',
+        route: 'Export',
+      },
+      {
+        title: 'QR labels',
+        subtitle: 'Print tags for equipment',
+        icon: 'qr-code',
+        route: 'EquipmentLabels',
+      },
+      {
         title: 'OSHA log',
         subtitle: 'Injury cases, hours and forms',
         icon: 'reader',

@@ -109,6 +109,26 @@ export const DOCUMENT_STYLES = css`
   .unbroken {
     break-inside: avoid;
   }
+  .group {
+    break-after: avoid;
+  }
+  .group td {
+    padding-top: 8pt;
+    border-bottom-color: ${colors.textSecondary};
+    font-weight: 700;
+  }
+  ul {
+    padding-left: 11pt;
+  }
+  .caption {
+    margin-top: 5pt;
+    break-before: avoid;
+  }
+  .notice {
+    margin-bottom: 8pt;
+    padding: 6pt 12pt;
+    border-radius: 6pt;
+  }
   .page-break {
     break-before: page;
   }

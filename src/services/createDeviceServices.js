@@ -15,7 +15,9 @@ import { photoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker';
 import { pickSpreadsheet } from './pickSpreadsheet';
 import { pushNotifications } from './pushNotifications';
+import { readPhotoDataUrl } from './readPhotoDataUrl';
 import { secureStore } from './secureStore';
+import { shareDownload } from './shareDownload';
 import { shareFile } from './shareFile';
 import { sharePdf } from './sharePdf';
 import { shareText } from './shareText';
@@ -41,7 +43,9 @@ export function createDeviceServices({ apiUrl, passkeyLibrary }) {
     photoPicker,
     pickSpreadsheet,
     pushNotifications,
+    readPhotoDataUrl,
     secureStore,
+    shareDownload,
     shareFile,
     sharePdf,
     shareText,

@@ -82,3 +82,18 @@ export async function eraseConfirmedPhotos(photoFiles, memberId, memberStorage) 
   photoFiles.deleteUnless(memberId, (key) => unsentWorkJson.includes(key));
   await photoFiles.clearDownloads();
 }
+
+/** Resolves with a data URL for each key, or null where the photo cannot be read or downloaded. */
+export const readPhotos =
+  (keys) =>
+  (dispatch, _getState, { readPhotoDataUrl }) => {
+    const readPhoto = (key, size) => readPhotoDataUrl(dispatch(getPhotoSource(key, size)));
+    return Promise.all(
+      keys.map((key) =>
+        readPhoto(key, 'full')
+          // Offline, the image cache can still have the thumbnail that the detail screen showed.
+          .catch(() => readPhoto(key, 'thumbnail'))
+          .catch(() => null),
+      ),
+    );
+  };

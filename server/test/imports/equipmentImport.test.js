@@ -124,7 +124,10 @@ test('keeps tags as text, also those that an export escapes', async () => {
 
   await importEquipment(['Tag,Name,Site', ...lines]);
 
-  assert.deepEqual((await admin.listRecords('equipment')).map(({ tagCode }) => tagCode), tags);
+  assert.deepEqual(
+    (await admin.listRecords('equipment')).map(({ tagCode }) => tagCode),
+    tags,
+  );
 });
 
 test('refuses a tag that a spreadsheet has rounded to scientific notation', async () => {
@@ -134,13 +137,25 @@ test('refuses a tag that a spreadsheet has rounded to scientific notation', asyn
 });
 
 test('refuses only the row that contains a NUL character', async () => {
-  const report = await importEquipment(['Tag,Name,Site', 'A\0,Ladder,Harbor Depot', 'B,Ladder,Harbor Depot']);
+  const report = await importEquipment([
+    'Tag,Name,Site',
+    'A\0,Ladder,Harbor Depot',
+    'B,Ladder,Harbor Depot',
+  ]);
 
   assert.deepEqual(listProblems(report), [[2, 'invalid_character']]);
 });
 
 test('reads the usual spellings of a date as that day at the site', async () => {
-  const spellings = ['2026-11-05', '2026/11/5 14:30', 'Nov 5, 2026', '5 November 2026', '05-Nov-26', '5.11.2026', 'Thursday, November 5th, 2026'];
+  const spellings = [
+    '2026-11-05',
+    '2026/11/5 14:30',
+    'Nov 5, 2026',
+    '5 November 2026',
+    '05-Nov-26',
+    '5.11.2026',
+    'Thursday, November 5th, 2026',
+  ];
 
   const { items } = await importColumn('Last inspected', spellings);
 
@@ -157,7 +172,11 @@ test('takes the order of day and month from the other dates in the column', asyn
 });
 
 test('refuses ambiguous, impossible and future dates', async () => {
-  const { report } = await importColumn('Last inspected', ['05/11/2026', '2026-02-30', '2027-01-14']);
+  const { report } = await importColumn('Last inspected', [
+    '05/11/2026',
+    '2026-02-30',
+    '2027-01-14',
+  ]);
 
   assert.deepEqual(listProblems(report), [
     [2, 'ambiguous_date'],
@@ -169,11 +188,17 @@ test('refuses ambiguous, impossible and future dates', async () => {
 test('reads an interval as a number, a duration or a frequency', async () => {
   const { items } = await importColumn('Frequency', ['14', '30 days', '6 months', 'Annual']);
 
-  assert.deepEqual(items.map((item) => item.inspectionIntervalDays), [14, 30, 180, 365]);
+  assert.deepEqual(
+    items.map((item) => item.inspectionIntervalDays),
+    [14, 30, 180, 365],
+  );
 });
 
 test('spells a known category as its checklist does', async () => {
   const { items } = await importColumn('Type', ['AERIAL LIFT', 'Trench box']);
 
-  assert.deepEqual(items.map(({ category }) => category), ['Aerial lift', 'Trench box']);
+  assert.deepEqual(
+    items.map(({ category }) => category),
+    ['Aerial lift', 'Trench box'],
+  );
 });

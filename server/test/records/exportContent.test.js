@@ -2,7 +2,15 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { exportColumn, exportRows } from '../support/exports.js';
 import { listActions, postImport } from '../support/imports.js';
-import { buildEquipment, buildHazard, buildIncident, buildInspection, buildJha, buildObservation, buildTask } from '../support/payloads.js';
+import {
+  buildEquipment,
+  buildHazard,
+  buildIncident,
+  buildInspection,
+  buildJha,
+  buildObservation,
+  buildTask,
+} from '../support/payloads.js';
 import { addMember, createTeam } from '../support/team.js';
 import { setUpTestServer, START_TIME } from '../support/testServer.js';
 
@@ -19,8 +27,14 @@ const LITERAL_TEXT = '=1+1 <b>Peñasco</b>, "north"';
 const TEXT_CASES = {
   jha: ['Job', (text) => admin.create('jha', buildJha(site, { jobTitle: text }))],
   hazard: ['Hazard', (text) => admin.create('hazard', buildHazard(site, { title: text }))],
-  observation: ['Note', (text) => admin.create('observation', buildObservation(site, { note: text }))],
-  incident: ['Description', (text) => admin.create('incident', buildIncident(site, { description: text }))],
+  observation: [
+    'Note',
+    (text) => admin.create('observation', buildObservation(site, { note: text })),
+  ],
+  incident: [
+    'Description',
+    (text) => admin.create('incident', buildIncident(site, { description: text })),
+  ],
   equipment: ['Name', (text) => admin.create('equipment', buildEquipment(site, { name: text }))],
   safetyTask: ['Task', (text) => admin.create('safetyTask', buildTask(site, { title: text }))],
   member: ['Name', (text) => addMember(admin, { displayName: text })],
@@ -53,7 +67,10 @@ test('an export is a named UTF-8 file with a byte-order mark', async () => {
   const { headers, rawBody } = await admin.get('/exports/hazard?from=2027-01-01');
 
   assert.equal(headers['content-type'], 'text/csv; charset=utf-8');
-  assert.equal(headers['content-disposition'], 'attachment; filename="midrail-hazards-from-2027-01-01.csv"');
+  assert.equal(
+    headers['content-disposition'],
+    'attachment; filename="midrail-hazards-from-2027-01-01.csv"',
+  );
   assert.deepEqual([...rawBody.subarray(0, 3)], [0xef, 0xbb, 0xbf]);
 });
 
@@ -66,7 +83,10 @@ test('a line break stays inside its quoted cell', async () => {
 });
 
 test('an observation has names, site time and unescaped numbers', async () => {
-  await worker.create('observation', buildObservation(site, { category: 'ppe', lat: 41.5, lng: -87.25 }));
+  await worker.create(
+    'observation',
+    buildObservation(site, { category: 'ppe', lat: 41.5, lng: -87.25 }),
+  );
 
   assert.deepEqual(await exportRows(admin, 'observation'), [
     {
@@ -85,13 +105,24 @@ test('an observation has names, site time and unescaped numbers', async () => {
 
 test('a JHA has a row for each hazard, with late signatures', async () => {
   const [step] = buildJha(site).steps;
-  const secondStep = { ...step, id: 'step-2', description: 'Climb', hazards: [{ ...step.hazards[0], id: 'hazard-2', severity: 5 }] };
+  const secondStep = {
+    ...step,
+    id: 'step-2',
+    description: 'Climb',
+    hazards: [{ ...step.hazards[0], id: 'hazard-2', severity: 5 }],
+  };
   const jha = await worker.create('jha', buildJha(site, { steps: [step, secondStep] }));
   await worker.create('jhaSignature', { jhaId: jha.id, name: 'Ana Ruiz', signedAt: START_TIME });
 
   const rows = await exportRows(admin, 'jha');
 
-  assert.deepEqual(rows.map((row) => [row.Step, row['Risk score'], row.Risk]), [['Set up the ladder', '9', 'Medium'], ['Climb', '15', 'High']]);
+  assert.deepEqual(
+    rows.map((row) => [row.Step, row['Risk score'], row.Risk]),
+    [
+      ['Set up the ladder', '9', 'Medium'],
+      ['Climb', '15', 'High'],
+    ],
+  );
   assert.equal(rows[0]['Signed by'], 'Lee Chen (2027-01-13 09:00); Ana Ruiz (2027-01-13 09:00)');
 });
 
@@ -100,7 +131,9 @@ test('an incident has its investigation notes', async () => {
   await admin.create('investigationNote', { incidentId: incident.id, text: 'Spoke to the driver' });
   await admin.create('controlAction', { incidentId: incident.id, text: 'Wrap pallets' });
 
-  assert.deepEqual(await exportColumn(admin, 'incident', 'Investigation notes'), ['Maria Santos (2027-01-13 09:00): Spoke to the driver']);
+  assert.deepEqual(await exportColumn(admin, 'incident', 'Investigation notes'), [
+    'Maria Santos (2027-01-13 09:00): Spoke to the driver',
+  ]);
 });
 
 test('a task that was due before today is overdue', async () => {
@@ -110,14 +143,24 @@ test('a task that was due before today is overdue', async () => {
 });
 
 const createTaggedEquipment = (tagCodes) =>
-  Promise.all(tagCodes.map((tagCode) => admin.create('equipment', buildEquipment(site, { tagCode }))));
+  Promise.all(
+    tagCodes.map((tagCode) => admin.create('equipment', buildEquipment(site, { tagCode }))),
+  );
 
 test('a tag that a spreadsheet would convert is marked as text', async () => {
   await createTaggedEquipment(['000417', '417', '123456789012', '1E5', '3-4', 'MAR-01', 'NL-7']);
 
   const tags = await exportColumn(admin, 'equipment', 'Tag');
 
-  assert.deepEqual(tags.sort(), ["'000417", "'123456789012", "'1E5", "'3-4", "'MAR-01", '417', 'NL-7']);
+  assert.deepEqual(tags.sort(), [
+    "'000417",
+    "'123456789012",
+    "'1E5",
+    "'3-4",
+    "'MAR-01",
+    '417',
+    'NL-7',
+  ]);
 });
 
 async function importOwnExport(entity) {
@@ -128,7 +171,10 @@ async function importOwnExport(entity) {
 test('exported equipment imports back unchanged', async () => {
   const [lift] = await createTaggedEquipment(['000417', '417', '123456789012', "'007", '=1+1']);
   await worker.create('inspection', buildInspection(lift, 'fail'));
-  await admin.create('equipment', buildEquipment(otherSite, { name: LITERAL_TEXT, location: '-1', status: 'retired' }));
+  await admin.create(
+    'equipment',
+    buildEquipment(otherSite, { name: LITERAL_TEXT, location: '-1', status: 'retired' }),
+  );
   const before = await admin.listRecords('equipment');
 
   const report = await importOwnExport('equipment');

@@ -4,7 +4,14 @@ import { eq } from 'drizzle-orm';
 import { auditEntries } from '../../src/db/schema/audit.js';
 import { BATCH_SIZE } from '../../src/modules/exports/generateCsv.js';
 import { exportColumn, exportRows } from '../support/exports.js';
-import { buildEquipment, buildHazard, buildIncident, buildInspection, buildJha, buildObservation } from '../support/payloads.js';
+import {
+  buildEquipment,
+  buildHazard,
+  buildIncident,
+  buildInspection,
+  buildJha,
+  buildObservation,
+} from '../support/payloads.js';
 import { createOrganization, createTeam } from '../support/team.js';
 import { buildCreation, buildDeletion } from '../support/TestClient.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -17,7 +24,10 @@ beforeEach(async () => {
 });
 
 const selectAuditEntries = () =>
-  server.services.database.select().from(auditEntries).where(eq(auditEntries.orgId, organization.id));
+  server.services.database
+    .select()
+    .from(auditEntries)
+    .where(eq(auditEntries.orgId, organization.id));
 
 test('a worker exports only the incidents that they reported', async () => {
   await worker.create('incident', buildIncident(site, { description: 'Own' }));
@@ -26,9 +36,13 @@ test('a worker exports only the incidents that they reported', async () => {
   assert.deepEqual(await exportColumn(worker, 'incident', 'Description'), ['Own']);
 });
 
-test("an action does not reveal an incident that its assignee may not see", async () => {
+test('an action does not reveal an incident that its assignee may not see', async () => {
   const incident = await supervisor.create('incident', buildIncident(site));
-  await supervisor.create('controlAction', { incidentId: incident.id, text: 'Wrap pallets', assigneeId: worker.member.id });
+  await supervisor.create('controlAction', {
+    incidentId: incident.id,
+    text: 'Wrap pallets',
+    assigneeId: worker.member.id,
+  });
 
   const [row] = await exportRows(worker, 'controlAction');
 
@@ -63,15 +77,22 @@ test('only an admin exports members and sites', async () => {
 
 test("a site's inspections are those of its equipment", async () => {
   const lift = await admin.create('equipment', buildEquipment(site));
-  const crane = await admin.create('equipment', buildEquipment(otherSite, { name: 'Crane', tagCode: 'C-1' }));
+  const crane = await admin.create(
+    'equipment',
+    buildEquipment(otherSite, { name: 'Crane', tagCode: 'C-1' }),
+  );
   await admin.create('inspection', buildInspection(lift, 'pass'));
   await admin.create('inspection', buildInspection(crane, 'pass'));
 
-  assert.deepEqual(await exportColumn(admin, 'inspection', 'Equipment', { siteId: otherSite.id }), ['Crane']);
+  assert.deepEqual(await exportColumn(admin, 'inspection', 'Equipment', { siteId: otherSite.id }), [
+    'Crane',
+  ]);
 });
 
 test("a site's members are those with access to it", async () => {
-  assert.deepEqual(await exportColumn(admin, 'member', 'Name', { siteId: otherSite.id }), ['Maria Santos']);
+  assert.deepEqual(await exportColumn(admin, 'member', 'Name', { siteId: otherSite.id }), [
+    'Maria Santos',
+  ]);
 });
 
 test("a date range follows each site's time zone", async () => {
@@ -80,8 +101,12 @@ test("a date range follows each site's time zone", async () => {
   await admin.create('incident', buildIncident(site, { occurredAt }));
   await admin.create('incident', buildIncident(auckland, { occurredAt }));
 
-  assert.deepEqual(await exportColumn(admin, 'incident', 'Occurred', { to: '2026-12-31' }), ['2026-12-31 23:30']);
-  assert.deepEqual(await exportColumn(admin, 'incident', 'Occurred', { from: '2027-01-01' }), ['2027-01-01 18:30']);
+  assert.deepEqual(await exportColumn(admin, 'incident', 'Occurred', { to: '2026-12-31' }), [
+    '2026-12-31 23:30',
+  ]);
+  assert.deepEqual(await exportColumn(admin, 'incident', 'Occurred', { from: '2027-01-01' }), [
+    '2027-01-01 18:30',
+  ]);
 });
 
 test('a date range includes both of its ends', async () => {
@@ -96,7 +121,11 @@ test('a date range includes both of its ends', async () => {
 
 test('exports each old record once, past a batch that the member may not see', async () => {
   const pushObservations = (observedSite, count) =>
-    admin.pushAll(Array.from({ length: count }, (_, index) => buildCreation('observation', buildObservation(observedSite, { note: `Note ${index}` }))));
+    admin.pushAll(
+      Array.from({ length: count }, (_, index) =>
+        buildCreation('observation', buildObservation(observedSite, { note: `Note ${index}` })),
+      ),
+    );
   await pushObservations(otherSite, BATCH_SIZE);
   server.clock.advance({ minutes: 1 });
   await pushObservations(site, BATCH_SIZE);
@@ -121,7 +150,12 @@ test('refuses a site that the member cannot access, and audits nothing', async (
   assert.deepEqual(await selectAuditEntries(), []);
 });
 
-for (const path of ['invite', 'hazard?from=2027-02-30', 'hazard?to=0001-01-01', 'hazard?from=2027-02-01&to=2027-01-01']) {
+for (const path of [
+  'invite',
+  'hazard?from=2027-02-30',
+  'hazard?to=0001-01-01',
+  'hazard?from=2027-02-01&to=2027-01-01',
+]) {
   test(`refuses /exports/${path}`, async () => {
     assert.equal((await admin.get(`/exports/${path}`)).body.code, 'invalid_request');
   });

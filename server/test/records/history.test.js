@@ -3,7 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
 import { MAX_SCANNED_ROW_COUNT, PAGE_SIZE } from '../../src/modules/history/historyService.js';
 import { runWriteTransaction } from '../../src/modules/sync/WriteTransaction.js';
-import { buildEquipment, buildHazard, buildIncident, buildInspection, buildJha, buildObservation } from '../support/payloads.js';
+import {
+  buildEquipment,
+  buildHazard,
+  buildIncident,
+  buildInspection,
+  buildJha,
+  buildObservation,
+} from '../support/payloads.js';
 import { uploadPhoto } from '../support/photos.js';
 import { createOrganization, createTeam } from '../support/team.js';
 import { setUpTestServer, START_TIME } from '../support/testServer.js';
@@ -45,7 +52,9 @@ test('matches every word, ignoring case and accents', async () => {
   await worker.create('jha', buildJha(site));
   passRetentionWindow();
 
-  assert.deepEqual((await searchHistory(worker, 'jha', { query: 'PENASCO ladder' })).records, [jha]);
+  assert.deepEqual((await searchHistory(worker, 'jha', { query: 'PENASCO ladder' })).records, [
+    jha,
+  ]);
 });
 
 test('finds a JHA that was planned for a date inside the retention window', async () => {
@@ -60,7 +69,9 @@ test('filters by site', async () => {
   const observation = await admin.create('observation', buildObservation(otherSite));
   passRetentionWindow();
 
-  assert.deepEqual((await searchHistory(admin, 'observation', { siteId: otherSite.id })).records, [observation]);
+  assert.deepEqual((await searchHistory(admin, 'observation', { siteId: otherSite.id })).records, [
+    observation,
+  ]);
 });
 
 test("finds an item's inspections after it moves to another site", async () => {
@@ -71,8 +82,13 @@ test("finds an item's inspections after it moves to another site", async () => {
   passRetentionWindow();
   await admin.update('equipment', lift, { siteId: otherSite.id });
 
-  assert.deepEqual((await searchHistory(admin, 'inspection', { equipmentId: lift.id })).records, [inspection]);
-  assert.deepEqual((await searchHistory(worker, 'inspection', { equipmentId: lift.id })).records, []);
+  assert.deepEqual((await searchHistory(admin, 'inspection', { equipmentId: lift.id })).records, [
+    inspection,
+  ]);
+  assert.deepEqual(
+    (await searchHistory(worker, 'inspection', { equipmentId: lift.id })).records,
+    [],
+  );
 });
 
 test('hides an incident from a worker and from another organization', async () => {
@@ -94,17 +110,26 @@ test('pages through records that share one time without repeating any', async ()
   const second = await searchHistory(worker, 'observation', { cursor: first.next.cursor });
 
   const ids = new Set([...first.records, ...second.records].map(({ id }) => id));
-  assert.deepEqual([first.records.length, second.records.length, ids.size, second.next], [50, 1, 51, null]);
+  assert.deepEqual(
+    [first.records.length, second.records.length, ids.size, second.next],
+    [50, 1, 51, null],
+  );
 });
 
 test('stops at the scan limit and continues from its cursor', async () => {
-  const observation = await worker.create('observation', buildObservation(site, { note: 'Wasp nest' }));
+  const observation = await worker.create(
+    'observation',
+    buildObservation(site, { note: 'Wasp nest' }),
+  );
   server.clock.advance({ minutes: 1 });
   await saveObservations(MAX_SCANNED_ROW_COUNT);
   passRetentionWindow();
 
   const first = await searchHistory(worker, 'observation', { query: 'wasp' });
-  const second = await searchHistory(worker, 'observation', { query: 'wasp', cursor: first.next.cursor });
+  const second = await searchHistory(worker, 'observation', {
+    query: 'wasp',
+    cursor: first.next.cursor,
+  });
 
   assert.deepEqual([first.records, first.next.month], [[], '2027-01']);
   assert.deepEqual(second, { records: [observation], next: null });
@@ -112,7 +137,11 @@ test('stops at the scan limit and continues from its cursor', async () => {
 
 test('returns an older record with its children', async () => {
   const jha = await worker.create('jha', buildJha(site));
-  const signature = await worker.create('jhaSignature', { jhaId: jha.id, name: 'Ana Ruiz', signedAt: START_TIME });
+  const signature = await worker.create('jhaSignature', {
+    jhaId: jha.id,
+    name: 'Ana Ruiz',
+    signedAt: START_TIME,
+  });
   passRetentionWindow();
 
   assert.deepEqual((await worker.get(`/history/jha/${jha.id}`)).body, {
@@ -131,5 +160,8 @@ test("serves an older record's photo", async () => {
 });
 
 test('refuses equipmentId for an entity other than inspection', async () => {
-  assert.equal((await searchHistory(admin, 'jha', { equipmentId: randomUUID() })).code, 'invalid_request');
+  assert.equal(
+    (await searchHistory(admin, 'jha', { equipmentId: randomUUID() })).code,
+    'invalid_request',
+  );
 });

@@ -23,13 +23,13 @@ const isHealthy = (url) =>
   );
 
 /** Starts the production entry point in a process of its own and waits until it is healthy. */
-export async function startServerProcess(environment) {
+export async function startServerProcess(environment, nodeOptions = []) {
   const config = createDevConfig({
     LOG_LEVEL: 'silent',
     PORT: await findFreePort(),
     ...environment,
   });
-  const child = spawn(process.execPath, [ENTRY_PATH], { env: config, stdio: 'inherit' });
+  const child = spawn(process.execPath, [...nodeOptions, ENTRY_PATH], { env: config, stdio: 'inherit' });
   const exit = once(child, 'exit');
   const url = `http://127.0.0.1:${config.PORT}`;
   while (!(await isHealthy(url))) {

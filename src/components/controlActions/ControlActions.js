@@ -34,7 +34,7 @@ export function ControlActions({ title = 'Control actions', parentField, parent,
               key={action.id}
               action={action}
               siteId={parent.siteId}
-              canComplete={canManage || action.assigneeId === member.id}
+              canComplete={!action.isOlder && (canManage || action.assigneeId === member.id)}
               onEdit={canManage ? () => setEditedAction(action) : undefined}
             />
           ))}

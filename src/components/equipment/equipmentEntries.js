@@ -30,6 +30,7 @@ export function createEquipmentEntry(equipment, timeZone, today) {
     schedule,
     condition,
     searchText,
+    nameKey,
     sortKey,
   };
 }

@@ -10,43 +10,7 @@ import { useServices } from '../../hooks/useServices';
 import { createRecord } from '../../store/slices/recordsSlice';
 import { joinDetails } from '../../utils/joinDetails';
 import { Button, Card, Sheet, TextField, TextLink, Timeline } from '../common';
-
-const STATUS_EVENTS = {
-  open: { title: 'Reopened', icon: 'refresh', tone: 'warning' },
-  investigating: { title: 'Investigation opened', icon: 'search', tone: 'warning' },
-  closed: { title: 'Closed', icon: 'checkmark-circle', tone: 'success' },
-};
-
-const describeNote = ({ id, text, createdAt, authorId }) => ({
-  id,
-  at: createdAt,
-  by: authorId,
-  title: text,
-  icon: 'chatbubble',
-  tone: 'info',
-});
-
-/** Returns the report, the status changes and the notes, newest first. */
-function listEvents({ createdAt, reporterId, history }, notes) {
-  return [
-    {
-      id: 'report',
-      at: createdAt,
-      by: reporterId,
-      title: 'Reported',
-      icon: 'flag',
-      tone: 'danger',
-    },
-    ...history.map(({ status, ...entry }, index) => ({
-      id: String(index),
-      ...entry,
-      ...STATUS_EVENTS[status],
-    })),
-    ...notes.map(describeNote),
-  ]
-    .sort((left, right) => left.at.localeCompare(right.at))
-    .reverse();
-}
+import { listIncidentEvents } from './listIncidentEvents';
 
 function NoteSheet({ incidentId, onClose }) {
   const dispatch = useDispatch();
@@ -81,11 +45,11 @@ function NoteSheet({ incidentId, onClose }) {
 }
 
 export function IncidentTimeline({ incident, canAddNote }) {
-  const notes = useRecords('investigationNote').filter((note) => note.incidentId === incident.id);
+  const notes = useRecords('investigationNote');
   const getMemberName = useGetMemberName();
   const formatSiteTime = useFormatSiteTime(incident.siteId);
   const [isAddingNote, setIsAddingNote] = useState(false);
-  const items = listEvents(incident, notes).map((event) => ({
+  const items = listIncidentEvents(incident, notes).map((event) => ({
     ...event,
     subtitle: joinDetails(getMemberName(event.by), formatSiteTime(event.at)),
   }));
@@ -96,7 +60,7 @@ export function IncidentTimeline({ incident, canAddNote }) {
         canAddNote && <TextLink icon="add" title="Add note" onPress={() => setIsAddingNote(true)} />
       }
     >
-      <Timeline items={items} />
+      <Timeline items={items.reverse()} />
       {isAddingNote && (
         <NoteSheet incidentId={incident.id} onClose={() => setIsAddingNote(false)} />
       )}

@@ -1,20 +1,14 @@
 import { PERIOD_DAY_COUNTS } from '../../../domain/insights';
-import { INSIGHT_METRICS } from '../../config/insights';
-import { useIsSoloOrganization } from '../../hooks/useMembers';
 import { formatRelativeDate } from '../../utils/siteTime';
 import { Grid, MetricTile, Text } from '../common';
 import { describeMetric } from './describeMetric';
 import { SiteRanking } from './SiteRanking';
 import { ThemesCard } from './ThemesCard';
-
-const TEAM_METRIC_KEYS = ['peopleReporting', 'jhasReviewed'];
+import { useShownMetrics } from './useShownMetrics';
 
 export function InsightSummary({ insights, period, onSelectSite }) {
-  const isSolo = useIsSoloOrganization();
   const { startDate, endDate, metrics, themes, sites } = insights;
-  const shownMetrics = INSIGHT_METRICS.filter(
-    ({ key }) => !isSolo || !TEAM_METRIC_KEYS.includes(key),
-  );
+  const shownMetrics = useShownMetrics();
   const scope = sites.length === 1 ? sites[0].name : `${sites.length} sites`;
   const since = formatRelativeDate(startDate, endDate);
   return (

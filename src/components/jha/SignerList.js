@@ -35,7 +35,9 @@ export function SignerList({ jha }) {
       <SectionHeader
         title={`Crew · ${signers.length} signed`}
         right={
-          <TextLink icon="person-add" title="Late arrival" onPress={() => setIsSigning(true)} />
+          !jha.isOlder && (
+            <TextLink icon="person-add" title="Late arrival" onPress={() => setIsSigning(true)} />
+          )
         }
       />
       <ListGroup>

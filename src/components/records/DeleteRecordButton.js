@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 import { LIMITS } from '../../../domain/limits';
 import { useForm } from '../../hooks/useForm';
 import { useHasPermission } from '../../hooks/useMember';
+import { useRecord } from '../../hooks/useRecords';
 import { deleteRecord } from '../../store/slices/recordsSlice';
 import { Button, Sheet, showToast, Text, TextField, TextLink } from '../common';
 
@@ -12,10 +13,11 @@ export function DeleteRecordButton({ entity, id, noun }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const canDelete = useHasPermission('deleteSubmittedRecords');
+  const isOlder = useRecord(entity, id)?.isOlder;
   const form = useForm({ reason: 'Say why it is being deleted' });
   const [isOpen, setIsOpen] = useState(false);
   const [reason, setReason] = useState('');
-  if (!canDelete) return null;
+  if (!canDelete || isOlder) return null;
 
   async function confirmDeletion() {
     if (!(await form.submit(() => dispatch(deleteRecord(entity, id, { reason }))))) return;

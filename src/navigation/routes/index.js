@@ -1,6 +1,7 @@
 import { accountRoutes } from './accountRoutes';
 import { analysisRoutes } from './analysisRoutes';
 import { equipmentRoutes } from './equipmentRoutes';
+import { exportRoutes } from './exportRoutes';
 import { hazardRoutes } from './hazardRoutes';
 import { importRoutes } from './importRoutes';
 import { jhaRoutes } from './jhaRoutes';
@@ -14,6 +15,7 @@ import { taskRoutes } from './taskRoutes';
 export const memberRoutes = {
   ...accountRoutes,
   ...importRoutes,
+  ...exportRoutes,
 
   ...analysisRoutes,
   ...equipmentRoutes,

@@ -5,13 +5,14 @@ import { IncidentListScreen } from '../../screens/incidents/IncidentListScreen';
 import { ObservationDetailScreen } from '../../screens/observations/ObservationDetailScreen';
 import { ObservationFormScreen } from '../../screens/observations/ObservationFormScreen';
 import { ObservationListScreen } from '../../screens/observations/ObservationListScreen';
+import { withOlderRecord } from '../withOlderRecord';
 
 export const reportRoutes = {
   ObservationList: ObservationListScreen,
-  ObservationDetail: ObservationDetailScreen,
+  ObservationDetail: withOlderRecord('observation', ObservationDetailScreen),
   ObservationForm: ObservationFormScreen,
   IncidentList: IncidentListScreen,
-  IncidentDetail: IncidentDetailScreen,
+  IncidentDetail: withOlderRecord('incident', IncidentDetailScreen),
   IncidentForm: IncidentFormScreen,
   IncidentFindings: IncidentFindingsScreen,
 };

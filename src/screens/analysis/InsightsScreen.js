@@ -10,6 +10,7 @@ import {
 import { InsightFilters } from '../../components/insights/InsightFilters';
 import { InsightSummary } from '../../components/insights/InsightSummary';
 import { MemberFiguresCard } from '../../components/insights/MemberFiguresCard';
+import { ShareInsightsButton } from '../../components/insights/ShareInsightsButton';
 import { InjuryRatesSection } from '../../components/osha/InjuryRatesSection';
 import { getErrorMessage } from '../../config/messages';
 import { useCachedRequest } from '../../hooks/useRequest';
@@ -62,6 +63,7 @@ export function InsightsScreen() {
       // A new list starts at its top, where the chosen site is named.
       key={siteId}
       title="Insights"
+      right={<ShareInsightsButton insights={request.data} period={period} />}
       header={
         <Stack>
           <InsightFilters period={period} onPeriodChange={setPeriod} siteFilter={siteFilter} />

@@ -13,6 +13,8 @@ import {
 import { PhotoGallery } from '../../components/photos/PhotoGallery';
 import { DeleteRecordButton } from '../../components/records/DeleteRecordButton';
 import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
+import { OlderRecordBanner } from '../../components/records/OlderRecordBanner';
+import { ShareRecordButton } from '../../components/records/ShareRecordButton';
 import { SyncStateBadge } from '../../components/sync/SyncStateBadge';
 import {
   INSPECTION_KIND_LABELS,
@@ -25,11 +27,9 @@ import { useSiteTimeZone } from '../../hooks/useSites';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatDateTime } from '../../utils/siteTime';
 
-/** `olderRecord` is an inspection that was loaded from the server and is not kept on this phone. */
 export function InspectionDetailScreen({ navigation, route }) {
-  const { id, olderRecord } = route.params;
-  const storedRecord = useRecord('inspection', id);
-  const inspection = storedRecord ?? olderRecord;
+  const { id } = route.params;
+  const inspection = useRecord('inspection', id);
   const equipment = useRecord('equipment', inspection?.equipmentId);
   const hazard = useRecord('hazard', getInspectionHazardId(id));
   const timeZone = useSiteTimeZone(equipment?.siteId);
@@ -37,7 +37,12 @@ export function InspectionDetailScreen({ navigation, route }) {
   if (!inspection) return <MissingRecordScreen title="Inspection" noun="inspection" />;
 
   return (
-    <Screen title="Inspection">
+    <Screen
+      title="Inspection"
+      right={<ShareRecordButton entity="inspection" record={inspection} />}
+    >
+      <OlderRecordBanner record={inspection} />
+
       <Card>
         <Row wrap>
           <Badge {...INSPECTION_RESULT_STYLES[inspection.result]} />
@@ -90,7 +95,7 @@ export function InspectionDetailScreen({ navigation, route }) {
         ))}
       </ListGroup>
       <PhotoGallery photoKeys={inspection.photoKeys} />
-      {storedRecord && <DeleteRecordButton entity="inspection" id={id} noun="inspection" />}
+      <DeleteRecordButton entity="inspection" id={id} noun="inspection" />
     </Screen>
   );
 }

@@ -1,50 +1,46 @@
-import { Button, EmptyState, ListGroup, ListScreen } from '../../components/common';
+import { useState } from 'react';
+import { createRecordMatcher } from '../../../domain/search';
+import { EmptyState, ListGroup, ListScreen } from '../../components/common';
 import { InspectionRow } from '../../components/equipment/InspectionRow';
 import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
+import { OlderSearchFooter } from '../../components/records/OlderSearchFooter';
 import { useEquipmentEntry } from '../../hooks/useEquipment';
-import { useInspectionHistory } from '../../hooks/useInspections';
+import { useInspections } from '../../hooks/useInspections';
+import { useGetMemberName } from '../../hooks/useMembers';
+import { useOlderSearch } from '../../hooks/useOlderSearch';
 import { useRecord } from '../../hooks/useRecords';
-import { useIsOnline } from '../../hooks/useSync';
 
 function InspectionList({ equipment, navigation }) {
   const entry = useEquipmentEntry(equipment);
-  const isOnline = useIsOnline();
-  const { inspections, isComplete, loadOlder } = useInspectionHistory(equipment.id);
-
-  function openInspection(inspection) {
-    const olderRecord = inspection.isOlder ? inspection : undefined;
-    navigation.navigate('InspectionDetail', { id: inspection.id, olderRecord });
-  }
+  const getMemberName = useGetMemberName();
+  const [query, setQuery] = useState('');
+  const storedInspections = useInspections(equipment.id);
+  const olderSearch = useOlderSearch('inspection', storedInspections, {
+    query,
+    equipmentId: equipment.id,
+  });
 
   return (
     <ListScreen
       title={`Inspections of ${equipment.name}`}
-      items={inspections}
+      search={{ value: query, onChange: setQuery, placeholder: 'Fault, note or inspector' }}
+      items={olderSearch.records.filter(createRecordMatcher('inspection', query, getMemberName))}
       renderItem={(inspection) => (
         <ListGroup>
           <InspectionRow
             inspection={inspection}
             entry={entry}
-            onPress={() => openInspection(inspection)}
+            onPress={() => navigation.navigate('InspectionDetail', { id: inspection.id })}
           />
         </ListGroup>
       )}
       empty={
         <EmptyState
           icon="shield-checkmark-outline"
-          title={isComplete ? 'No inspections' : 'No recent inspections'}
+          title={olderSearch.status === 'complete' ? 'No inspections' : 'No recent inspections'}
         />
       }
-      listFooter={
-        !isComplete && (
-          <Button
-            variant="secondary"
-            title={isOnline ? 'Load older inspections' : 'Older inspections need a connection'}
-            isDisabled={!isOnline}
-            onPress={loadOlder}
-          />
-        )
-      }
+      listFooter={<OlderSearchFooter search={olderSearch} />}
     />
   );
 }

@@ -9,6 +9,8 @@ import { HazardSummary } from '../../components/hazards/HazardSummary';
 import { PhotoGallery } from '../../components/photos/PhotoGallery';
 import { DeleteRecordButton } from '../../components/records/DeleteRecordButton';
 import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
+import { OlderRecordBanner } from '../../components/records/OlderRecordBanner';
+import { ShareRecordButton } from '../../components/records/ShareRecordButton';
 import { useMember } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecords';
 import { useSyncNow } from '../../hooks/useSync';
@@ -23,22 +25,28 @@ export function HazardDetailScreen({ navigation, route }) {
   if (!hazard) return <MissingRecordScreen title="Hazard" noun="hazard" />;
 
   // The server creates a failed inspection's hazard, so it cannot be changed before that is sent.
-  const isReadOnly = Boolean(unsentInspection);
+  const isReadOnly = Boolean(unsentInspection) || hazard.isOlder;
   const canEdit = !isReadOnly && canEditHazard(member, hazard) && hazard.status !== 'closed';
   const openForm = () => navigation.navigate('HazardForm', { id });
 
   return (
     <Screen
       title="Hazard"
-      right={canEdit && <IconButton icon="create-outline" label="Edit hazard" onPress={openForm} />}
+      right={
+        <>
+          {canEdit && <IconButton icon="create-outline" label="Edit hazard" onPress={openForm} />}
+          <ShareRecordButton entity="hazard" record={hazard} />
+        </>
+      }
       footer={
         !isReadOnly &&
         canChangeHazardStatus(member, hazard) && <HazardStatusButtons hazard={hazard} />
       }
       onRefresh={syncNow}
     >
+      <OlderRecordBanner record={hazard} />
       <HazardSummary hazard={hazard} />
-      {isReadOnly && (
+      {Boolean(unsentInspection) && (
         <Banner
           icon="cloud-upload"
           message="You can change this hazard once its inspection is sent."

@@ -1,14 +1,16 @@
 import { useMemo, useState } from 'react';
 import { HAZARD_STATUSES } from '../../../domain/entities/hazard';
 import { getRiskBand } from '../../../domain/risk';
+import { createRecordMatcher } from '../../../domain/search';
 import { EmptyState, IconButton, ListScreen } from '../../components/common';
 import { HazardRow } from '../../components/hazards/HazardRow';
+import { OlderSearchFooter } from '../../components/records/OlderSearchFooter';
 import { HAZARD_STATUS_STYLES } from '../../config/hazards';
 import { RISK_BAND_STYLES } from '../../config/risk';
+import { useOlderSearch } from '../../hooks/useOlderSearch';
 import { useIsLoadingRecords, useRecords } from '../../hooks/useRecords';
 import { useSiteFilter } from '../../hooks/useSiteFilter';
 import { useSyncNow } from '../../hooks/useSync';
-import { matchesSearch } from '../../utils/matchesSearch';
 
 const BAND_OPTIONS = [
   { value: null, label: 'Any risk' },
@@ -27,20 +29,22 @@ function createStatusOptions(hazards) {
 
 /** The optional route parameters `siteId` and `band` preset the filters. */
 export function HazardListScreen({ navigation, route }) {
-  const hazards = useRecords('hazard');
   const isLoading = useIsLoadingRecords();
   const syncNow = useSyncNow();
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState('open');
   const [band, setBand] = useState(route.params?.band ?? null);
   const { siteId, isSiteShown, siteFilters } = useSiteFilter(route.params?.siteId);
+  const olderSearch = useOlderSearch('hazard', useRecords('hazard'), { query, siteId });
+  const hazards = olderSearch.records;
 
+  const isMatch = createRecordMatcher('hazard', query);
   const sortedHazards = useMemo(() => [...hazards].sort(compareByUrgency), [hazards]);
   const matchingHazards = sortedHazards.filter(
     (hazard) =>
       (!siteId || hazard.siteId === siteId) &&
       (!band || getRiskBand(hazard.riskScore) === band) &&
-      matchesSearch(query, hazard.title),
+      isMatch(hazard),
   );
 
   const filters = [
@@ -54,6 +58,12 @@ export function HazardListScreen({ navigation, route }) {
 
   const openForm = () =>
     navigation.navigate('HazardForm', { initialValues: siteId ? { siteId } : {} });
+
+  // Only closed hazards leave the phone.
+  function searchOlderHazards() {
+    setStatus('closed');
+    olderSearch.start();
+  }
 
   return (
     <ListScreen
@@ -70,6 +80,11 @@ export function HazardListScreen({ navigation, route }) {
           onPress={() => navigation.navigate('HazardDetail', { id: hazard.id })}
         />
       )}
+      listFooter={
+        (status === 'closed' || query !== '') && (
+          <OlderSearchFooter search={olderSearch} onStart={searchOlderHazards} />
+        )
+      }
       empty={
         <EmptyState
           icon="warning-outline"

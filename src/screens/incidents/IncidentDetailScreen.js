@@ -10,7 +10,9 @@ import { IncidentCases, IncidentReportPrompts } from '../../components/osha/Inci
 import { PhotoGallery } from '../../components/photos/PhotoGallery';
 import { DeleteRecordButton } from '../../components/records/DeleteRecordButton';
 import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
+import { OlderRecordBanner } from '../../components/records/OlderRecordBanner';
 import { ReportFacts } from '../../components/records/ReportFacts';
+import { ShareRecordButton } from '../../components/records/ShareRecordButton';
 import { StatusButtons } from '../../components/records/StatusButtons';
 import { useMember } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecords';
@@ -34,7 +36,7 @@ export function IncidentDetailScreen({ navigation, route }) {
   if (!incident) return <MissingRecordScreen title="Incident" noun="incident" />;
 
   const { siteId, reporterId, status, peopleInvolved } = incident;
-  const canInvestigate = canInvestigateIncident(member, incident);
+  const canInvestigate = !incident.isOlder && canInvestigateIncident(member, incident);
   const canEdit = canInvestigate && status !== 'closed';
   const needsCall = hasSevereOutcome(incident) && status === 'open' && reporterId === member.id;
   const openForm = () => navigation.navigate('IncidentForm', { id });
@@ -43,7 +45,10 @@ export function IncidentDetailScreen({ navigation, route }) {
     <Screen
       title="Incident"
       right={
-        canEdit && <IconButton icon="create-outline" label="Edit incident" onPress={openForm} />
+        <>
+          {canEdit && <IconButton icon="create-outline" label="Edit incident" onPress={openForm} />}
+          <ShareRecordButton entity="incident" record={incident} />
+        </>
       }
       footer={
         canInvestigate && (
@@ -60,6 +65,7 @@ export function IncidentDetailScreen({ navigation, route }) {
       {needsCall && <CallNowBanner />}
       <IncidentReportPrompts incident={incident} />
       <DeliveryBanner incidentId={id} isJustReported={isJustReported} />
+      <OlderRecordBanner record={incident} />
       <IncidentSummary incident={incident} />
       <PhotoGallery photoKeys={incident.photoKeys} />
       <ReportFacts siteId={siteId} time={incident.occurredAt} authorId={reporterId}>

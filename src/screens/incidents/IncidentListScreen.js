@@ -1,13 +1,15 @@
 import { useMemo, useState } from 'react';
+import { createRecordMatcher } from '../../../domain/search';
 import { EmptyState, IconButton, ListScreen, Text } from '../../components/common';
+import { OlderSearchFooter } from '../../components/records/OlderSearchFooter';
 import { ReportRow } from '../../components/records/ReportRow';
 import { INCIDENT_STATUS_STYLES, INCIDENT_TYPE_STYLES } from '../../config/incidents';
 import { useHasPermission } from '../../hooks/useMember';
+import { useOlderSearch } from '../../hooks/useOlderSearch';
 import { useIsLoadingRecords, useRecords } from '../../hooks/useRecords';
 import { useSiteFilter } from '../../hooks/useSiteFilter';
 import { useSyncNow } from '../../hooks/useSync';
 import { createCountOptions, createOptions } from '../../utils/createOptions';
-import { matchesSearch } from '../../utils/matchesSearch';
 
 const TYPE_OPTIONS = [{ value: null, label: 'Any type' }, ...createOptions(INCIDENT_TYPE_STYLES)];
 
@@ -15,27 +17,22 @@ const getTypeStyle = (incident) => INCIDENT_TYPE_STYLES[incident.type];
 
 /** The optional route parameter `siteId` presets the site filter. */
 export function IncidentListScreen({ navigation, route }) {
-  const incidents = useRecords('incident');
   const seesAllIncidents = useHasPermission('investigateIncidents');
   const { siteId, isSiteShown, siteFilters } = useSiteFilter(route.params?.siteId);
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState(null);
   const [type, setType] = useState(null);
+  const olderSearch = useOlderSearch('incident', useRecords('incident'), { query, siteId });
+  const incidents = olderSearch.records;
 
+  const isMatch = createRecordMatcher('incident', query);
   const newestFirst = useMemo(
     () => [...incidents].sort((left, right) => (left.occurredAt < right.occurredAt ? 1 : -1)),
     [incidents],
   );
   const matches = newestFirst.filter(
     (record) =>
-      (!siteId || record.siteId === siteId) &&
-      (!type || record.type === type) &&
-      matchesSearch(
-        query,
-        record.description,
-        getTypeStyle(record).label,
-        ...record.peopleInvolved,
-      ),
+      (!siteId || record.siteId === siteId) && (!type || record.type === type) && isMatch(record),
   );
 
   const openForm = () =>
@@ -69,11 +66,14 @@ export function IncidentListScreen({ navigation, route }) {
         />
       )}
       listFooter={
-        !seesAllIncidents && (
-          <Text variant="secondary" align="center">
-            You see only the incidents that you reported.
-          </Text>
-        )
+        <>
+          {!seesAllIncidents && (
+            <Text variant="secondary" align="center">
+              You see only the incidents that you reported.
+            </Text>
+          )}
+          {(!status || status === 'closed') && <OlderSearchFooter search={olderSearch} />}
+        </>
       }
       empty={
         <EmptyState

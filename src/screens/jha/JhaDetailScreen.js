@@ -7,6 +7,8 @@ import { StepsSummary } from '../../components/jha/StepsSummary';
 import { TrackHazardLink } from '../../components/jha/TrackHazardLink';
 import { DeleteRecordButton } from '../../components/records/DeleteRecordButton';
 import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
+import { OlderRecordBanner } from '../../components/records/OlderRecordBanner';
+import { ShareRecordButton } from '../../components/records/ShareRecordButton';
 import { useCanReviewJhas, useGetRepeatValues } from '../../hooks/useJhas';
 import { useRecord } from '../../hooks/useRecords';
 import { useSyncNow } from '../../hooks/useSync';
@@ -29,10 +31,11 @@ export function JhaDetailScreen({ navigation, route }) {
     );
   }
 
-  const isReviewDue = canReview && jha.status === 'submitted';
+  const isReviewDue = canReview && !jha.isOlder && jha.status === 'submitted';
   return (
     <Screen
       title="JHA"
+      right={<ShareRecordButton entity="jha" record={jha} />}
       onRefresh={syncNow}
       footer={
         <ButtonRow>
@@ -46,6 +49,7 @@ export function JhaDetailScreen({ navigation, route }) {
         </ButtonRow>
       }
     >
+      <OlderRecordBanner record={jha} />
       <JhaSummary jha={jha} />
       <SectionHeader title="Steps" />
       <StepsSummary

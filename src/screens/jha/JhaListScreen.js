@@ -3,9 +3,11 @@ import { addDays } from '../../../domain/dates';
 import { EmptyState, IconButton, ListScreen } from '../../components/common';
 import { createJhaMatcher } from '../../components/jha/createJhaMatcher';
 import { JhaRow } from '../../components/jha/JhaRow';
+import { OlderSearchFooter } from '../../components/records/OlderSearchFooter';
 import { useCanReviewJhas, useJhaDrafts, useSubmittedJhas } from '../../hooks/useJhas';
 import { useMember } from '../../hooks/useMember';
 import { useIsSoloOrganization } from '../../hooks/useMembers';
+import { useOlderSearch } from '../../hooks/useOlderSearch';
 import { useIsLoadingRecords } from '../../hooks/useRecords';
 import { useSiteFilter } from '../../hooks/useSiteFilter';
 import { useSiteDate } from '../../hooks/useSites';
@@ -18,7 +20,7 @@ const FILTERS = {
   toReview: {
     label: 'To review',
     emptyTitle: 'Nothing is waiting for review',
-    isIncluded: (jha) => jha.status === 'submitted',
+    isIncluded: (jha) => jha.status === 'submitted' && !jha.isOlder,
   },
   mine: {
     label: 'Mine',
@@ -52,9 +54,10 @@ export function JhaListScreen({ navigation, route }) {
   const [filter, setFilter] = useState(route.params?.filter ?? 'all');
   const { siteId, isSiteShown, siteFilters } = useSiteFilter(route.params?.siteId);
   const [dayCount, setDayCount] = useState(null);
+  const olderSearch = useOlderSearch('jha', submittedJhas, { query, siteId });
 
   const firstDate = dayCount && addDays(today, 1 - dayCount);
-  const jhas = [...drafts, ...submittedJhas]
+  const jhas = [...drafts, ...olderSearch.records]
     .filter((jha) => !siteId || jha.siteId === siteId)
     .filter((jha) => !firstDate || (jha.date >= firstDate && jha.date <= today))
     .filter(createJhaMatcher(query));
@@ -89,6 +92,9 @@ export function JhaListScreen({ navigation, route }) {
           }
         />
       )}
+      listFooter={
+        ['all', 'mine'].includes(filter) && !dayCount && <OlderSearchFooter search={olderSearch} />
+      }
       empty={
         <EmptyState
           icon="clipboard-outline"

@@ -4,7 +4,9 @@ import { formatCoordinates } from '../../components/location/LocationField';
 import { PhotoGallery } from '../../components/photos/PhotoGallery';
 import { DeleteRecordButton } from '../../components/records/DeleteRecordButton';
 import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
+import { OlderRecordBanner } from '../../components/records/OlderRecordBanner';
 import { ReportFacts } from '../../components/records/ReportFacts';
+import { ShareRecordButton } from '../../components/records/ShareRecordButton';
 import { SyncStateBadge } from '../../components/sync/SyncStateBadge';
 import { OBSERVATION_CATEGORY_STYLES, OBSERVATION_KIND_STYLES } from '../../config/observations';
 import { useMember } from '../../hooks/useMember';
@@ -36,6 +38,7 @@ export function ObservationDetailScreen({ navigation, route }) {
   return (
     <Screen
       title="Observation"
+      right={<ShareRecordButton entity="observation" record={observation} />}
       footer={
         kind === 'at_risk' && (
           <Button icon="warning-outline" title="Create hazard" onPress={openHazardForm} />
@@ -43,6 +46,7 @@ export function ObservationDetailScreen({ navigation, route }) {
       }
       onRefresh={syncNow}
     >
+      <OlderRecordBanner record={observation} />
       <Card>
         <Row wrap>
           <Badge {...OBSERVATION_KIND_STYLES[kind]} />

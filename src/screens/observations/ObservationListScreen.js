@@ -1,13 +1,15 @@
 import { useMemo, useState } from 'react';
+import { createRecordMatcher } from '../../../domain/search';
 import { EmptyState, IconButton, ListScreen } from '../../components/common';
+import { OlderSearchFooter } from '../../components/records/OlderSearchFooter';
 import { ReportRow } from '../../components/records/ReportRow';
 import { OBSERVATION_CATEGORY_STYLES, OBSERVATION_KIND_STYLES } from '../../config/observations';
 import { useGetMemberName } from '../../hooks/useMembers';
+import { useOlderSearch } from '../../hooks/useOlderSearch';
 import { useIsLoadingRecords, useRecords } from '../../hooks/useRecords';
 import { useSiteFilter } from '../../hooks/useSiteFilter';
 import { useSyncNow } from '../../hooks/useSync';
 import { createCountOptions, createOptions } from '../../utils/createOptions';
-import { matchesSearch } from '../../utils/matchesSearch';
 
 const CATEGORY_OPTIONS = [
   { value: null, label: 'Any category' },
@@ -18,13 +20,15 @@ const getCategoryLabel = (observation) => OBSERVATION_CATEGORY_STYLES[observatio
 
 /** The optional route parameters `siteId` and `kind` preset the filters. */
 export function ObservationListScreen({ navigation, route }) {
-  const observations = useRecords('observation');
   const getMemberName = useGetMemberName();
   const { siteId, isSiteShown, siteFilters } = useSiteFilter(route.params?.siteId);
   const [query, setQuery] = useState('');
   const [kind, setKind] = useState(route.params?.kind ?? null);
   const [category, setCategory] = useState(null);
+  const olderSearch = useOlderSearch('observation', useRecords('observation'), { query, siteId });
+  const observations = olderSearch.records;
 
+  const isMatch = createRecordMatcher('observation', query, getMemberName);
   const newestFirst = useMemo(
     () => [...observations].sort((left, right) => (left.createdAt < right.createdAt ? 1 : -1)),
     [observations],
@@ -33,7 +37,7 @@ export function ObservationListScreen({ navigation, route }) {
     (record) =>
       (!siteId || record.siteId === siteId) &&
       (!category || record.category === category) &&
-      matchesSearch(query, record.note, getCategoryLabel(record), getMemberName(record.authorId)),
+      isMatch(record),
   );
 
   const openForm = () =>
@@ -66,6 +70,7 @@ export function ObservationListScreen({ navigation, route }) {
           onPress={() => navigation.navigate('ObservationDetail', { id: record.id })}
         />
       )}
+      listFooter={<OlderSearchFooter search={olderSearch} />}
       empty={
         <EmptyState
           icon="eye-outline"

@@ -21,7 +21,8 @@ export const formatRows = (rows) => stringify(rows, CSV_OPTIONS);
 
 export const createDateCell = (date) => date && { dateText: date };
 
-export const createTimeCell = (site, instant) => createDateCell(instant && formatSiteTime(site, instant));
+export const createTimeCell = (site, instant) =>
+  createDateCell(instant && formatSiteTime(site, instant));
 
 /** "Out of service" for `out_of_service`. */
 export const formatKey = (key) => key[0].toUpperCase() + key.slice(1).replaceAll('_', ' ');

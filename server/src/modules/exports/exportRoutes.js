@@ -3,7 +3,8 @@ import { EXPORTS, getExportFileName } from '../../../../domain/exports.js';
 import { createEnumSchema, uuidSchema } from '../schemas.js';
 import { startExport } from './exportService.js';
 
-const createDateSchema = (description) => Type.Optional(Type.String({ format: 'date', description }));
+const createDateSchema = (description) =>
+  Type.Optional(Type.String({ format: 'date', description }));
 
 const schema = {
   summary: 'Streams the records that the member may see as CSV',
@@ -13,7 +14,12 @@ const schema = {
     from: createDateSchema("The first date, at each record's site."),
     to: createDateSchema("The last date, at each record's site."),
   }),
-  response: { 200: { description: 'UTF-8 with a byte-order mark', content: { 'text/csv': { schema: Type.String() } } } },
+  response: {
+    200: {
+      description: 'UTF-8 with a byte-order mark',
+      content: { 'text/csv': { schema: Type.String() } },
+    },
+  },
 };
 
 export async function exportRoutes(app) {
@@ -24,7 +30,10 @@ export async function exportRoutes(app) {
     return reply
       .type('text/csv; charset=utf-8')
       .header('cache-control', 'no-store')
-      .header('content-disposition', `attachment; filename="${getExportFileName(params.entity, query)}"`)
+      .header(
+        'content-disposition',
+        `attachment; filename="${getExportFileName(params.entity, query)}"`,
+      )
       .send(stream);
   });
 }

@@ -2,7 +2,11 @@ import { and, gte, lte } from 'drizzle-orm';
 import { addDays } from '../../../../domain/dates.js';
 import { ENTITIES } from '../../../../domain/entities/index.js';
 import { EXPORTS } from '../../../../domain/exports.js';
-import { selectHistoryBatch, selectVisibleChildren, selectVisibleRecords } from '../history/historyQueries.js';
+import {
+  selectHistoryBatch,
+  selectVisibleChildren,
+  selectVisibleRecords,
+} from '../history/historyQueries.js';
 import { formatSiteTime } from '../siteTime.js';
 import { HANDLERS } from '../sync/handlers.js';
 import { formatHeader, formatRows } from './csvCells.js';
@@ -23,7 +27,10 @@ async function* readBatches(database, member, entity, { siteId, from, to }) {
     table,
     siteId,
     sortColumn: table[LAYOUTS[entity].sortField] ?? dateColumn,
-    condition: and(from && gte(dateColumn, addDays(from, -2)), to && lte(dateColumn, addDays(to, 3))),
+    condition: and(
+      from && gte(dateColumn, addDays(from, -2)),
+      to && lte(dateColumn, addDays(to, 3)),
+    ),
     limit: BATCH_SIZE,
   };
   let rows = [];
@@ -41,7 +48,12 @@ function isInDateRange(value, site, { from, to }) {
   return (!from || date >= from) && (!to || date <= to);
 }
 
-async function loadRelatedRecords(database, member, { referenceFields = [], childEntity }, records) {
+async function loadRelatedRecords(
+  database,
+  member,
+  { referenceFields = [], childEntity },
+  records,
+) {
   const ids = records.flatMap((record) => referenceFields.flatMap((field) => record[field] ?? []));
   const references = await selectVisibleRecords(database, member, ids);
   const recordsById = new Map(references.map(({ record }) => [record.id, record]));
@@ -59,7 +71,13 @@ async function loadRelatedRecords(database, member, { referenceFields = [], chil
  * Yields an export's text one batch at a time. No connection is held between batches, so a slow
  * download takes neither memory nor the pool from other requests.
  */
-export async function* generateCsv(database, member, entity, filters, { sitesById, getMemberName, now }) {
+export async function* generateCsv(
+  database,
+  member,
+  entity,
+  filters,
+  { sitesById, getMemberName, now },
+) {
   const layout = LAYOUTS[entity];
   const { columns, getRows = (record) => [record] } = layout;
   const cellGetters = Object.values(columns);
@@ -67,13 +85,20 @@ export async function* generateCsv(database, member, entity, filters, { sitesByI
 
   for await (const batch of readBatches(database, member, entity, filters)) {
     const records = batch.map(({ record }) => record);
-    const { getRecord, childrenByParentId } = await loadRelatedRecords(database, member, layout, records);
+    const { getRecord, childrenByParentId } = await loadRelatedRecords(
+      database,
+      member,
+      layout,
+      records,
+    );
     const rows = batch.flatMap(({ record, siteId }) => {
       const site = sitesById.get(siteId ?? filters.siteId);
       if (!isInDateRange(record[EXPORTS[entity].dateField], site, filters)) return [];
       const children = childrenByParentId.get(record.id);
       const context = { site, sitesById, now, getMemberName, getRecord, children };
-      return getRows(record, context).map((row) => cellGetters.map((getCell) => getCell(row, context)));
+      return getRows(record, context).map((row) =>
+        cellGetters.map((getCell) => getCell(row, context)),
+      );
     });
     yield formatRows(rows);
   }

@@ -1,5 +1,9 @@
 /** Layouts, as in recordLayouts.js, that start with the import's columns and so import back. */
-import { ALL_SITES_CELL, getTemplateColumns, SITE_NAME_SEPARATOR } from '../../../../domain/importColumns.js';
+import {
+  ALL_SITES_CELL,
+  getTemplateColumns,
+  SITE_NAME_SEPARATOR,
+} from '../../../../domain/importColumns.js';
 import { canAccessSite } from '../../../../domain/permissions.js';
 import { getSiteDate } from '../siteTime.js';
 import { createDateCell, formatKey } from './csvCells.js';

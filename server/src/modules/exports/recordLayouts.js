@@ -21,9 +21,18 @@ import { createDateCell, createTimeCell, formatKey, joinList } from './csvCells.
 const readValue = (field) => (row) => row[field];
 const readKey = (field) => (row) => formatKey(row[field]);
 const readDate = (field) => (row) => createDateCell(row[field]);
-const readTime = (field) => (row, { site }) => createTimeCell(site, row[field]);
-const readMember = (field) => (row, { getMemberName }) => getMemberName(row[field]);
-const readLinked = (idField, field) => (row, { getRecord }) => getRecord(row[idField])?.[field];
+const readTime =
+  (field) =>
+  (row, { site }) =>
+    createTimeCell(site, row[field]);
+const readMember =
+  (field) =>
+  (row, { getMemberName }) =>
+    getMemberName(row[field]);
+const readLinked =
+  (idField, field) =>
+  (row, { getRecord }) =>
+    getRecord(row[idField])?.[field];
 const readSiteName = (_row, { site }) => site.name;
 const countPhotos = (row) => row.photoKeys.length;
 
@@ -43,10 +52,18 @@ const EQUIPMENT_COLUMNS = {
 function listJhaRows(jha, { site, children }) {
   if (jha.status === 'draft') return [];
   const signatures = joinList(
-    listSigners(jha, children).map(({ name, signedAt }) => `${name} (${formatSiteTime(site, signedAt)})`),
+    listSigners(jha, children).map(
+      ({ name, signedAt }) => `${name} (${formatSiteTime(site, signedAt)})`,
+    ),
   );
   return jha.steps.flatMap(({ description, hazards }, index) =>
-    hazards.map((hazard) => ({ ...hazard, ...jha, signatures, stepNumber: index + 1, description })),
+    hazards.map((hazard) => ({
+      ...hazard,
+      ...jha,
+      signatures,
+      stepNumber: index + 1,
+      description,
+    })),
   );
 }
 
@@ -58,7 +75,10 @@ function listInspectionItems({ items }, result) {
 function formatInvestigationNotes(_incident, { site, children, getMemberName }) {
   return children
     .toSorted((left, right) => left.createdAt.localeCompare(right.createdAt))
-    .map(({ createdAt, authorId, text }) => `${getMemberName(authorId)} (${formatSiteTime(site, createdAt)}): ${text}`)
+    .map(
+      ({ createdAt, authorId, text }) =>
+        `${getMemberName(authorId)} (${formatSiteTime(site, createdAt)}): ${text}`,
+    )
     .join('\n');
 }
 

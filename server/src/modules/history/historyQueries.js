@@ -22,7 +22,8 @@ export async function selectHistoryBatch(database, member, options) {
   const isAfter =
     after &&
     sql`(${sortColumn}, ${table.id}) ${sql.raw(isDescending ? '<' : '>')} (${after.sortValue}, ${after.id})`;
-  const isAtSite = siteId && sql`(${changeFeed.siteId} = ${siteId} or ${changeFeed.siteId} is null)`;
+  const isAtSite =
+    siteId && sql`(${changeFeed.siteId} = ${siteId} or ${changeFeed.siteId} is null)`;
   // `limit 1` keeps the planner to one primary-key lookup per row, whatever its statistics say.
   const { rows } = await database.execute(sql`
     select batch.id, batch.sort_value::text as "sortValue", feed.*

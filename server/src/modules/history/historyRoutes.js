@@ -6,7 +6,10 @@ import { anyObjectSchema, createEnumSchema, createNullableSchema, uuidSchema } f
 import { getRecordWithChildren, searchOlderRecords } from './historyService.js';
 
 const entitySchema = createEnumSchema(SEARCHABLE_ENTITIES);
-const recordSchema = { ...anyObjectSchema, description: 'The component schema named after the entity.' };
+const recordSchema = {
+  ...anyObjectSchema,
+  description: 'The component schema named after the entity.',
+};
 
 const searchSchema = {
   summary: 'Searches the closed records that phones no longer keep, the newest first',
@@ -37,7 +40,9 @@ const readSchema = {
     200: Type.Object({
       record: recordSchema,
       isOlder: Type.Boolean({ description: 'Whether phones no longer keep it.' }),
-      children: Type.Array(Type.Object({ entity: createEnumSchema(ENTITY_NAMES), record: recordSchema })),
+      children: Type.Array(
+        Type.Object({ entity: createEnumSchema(ENTITY_NAMES), record: recordSchema }),
+      ),
     }),
   },
 };

@@ -16,7 +16,8 @@ export const PAGE_SIZE = 50;
 export const MAX_SCANNED_ROW_COUNT = 5000;
 const BATCH_SIZE = 500;
 
-const isOlder = ({ isClosed, record }, retentionStart) => isClosed && record.updatedAt < retentionStart;
+const isOlder = ({ isClosed, record }, retentionStart) =>
+  isClosed && record.updatedAt < retentionStart;
 
 function createScanOptions(entity, { siteId, equipmentId }, retentionStart) {
   if (equipmentId && entity !== 'inspection') {
@@ -54,7 +55,8 @@ export async function searchOlderRecords({ database, clock }, member, entity, fi
   for (let scannedCount = 0; scannedCount < MAX_SCANNED_ROW_COUNT; scannedCount += BATCH_SIZE) {
     const rows = await selectHistoryBatch(database, member, { ...options, after });
     for (const row of rows) {
-      if (row.record && isOlder(row, retentionStart) && isMatch(row.record)) records.push(row.record);
+      if (row.record && isOlder(row, retentionStart) && isMatch(row.record))
+        records.push(row.record);
       if (records.length === PAGE_SIZE) return createPage(records, row);
     }
     if (rows.length < BATCH_SIZE) return createPage(records, null);

@@ -3,7 +3,9 @@ import { unescapeCellText } from '../../../../domain/importColumns.js';
 /** Returns a cell as one line of plain text. A spreadsheet's date becomes `YYYY-MM-DD`. */
 export function toCellText(cell) {
   if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? String(cell);
-  const lines = String(cell ?? '').replace(/\u00a0/g, ' ').split(/[\r\n\t]/);
+  const lines = String(cell ?? '')
+    .replace(/\u00a0/g, ' ')
+    .split(/[\r\n\t]/);
   const text = lines
     .map((line) => line.trim())
     .filter(Boolean)

@@ -1,0 +1,22 @@
+import { OBSERVATION_CATEGORY_LABELS } from '../../../domain/labels';
+import { formatCoordinates } from '../../components/location/LocationField';
+import { OBSERVATION_KIND_STYLES } from '../../config/observations';
+import { renderBadge, renderFacts, renderSection, renderText } from '../blocks';
+
+export function describeObservation(observation, { site, getMemberName, formatInstant }) {
+  const hasLocation = observation.lat !== null && observation.lng !== null;
+  return {
+    kind: 'Safety observation',
+    title: OBSERVATION_CATEGORY_LABELS[observation.category],
+    badge: renderBadge(OBSERVATION_KIND_STYLES[observation.kind]),
+    body: [
+      renderFacts({
+        Observed: formatInstant(observation.createdAt),
+        Site: site?.name,
+        'Reported by': getMemberName(observation.authorId),
+        Location: hasLocation && formatCoordinates(observation),
+      }),
+      renderSection('What was seen', renderText(observation.note)),
+    ],
+  };
+}

@@ -1,0 +1,62 @@
+import { useEffect, useMemo, useState } from 'react';
+import { searchHistory } from '../services/historyApi';
+import { appendOlderRecords } from './olderRecordsContext';
+import { useCallApi } from './useRequest';
+
+/** `status` is `idle`, `searching`, `paused` between pages, `failed` or `complete`. */
+const IDLE_SEARCH = { status: 'idle', records: [], next: null, error: null };
+
+function addPage(search, { records, next }) {
+  // The server scans a bounded number of records a request, so an empty page is not the end.
+  const statusBeforeEnd = records.length === 0 ? 'searching' : 'paused';
+  return {
+    ...search,
+    next,
+    status: next ? statusBeforeEnd : 'complete',
+    records: appendOlderRecords(
+      search.records,
+      records.map((record) => ({ ...record, isOlder: true })),
+    ),
+  };
+}
+
+/**
+ * Extends a list's `storedRecords` with those that the phone no longer keeps. Returns `records`, for
+ * the list to sort and filter as usual, and the state that `OlderSearchFooter` shows. Changing the
+ * query or a filter ends the search.
+ */
+export function useOlderSearch(entity, storedRecords, { query, siteId, equipmentId }) {
+  const callApi = useCallApi();
+  const trimmedQuery = query.trim();
+  const key = JSON.stringify([trimmedQuery, siteId, equipmentId]);
+  const [search, setSearch] = useState({ ...IDLE_SEARCH, key });
+  if (search.key !== key) setSearch({ ...IDLE_SEARCH, key });
+
+  useEffect(() => {
+    if (search.status !== 'searching') return undefined;
+    let isCurrent = true;
+    const params = { query: trimmedQuery, siteId, equipmentId, cursor: search.next?.cursor };
+    callApi(searchHistory, entity, params)
+      .then(
+        (page) => addPage(search, page),
+        (error) => ({ ...search, status: 'failed', error }),
+      )
+      .then((nextSearch) => isCurrent && setSearch(nextSearch));
+    return () => {
+      isCurrent = false;
+    };
+  }, [callApi, entity, search, trimmedQuery, siteId, equipmentId]);
+
+  const records = useMemo(
+    () => appendOlderRecords(storedRecords, search.records),
+    [storedRecords, search.records],
+  );
+  return {
+    records,
+    status: search.status,
+    error: search.error,
+    foundCount: search.records.length,
+    reachedMonth: search.next?.month,
+    start: () => setSearch({ ...search, status: 'searching' }),
+  };
+}

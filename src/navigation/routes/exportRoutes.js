@@ -1,0 +1,3 @@
+import { ExportScreen } from '../../screens/records/ExportScreen';
+
+export const exportRoutes = { Export: ExportScreen };
