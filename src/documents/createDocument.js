@@ -3,11 +3,12 @@ import { html } from './html';
 
 // 60 characters of up to 4 bytes each stay under the 255-byte limit of a file name.
 const MAX_NAME_LENGTH = 60;
+const MAX_FOOTER_LENGTH = 100;
 
-function createFileName(text) {
-  const characters = [...text.replace(/[\u0000-\u001f\s"#%*/:<>?[\\\]^`{|}]+/g, ' ')];
-  return characters.slice(0, MAX_NAME_LENGTH).join('').trim();
-}
+const shortenText = (text, maxLength) => [...text].slice(0, maxLength).join('').trim();
+
+const createFileName = (text) =>
+  shortenText(text.replace(/[\u0000-\u001f\s"#%*/:<>?[\\\]^`{|}]+/g, ' '), MAX_NAME_LENGTH);
 
 /** Returns `{ name, content, isLandscape }` for the `sharePdf` service, with `body` alone. */
 export function createPlainDocument({ name, body, styles, isLandscape = false }) {
@@ -17,7 +18,7 @@ export function createPlainDocument({ name, body, styles, isLandscape = false })
         <meta charset="utf-8" />
         <title>${name}</title>
         <style>
-          ${[createPageStyles(isLandscape), DOCUMENT_STYLES, styles]}
+          ${[createPageStyles(shortenText(name, MAX_FOOTER_LENGTH), isLandscape), DOCUMENT_STYLES, styles]}
         </style>
       </head>
       <body>
@@ -39,7 +40,7 @@ export function createPlainDocument({ name, body, styles, isLandscape = false })
  * @param {object} options.body Markup.
  * @param {object} [options.styles] More rules, from the `css` tag.
  * @param {boolean} [options.isLandscape]
- * @param {string} [options.name] The file's name without its extension.
+ * @param {string} [options.name] For the file and the foot of each page.
  */
 export function createDocument({ imprint, kind, title, subtitle, badge, body, ...options }) {
   return createPlainDocument({

@@ -162,11 +162,20 @@ export const DOCUMENT_STYLES = css`
 
 export const PAGE_MARGIN_POINTS = 40;
 
+// Hexadecimal escapes pass through the HTML escaping unchanged, and cannot end a CSS string.
+const escapeCssString = (text) =>
+  [...text].map((character) => `\\${character.codePointAt(0).toString(16)} `).join('');
+
 /** Android and Chromium read the margin from here. iOS takes it as a print option. */
-export const createPageStyles = (isLandscape) => css`
+export const createPageStyles = (footerText, isLandscape) => css`
   @page {
     size: letter ${isLandscape ? 'landscape' : 'portrait'};
     margin: ${PAGE_MARGIN_POINTS}pt;
+    @bottom-left {
+      content: '${escapeCssString(footerText)}';
+      color: ${colors.textSecondary};
+      font: 8pt sans-serif;
+    }
     @bottom-right {
       content: 'Page ' counter(page) ' of ' counter(pages);
       color: ${colors.textSecondary};

@@ -52,7 +52,9 @@ export const ROUTE_TABLE = {
   // The invite is addressed to none of the actors.
   'POST /invites/accept': { ...allowUsers(409), nonMember: 410 },
 
-  'GET /equipment/{id}/inspections': SITE_MEMBERS_ONLY,
+  'GET /history/{entity}': allowMembers(200),
+  // The record is the author's incident.
+  'GET /history/{entity}/{id}': { ...SITE_MEMBERS_ONLY, worker: 404 },
   'POST /media': allowMembers(200),
   // The photo belongs to the author's incident.
   'GET /media/{key}': { ...SITE_MEMBERS_ONLY, worker: 404 },
@@ -62,5 +64,6 @@ export const ROUTE_TABLE = {
   'GET /insights': SITE_MEMBERS_ONLY,
 
   'POST /imports/{entity}': ADMINS_ONLY,
+  'GET /exports/{entity}': SITE_MEMBERS_ONLY,
   'GET /audit-entries': ADMINS_ONLY,
 };

@@ -86,9 +86,14 @@ const INPUT_BUILDERS = {
     return { body: { inviteId: invite.id, displayName: 'Dana Reyes' } };
   },
 
-  async 'GET /equipment/{id}/inspections'(team) {
-    const { equipmentId } = await createSample('inspection', team);
-    return { params: { id: equipmentId } };
+  async 'GET /history/{entity}'(team) {
+    const { id, equipmentId } = await createSample('inspection', team);
+    const query = { query: 'hose', siteId: team.site.id, equipmentId, cursor: id };
+    return { params: { entity: 'inspection' }, query };
+  },
+  async 'GET /history/{entity}/{id}'(team) {
+    const { id } = await createSample('incident', team);
+    return { params: { entity: 'incident', id } };
   },
   'POST /media': async () => ({ body: createForm(await createImage().jpeg().toBuffer()) }),
   async 'GET /media/{key}'(team) {
@@ -118,6 +123,10 @@ const INPUT_BUILDERS = {
 
   'GET /audit-entries': () => ({ query: { beforeId: '999999999' } }),
 
+  'GET /exports/{entity}': ({ site }) => ({
+    params: { entity: 'incident' },
+    query: { siteId: site.id, from: '2027-01-01', to: '2027-01-31' },
+  }),
   'POST /imports/{entity}': () => ({
     params: { entity: 'site' },
     query: { dryRun: 'false' },

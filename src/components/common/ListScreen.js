@@ -36,10 +36,11 @@ function ListControls({ search, chips, filters }) {
   );
 }
 
-function NoMatchesState({ search }) {
+function NoMatchesState({ search, isCompact }) {
   return (
     <EmptyState
       icon="search"
+      isCompact={isCompact}
       title={`Nothing matches “${search.value.trim()}”`}
       secondaryAction={{ title: 'Clear search', onPress: () => search.onChange('') }}
     />
@@ -78,7 +79,12 @@ export function ListScreen({
     keyboardShouldPersistTaps: 'handled',
     keyboardDismissMode: 'on-drag',
   };
-  const emptyContent = search?.value.trim() ? <NoMatchesState search={search} /> : empty;
+  // A compact state leaves the footer above the keyboard.
+  const emptyContent = search?.value.trim() ? (
+    <NoMatchesState search={search} isCompact={Boolean(listFooter)} />
+  ) : (
+    empty
+  );
 
   return (
     <Screen

@@ -46,7 +46,8 @@ export function IncidentCases({ incident }) {
     ({ incidentId }) => incidentId === incident.id,
   );
   const dueCase = useOshaReminders().dueCases.find((entry) => entry.incident.id === incident.id);
-  if (!keepsRecords || (!incident.injury && incidentCases.length === 0)) return null;
+  const canAddCase = incident.injury && !incident.isOlder;
+  if (!keepsRecords || (!canAddCase && incidentCases.length === 0)) return null;
 
   const openForm = () =>
     navigation.navigate('InjuryCaseForm', {
@@ -60,12 +61,14 @@ export function IncidentCases({ incident }) {
       {incidentCases.map((injuryCase) => (
         <InjuryCaseRow key={injuryCase.id} injuryCase={injuryCase} />
       ))}
-      <Button
-        variant="secondary"
-        icon="add"
-        title={dueCase ? 'Add a case' : 'Add another person’s case'}
-        onPress={openForm}
-      />
+      {!incident.isOlder && (
+        <Button
+          variant="secondary"
+          icon="add"
+          title={dueCase ? 'Add a case' : 'Add another person’s case'}
+          onPress={openForm}
+        />
+      )}
     </>
   );
 }

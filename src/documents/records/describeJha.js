@@ -65,14 +65,17 @@ export function describeJha(jha, context) {
     kind: 'Job hazard analysis',
     name: `JHA ${jha.date} ${jha.jobTitle}`,
     title: jha.jobTitle,
-    subtitle: joinDetails(describeSteps(jha.steps), jha.aiAssessedAt && 'AI assessed'),
+    subtitle: joinDetails(
+      describeSteps(jha.steps),
+      `Highest risk ${getHighestScore(jha.steps)} of 25`,
+      jha.aiAssessedAt && 'AI assessed',
+    ),
     badge: renderBadge(JHA_STATUS_STYLES[jha.status]),
     childNoun: 'late signatures',
     body: [
       renderFacts({
         Date: formatDate(jha.date, 'ddd, MMM D, YYYY'),
         Site: site?.name,
-        'Highest risk': renderRiskBadge(getHighestScore(jha.steps)),
         'Written by': getMemberName(jha.authorId),
         'Reviewed by': jha.reviewerId && getMemberName(jha.reviewerId),
         Reviewed: formatInstant(jha.reviewedAt),
