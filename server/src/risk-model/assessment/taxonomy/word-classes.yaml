@@ -5,7 +5,7 @@ missing: no|not|without|missing|lack|lacking|removed|bypassed|defeated|disabled|
 blocked: blocked|obstructed|locked|chained|padlocked|covered|hidden|buried|inaccessible|in front|expired|empty|discharged|out date
 hit: hit|strike|struck by|run over|run into|back over|back into|collision|collide|pinned|crush|clipped|knocked down|knocked over
 overturn: overturn|roll over|rollover|tip|tip over|tipover|topple|flip|turn over|capsize
-caught: catch|pulled in|pulled into|drawn in|drawn into|dragged in|dragged into|entangle|entanglement|trapped|snag|sucked in|wrapped
+caught: catch|pulled in|pulled into|drawn in|drawn into|dragged in|dragged into|entangle|entanglement|trapped|snag|sucked in|wrapped in|wrapped around
 body: hand|finger|thumb|arm|foot|toe|leg|hair|sleeve|glove|clothing|clothes|knuckle|fingertip
 people: pedestrian|people|foot traffic|on foot|walking|walkway|ground crew|ground worker|laborer|labourer|bystander|customer|shopper|picker
 vehicle: vehicle|truck|lorry|van|car|pickup|semi|bus|trailer|rig|wagon|ute

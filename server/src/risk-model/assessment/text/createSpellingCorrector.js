@@ -1,8 +1,12 @@
 import { distance } from 'fastest-levenshtein';
 import { stemWord } from './stemWord.js';
 
-const MINIMUM_LENGTH_FOR_ONE_EDIT = 4;
-const MINIMUM_LENGTH_FOR_TWO_EDITS = 8;
+/** Whole words come before stems, so that "opning" becomes "opening" and not "open". */
+const CORRECTION_PASSES = [
+  { form: 'word', minimumLength: 4, editLimit: 1 },
+  { form: 'stem', minimumLength: 4, editLimit: 1 },
+  { form: 'word', minimumLength: 8, editLimit: 2 },
+];
 const MINIMUM_COMPOUND_PART_LENGTH = 3;
 
 const sortLetters = (word) => [...word].sort().join('');
@@ -56,22 +60,16 @@ export function createSpellingCorrector(phrases, isKnownWord) {
     candidatesByInitial.get(initial).push(candidate);
   }
 
-  /** Compares whole words before stems, so that "opning" becomes "opening" and not "open". */
   function findNearestPhrase(token) {
-    const editLimit = token.word.length >= MINIMUM_LENGTH_FOR_TWO_EDITS ? 2 : 1;
     const nearCandidates = (candidatesByInitial.get(token.word[0]) ?? []).filter(
       ({ stem }) => Math.abs(stem.length - token.stem.length) <= 3,
     );
-    const forms = ['word', 'stem'].filter(
-      (form) => token[form].length >= MINIMUM_LENGTH_FOR_ONE_EDIT,
-    );
-    for (let editCount = 1; editCount <= editLimit; editCount += 1) {
-      for (const form of forms) {
-        const nearest = nearCandidates.find(
-          (candidate) => countEdits(token[form], candidate[form]) <= editCount,
-        );
-        if (nearest) return nearest.phrase;
-      }
+    for (const { form, minimumLength, editLimit } of CORRECTION_PASSES) {
+      if (token[form].length < minimumLength) continue;
+      const nearest = nearCandidates.find(
+        (candidate) => countEdits(token[form], candidate[form]) <= editLimit,
+      );
+      if (nearest) return nearest.phrase;
     }
     return null;
   }

@@ -131,8 +131,8 @@
     sorting|loading|working|moving|penning|herding|tagging|preg checking|drafting + cattle|calf|hog|sheep|stock|animal|pig,
     mama/momma cow, bullock, ox, buffalo, mare, colt, foal, gelding, bucked/thrown off, horse back,
     hoof + trim|kick|pick, farrier, shoeing, shearing + sheep, castrating, ai + cow|breeding,
-    crowd gate/tub, stock yard, sale barn, lairage, parlor + kick|milk, zoo + animal|keeper, tiger,
-    lion, elephant
+    crowd gate/tub, stock yard, sale barn, lairage, parlor + kick|milk, zoo + animal|keeper,
+    tiger|lion|elephant + enclosure|keeper|feeding|handling|cage
   sources: milking, sheep, goat, calf + pull|pen|tag, feedlot, dairy + cow|parlor|barn,
     stable + horse|stall, farrowing, stall + horse|muck
   exclusions: ram + die|press|blank|hydraulic|cylinder|baler|compactor

@@ -13,11 +13,12 @@
     wet/damp towel/rag/mitt + pan|oven|hot|pot|tray, pot holder, no mitt,
     reach + over burner|into oven|over grill|over flame, uninsulated + pipe|line|exhaust, hot melt,
     hot to touch + metal|pipe|part, curling/flat/steam iron, hot plate/pack/box,
-    heat lamp + touch|arm, fuser, freshly welded, just welded, shrink tunnel, brand + iron
+    heat lamp + touch|arm, fuser, freshly welded, just welded, shrink tunnel, brand + iron,
+    tray|pan|dish + out oven|out combi
   sources:
     oven, griddle, grill, stove, flat top, broiler, kiln, panini press, wok, burner, toaster oven,
     pizza oven, salamander + broiler|kitchen, rotisserie, waffle iron/maker, char grill, plancha,
-    tandoor, hot well, warmer, bunsen, iron + laundry|pressing|clothes, popcorn machine
+    tandoor, hot well, warmer, bunsen, iron + laundry|pressing|clothes, popcorn machine, combi
   cues:
     burn, hot, pan, pot, tray, mitt, sear, blister, forearm, baking, muffler, heated, temperature,
     kitchen, cooking

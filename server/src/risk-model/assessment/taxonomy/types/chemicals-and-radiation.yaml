@@ -152,7 +152,8 @@
     oncology + spill|drug|waste, usp 800, teratogen, mutagen, reproductive + hazard|toxin,
     pregnant + chemical|drug|exposure, opa, high level disinfectant, ethidium bromide, acrylamide,
     butadiene, dioxin, pah, api + potent|powder, potent compound, opioid + powder|exposure,
-    tilmicosin, prostaglandin, transformer oil, aerosolized + medication|drug
+    tilmicosin, prostaglandin, transformer oil, aerosolized + medication|drug,
+    hazardous med/medicine, crush + med|medicine
   cues: drug, medication, compounding, pharmacy, infusion, oncology, pill, pathology, histology, tumor
   suggestion: Exposure to a hazardous drug or carcinogen
   controls:

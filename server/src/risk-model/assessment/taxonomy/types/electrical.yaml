@@ -84,7 +84,7 @@
     pulling/pull meter/fuse, phase to phase,
     breaker|fuse|disconnect|switch|bucket|meter + under load|rack in|rack out|closing in|blow up|explode|fault,
     drop + tool|wrench|screwdriver + bus|panel|gear, cal + suit|rating|cm, incident energy,
-    arc rated, fault current
+    arc rated, fault current, arc + closing|opening|switching|cutout|disconnect|switch|fuse
   sources: switch gear, switch board, mcc, motor control center, 480v, 480
   cues: arc, flash, breaker, fault, fuse, bus, gear, switching, blast
   activities: breaker, electrical panel, energize, switching, transformer
@@ -107,7 +107,8 @@
     cover up + $missing|line|conductor, rubber glove/sleeve + hole|test|expired|pinhole|$missing,
     4160, 7200, 12470, 13800, re energize, switching + error|order|wrong, load break,
     bare hand + line, equipotential, ferroresonance, energized/energised/live phase,
-    setting pole + energized|live|hot
+    setting pole + energized|live|hot,
+    ground + not installed|not applied|removed|missing + splice|splicing|line|conductor|cable
   sources: sub station, transformer, switch yard, recloser, pad mount, lineman, linework,
     cutout + fuse|pole, cap/capacitor bank, urd, line crew, insulator, bushing, sectionalizer,
     voltage regulator

@@ -25,7 +25,9 @@
     back spasm, back + killing|give out|go out|went out, team lifting,
     unload|unloading|offload|stocking|restocking|palletizing + truck|delivery|shelf|freight|van|container + hand|manual|heavy|back,
     moving|stacking|setting up|rearranging + table|chair|furniture|desk|cabinet|shelving,
-    manhole lid/cover + pop|pry|lifting|pull|hand|heavy|remove
+    manhole lid/cover + pop|pry|lifting|pull|hand|heavy|remove,
+    moving|move|unstack|unstacking|stacking|shifting|handling|unloading|loading + box|carton|sack|crate|empty pallet|bag|case|tote
+  sources: sack
   exclusions: forklift|crane|hoist|excavator|telehandler|loader|backhoe|sling|boom|rigging|scissor lift|reach truck + lifting|lift|carry|load|moving|hoisting|heavy
   cues: lifting, lift, heavy, carry, strain, sprain, weight, back, muscle, shoulder, box, bag, case,
     keg, sack, load, unload, pound, lb, furniture, bucket, carton, spine, haul, awkward, twist,
@@ -82,7 +84,7 @@
     digging + hand|shovel|spade|hard ground|all day, pitching + hay|manure, mucking, tugging,
     yanking, prying + lid|cover,
     sweeping|vacuuming|mopping|scrubbing + shoulder|back|arm|all day|hour, row cart, string cart,
-    screeding, hose + drag|heavy|charged
+    screeding, hose + drag|heavy|charged, push|pull + stretcher|gurney|wheelchair|bed
   cues: push, pull, strain, cart, force, drag, tug, wheel, ramp, valve, crank, shove, dig, spade
   suggestion: Strain from pushing or pulling
   controls:
@@ -107,7 +109,9 @@
     line speed, piece rate/work, pinch grip, hand + cramp|ache|numb|tingle|sore|fatigue,
     forearm + pain|sore|ache, de quervain, bursitis, epicondylitis, ganglion, cumulative trauma,
     ctd, wmsd, sonographer, ultrasound + scanning|probe|shoulder, same task/thing + all day|hour,
-    no rotation, hand packing, tape gun, pricing gun, massage + thumb|hand
+    no rotation, hand packing, tape gun, pricing gun, massage + thumb|hand,
+    hundred|thousand|500|1000|2000|3000|5000 + day|shift|hour + screw|fastener|part|box|time|piece|cut|scan
+  sources: checkout belt
   cues:
     wrist, scanning, assembly, elbow, packing, grip, squeeze, hand, thumb, scan, fold, sort, repeat,
     pace, quota, cashier, trigger

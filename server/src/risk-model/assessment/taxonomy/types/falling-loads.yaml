@@ -77,7 +77,9 @@
     top stock, over stock + fall|high|shelf,
     heavy + top shelf|high shelf|up high|overhead bin|stored high|above head,
     gondola|end cap|fixture|rack|whiteboard|partition|tv|monitor arm|dresser|wardrobe|vending machine + not anchored|unanchored|tip|wobble|not secured|not bolted,
-    drawer + tip|all open|top heavy|two open, climb + display|fixture|furniture + kid|child|customer
+    drawer + tip|all open|top heavy|two open,
+    climb + display|fixture|furniture + kid|child|customer,
+    shelf|shelving|bookshelf|bookcase|cabinet + leaning|sagging|bowing
   cues:
     shelf, shelving, cabinet, merchandise, display, gondola, end cap, stock, bookcase, furniture,
     anchor, drawer, closet, storeroom, stockroom, top heavy

@@ -55,14 +55,15 @@
     lift|bucket|basket + up in|elevated|raised + driving|drive|move|travel,
     up in bucket/lift/basket,
     ride|riding|stand|standing|lifted|raised|elevate + on fork|in bucket|loader bucket|fork to reach,
-    riding fork, lift + mid rail|top rail|climb out|gate open|pothole|slab edge|not clipped
+    riding fork, lift + mid rail|top rail|climb out|gate open|pothole|slab edge|not clipped,
+    lift + tip|overturn|topple + wheel|hole|drain|slope|ground|wind, boom|bucket|basket + aloft
   sources:
     boom/scissor/man/aerial/personnel/spider/genie lift, bucket truck, cherry picker, mewp, ewp,
     awp, jlg, genie, skyjack, aerial platform/device, order/stock picker, elevating work platform,
     scissors + lift|driving|elevated, snorkel lift, knuckle/articulating/telescopic boom, condor,
     man cage, work cage, snooper truck, under bridge unit
   cues: fall, basket, boom, lift, bucket, platform, elevated, lanyard, catapult, rail, outrigger,
-    pothole, aerial
+    pothole, aerial, tip
   suggestion: Falling from the lift, or the lift tipping over
   controls:
     - protective_equipment: Wear a harness with a short lanyard clipped to the lift's anchor point [1926.453, 1910.67]
@@ -81,7 +82,7 @@
     step/kick/foot stool, hop up, climb + shelf|shelving,
     chair + reach|$damaged|tip|roll away|$fall, reach + top shelf|high shelf, milk crate,
     standing|stand|climb|step up|balancing + swivel chair|office chair|rolling chair|upturned bucket|upside down|furniture|countertop|bottom shelf,
-    tip toe, chair|stool + collapse|wobble|leg|caster|wheel
+    tip toe, chair|stool + collapse|wobble|leg|caster|wheel, as step/ladder/stool
   cues: stool, chair, reach, stand, crate, shelf, decoration, bucket, box
   activities: top shelf, high shelf, decoration, display, signage
   suggestion: Falling from a stool or makeshift step while reaching up

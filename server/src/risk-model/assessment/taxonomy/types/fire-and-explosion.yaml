@@ -84,7 +84,8 @@
     relight|lighting|light + pilot|burner|furnace|boiler|oven, delayed ignition, mercaptan,
     squeeze off, kick + well|gas, vapor cloud, bleve, ignition source, flammable gas/atmosphere,
     atex, classified area, gas + tie in|tapping|live main, pipeline + rupture|leak,
-    pilot + go out|going out|went out|blow out|wont stay, propane|butane|methane + fume|vapor
+    pilot + go out|going out|went out|blow out|wont stay, propane|butane|methane + fume|vapor,
+    burner|stove|range|oven|grill + not lit|unlit|wont light|no flame|blew out
   sources:
     methane, gas line/main/meter/pipe/regulator/valve, lng, biogas, digester, wellhead, hydrogen,
     cng, gas well/plant/furnace/boiler, regulator station, compressor station, landfill gas,

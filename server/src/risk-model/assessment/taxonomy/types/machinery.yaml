@@ -22,7 +22,8 @@
     machine + $body|injury|unsafe|hazard,
     wound/wind/wrapped up/around + spinning|rotating|turning|shaft|roller|mandrel|drum|spindle,
     sleeve|glove|hair|clothing|jacket + spinning|rotating|turning|wound|winding,
-    light beam + reach|bypass|blocked|safety, open/exposed gear
+    light beam + reach|bypass|blocked|safety, open/exposed gear,
+    defeat + guard|interlock|switch|safety|sensor
   sources:
     pulley, sprocket, flywheel, drive belt/shaft/chain, v belt, belt/chain drive, calender, winder,
     rewinder, slitter, extruder, agitator, impeller,
@@ -96,7 +97,7 @@
     idler, take up pulley, pull cord + $missing|$damaged
   sources:
     conveyor, conveyer, sorter, bucket elevator, belt line, carousel, take away belt, sortation,
-    baggage belt, drag chain, live roller, stacker + radial|belt, checkout belt,
+    baggage belt, drag chain, live roller, stacker + radial|belt,
     hay/bale/grain elevator + chain|belt|running|flight
   cues: belt, roller, transfer, chute, package, line, sorter
   suggestion: Hands caught in the conveyor's nip points

@@ -6,7 +6,8 @@
     foot pedal, shear + blade|$body|guard|foot|metal|sheet, brake + bending|sheet metal|$body,
     palm button, double stroke/cycle, safety block,
     die|mold|mould|platen|ram + finger|in hand|hand in|reach|between|close|come down|cycle|stuck,
-    die + change|setting|closing, crush + point operation
+    die + change|setting|closing, crush + point operation, two hand button/palm,
+    ram + under|hand|finger|blank, defeat|tie down|tape + button|control|pedal
   sources:
     press brake, brake press, punch/power/stamping/hydraulic/forging/printing/shop/heat press,
     stamping, guillotine, metal/plate/sheet shear, injection mold/molding/moulding,

@@ -17,6 +17,7 @@
     stripping + wire|cable|insulation, microtome, cryostat, sickle, scythe, hoe + weeding|sharp,
     scraper + blade|razor, bagel cutter, pizza cutter/wheel, skewer, clipper,
     laceration + hand|finger
+  sources: chopping, dicing
   cues:
     cut, blade, laceration, cutter, slice, chop, sharp, cutting, stab, prep, dice, trim, butcher,
     carve, fillet, vegetable, onion, carton, box, tape, finger, hand, gash, stitches, harvest
@@ -49,7 +50,7 @@
     cut|laceration|slice|sharp + sheet metal|duct|ductwork|flashing|metal|steel|tin|strapping|fin|wire|edge,
     glass|glassware|stemware + snap|chip|crack|polishing|cut,
     cut|laceration + on enclosure|on edge|on conductor|on metal,
-    cutting + band|banding|strap + steel|metal|crate|pallet
+    cutting + band|banding|strap + steel|metal|crate|pallet, sliver + steel|metal|finger|hand|glass
   sources: sheet metal, ductwork, glassware, scrap metal, glazing, ampoule, ampule,
     glass + opening|handling|carrying|washing
   cues:

@@ -68,9 +68,10 @@
     shooting + mass|drive by|workplace|school|store|threat, shot at,
     get/getting shot/stabbed/jumped, held up, stick up + store|gun,
     deposit|till|register|safe|money|cash + after close|at night|alone|late|to bank|in view|walking|taking,
-    hostage, kidnap, terrorist, terrorism, bomb, hijack, hunter + field|woods|season|stray,
-    stray bullet, armored + car|truck, atm + refill|service|cash,
-    man/guy/person/someone/customer/intruder with knife/gun/machete/weapon/bat
+    hostage, kidnap, terrorist, terrorism, hijack, hunter + field|woods|season|stray, stray bullet,
+    armored + car|truck, atm + refill|service|cash,
+    man/guy/person/someone/customer/intruder with knife/gun/machete/weapon/bat,
+    bomb + scare|suspected|found|package
   cues: cash, gun, shooting, crime, register, till, deposit, money, safe, pistol, rifle, bullet, rob
   activities: close store/register, cash out, till
   suggestion: Robbery while handling cash

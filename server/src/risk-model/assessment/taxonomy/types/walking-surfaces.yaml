@@ -58,19 +58,20 @@
     trailing cable/cord/lead/wire/hose,
     cord|cable|hose|lead|wire|extension cord|air line|tubing + across|on floor|on ground|walkway|aisle|under desk|lying|laying|tangled|doorway|hallway|everywhere|trip,
     box|pallet|debris|tool|material|scrap|trash|bag|stock|junk|offcut|strapping|wrap|toy + in aisle|in walkway|on floor|on ground|in hallway|lying around|laying around|left out|in way|underfoot|everywhere,
-    carpet|rug|mat|floor tile|flooring + $damaged|curled|bunched|ripped|edge|lifted, open drawer,
-    drawer + left open, blocked/obstructed aisle/walkway, slip trip fall, housekeeping,
+    open drawer, drawer + left open, blocked/obstructed aisle/walkway, slip trip fall, housekeeping,
     cord|cable|hose|lead|wire|line|rope|strap|string line + floor|ground|path|run across|stretched|strung|snaking|around bed|around foot|loose on|all over,
     scrap|offcut|debris|junk|trash|rubbish|material|tool|box|packaging|cardboard|pallet|stuff|crap + all over|scattered|strewn|piled|laying|lying|left on|left in|blocking|walkway|aisle|hallway|corridor,
     lip + door|floor|ramp|concrete|raised, raised edge/tile/bolt/slab, catch foot/toe/heel,
-    shoe lace, floor + torn|uneven|lifting|cracked|damaged|broken, stub up,
-    bag|purse|backpack + floor|aisle, fork + left up|sticking out, congested + area|walkway,
-    threshold + door|raised|uneven, all over floor,
-    on floor + left|lying|laying|scattered|pile|loose,
-    left|lying|laying|dropped|scattered|piled + $floor, trip fall, trip over, fall on same level,
+    shoe lace, stub up, bag|purse|backpack + floor|aisle, fork + left up|sticking out,
+    congested + area|walkway, threshold + door|raised|uneven, all over floor,
+    on floor + left|lying|laying|scattered|pile|loose, trip fall, trip over, fall on same level,
     same level fall,
     trip + welding lead|welding cable|welding hose|ladder leg|outrigger|forklift fork,
-    cable|cord|wire + behind|around|tangle|mess + machine|desk|bed|floor
+    cable|cord|wire + behind|around|tangle|mess + machine|desk|bed|floor,
+    left|lying|laying|scattered|piled + on floor|on ground|in aisle|in walkway,
+    carpet|rug|mat|floor tile|flooring + $damaged|curled|bunched|ripped|edge|lifting,
+    floor + torn|uneven|cracked|damaged|broken,
+    air hose/line + everywhere|across|on floor|on deck|on ground|trip
   exclusions: road/business/field/round/day/camping/fishing trip, trip + vacation|holiday|booked,
     breaker|gfci|relay + trip, booked trip, trip to, fall from + floor
   cues:
