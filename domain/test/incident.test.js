@@ -88,6 +88,20 @@ test('the reporter can add photos later', () => {
   assert.deepEqual(updateIncident(worker, reportIncident(), { photoKeys }).photoKeys, photoKeys);
 });
 
+test('the reporter cannot remove a photo once the investigation has begun', () => {
+  const reported = reportIncident({ photoKeys: [randomUUID()] });
+  const incident = updateIncident(supervisor, reported, { status: 'investigating' });
+
+  assert.throws(() => updateIncident(worker, incident, { photoKeys: [] }), FORBIDDEN);
+});
+
+test("the reporter's photos are accepted after the incident is closed", () => {
+  const incident = updateIncident(supervisor, reportIncident(), { status: 'closed' });
+  const photoKeys = [randomUUID()];
+
+  assert.deepEqual(updateIncident(worker, incident, { photoKeys }).photoKeys, photoKeys);
+});
+
 test('the reporter cannot rewrite the description', () => {
   assert.throws(() => updateIncident(worker, reportIncident(), { description: 'No' }), FORBIDDEN);
 });

@@ -31,6 +31,16 @@ test('stores an earlier time', async () => {
   expect(app.team.getRecords('incident')).toMatchObject([{ occurredAt }]);
 });
 
+test("shows the time at a site in another time zone than the phone's", async () => {
+  const team = createTeam();
+  const site = team.addRecord('site', { name: 'Wharf', timeZone: 'Pacific/Auckland' });
+
+  const app = await renderIncidentForm({ team, params: { initialValues: { siteId: site.id } } });
+  await app.waitUntilIdle();
+
+  expect(screen.getByText('That is Jan 14, 2027, 4:00 AM at the site')).toBeOnTheScreen();
+});
+
 test('stores a picked member and a name that was typed but not added', async () => {
   const app = await renderIncidentForm();
 

@@ -68,6 +68,18 @@ test('does not notify again when an incident changes', async () => {
   assert.deepEqual(await listTitles(admin), ['Incident reported']);
 });
 
+test("notifies only the new site's supervisors when an incident's site is corrected", async () => {
+  const { admin, worker, site, otherSite } = await createTeam(server);
+  const otherSupervisor = await addMember(admin, { role: 'supervisor', siteIds: [otherSite.id] });
+  const otherAdmin = await addMember(admin, { role: 'admin' });
+  const incident = await worker.create('incident', buildIncident(site));
+
+  await admin.update('incident', incident, { siteId: otherSite.id });
+
+  const titles = await Promise.all([otherSupervisor, otherAdmin].map(listTitles));
+  assert.deepEqual(titles, [['Incident reported'], ['Incident reported']]);
+});
+
 test('notifies supervisors of a failed inspection only', async () => {
   const { admin, supervisor, worker, site } = await createTeam(server);
   const equipment = await admin.create('equipment', buildEquipment(site));

@@ -1,6 +1,8 @@
 import { createContext, useContext, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { spacing } from '../../theme';
+
+// Keeps in view a two-line heading above the field, such as an inspection's question.
+const ERROR_SCROLL_MARGIN = 72;
 
 export const FormContext = createContext(null);
 
@@ -28,7 +30,7 @@ export function useFormErrors() {
     const views = names.map((name) => fieldViewsRef.current.get(name)).filter(Boolean);
     if (views.length === 0 || !contentViewRef.current) return;
     const tops = await Promise.all(views.map((view) => measureTop(view, contentViewRef.current)));
-    scrollViewRef.current?.scrollTo({ y: Math.max(0, Math.min(...tops) - spacing.lg) });
+    scrollViewRef.current?.scrollTo({ y: Math.max(0, Math.min(...tops) - ERROR_SCROLL_MARGIN) });
   }
 
   /** Shows `messages` ({name: text}) and scrolls to the first. Returns true if there are any. */

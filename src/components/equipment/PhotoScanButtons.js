@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { PHOTO_DENIAL_TITLES } from '../../config/photos';
 import { useServices } from '../../hooks/useServices';
 import { Banner, Button, ButtonRow } from '../common';
 
@@ -6,8 +7,6 @@ const NO_CODE_NOTICE = {
   title: 'No code found in that photo',
   message: 'Point the camera at the tag, or type it. On iPhone, photos work for QR codes only.',
 };
-
-const DENIAL_TITLES = { camera: 'Camera access is off', library: 'Photo library access is off' };
 
 /** Reads the codes in a new or stored photo, and passes them to `onRead`. */
 export function PhotoScanButtons({ onRead }) {
@@ -17,7 +16,11 @@ export function PhotoScanButtons({ onRead }) {
   async function readPhoto(source) {
     if (!(await photoPicker[source].requestPermission())) {
       const action = { title: 'Open Settings', onPress: openSettings };
-      setNotice({ title: DENIAL_TITLES[source], message: 'Turn it on, or type the tag.', action });
+      setNotice({
+        title: PHOTO_DENIAL_TITLES[source],
+        message: 'Turn it on, or type the tag.',
+        action,
+      });
       return;
     }
     setNotice(null);

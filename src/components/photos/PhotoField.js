@@ -1,10 +1,9 @@
 import { LIMITS } from '../../../domain/limits';
+import { PHOTO_DENIAL_TITLES } from '../../config/photos';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { useServices } from '../../hooks/useServices';
 import { Banner, Button, ButtonRow, Field, Stack } from '../common';
 import { PhotoThumbnails } from './PhotoThumbnails';
-
-const DENIAL_TITLES = { camera: 'Camera access is off', library: 'Photo library access is off' };
 
 function describeCount(photoCount) {
   if (photoCount === 0) return undefined;
@@ -48,7 +47,7 @@ export function PhotoField({ draft, picker: sharedPicker }) {
         {picker.deniedSource && (
           <Banner
             tone="warning"
-            title={DENIAL_TITLES[picker.deniedSource]}
+            title={PHOTO_DENIAL_TITLES[picker.deniedSource]}
             message="Turn it on in Settings, or save without photos."
             action={{ title: 'Open Settings', onPress: openSettings }}
           />

@@ -24,9 +24,10 @@ import { useForm } from '../../hooks/useForm';
 import { useIsSoloOrganization } from '../../hooks/useMembers';
 import { useRecordDraft } from '../../hooks/useRecordDraft';
 import { useServices } from '../../hooks/useServices';
-import { useCurrentSite } from '../../hooks/useSites';
+import { useCurrentSite, useSiteTimeZone } from '../../hooks/useSites';
 import { useIsOnline } from '../../hooks/useSync';
 import { createOptions } from '../../utils/createOptions';
+import { formatDateTime } from '../../utils/siteTime';
 
 const TYPE_OPTIONS = createOptions(INCIDENT_TYPE_STYLES);
 
@@ -47,6 +48,14 @@ const REQUIRED_MESSAGES = {
   siteId: 'Choose a site',
 };
 
+/** The picker works in the phone's time zone, and the record is shown in the site's. */
+function useSiteTimeHint({ siteId, occurredAt }) {
+  const { clock } = useServices();
+  const siteTime = formatDateTime(occurredAt, useSiteTimeZone(siteId));
+  const isSameOnPhone = siteTime === formatDateTime(occurredAt, clock.getTimeZone());
+  return isSameOnPhone ? undefined : `That is ${siteTime} at the site`;
+}
+
 /** Route parameters: `id` of an incident or draft to continue, or `initialValues` for a new one. */
 export function IncidentFormScreen({ navigation, route }) {
   const now = useServices().clock.now().toISOString();
@@ -57,6 +66,7 @@ export function IncidentFormScreen({ navigation, route }) {
   const defaultValues = { ...EMPTY_VALUES, siteId, occurredAt: now };
   const draft = useRecordDraft('incident', route.params, defaultValues);
   const { bindField, isEditing } = draft;
+  const siteTimeHint = useSiteTimeHint(draft.values);
 
   function queueIncident(formValues) {
     const values = { ...formValues, peopleInvolved: listPeople(formValues) };
@@ -101,7 +111,13 @@ export function IncidentFormScreen({ navigation, route }) {
         maxLength={LIMITS.paragraphLength}
         {...bindField('description')}
       />
-      <DateField label="When" mode="datetime" maximum={now} {...bindField('occurredAt')} />
+      <DateField
+        label="When"
+        mode="datetime"
+        maximum={now}
+        hint={siteTimeHint}
+        {...bindField('occurredAt')}
+      />
       <SiteField {...bindField('siteId')} />
       <PeopleField draft={draft} />
       <PhotoField draft={draft} />

@@ -7,7 +7,8 @@ import { NOTIFICATION_RULES } from './notificationRules.js';
 // A phone edits a task and its recurrence as two items, which can arrive in separate pushes.
 const RECURRENCE_ANNOUNCEMENT_WINDOW_MS = 10 * 60 * 1000;
 
-async function buildNotifications({ entity, id, member: actor, next }, members, transaction) {
+async function buildNotifications(change, members, transaction) {
+  const { entity, id, member: actor, next } = change;
   const { title, getBody, isRecipient, getRecurrenceId } = NOTIFICATION_RULES[entity];
   const { getRecord, loadRecords } = transaction;
   // Later changes in the transaction may have moved the record and deleted the parent of `next`.
@@ -16,7 +17,7 @@ async function buildNotifications({ entity, id, member: actor, next }, members, 
   const site = getRecord('site', siteId);
   const values = { title, body: getBody(site), targetEntity: entity, targetId: id };
   return members
-    .filter((member) => member.id !== actor?.id && isRecipient(member, next, site))
+    .filter((member) => member.id !== actor?.id && isRecipient(member, change, site))
     .map((member) => ({
       values: { ...values, recipientId: member.id },
       recurrenceId: getRecurrenceId?.(next),

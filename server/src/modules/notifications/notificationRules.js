@@ -1,8 +1,8 @@
 import { canAccessSite, hasRole } from '../../../../domain/permissions.js';
 import { hasRecurrenceEnded, isUpcomingWeek } from '../../../../domain/tasks.js';
 
-const isSiteSupervisor = (member, _record, site) =>
-  hasRole(member, 'supervisor') && canAccessSite(member, site.id);
+const supervisesSite = (member, siteId) =>
+  hasRole(member, 'supervisor') && canAccessSite(member, siteId);
 
 /** An upcoming week's task belonged to its recurrence's assignee before it was stored. */
 function getPreviousTask({ previous, next, getRecord }) {
@@ -24,7 +24,7 @@ const createAssignmentRule = ({
     Boolean(change.member && change.next[field]) &&
     change.next[field] !== getPrevious(change)?.[field] &&
     isOpen(change),
-  isRecipient: (member, record) => member.id === record[field],
+  isRecipient: (member, { next }) => member.id === next[field],
 });
 
 /**
@@ -35,14 +35,16 @@ export const NOTIFICATION_RULES = {
   incident: {
     title: 'Incident reported',
     getBody: (site) => `A new report at ${site.name} needs your review.`,
-    isTriggered: ({ previous }) => previous === null,
-    isRecipient: isSiteSupervisor,
+    // Correcting the site tells the supervisors who could not see the report before.
+    isTriggered: ({ previous, next }) => previous?.siteId !== next.siteId,
+    isRecipient: (member, { previous }, site) =>
+      supervisesSite(member, site.id) && !(previous && supervisesSite(member, previous.siteId)),
   },
   inspection: {
     title: 'Inspection failed',
     getBody: (site) => `Equipment at ${site.name} failed an inspection.`,
     isTriggered: ({ previous, next }) => previous === null && next.result === 'fail',
-    isRecipient: isSiteSupervisor,
+    isRecipient: (member, _change, site) => supervisesSite(member, site.id),
   },
   hazard: createAssignmentRule({
     title: 'Hazard assigned to you',
