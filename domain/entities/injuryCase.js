@@ -19,6 +19,7 @@ import {
   CLASSIFICATIONS,
   classifyCase,
   FINDINGS,
+  getCaseType,
   hasFatality,
   PRIVACY_REASONS,
   TREATMENTS,
@@ -56,11 +57,12 @@ const validateAbsences = (next) =>
   );
 
 const validateSevereEvents = ({ incidentAt, severeEvents }) =>
-  severeEvents.flatMap(({ occurredAt, learnedAt }, index) =>
+  severeEvents.flatMap(({ occurredAt, learnedAt, reportedAt }, index) =>
     listProblems([
       [!incidentAt, 'incidentAt', 'required'],
       [occurredAt < incidentAt, `severeEvents.${index}.occurredAt`, 'before_incident'],
       [learnedAt < occurredAt, `severeEvents.${index}.learnedAt`, 'before_event'],
+      [reportedAt && reportedAt < occurredAt, `severeEvents.${index}.reportedAt`, 'before_event'],
     ]),
   );
 
@@ -105,7 +107,7 @@ export const injuryCase = defineEntity({
   },
   derivedFields: { classification: oneOf(CLASSIFICATIONS) },
   getAudience: (record) => createSiteAudience(record.siteId, 'admin'),
-  derive: ({ next }) => ({ classification: classifyCase(next) }),
+  derive: ({ next }) => ({ classification: classifyCase(next), caseType: getCaseType(next) }),
   canWrite: ({ member }) => hasPermission(member, 'manageInjuryCases'),
   validate: validateCase,
 });

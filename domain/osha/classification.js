@@ -92,6 +92,12 @@ export function classifyCase(injuryCase) {
   return includesAny(treatments, FIRST_AID_TREATMENTS) ? 'first_aid' : 'not_recordable';
 }
 
+/** 1904.10 and 1904.11 fix the column of hearing loss and of tuberculosis. */
+export function getCaseType({ findings, caseType }) {
+  if (findings.includes('hearing_loss')) return 'hearing_loss';
+  return findings.includes('tuberculosis') ? 'respiratory' : caseType;
+}
+
 export const isRecordable = ({ classification }) => RECORDABLE_CLASSES.includes(classification);
 
 export const hasPrivateFinding = ({ findings }) => includesAny(findings, PRIVATE_FINDINGS);

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { classifyCase, FIRST_AID_TREATMENTS } from '../osha/classification.js';
+import { classifyCase, FIRST_AID_TREATMENTS, getCaseType } from '../osha/classification.js';
 import { countCaseDays } from '../osha/dayCounts.js';
 import { getRecordingDeadline, listCaseReports, listIncidentReports } from '../osha/deadlines.js';
 import { anonymizeLogLines, createLogLines, selectYearCases } from '../osha/log.js';
@@ -131,6 +131,10 @@ for (const answer of ['isEmployee', 'isWorkRelated', 'isNewCase']) {
     assert.equal(injuryCase.classification, 'not_recordable');
   });
 }
+
+test('tuberculosis is logged as a respiratory condition', () => {
+  assert.equal(getCaseType({ findings: ['tuberculosis'], caseType: 'injury' }), 'respiratory');
+});
 
 test('an absence without a return date counts through today', () => {
   const absences = [buildAbsence('away', '2027-11-29')];

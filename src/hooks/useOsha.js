@@ -6,6 +6,7 @@ import {
 } from '../../domain/osha/deadlines';
 import { getYear, selectYearCases } from '../../domain/osha/log';
 import { listYearMonths, getMonth } from '../../domain/osha/rates';
+import { groupByField } from '../utils/groupByField';
 import { getSiteDate } from '../utils/siteTime';
 import { useHasPermission, useOrganization } from './useMember';
 import { useRecords } from './useRecords';
@@ -60,29 +61,30 @@ function countMissingMonths(site, siteEntries, year, today) {
 /** Returns the cases and hours of `year` at `sites`. */
 export function useYearRecords(year, sites) {
   const injuryCases = useRecords('injuryCase');
-  const allEntries = useRecords('siteHours');
+  const listSiteEntries = groupByField(useRecords('siteHours'), 'siteId');
   const today = useSiteDate();
   const siteIds = sites.map(({ id }) => id);
-  const listSiteEntries = (site) => allEntries.filter(({ siteId }) => siteId === site.id);
   return {
     injuryCases: selectYearCases(injuryCases, { year, siteIds }),
-    hoursEntries: sites.flatMap(listSiteEntries).filter(({ month }) => getYear(month) === year),
+    hoursEntries: siteIds.flatMap(listSiteEntries).filter(({ month }) => getYear(month) === year),
     missingMonthCount: sites
       .filter((site) => !site.archived)
-      .reduce((sum, site) => sum + countMissingMonths(site, listSiteEntries(site), year, today), 0),
+      .reduce(
+        (sum, site) => sum + countMissingMonths(site, listSiteEntries(site.id), year, today),
+        0,
+      ),
   };
 }
 
 function listReminders(incidents, injuryCases) {
   const injuries = incidents.filter(({ injury }) => injury);
-  const listCases = (incident) =>
-    injuryCases.filter(({ incidentId }) => incidentId === incident.id);
+  const listCases = groupByField(injuryCases, 'incidentId');
   const attachSource = (reports, route, { id, siteId }, incidentId) =>
     reports.map((report) => ({ ...report, route, id, siteId, incidentId }));
   const dueReports = [
     ...injuries.flatMap((incident) =>
       attachSource(
-        listIncidentReports(incident, listCases(incident)),
+        listIncidentReports(incident, listCases(incident.id)),
         'IncidentDetail',
         incident,
         incident.id,
@@ -98,7 +100,7 @@ function listReminders(incidents, injuryCases) {
     ),
   ];
   const dueCases = injuries
-    .filter((incident) => listCases(incident).length === 0)
+    .filter((incident) => listCases(incident.id).length === 0)
     .map((incident) => ({ incident, dueAt: getRecordingDeadline(incident) }));
   return {
     dueReports: dueReports.sort(compareByDueTime),

@@ -16,7 +16,7 @@ export function InjuryCaseRow({ injuryCase }) {
       title={employeeName}
       subtitle={joinDetails(
         formatDate(injuryDate, 'MMM D'),
-        `No. ${getCaseNumber(injuryCase)}`,
+        `No.\u00a0${getCaseNumber(injuryCase)}`,
         isPrivacyCase(injuryCase) && 'Privacy case',
       )}
       right={<Badge label={label} tone={tone} />}

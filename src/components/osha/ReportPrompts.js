@@ -23,10 +23,17 @@ function ReportPrompt({ report, isLinked }) {
         {`${SEVERE_EVENT_STYLES[outcome].label}: ${isOverdue ? 'was due' : 'due'} by ${dueTime}`}
       </Text>
       <Text variant="secondary" tone="danger">
-        {`Midrail doesn’t report to OSHA. Call ${OSHA_PHONE_NUMBER} yourself. An admin then notes the call in the person’s case.`}
+        Midrail doesn’t report to OSHA, so call them yourself. An admin then notes the call in the
+        person’s case.
       </Text>
       <ButtonRow>
-        <Button isCompact variant="danger" icon="call" title="Call OSHA" onPress={callOsha} />
+        <Button
+          isCompact
+          variant="danger"
+          icon="call"
+          title={`Call ${OSHA_PHONE_NUMBER}`}
+          onPress={callOsha}
+        />
         {isLinked && (
           <Button
             isCompact

@@ -34,6 +34,7 @@ const NARROW_COLUMNS = [
 
 const STYLES = css`
   table {
+    width: calc(100% - 1pt);
     margin: 8pt 0;
     font-size: 8pt;
   }

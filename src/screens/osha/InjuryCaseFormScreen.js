@@ -4,11 +4,12 @@ import {
   Banner,
   Button,
   DateField,
+  Divider,
   Screen,
-  SectionHeader,
   SegmentedControl,
   SelectField,
   showToast,
+  Text,
   TextField,
 } from '../../components/common';
 import { AbsenceFields } from '../../components/osha/AbsenceFields';
@@ -145,11 +146,17 @@ export function InjuryCaseFormScreen({ navigation, route }) {
       footer={<Button title="Save case" onPress={saveCase} />}
     >
       <PersonFields draft={draft} />
-      <SectionHeader title="Does it count?" />
+      <Divider />
+      <Text variant="subtitle" role="heading">
+        Does it count?
+      </Text>
       {Object.entries(QUESTIONS).map(([name, question]) => (
         <SegmentedControl key={name} options={ANSWER_OPTIONS} {...question} {...bindField(name)} />
       ))}
-      <SectionHeader title="How serious was it?" />
+      <Divider />
+      <Text variant="subtitle" role="heading">
+        How serious was it?
+      </Text>
       <SelectField
         isMultiple
         label="Care given or advised"

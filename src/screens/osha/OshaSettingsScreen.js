@@ -4,7 +4,6 @@ import {
   Button,
   ListGroup,
   Screen,
-  SectionHeader,
   showToast,
   SwitchRow,
   Text,
@@ -49,7 +48,9 @@ export function OshaSettingsScreen({ navigation }) {
           onChange={(value) => setValues({ isOshaEnabled: value })}
         />
       </ListGroup>
-      <SectionHeader title="Printed on form 300A" />
+      <Text variant="heading" role="heading">
+        Printed on form 300A
+      </Text>
       <TextField
         label="Address"
         placeholder="Street, city, state and ZIP code"
