@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
-import { importLines, listActions, listProblems } from '../support/imports.js';
+import { importLines, listActions, listProblems, postImport } from '../support/imports.js';
 import { buildIncident } from '../support/payloads.js';
 import { createEmail, createTeam } from '../support/team.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -59,7 +59,11 @@ test('never changes the address of a member with the same name', async () => {
 });
 
 test('refuses to demote the last admin, even when the file invites another', async () => {
-  const report = await importMembers(['E-mail,Role', `${admin.member.email},Worker`, 'new@example.com,Admin']);
+  const report = await importMembers([
+    'E-mail,Role',
+    `${admin.member.email},Worker`,
+    'new@example.com,Admin',
+  ]);
 
   assert.deepEqual(listProblems(report), [[2, 'last_admin']]);
   assert.equal((await getMember(admin)).role, 'admin');
@@ -111,4 +115,24 @@ test('notifies of an incident before it sends the invites that were queued earli
   const subjects = server.sentMails.map(({ subject }) => subject);
   assert.match(subjects[0], /incident/i);
   assert.match(subjects.at(-1), /^Join /);
+});
+
+test('sends an expired invite again', async () => {
+  const email = createEmail();
+  await importMembers(['E-mail', email]);
+  await server.runJobs();
+  server.clock.advance({ days: 20 });
+
+  await importMembers(['E-mail', email]);
+  await server.runJobs();
+
+  assert.equal(server.sentMails.filter(({ to }) => to === email).length, 2);
+});
+
+test('reads a roster that Excel saved as Unicode Text', async () => {
+  const text = '\ufeffName\tE-mail\r\nRosa Peña\trosa@example.com\r\n';
+
+  await postImport(admin, 'member', Buffer.from(text, 'utf16le'));
+
+  assert.equal((await admin.listRecords('invite'))[0].displayName, 'Rosa Peña');
 });

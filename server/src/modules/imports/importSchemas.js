@@ -20,7 +20,9 @@ export const importSchema = {
   consumes: ['multipart/form-data'],
   params: Type.Object({ entity: createEnumSchema(IMPORT_ENTITIES) }),
   querystring: Type.Object({ dryRun: Type.Optional(createEnumSchema(['true', 'false'])) }),
-  body: Type.Object({ file: Type.Any({ description: 'A CSV file in UTF-8, or an XLSX workbook.' }) }),
+  body: Type.Object({
+    file: Type.Any({ description: 'A CSV file in UTF-8 or UTF-16, or an XLSX workbook.' }),
+  }),
   response: {
     200: Type.Object({
       rows: Type.Array(

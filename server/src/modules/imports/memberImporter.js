@@ -1,9 +1,7 @@
+import { isInviteExpired } from '../../../../domain/entities/invite.js';
 import { isActiveAdmin } from '../../../../domain/entities/member.js';
 import { ALL_SITES_CELL } from '../../../../domain/importColumns.js';
-import {
-  invites as invitesTable,
-  members as membersTable,
-} from '../../db/schema/organizations.js';
+import { invites as invitesTable, members as membersTable } from '../../db/schema/organizations.js';
 import { createChoiceParser } from './cellParsers.js';
 import { toKeyword } from './cellText.js';
 import { CellError } from './importErrors.js';
@@ -72,7 +70,11 @@ export async function createMemberImporter(transaction) {
         role,
         siteIds: haveSameIds(siteIds, previous?.siteIds) ? previous.siteIds : siteIds,
       };
-      if (previous) return { entity: member?.active ? 'member' : 'invite', previous, values };
+      if (member?.active) return { entity: 'member', previous, values };
+      if (previous) {
+        const resentAt = isInviteExpired(previous, transaction.now) ? transaction.now : undefined;
+        return { entity: 'invite', previous, values: { ...values, resentAt } };
+      }
       return { entity: 'invite', values: { ...values, email, role: role ?? 'worker' } };
     },
 

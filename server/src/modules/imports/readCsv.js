@@ -1,3 +1,4 @@
+import { getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
 import { LIMITS } from '../../../../domain/limits.js';
 import { HEADER_SEARCH_ROW_COUNT, isBlankRow } from './findTable.js';
@@ -5,12 +6,12 @@ import { createFileError, createRowLimitError } from './importErrors.js';
 
 function decodeText(bytes) {
   try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    return new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', { fatal: true }).decode(bytes);
   } catch {
     // A legacy code page cannot be told from its bytes, and a wrong guess would corrupt names.
     throw createFileError(
       { code: 'unsupported_encoding' },
-      'file is neither UTF-8 text nor XLSX; save it with the encoding "CSV UTF-8" or as XLSX',
+      'file is neither Unicode text nor XLSX; save it with the encoding "CSV UTF-8" or as XLSX',
     );
   }
 }
