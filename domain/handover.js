@@ -3,7 +3,7 @@ import { hasRecurrenceEnded } from './tasks.js';
 
 const getOwnSiteId = (record) => record.siteId;
 
-/** By entity, the work that passes to a successor when the member in `field` is deactivated. */
+/** By entity, the work that passes on when the member in `field` is deactivated or leaves its site. */
 export const HANDOVER_RULES = {
   hazard: {
     field: 'ownerId',
@@ -28,15 +28,19 @@ export const HANDOVER_RULES = {
   },
 };
 
-export function isOpenWorkOf(memberId, entity, record) {
-  const { field, isOpen } = HANDOVER_RULES[entity];
-  return record[field] === memberId && isOpen(record);
+const canWorkAt = (member, siteId) => member.active && canAccessSite(member, siteId);
+
+/** True if `record` is open work of `member`, whose state or sites no longer allow them to do it. */
+export function needsHandover(member, entity, record, getRecord) {
+  const { field, isOpen, getSiteId } = HANDOVER_RULES[entity];
+  if (record[field] !== member.id || !isOpen(record)) return false;
+  return !canWorkAt(member, getSiteId(record, getRecord));
 }
 
 /** Returns the values that give `record` to the first of `candidates` who can work at its site. */
 export function getHandoverValues(entity, record, candidates, getRecord) {
   const { field, getSiteId } = HANDOVER_RULES[entity];
   const siteId = getSiteId(record, getRecord);
-  const assignee = candidates.find((member) => member?.active && canAccessSite(member, siteId));
+  const assignee = candidates.find((member) => member && canWorkAt(member, siteId));
   return { [field]: assignee?.id ?? null };
 }

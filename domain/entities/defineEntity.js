@@ -72,9 +72,10 @@ export function defineEntity(options) {
 export const changesOnly = ({ changedFields }, allowedFields) =>
   changedFields.every((field) => allowedFields.includes(field));
 
-/** Returns a problem if `field` newly names a member who cannot work at `siteId`. */
+/** Returns a problem if a change of `field` or of the site assigns a member who cannot work there. */
 export function validateAssignee({ next, changedFields, getRecord }, field, siteId) {
-  if (!next[field] || !changedFields.includes(field)) return [];
+  const isAssignmentChanged = changedFields.includes(field) || changedFields.includes('siteId');
+  if (!next[field] || !isAssignmentChanged) return [];
   const assignee = getRecord('member', next[field]);
   const isAvailable = assignee.active && canAccessSite(assignee, siteId);
   return isAvailable ? [] : [{ path: field, code: 'member_not_at_site' }];

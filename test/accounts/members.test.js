@@ -139,5 +139,20 @@ test('offers a supervisor no administration', async () => {
   await renderApp({ role: 'supervisor' });
   await openTab('More');
   expect(screen.getByRole('button', { name: 'Sign out' })).toBeOnTheScreen();
-  expect(screen.queryByText(/^(Members and invites|Sites|Organization settings)$/)).toBeNull();
+  expect(screen.queryByText(/^(Members and invites|Organization settings)$/)).toBeNull();
+});
+
+test('warns of the open work at a site that a member is about to leave', async () => {
+  const team = createTeam();
+  team.addRecord('site', { name: 'Harbor Depot' });
+  team.addRecord('hazard', buildHazard(team.site, { ownerId: team.worker.id }));
+  await openMembers(team);
+  await press(/Lee Chen/);
+
+  await press('Only some', 'radio');
+  await press(/^Sites: /);
+  await press('Harbor Depot', 'checkbox');
+  await press('Done');
+
+  expect(screen.getByText('Their open work at other sites comes to you')).toBeOnTheScreen();
 });

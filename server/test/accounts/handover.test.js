@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { importLines } from '../support/imports.js';
 import { buildHazard, buildIncident } from '../support/payloads.js';
 import { addMember, createTeam } from '../support/team.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -91,5 +92,30 @@ test('gives the admin the work if no successor is named', async () => {
   const team = await createTeam(server);
   await createOwnedHazard(team);
   await deactivate(team);
+  assert.equal((await getOnlyRecord(team, 'hazard')).ownerId, team.admin.member.id);
+});
+
+test('gives the admin the open work at a site that its assignee is removed from', async () => {
+  const team = await createTeam(server);
+  await createOwnedHazard(team);
+  await team.admin.update('member', team.worker.member, { siteIds: [team.otherSite.id] });
+  assert.equal((await getOnlyRecord(team, 'hazard')).ownerId, team.admin.member.id);
+});
+
+test('keeps the open work at the sites that a member still has', async () => {
+  const team = await createTeam(server);
+  await createOwnedHazard(team);
+  const siteIds = [team.site.id, team.otherSite.id];
+  await team.admin.update('member', team.worker.member, { siteIds });
+  assert.equal((await getOnlyRecord(team, 'hazard')).ownerId, team.worker.member.id);
+});
+
+test('hands over open work when an import moves a member to another site', async () => {
+  const team = await createTeam(server);
+  await createOwnedHazard(team);
+  await importLines(team.admin, 'member', [
+    'E-mail,Sites',
+    `${team.worker.member.email},Harbor Depot`,
+  ]);
   assert.equal((await getOnlyRecord(team, 'hazard')).ownerId, team.admin.member.id);
 });

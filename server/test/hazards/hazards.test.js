@@ -87,3 +87,11 @@ test('records who completed a control action', async () => {
 
   assert.deepEqual({ doneBy, doneAt }, { doneBy: assignee.member.id, doneAt: START_TIME });
 });
+
+test('refuses to move a hazard to a site where its owner does not work', async () => {
+  const { admin, hazard, otherSite } = await createOwnedHazard();
+
+  const { error } = await admin.push(buildUpdate('hazard', hazard, { siteId: otherSite.id }));
+
+  assert.deepEqual(error.details.problems, [{ path: 'ownerId', code: 'member_not_at_site' }]);
+});

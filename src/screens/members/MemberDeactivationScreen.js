@@ -1,5 +1,4 @@
-import { shallowEqual, useDispatch, useSelector } from 'react-redux';
-import { HANDOVER_RULES, isOpenWorkOf } from '../../../domain/handover';
+import { useDispatch } from 'react-redux';
 import {
   Banner,
   Button,
@@ -12,6 +11,7 @@ import {
   Text,
 } from '../../components/common';
 import { PersonCard } from '../../components/members/PersonCard';
+import { useHandoverCounts } from '../../components/members/useHandoverCounts';
 import { useMemberOptions } from '../../components/pickers/MemberField';
 import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
 import { getEntityDisplay } from '../../config/entities';
@@ -20,17 +20,8 @@ import { useFormValues } from '../../hooks/useFormValues';
 import { useMember } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecords';
 import { useIsOnline } from '../../hooks/useSync';
-import { selectRecords, updateRecord } from '../../store/slices/recordsSlice';
+import { updateRecord } from '../../store/slices/recordsSlice';
 import { formatCount } from '../../utils/formatCount';
-
-const selectOpenWorkCounts = (state, memberId) =>
-  Object.fromEntries(
-    Object.keys(HANDOVER_RULES).map((entity) => [
-      entity,
-      selectRecords(state, entity).filter((record) => isOpenWorkOf(memberId, entity, record))
-        .length,
-    ]),
-  );
 
 function OpenWorkRow({ entity, count }) {
   const { label, icon, tone } = getEntityDisplay(entity);
@@ -46,8 +37,7 @@ export function MemberDeactivationScreen({ navigation, route }) {
   const form = useForm();
   const { values, bindField } = useFormValues({ active: false, successorId: viewer.id });
   const successorOptions = useMemberOptions().filter(({ value }) => value !== id);
-  const counts = useSelector((state) => selectOpenWorkCounts(state, id), shallowEqual);
-  const openWork = Object.entries(counts).filter(([, count]) => count > 0);
+  const openWork = useHandoverCounts({ id, active: false });
   if (!member) return <MissingRecordScreen title="Deactivate member" noun="member" />;
 
   async function deactivateMember() {

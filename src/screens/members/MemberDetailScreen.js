@@ -10,6 +10,7 @@ import {
   showToast,
 } from '../../components/common';
 import { AccessFields } from '../../components/members/AccessFields';
+import { HandoverBanner } from '../../components/members/HandoverBanner';
 import { PersonCard } from '../../components/members/PersonCard';
 import { useAccessForm } from '../../components/members/useAccessForm';
 import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
@@ -38,6 +39,12 @@ function ActiveMember({ member, navigation }) {
         />
       ) : (
         <AccessFields formValues={formValues} />
+      )}
+      {hasChanges && (
+        <HandoverBanner
+          changedMember={{ ...member, ...formValues.values }}
+          isViewer={member.id === viewer.id}
+        />
       )}
       {member.id !== viewer.id && (
         <>

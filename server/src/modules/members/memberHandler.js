@@ -50,11 +50,13 @@ export const memberHandler = {
     );
     const memberIds = accessChanges.map(({ id }) => id);
     await incrementAccessVersions(database, orgId, memberIds);
-    for (const change of accessChanges) {
-      const { previous, next } = change;
+    await handOverOpenWork(
+      transaction,
+      accessChanges.filter(({ previous }) => previous.active),
+    );
+    for (const { previous, next } of accessChanges) {
       if (previous.active && !next.active) {
         await revokeUserSessions(database, previous.userId, 'member_deactivated');
-        await handOverOpenWork(transaction, change);
       }
       if (!previous.active && next.active) await deletePendingInvite(transaction, next.email);
     }

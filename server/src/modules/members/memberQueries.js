@@ -33,8 +33,8 @@ export async function incrementAccessVersions(database, orgId, memberIds) {
     .where(and(eq(members.orgId, orgId), inArray(members.id, memberIds)));
 }
 
-/** Selects the IDs of the records of `entity` that are not closed and whose `field` is `memberId`. */
-export const selectAssignedRecords = (database, orgId, entity, field, memberId) =>
+/** Selects the IDs of the records of `entity` that are not closed and name one of `memberIds`. */
+export const selectAssignedRecords = (database, orgId, entity, field, memberIds) =>
   database
     .select({ id: changeFeed.recordId })
     .from(changeFeed)
@@ -43,6 +43,6 @@ export const selectAssignedRecords = (database, orgId, entity, field, memberId) 
         eq(changeFeed.orgId, orgId),
         eq(changeFeed.entity, entity),
         eq(changeFeed.isClosed, false),
-        sql`${changeFeed.record}::json ->> ${field} = ${memberId}`,
+        sql`${changeFeed.record}::json ->> ${field} = any(${sql.param(memberIds)})`,
       ),
     );
