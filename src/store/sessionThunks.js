@@ -46,10 +46,12 @@ const updateMembership =
   (sendRequest) =>
   async (dispatch, _getState, { connection }) => {
     const { api, credentials } = connection;
+    const { account: requestAccount } = await credentials.read();
     const membership = await sendRequest(api);
     const { account } = await credentials.read();
-    const isSameSession = connection.api === api;
-    if (isSameSession) await dispatch(startSession({ ...account, ...membership }));
+    // While the request ran, the user may have signed out, or joined by another request.
+    if (!account || account.token !== requestAccount.token || account.memberId) return;
+    await dispatch(startSession({ ...account, ...membership }));
   };
 
 export const requestCode =
