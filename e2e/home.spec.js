@@ -14,7 +14,7 @@ test('acceptance check 1: a new organization’s Home shows score 0 and empty-st
   await phone.press('Create an organization');
   await phone.fill('Your name', 'Jo Petrov');
   await phone.fill('Organization name', 'Petrov Roofing');
-  await phone.select('Industry', 'Construction');
+  await phone.pickOption('Industry', 'Construction');
 
   await phone.press('Create organization');
 

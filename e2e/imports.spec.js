@@ -34,7 +34,7 @@ test('a new organization imports 8 sites, 300 members and 900 items, and a worke
   await phone.press('Create an organization');
   await phone.fill('Your name', 'Maria Santos');
   await phone.fill('Organization name', 'Ridgeline Builders');
-  await phone.select('Industry', 'Construction');
+  await phone.pickOption('Industry', 'Construction');
   await phone.fill('First site', SITE_NAMES[0]);
   await phone.press('Create organization');
   await phone.openTab('More');

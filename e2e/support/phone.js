@@ -27,6 +27,9 @@ function createPhone(page) {
       await phone.press(optionLabel, 'radio');
     },
 
+    /** Chooses `label` in the PickerField labelled `fieldLabel`. */
+    pickOption: (fieldLabel, label) => getByRole('combobox', fieldLabel).selectOption({ label }),
+
     /** Sets the DateField labelled `fieldLabel` to YYYY-MM-DD or YYYY-MM-DDTHH:mm. */
     async selectDate(fieldLabel, value) {
       await phone.press(new RegExp(`^${fieldLabel}: `));

@@ -61,7 +61,7 @@ export const MORE_SECTIONS = [
         route: 'MemberList',
         permission: 'manageMembers',
       },
-      { title: 'Sites', icon: 'location', route: 'SiteList', permission: 'manageSites' },
+      { title: 'Sites', icon: 'location', route: 'SiteList' },
       {
         title: 'Inspection checklists',
         icon: 'list',
@@ -82,10 +82,5 @@ export const MORE_SECTIONS = [
         permission: 'manageOrganization',
       },
     ],
-  },
-
-  {
-    title: 'Account',
-    items: [],
   },
 ];

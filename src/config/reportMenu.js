@@ -1,4 +1,6 @@
+import { countSignatures } from '../../domain/jhaCrew';
 import { formatCount } from '../utils/formatCount';
+import { joinDetails } from '../utils/joinDetails';
 
 /** The tiles that start a new record. */
 export const NEW_REPORT_TILES = [
@@ -69,8 +71,8 @@ export const RECORD_LISTS = [
 ];
 
 function describeJhaDraft({ steps = [], crew = [] }) {
-  const signedCount = crew.filter((entry) => entry.signedAt).length;
-  return `${formatCount(steps.length, 'step')} · ${signedCount} of ${crew.length} signed`;
+  const signatures = crew.length > 0 && `${countSignatures(crew)} of ${crew.length} signed`;
+  return joinDetails(formatCount(steps.length, 'step'), signatures);
 }
 
 /**

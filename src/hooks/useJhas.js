@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import { repeatCrew } from '../../domain/jhaCrew';
 import { JHA_STARTERS } from '../../domain/jhaStarters';
 import { selectJhaDrafts, selectSubmittedJhas } from '../store/jhaSelectors';
+import { compareNames } from '../utils/compare';
 import { useFocusedSelector } from './useFocusedSelector';
 import { useHasPermission, useOrganization } from './useMember';
 import { useIsSoloOrganization } from './useMembers';
@@ -25,7 +26,7 @@ export function useJhaTemplates() {
   return useMemo(() => {
     const getRank = (starter) => (starter.industries.includes(industry) ? 0 : 1);
     return {
-      ownTemplates: [...templates].sort((left, right) => left.name.localeCompare(right.name)),
+      ownTemplates: [...templates].sort((left, right) => compareNames(left.name, right.name)),
       starters: [...JHA_STARTERS].sort((left, right) => getRank(left) - getRank(right)),
     };
   }, [templates, industry]);

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { compareTimes } from '../utils/compare';
 import { useRecords } from './useRecords';
 
 /** Returns the site's daily snapshots, the newest first. */
@@ -8,7 +9,7 @@ export function useRiskSnapshots(siteId) {
     () =>
       snapshots
         .filter((snapshot) => snapshot.siteId === siteId)
-        .sort((left, right) => right.date.localeCompare(left.date)),
+        .sort((left, right) => compareTimes(right.date, left.date)),
     [snapshots, siteId],
   );
 }

@@ -1,11 +1,12 @@
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { selectRecord } from '../store/slices/recordsSlice';
 import {
   selectCurrentSite,
-  selectRecord,
   selectSites,
+  selectUnsavedSiteId,
   setCurrentSite,
-} from '../store/slices/recordsSlice';
+} from '../store/slices/sitesSlice';
 import { getSiteDate } from '../utils/siteTime';
 import { useRecords } from './useRecords';
 import { useServices } from './useServices';
@@ -21,6 +22,15 @@ export const useCurrentSite = () => useSelector(selectCurrentSite);
 export function useSetCurrentSite() {
   const dispatch = useDispatch();
   return useCallback((siteId) => dispatch(setCurrentSite(siteId)), [dispatch]);
+}
+
+/** Saves the default site as the current one, so that later records do not switch Home. */
+export function useSaveDefaultSite() {
+  const dispatch = useDispatch();
+  const siteId = useSelector(selectUnsavedSiteId);
+  useEffect(() => {
+    if (siteId) dispatch(setCurrentSite(siteId));
+  }, [dispatch, siteId]);
 }
 
 /** Returns the time zone of the site `siteId`, by default the current site. */

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { usePushNotifications } from '../hooks/useNotifications';
 import { usePhotoStartup } from '../hooks/usePhotoStartup';
+import { useSaveDefaultSite } from '../hooks/useSites';
 import { EquipmentScreen } from '../screens/equipment/EquipmentScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
@@ -13,6 +14,7 @@ const Tabs = createBottomTabNavigator();
 export function TabNavigator() {
   usePushNotifications();
   usePhotoStartup();
+  useSaveDefaultSite();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

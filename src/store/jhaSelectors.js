@@ -1,13 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { listHazards } from '../../domain/jhaSteps';
+import { compareTimes } from '../utils/compare';
 import { createMatchIndex } from '../utils/matchIndex';
 import { selectDrafts } from './slices/draftsSlice';
-import { selectRecords } from './slices/recordsSlice';
+import { selectRecords, selectRecordsById } from './slices/recordsSlice';
 
 const selectJhas = (state) => selectRecords(state, 'jha');
 
 const compareByRecency = (left, right) =>
-  right.date.localeCompare(left.date) || right.createdAt.localeCompare(left.createdAt);
+  compareTimes(right.date, left.date) || compareTimes(right.createdAt, left.createdAt);
 
 /** Submitted and reviewed JHAs, the newest first. */
 export const selectSubmittedJhas = createSelector([selectJhas], (jhas) =>
@@ -18,16 +19,20 @@ const selectSyncedDrafts = createSelector([selectJhas], (jhas) =>
   jhas.filter((jha) => jha.status === 'draft'),
 );
 
+/** A submitted JHA can be edited only if the server refused it. */
+export const isJhaEditable = (jha) =>
+  jha.status === 'draft' || (jha.status === 'submitted' && jha.syncState === 'failed');
+
 /** The member's drafts from every phone, shaped as records, the most recently changed first. */
 export const selectJhaDrafts = createSelector(
-  [selectDrafts, selectSyncedDrafts],
-  (drafts, syncedDrafts) => {
+  [selectDrafts, (state) => selectRecordsById(state, 'jha'), selectSyncedDrafts],
+  (drafts, jhasById, syncedDrafts) => {
     const localDrafts = drafts
-      .filter((draft) => draft.kind === 'jha')
+      .filter(({ kind, id }) => kind === 'jha' && (!jhasById[id] || isJhaEditable(jhasById[id])))
       .map(({ id, values, updatedAt }) => ({ ...values, id, updatedAt, status: 'draft' }));
     const isLocal = (jha) => localDrafts.some((draft) => draft.id === jha.id);
     return [...localDrafts, ...syncedDrafts.filter((jha) => !isLocal(jha))].sort((left, right) =>
-      right.updatedAt.localeCompare(left.updatedAt),
+      compareTimes(right.updatedAt, left.updatedAt),
     );
   },
 );

@@ -80,6 +80,12 @@ test('does not offer to archive the only site', async () => {
   expect(screen.queryByRole('button', { name: 'Archive site' })).toBeNull();
 });
 
+test('a worker can read the list of sites but not change it', async () => {
+  await openFromMore('Sites', { role: 'worker' });
+  expect(screen.getByText('Chicago (America)')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /North Yard|Add site|Import/ })).toBeNull();
+});
+
 test('renames the organization', async () => {
   await openFromMore('Organization settings');
   fill('Organization name', 'Northline Group');

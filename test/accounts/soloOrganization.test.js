@@ -3,6 +3,7 @@ import {
   buildEquipment,
   buildHazard,
   buildIncident,
+  buildInsights,
   buildJha,
   buildObservation,
 } from '../support/builders';
@@ -47,6 +48,9 @@ const ROUTES = [
   ['TaskDetail', 'safetyTask'],
   ['EquipmentForm'],
   ['EquipmentDetail', 'equipment'],
+  ['Predictor'],
+  ['SiteList'],
+  ['Profile'],
 ];
 
 async function renderSoloApp() {
@@ -79,6 +83,15 @@ test.each(ROUTES.map(([route, entity]) => ({ route, entity })))(
     expect(listTeamWording()).toEqual([]);
   },
 );
+
+test('Insights has no team figures in an organization of one', async () => {
+  const app = await renderSoloApp();
+  app.team.server.setRoute('GET /insights', () => buildInsights(app.team, 0.86));
+  await app.navigate('Insights');
+  await screen.findByText('86%');
+  expect(listTeamWording()).toEqual([]);
+  expect(screen.queryByText(/people/i)).toBeNull();
+});
 
 test('the hazard list names no owner in an organization of one', async () => {
   const app = await renderSoloApp();

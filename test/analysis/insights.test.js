@@ -1,25 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { describeMetric } from '../../src/components/insights/describeMetric';
+import { buildInsights } from '../support/builders';
 import { renderApp } from '../support/renderApp';
 import { press } from '../support/userActions';
-
-const NOT_MEASURED = { value: null, previousValue: null };
-
-const buildInsights = ({ site }, tasksOnTime) => ({
-  startDate: '2026-12-15',
-  endDate: '2027-01-13',
-  metrics: {
-    tasksOnTime: { value: tasksOnTime, previousValue: 0.8 },
-    daysToControl: NOT_MEASURED,
-    overdueActions: { value: 0, previousValue: 0 },
-    inspectionsCurrent: NOT_MEASURED,
-    peopleReporting: NOT_MEASURED,
-    jhasReviewed: NOT_MEASURED,
-  },
-  sites: [{ id: site.id, name: site.name, score: 54, previousScore: 46 }],
-  members: [],
-  themes: [{ kind: 'category', key: 'fire', count: 7, total: 12, siteId: site.id, countAtSite: 7 }],
-});
 
 async function startApp(role = 'supervisor') {
   const app = await renderApp({ role });

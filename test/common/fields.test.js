@@ -1,7 +1,7 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Button, PickerField, SelectField, StepperField } from '../../src/components/common';
-import { fill, press } from '../support/userActions';
+import { fill, pickValue, press } from '../support/userActions';
 
 const NAMES = ['Ana', 'Ben', 'Cy', 'Dee', 'Eli', 'Fay', 'Gus', 'Hal', 'José'];
 const OPTIONS = NAMES.map((name) => ({ value: name, label: name }));
@@ -52,7 +52,7 @@ test('a multiple selection toggles each option', async () => {
 test('the native picker reports the chosen option', () => {
   const onChange = renderField(PickerField, 'Ana', { options: OPTIONS });
 
-  fireEvent(screen.getByLabelText('Crew'), 'valueChange', 'Cy', 2);
+  pickValue('Crew', 'Cy');
 
   expect(onChange).toHaveBeenLastCalledWith('Cy');
 });

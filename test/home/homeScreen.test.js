@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildHazard, buildIncident, buildObservation } from '../support/builders';
 import { createTeam } from '../support/createTeam';
 import { renderApp } from '../support/renderApp';
-import { fill, press, select } from '../support/userActions';
+import { fill, pickValue, press } from '../support/userActions';
 
 const DAY_MS = 86_400_000;
 const CRITICAL_VALUES = { title: 'Open floor hole', likelihood: 4, severity: 5 };
@@ -27,7 +27,7 @@ test('acceptance check 1: a new organization’s Home shows score 0 and empty-st
   await press('Create an organization');
   fill('Your name', 'Jo Petrov');
   fill('Organization name', 'Petrov Roofing');
-  await select('Industry', 'Construction');
+  pickValue('Industry', 'construction');
 
   await press('Create organization');
 

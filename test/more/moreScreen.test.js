@@ -48,6 +48,7 @@ test('signing out leads to the sign-in screen', async () => {
 test('keeps the chosen appearance after a restart', async () => {
   const { restart } = await renderApp();
   await openTab('More');
+  await press(/Sam Okafor/);
   await press('Dark', 'radio');
 
   await restart();

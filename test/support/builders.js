@@ -59,3 +59,21 @@ export const buildEquipment = (site, values) => ({
   inspectionIntervalDays: 30,
   ...values,
 });
+
+const NOT_MEASURED = { value: null, previousValue: null };
+
+export const buildInsights = ({ site }, tasksOnTime) => ({
+  startDate: '2026-12-15',
+  endDate: '2027-01-13',
+  metrics: {
+    tasksOnTime: { value: tasksOnTime, previousValue: 0.8 },
+    daysToControl: NOT_MEASURED,
+    overdueActions: { value: 0, previousValue: 0 },
+    inspectionsCurrent: NOT_MEASURED,
+    peopleReporting: NOT_MEASURED,
+    jhasReviewed: NOT_MEASURED,
+  },
+  sites: [{ id: site.id, name: site.name, score: 54, previousScore: 46 }],
+  members: [],
+  themes: [{ kind: 'category', key: 'fire', count: 7, total: 12, siteId: site.id, countAtSite: 7 }],
+});

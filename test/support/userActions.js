@@ -13,6 +13,10 @@ export async function select(fieldLabel, optionLabel) {
   await press(optionLabel, 'radio');
 }
 
+/** Chooses `value` in the PickerField labelled `fieldLabel`. */
+export const pickValue = (fieldLabel, value) =>
+  fireEvent(screen.getByLabelText(fieldLabel), 'valueChange', value);
+
 /** Sets the DateField labelled `fieldLabel` to a local time such as `2027-03-15T09:00`. */
 export async function selectDate(fieldLabel, localTime) {
   await press(new RegExp(`^${fieldLabel}: `));

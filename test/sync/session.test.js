@@ -7,8 +7,9 @@ import {
 } from '../../src/store/sessionThunks';
 import { saveCachedValue, selectCachedValue } from '../../src/store/slices/cacheSlice';
 import { saveDraft, selectDrafts } from '../../src/store/slices/draftsSlice';
-import { createRecord, selectCurrentSite, selectMember } from '../../src/store/slices/recordsSlice';
+import { createRecord, selectMember } from '../../src/store/slices/recordsSlice';
 import { selectSession } from '../../src/store/slices/sessionSlice';
+import { selectCurrentSite } from '../../src/store/slices/sitesSlice';
 import { buildHazard, buildIncident, buildJha, buildStep } from '../support/builders';
 import { createPhone, startPhone } from '../support/createPhone';
 import { createTeam } from '../support/createTeam';

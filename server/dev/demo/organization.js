@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { addDaysToInstant } from '../../../domain/dates.js';
 import { findOrCreateUser } from '../../src/modules/auth/sessionQueries.js';
 import { createOrganization } from '../../src/modules/organizations/organizationService.js';
 import { runWriteTransaction } from '../../src/modules/sync/WriteTransaction.js';
@@ -52,8 +53,9 @@ export async function createDemoOrganization(services, timeZone) {
   await runWriteTransaction(services, created.organization.id, async (transaction) => {
     await transaction.loadRecords([created.site.id]);
     for (const [key, values] of Object.entries(SITES)) {
-      const id = key === 'north' ? created.site.id : randomUUID();
-      sites[key] = transaction.saveRecord('site', id, { ...values, timeZone });
+      const laterSite = { id: randomUUID(), createdAt: addDaysToInstant(transaction.now, 1) };
+      const { id, createdAt } = key === 'north' ? created.site : laterSite;
+      sites[key] = transaction.saveRecord('site', id, { ...values, timeZone, createdAt });
     }
     for (const [key, [emailName, displayName, role, siteKeys]] of Object.entries(MEMBERS)) {
       const user = await createUser(`${emailName}@example.com`);

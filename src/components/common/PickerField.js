@@ -5,11 +5,13 @@ import { Field, useInputBoxStyle } from './Field';
 import { useField } from './formErrors';
 import { Row } from './Layout';
 
-/** The platform's own picker (a wheel on iOS), for a short list that always has a value. */
-export function PickerField({ options, value, onChange, ...fieldProps }) {
+/** The platform's own picker (a wheel on iOS), for a short, fixed list. */
+export function PickerField({ options, value, onChange, placeholder, ...fieldProps }) {
   const { colors } = useTheme();
   const { error, clearError } = useField(fieldProps);
   const boxStyle = useInputBoxStyle({ hasError: Boolean(error) });
+  // A native picker always has a selection, so without a value it needs an item that means none.
+  const items = value ? options : [{ value: '', label: placeholder }, ...options];
   return (
     <Field {...fieldProps}>
       <Row>
@@ -17,17 +19,17 @@ export function PickerField({ options, value, onChange, ...fieldProps }) {
           <Picker
             accessibilityLabel={fieldProps.label}
             prompt={fieldProps.label}
-            selectedValue={value}
-            onValueChange={(_value, index) => {
+            selectedValue={value ?? ''}
+            onValueChange={(nextValue) => {
               clearError();
-              onChange(options[index].value);
+              onChange(nextValue);
             }}
             dropdownIconColor={colors.textSecondary}
             style={[styles.picker, { color: colors.textPrimary, backgroundColor: colors.surface }]}
             itemStyle={[styles.wheel, { color: colors.textPrimary }]}
           >
-            {options.map((option) => (
-              <Picker.Item key={String(option.value)} label={option.label} value={option.value} />
+            {items.map((option) => (
+              <Picker.Item key={option.value} label={option.label} value={option.value} />
             ))}
           </Picker>
         </View>

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useMember } from '../../hooks/useMember';
 import { useRecords } from '../../hooks/useRecords';
+import { compareTimes } from '../../utils/compare';
 import { Card, Stack, Text, TextLink } from '../common';
 import { ControlActionRow } from './ControlActionRow';
 import { EditControlActionSheet, NewControlActionSheet } from './ControlActionSheets';
@@ -12,7 +13,7 @@ export function useControlActions(parentField, parentId) {
     () =>
       actions
         .filter((action) => action[parentField] === parentId)
-        .sort((left, right) => left.createdAt.localeCompare(right.createdAt)),
+        .sort((left, right) => compareTimes(left.createdAt, right.createdAt)),
     [actions, parentField, parentId],
   );
 }

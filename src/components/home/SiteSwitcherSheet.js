@@ -3,10 +3,11 @@ import { RISK_BAND_STYLES } from '../../config/risk';
 import { showErrorToast } from '../../hooks/useForm';
 import { useRecords } from '../../hooks/useRecords';
 import { useSetCurrentSite } from '../../hooks/useSites';
+import { compareTimes } from '../../utils/compare';
 import { OptionSheet } from '../common';
 
 function getLatestScoresBySiteId(snapshots) {
-  const oldestFirst = [...snapshots].sort((left, right) => left.date.localeCompare(right.date));
+  const oldestFirst = [...snapshots].sort((left, right) => compareTimes(left.date, right.date));
   return new Map(oldestFirst.map((snapshot) => [snapshot.siteId, snapshot.score]));
 }
 

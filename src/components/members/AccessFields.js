@@ -1,5 +1,6 @@
 import { ROLE_DESCRIPTIONS, ROLE_OPTIONS } from '../../config/roles';
 import { useRecords } from '../../hooks/useRecords';
+import { compareNames } from '../../utils/compare';
 import { SegmentedControl, SelectField } from '../common';
 
 const SCOPE_OPTIONS = [
@@ -19,7 +20,7 @@ function SiteAccessFields({ values, setValues, bindField }) {
   const { siteIds } = values;
   const options = useRecords('site')
     .filter((site) => !site.archived || siteIds?.includes(site.id))
-    .sort((left, right) => left.name.localeCompare(right.name))
+    .sort((left, right) => compareNames(left.name, right.name))
     .map(({ id, name, archived }) => ({
       value: id,
       label: name,

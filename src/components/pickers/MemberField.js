@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { canAccessSite } from '../../../domain/permissions';
 import { ROLE_LABELS } from '../../config/roles';
 import { useRecords } from '../../hooks/useRecords';
+import { compareNames } from '../../utils/compare';
 import { Avatar, SelectField } from '../common';
 
 /** Returns an option for each active member of the site, and for whoever `value` already names. */
@@ -12,7 +13,7 @@ export function useMemberOptions(siteId, value) {
     const isAvailable = (member) => member.active && (!siteId || canAccessSite(member, siteId));
     return members
       .filter((member) => isAvailable(member) || selectedIds.includes(member.id))
-      .sort((left, right) => left.displayName.localeCompare(right.displayName))
+      .sort((left, right) => compareNames(left.displayName, right.displayName))
       .map((member) => ({
         value: member.id,
         label: member.displayName,

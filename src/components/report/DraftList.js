@@ -1,20 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { DRAFT_KINDS } from '../../config/reportMenu';
 import { useDrafts } from '../../hooks/useDraft';
-import { useRecords } from '../../hooks/useRecords';
+import { useJhaDrafts } from '../../hooks/useJhas';
 import { useSiteDate, useSiteTimeZone } from '../../hooks/useSites';
+import { compareTimes } from '../../utils/compare';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatRelativeTime } from '../../utils/siteTime';
 import { SectionHeader, StripeRow, Text } from '../common';
 
-/** The drafts on this phone, then the JHA drafts that the member started on another. */
+/** JHA drafts come from every phone of the member; the other kinds exist only on this one. */
 function useListedDrafts() {
-  const localDrafts = useDrafts().filter((draft) => draft.kind in DRAFT_KINDS);
-  const localIds = new Set(localDrafts.map((draft) => draft.id));
-  const syncedDrafts = useRecords('jha')
-    .filter((jha) => jha.status === 'draft' && !localIds.has(jha.id))
-    .map((jha) => ({ kind: 'jha', id: jha.id, values: jha, updatedAt: jha.updatedAt }));
-  return [...localDrafts, ...syncedDrafts];
+  const jhaDrafts = useJhaDrafts().map((jha) => ({
+    kind: 'jha',
+    id: jha.id,
+    values: jha,
+    updatedAt: jha.updatedAt,
+  }));
+  const otherDrafts = useDrafts().filter(({ kind }) => kind !== 'jha' && kind in DRAFT_KINDS);
+  return [...jhaDrafts, ...otherDrafts].sort((left, right) =>
+    compareTimes(right.updatedAt, left.updatedAt),
+  );
 }
 
 function DraftRow({ draft }) {

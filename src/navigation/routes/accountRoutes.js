@@ -17,6 +17,6 @@ export const accountRoutes = {
   MemberDeactivation: requirePermission('manageMembers', 'Member', MemberDeactivationScreen),
   InviteForm: requirePermission('manageMembers', 'Invite', InviteFormScreen),
   InviteDetail: requirePermission('manageMembers', 'Invite', InviteDetailScreen),
-  SiteList: requirePermission('manageSites', 'Sites', SiteListScreen),
+  SiteList: SiteListScreen,
   SiteForm: requirePermission('manageSites', 'Site', SiteFormScreen),
 };

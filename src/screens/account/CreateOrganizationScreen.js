@@ -2,9 +2,9 @@ import { useDispatch } from 'react-redux';
 import { DEFAULT_SITE_NAME, NEW_ORGANIZATION_FIELDS } from '../../../domain/onboarding';
 import { parseValidFields } from '../../../domain/parseFields';
 import { DisplayNameField } from '../../components/account/DisplayNameField';
+import { IndustryField } from '../../components/account/IndustryField';
 import { TimeZoneField } from '../../components/account/TimeZoneField';
-import { Button, Screen, SelectField, TextField } from '../../components/common';
-import { INDUSTRY_OPTIONS } from '../../config/accounts';
+import { Button, Screen, TextField } from '../../components/common';
 import { useForm } from '../../hooks/useForm';
 import { useFormValues } from '../../hooks/useFormValues';
 import { useServices } from '../../hooks/useServices';
@@ -40,7 +40,7 @@ export function CreateOrganizationScreen() {
         autoCapitalize="words"
         {...bindField('name')}
       />
-      <SelectField label="Industry" options={INDUSTRY_OPTIONS} {...bindField('industry')} />
+      <IndustryField {...bindField('industry')} />
       <TextField
         label="First site"
         placeholder={DEFAULT_SITE_NAME}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { Button, Screen, SelectField, showToast, TextField } from '../../components/common';
-import { INDUSTRY_OPTIONS } from '../../config/accounts';
+import { IndustryField } from '../../components/account/IndustryField';
+import { Button, Screen, showToast, TextField } from '../../components/common';
 import { useForm } from '../../hooks/useForm';
 import { useFormValues } from '../../hooks/useFormValues';
 import { useOrganization } from '../../hooks/useMember';
@@ -28,7 +28,7 @@ export function OrganizationScreen({ navigation }) {
       footer={<Button title="Save changes" onPress={saveOrganization} />}
     >
       <TextField label="Organization name" autoCapitalize="words" {...bindField('name')} />
-      <SelectField label="Industry" options={INDUSTRY_OPTIONS} {...bindField('industry')} />
+      <IndustryField {...bindField('industry')} />
     </Screen>
   );
 }

@@ -1,11 +1,11 @@
 import { useState } from 'react';
+import { AppearanceControl } from '../../components/account/AppearanceControl';
 import { DeleteAccountLink } from '../../components/account/DeleteAccountLink';
 import { DeviceList } from '../../components/account/DeviceList';
 import { NameSheet } from '../../components/account/NameSheet';
 import { PasskeyList } from '../../components/account/PasskeyList';
 import { Banner, Screen, TextLink } from '../../components/common';
 import { PersonCard } from '../../components/members/PersonCard';
-import { AppearanceControl } from '../../components/more/AppearanceControl';
 import { useMember } from '../../hooks/useMember';
 import { useCachedRequest } from '../../hooks/useRequest';
 import { useIsOnline } from '../../hooks/useSync';

@@ -11,6 +11,7 @@ import { useOlderSearch } from '../../hooks/useOlderSearch';
 import { useIsLoadingRecords, useRecords } from '../../hooks/useRecords';
 import { useSiteFilter } from '../../hooks/useSiteFilter';
 import { useSyncNow } from '../../hooks/useSync';
+import { compareTimes } from '../../utils/compare';
 
 const BAND_OPTIONS = [
   { value: null, label: 'Any risk' },
@@ -18,7 +19,7 @@ const BAND_OPTIONS = [
 ];
 
 const compareByUrgency = (left, right) =>
-  right.riskScore - left.riskScore || right.createdAt.localeCompare(left.createdAt);
+  right.riskScore - left.riskScore || compareTimes(right.createdAt, left.createdAt);
 
 function createStatusOptions(hazards) {
   return HAZARD_STATUSES.map((status) => {

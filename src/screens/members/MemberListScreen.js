@@ -7,6 +7,7 @@ import { ROLE_OPTIONS } from '../../config/roles';
 import { useIsLoadingRecords, useRecords, useRecordsById } from '../../hooks/useRecords';
 import { useSites } from '../../hooks/useSites';
 import { useSyncNow } from '../../hooks/useSync';
+import { compareNames } from '../../utils/compare';
 import { matchesSearch } from '../../utils/matchesSearch';
 
 const GROUPS = {
@@ -30,7 +31,7 @@ function usePeople() {
       [
         ...members.map((member) => toEntry('member', member)),
         ...invites.map((invite) => toEntry('invite', invite)),
-      ].sort((left, right) => left.name.localeCompare(right.name)),
+      ].sort((left, right) => compareNames(left.name, right.name)),
     [members, invites],
   );
 }

@@ -1,8 +1,7 @@
 import { Avatar, ListGroup, ListRow, Screen } from '../../components/common';
-import { AppearanceControl } from '../../components/more/AppearanceControl';
 import { MenuSection } from '../../components/more/MenuSection';
 import { SignOutButton } from '../../components/more/SignOutButton';
-import { SyncSummary } from '../../components/more/SyncSummary';
+import { SyncCard } from '../../components/more/SyncCard';
 import { MORE_SECTIONS } from '../../config/moreMenu';
 import { ROLE_LABELS } from '../../config/roles';
 import { useMember, useOrganization } from '../../hooks/useMember';
@@ -23,11 +22,10 @@ export function MoreScreen({ navigation }) {
           onPress={() => navigation.navigate('Profile')}
         />
       </ListGroup>
-      <SyncSummary />
+      <SyncCard />
       {MORE_SECTIONS.map((section) => (
         <MenuSection key={section.title} {...section} />
       ))}
-      <AppearanceControl />
       <SignOutButton />
     </Screen>
   );

@@ -1,9 +1,11 @@
 import { useState } from 'react';
-import { Button, ListGroup, ListRow, ListScreen } from '../../components/common';
+import { Button, EmptyState, ListGroup, ListRow, ListScreen } from '../../components/common';
 import { ImportButton } from '../../components/imports/ImportButton';
 import { SyncStateBadge } from '../../components/sync/SyncStateBadge';
+import { useHasPermission } from '../../hooks/useMember';
 import { useIsLoadingRecords, useRecords } from '../../hooks/useRecords';
 import { useSyncNow } from '../../hooks/useSync';
+import { compareNames } from '../../utils/compare';
 import { formatCount } from '../../utils/formatCount';
 import { joinDetails } from '../../utils/joinDetails';
 import { matchesSearch } from '../../utils/matchesSearch';
@@ -29,32 +31,45 @@ function SiteRow({ site, onPress }) {
 
 export function SiteListScreen({ navigation }) {
   const sites = useRecords('site');
+  const canManage = useHasPermission('manageSites');
   const isLoading = useIsLoadingRecords();
   const syncNow = useSyncNow();
   const [query, setQuery] = useState('');
 
   const matchingSites = sites
     .filter((site) => matchesSearch(query, site.name))
-    .sort((left, right) => left.name.localeCompare(right.name));
+    .sort((left, right) => compareNames(left.name, right.name));
   const archivedSites = matchingSites.filter((site) => site.archived);
   const search = { value: query, onChange: setQuery, placeholder: 'Search sites' };
 
   return (
     <ListScreen
       title="Sites"
-      right={<ImportButton entity="site" />}
+      right={canManage && <ImportButton entity="site" />}
       items={[
         ...matchingSites.filter((site) => !site.archived),
         ...(archivedSites.length > 0 ? [{ sectionTitle: 'Archived' }, ...archivedSites] : []),
       ]}
       renderItem={(site) => (
-        <SiteRow site={site} onPress={() => navigation.navigate('SiteForm', { id: site.id })} />
+        <SiteRow
+          site={site}
+          onPress={canManage ? () => navigation.navigate('SiteForm', { id: site.id }) : undefined}
+        />
       )}
       search={sites.length > MAX_SITES_WITHOUT_SEARCH ? search : undefined}
+      empty={
+        <EmptyState
+          icon="location-outline"
+          title="You have no site yet"
+          message="Ask an admin to give you access to one."
+        />
+      }
       isLoading={isLoading}
       onRefresh={syncNow}
       footer={
-        <Button icon="add" title="Add site" onPress={() => navigation.navigate('SiteForm')} />
+        canManage && (
+          <Button icon="add" title="Add site" onPress={() => navigation.navigate('SiteForm')} />
+        )
       }
     />
   );

@@ -2,6 +2,7 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { ENTITIES } from '../../../domain/entities';
 import { PREFIXES } from '../../sync/memberStorage';
+import { compareTimes } from '../../utils/compare';
 import { selectRecord } from './recordsSlice';
 import { sessionChanged } from './sessionSlice';
 
@@ -63,5 +64,5 @@ export const selectDrafts = createSelector(
   (drafts, sync) =>
     Object.values(drafts)
       .filter((draft) => !isObsolete({ sync }, draft))
-      .sort((left, right) => right.updatedAt.localeCompare(left.updatedAt)),
+      .sort((left, right) => compareTimes(right.updatedAt, left.updatedAt)),
 );

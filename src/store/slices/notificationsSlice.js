@@ -1,5 +1,6 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { deleteDevice, putDevice } from '../../services/deviceApi';
+import { compareTimes } from '../../utils/compare';
 import { selectRecord, selectRecords, updateRecord } from './recordsSlice';
 import { syncNow } from './syncSlice';
 
@@ -59,7 +60,7 @@ export const selectPushPermission = (state) => state.notifications.permission;
 export const selectNotifications = createSelector(
   [(state) => selectRecords(state, 'notification')],
   (notifications) =>
-    [...notifications].sort((left, right) => right.createdAt.localeCompare(left.createdAt)),
+    [...notifications].sort((left, right) => compareTimes(right.createdAt, left.createdAt)),
 );
 
 export const selectUnreadNotifications = createSelector([selectNotifications], (notifications) =>

@@ -6,13 +6,10 @@
  * storage, or rejects with an error that has a `code` and, for invalid input, `details.problems`.
  */
 import { createSelector } from '@reduxjs/toolkit';
-import { canAccessSite } from '../../../domain/permissions';
 import { isFailed } from '../../sync/outbox';
 import { getProjectedRecord, projectOutbox } from '../../sync/projectOutbox';
-import { saveCachedValue, selectCachedValue } from './cacheSlice';
 import { createEngineThunk, selectOutboxItems } from './syncSlice';
 
-const CURRENT_SITE_CACHE_KEY = 'currentSiteId';
 const EMPTY_TABLE = {};
 
 /**
@@ -87,20 +84,3 @@ export function selectOrganization(state) {
   const { organization } = state.session;
   return organization && (selectRecord(state, 'organization', organization.id) ?? organization);
 }
-
-/** The sites that the member can work at, by name, without archived ones. */
-export const selectSites = createSelector(
-  [(state) => selectRecords(state, 'site'), selectMember],
-  (sites, member) =>
-    sites
-      .filter((site) => !site.archived && canAccessSite(member, site.id))
-      .sort((left, right) => left.name.localeCompare(right.name)),
-);
-
-export function selectCurrentSite(state) {
-  const sites = selectSites(state);
-  const siteId = selectCachedValue(state, CURRENT_SITE_CACHE_KEY)?.value;
-  return sites.find((site) => site.id === siteId) ?? sites[0] ?? null;
-}
-
-export const setCurrentSite = (siteId) => saveCachedValue(CURRENT_SITE_CACHE_KEY, siteId);

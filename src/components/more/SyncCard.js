@@ -6,7 +6,7 @@ import { formatRelativeTime } from '../../utils/siteTime';
 import { Button, Card, IconTile, RowContent, Touchable } from '../common';
 import { describeSyncStatus } from '../sync/describeSyncStatus';
 
-export function SyncSummary() {
+export function SyncCard() {
   const navigation = useNavigation();
   const status = useSyncStatus();
   const syncNow = useSyncNow();
