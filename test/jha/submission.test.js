@@ -3,7 +3,15 @@ import { buildStep } from '../support/builders';
 import { START_TIME } from '../support/fakeTime';
 import { renderApp } from '../support/renderApp';
 import { fill, openTab, press } from '../support/userActions';
-import { addHazard, addStep, buildCrew, createSoloTeam, openForm, sign } from './support';
+import {
+  addControlledHazard,
+  addHazard,
+  addStep,
+  buildCrew,
+  createSoloTeam,
+  openForm,
+  sign,
+} from './support';
 
 const STEPS = [buildStep('Set up the ladder')];
 
@@ -43,13 +51,7 @@ test('submits a JHA written from blank with no connection, and sends it on recon
   fill('Job title', 'Gutter repair');
   await press('Next: steps');
   await addStep(1, 'Set up the ladder');
-  await press('Add hazard to step 1');
-  fill('Hazard', 'Soft ground');
-  await press('Likelihood 3, possible', 'radio');
-  await press('Severity 4, permanent harm', 'radio');
-  await press('Add control');
-  fill('Control 1', 'Use a base plate');
-  await press('Done');
+  await addControlledHazard();
   await press('Next: crew');
   await press('Add crew');
   await press('Lee Chen is on the crew', 'checkbox');

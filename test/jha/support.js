@@ -53,6 +53,17 @@ export async function addHazard(stepNumber, text) {
   await press('Done');
 }
 
+/** Adds a hazard with a rating and a control to the first step. */
+export async function addControlledHazard() {
+  await press('Add hazard to step 1');
+  fill('Hazard', 'Soft ground');
+  await press('Likelihood 3, possible', 'radio');
+  await press('Severity 4, permanent harm', 'radio');
+  await press('Add control');
+  fill('Control 1', 'Use a base plate');
+  await press('Done');
+}
+
 export async function sign(...names) {
   for (const name of names) await press(name, 'checkbox');
 }

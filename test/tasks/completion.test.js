@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { addStep, sign } from '../jha/support';
+import { addControlledHazard, addStep, sign } from '../jha/support';
 import { buildEquipment } from '../support/builders';
 import { createTeam } from '../support/createTeam';
 import { fill, press, select } from '../support/userActions';
@@ -14,13 +14,7 @@ async function submitChecklist() {
 async function writeJha() {
   await press('Next: steps');
   await addStep(1, 'Set up the ladder');
-  await press('Add hazard to step 1');
-  fill('Hazard', 'Soft ground');
-  await press('Likelihood 3, possible', 'radio');
-  await press('Severity 4, permanent harm', 'radio');
-  await press('Add control');
-  fill('Control 1', 'Use a base plate');
-  await press('Done');
+  await addControlledHazard();
   await press('Next: crew');
   await press('Add crew');
   await press('Lee Chen is on the crew', 'checkbox');
