@@ -55,6 +55,22 @@ test('controlling the only hazard brings the site score to 0', async ({ openPhon
   await expect(phone.getByRole('button', 'Why 0?')).toBeVisible();
 });
 
+for (const timeZone of ['Pacific/Honolulu', 'America/Chicago', 'Pacific/Auckland']) {
+  test(`a hazard due on March 15 shows that date on a phone in ${timeZone}`, async ({
+    openPhone,
+  }) => {
+    const { admin, site } = await createOrganization();
+    const values = { title: 'Pit', likelihood: 4, severity: 5, dueDate: '2026-03-15' };
+    await createRecord(admin, 'hazard', { ...values, siteId: site.id });
+    const phone = await openPhone({ member: admin, timeZone });
+
+    await phone.press('Critical: Pit');
+    await phone.press(/^Mar 15/);
+
+    await expect(phone.page.getByLabel('Chosen date')).toHaveValue('2026-03-15');
+  });
+}
+
 test('a refused form scrolls to its first error', async ({ openPhone }) => {
   const { admin } = await createOrganization();
   const phone = await openPhone({ member: admin, width: 320, height: 568 });

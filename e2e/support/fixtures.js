@@ -23,25 +23,33 @@ const test = baseTest.extend({
     const contexts = [];
     const problems = [];
 
-    await use(async ({ member, colorScheme = 'light', width = 390, height = 844 } = {}) => {
-      const context = await browser.newContext({
-        viewport: { width, height },
-        colorScheme,
-        locale: 'en-US',
-        timezoneId: api.TIME_ZONE,
-        reducedMotion: 'reduce',
-      });
-      contexts.push(context);
-      const page = await context.newPage();
-      collectProblems(page, problems);
-      await page.goto(PREVIEW_URL);
-      const phone = createPhone(page);
-      if (member) {
-        await phone.signIn(member.email);
-        await expect(phone.getByRole('tab', 'Home')).toBeVisible();
-      }
-      return phone;
-    });
+    await use(
+      async ({
+        member,
+        colorScheme = 'light',
+        width = 390,
+        height = 844,
+        timeZone = api.TIME_ZONE,
+      } = {}) => {
+        const context = await browser.newContext({
+          viewport: { width, height },
+          colorScheme,
+          locale: 'en-US',
+          timezoneId: timeZone,
+          reducedMotion: 'reduce',
+        });
+        contexts.push(context);
+        const page = await context.newPage();
+        collectProblems(page, problems);
+        await page.goto(PREVIEW_URL);
+        const phone = createPhone(page);
+        if (member) {
+          await phone.signIn(member.email);
+          await expect(phone.getByRole('tab', 'Home')).toBeVisible();
+        }
+        return phone;
+      },
+    );
 
     await Promise.all(contexts.map((context) => context.close()));
     expect(problems, 'console errors and warnings').toEqual([]);
