@@ -18,7 +18,7 @@ const SITE_REPORT = {
   otherOrganizationAdmin: 422,
 };
 /** Another organization's admin is served too, about their own organization. */
-const ADMINS_ONLY = { ...allowMembers(403), admin: 200, otherOrganizationAdmin: 200 };
+export const ADMINS_ONLY = { ...allowMembers(403), admin: 200, otherOrganizationAdmin: 200 };
 
 /** The status that each actor gets for the route's sample request; for a push, its item's status. */
 export const ROUTE_TABLE = {

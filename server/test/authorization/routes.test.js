@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { EXPORTS } from '../../../domain/exports.js';
+import { SEARCHABLE_ENTITIES } from '../../../domain/search.js';
 import { buildJha } from '../support/payloads.js';
 import { createSample } from '../support/sampleRecords.js';
 import {
@@ -11,8 +13,14 @@ import {
 import { addMember } from '../support/team.js';
 import { buildCreation, buildUpdate } from '../support/TestClient.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { createActors, runAsEachActor, SITE_MEMBERS, SITE_SUPERVISORS } from './actors.js';
-import { ROUTE_TABLE } from './routeTable.js';
+import {
+  createActors,
+  mapActors,
+  runAsEachActor,
+  SITE_MEMBERS,
+  SITE_SUPERVISORS,
+} from './actors.js';
+import { ADMINS_ONLY, ROUTE_TABLE } from './routeTable.js';
 
 const server = setUpTestServer({ environment: PASSKEY_ENVIRONMENT });
 
@@ -33,7 +41,8 @@ async function createConfidentialRecords(actors) {
   Object.assign(steps[0].hazards[0], { text: 'Fall from a ladder', controls: [SITE_TEXT] });
   await createSample('jha', actors, { steps });
   await createSample('hazard', actors, { title: SITE_TEXT });
-  await createSample('incident', actors, { description: INCIDENT_TEXT });
+  const incident = await createSample('incident', actors, { description: INCIDENT_TEXT });
+  await actors.admin.update('incident', incident, { status: 'closed' });
   await createSample('injuryCase', actors, { description: CASE_TEXT });
   await createSample('jha', actors, { status: 'draft', jobTitle: DRAFT_TEXT });
 }
@@ -63,6 +72,49 @@ for (const [routeName, expectedStatuses] of Object.entries(ROUTE_TABLE)) {
     });
 
     assert.deepEqual(outcomes, expectedStatuses);
+  });
+}
+
+const LISTING_URLS = {
+  exports: Object.keys(EXPORTS).map((entity) => `/exports/${entity}`),
+  searches: SEARCHABLE_ENTITIES.map((entity) => `/history/${entity}`),
+};
+
+for (const [kind, urls] of Object.entries(LISTING_URLS)) {
+  test(`the ${kind} of every entity hold only what each actor may read`, async () => {
+    const actors = await createActors(server);
+    await createConfidentialRecords(actors);
+    server.clock.advance({ days: 91 });
+
+    const outcomes = await runAsEachActor(actors, async (client, name) => {
+      const responses = await Promise.all(urls.map((url) => client.get(url)));
+      const content = Buffer.concat(responses.map(({ rawBody }) => rawBody));
+      return {
+        leaks: listLeakedTexts(content, name),
+        hasIncident: content.includes(INCIDENT_TEXT),
+      };
+    });
+
+    assert.deepEqual(
+      outcomes,
+      mapActors((name) => ({
+        leaks: [],
+        hasIncident: READERS_BY_TEXT[INCIDENT_TEXT].includes(name),
+      })),
+    );
+  });
+}
+
+for (const entity of ['member', 'site']) {
+  test(`only an admin exports the ${entity} list`, async () => {
+    const actors = await createActors(server);
+
+    const outcomes = await runAsEachActor(
+      actors,
+      async (client) => (await client.get(`/exports/${entity}`)).status,
+    );
+
+    assert.deepEqual(outcomes, ADMINS_ONLY);
   });
 }
 

@@ -19,7 +19,7 @@ export const ROUTE_NAMES = Object.entries(paths).flatMap(([path, operations]) =>
   Object.keys(operations).map((method) => `${method.toUpperCase()} ${path}`),
 );
 
-function createForm(content) {
+export function createForm(content) {
   const form = new FormData();
   form.append('file', new Blob([content]), 'upload');
   return form;
