@@ -579,6 +579,8 @@ CREATE INDEX "injury_cases_incident_index" ON "injury_cases" USING btree ("org_i
 CREATE UNIQUE INDEX "site_hours_month_index" ON "site_hours" USING btree ("org_id","site_id","month");--> statement-breakpoint
 CREATE UNIQUE INDEX "risk_snapshots_date_index" ON "risk_snapshots" USING btree ("org_id","site_id","date");--> statement-breakpoint
 CREATE INDEX "change_feed_version_index" ON "change_feed" USING btree ("org_id","version");--> statement-breakpoint
+CREATE INDEX "change_feed_closed_index" ON "change_feed" USING btree ("org_id","updated_at","version") WHERE "change_feed"."is_closed";--> statement-breakpoint
+CREATE INDEX "change_feed_open_index" ON "change_feed" USING btree ("org_id","version") WHERE not "change_feed"."is_closed" and "change_feed"."record" is not null;--> statement-breakpoint
 CREATE INDEX "change_feed_parent_index" ON "change_feed" USING btree ("org_id","parent_id") WHERE "change_feed"."parent_id" is not null;--> statement-breakpoint
 CREATE INDEX "safety_tasks_due_date_index" ON "safety_tasks" USING btree ("org_id","due_date","id");--> statement-breakpoint
 CREATE INDEX "safety_tasks_site_index" ON "safety_tasks" USING btree ("org_id","site_id","due_date");--> statement-breakpoint

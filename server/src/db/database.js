@@ -14,7 +14,8 @@ export function createDatabase(config, logger) {
     max: config.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // On large tables PostgreSQL would spend 500 ms compiling index scans that take 2 ms.
-    options: '-c jit=off',
+    // In some time zones an old timestamp has an offset with seconds, which Date cannot parse.
+    options: '-c jit=off -c timezone=UTC',
   });
   // Without both listeners, a database restart would end the process. The pool reconnects.
   const logError = (err) => logger.warn({ err }, 'A database connection was lost');

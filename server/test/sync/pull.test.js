@@ -160,6 +160,27 @@ test('leaves records closed over 90 days ago out of a full pull', async () => {
   assert.deepEqual(await admin.listRecords('hazard'), [openHazard]);
 });
 
+test('pages a full pull through old open records and recent closed ones', async () => {
+  const { admin, site } = await createOrganization(server);
+  const pushHazards = (status) =>
+    admin.pushAll(
+      Array.from({ length: 400 }, () => buildCreation('hazard', buildHazard(site, { status }))),
+    );
+  const oldResults = [];
+  for (const status of ['open', 'closed', 'open', 'open'])
+    oldResults.push(...(await pushHazards(status)));
+  server.clock.advance({ days: 91 });
+  const recentResults = await pushHazards('closed');
+
+  const hazards = await admin.listRecords('hazard');
+
+  const openResults = oldResults.filter(({ record }) => record.status === 'open');
+  assert.deepEqual(
+    hazards,
+    [...openResults, ...recentResults].map(({ record }) => record),
+  );
+});
+
 test('includes records closed over 90 days ago in an incremental pull', async () => {
   const { admin, site } = await createOrganization(server);
   await admin.pull();

@@ -40,6 +40,13 @@ export const changeFeed = pgTable(
   (table) => [
     primaryKey({ columns: [table.orgId, table.recordId, table.entity] }),
     index('change_feed_version_index').on(table.orgId, table.version),
+    // With these two, a full pull reads no closed record from before the retention window.
+    index('change_feed_closed_index')
+      .on(table.orgId, table.updatedAt, table.version)
+      .where(sql`${table.isClosed}`),
+    index('change_feed_open_index')
+      .on(table.orgId, table.version)
+      .where(sql`not ${table.isClosed} and ${table.record} is not null`),
     index('change_feed_parent_index')
       .on(table.orgId, table.parentId)
       .where(sql`${table.parentId} is not null`),

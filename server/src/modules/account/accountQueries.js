@@ -1,7 +1,8 @@
-import { and, arrayContains, desc, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, arrayContains, desc, eq, isNull } from 'drizzle-orm';
 import { sessions, users } from '../../db/schema/accounts.js';
 import { invites, members } from '../../db/schema/organizations.js';
 import { changeFeed } from '../../db/schema/sync.js';
+import { isOpenRecord } from '../sync/feedQueries.js';
 
 export const selectValidSessions = (database, userId) =>
   database
@@ -29,7 +30,7 @@ export async function selectInviteIds(database, orgId) {
   return rows.map(({ id }) => id);
 }
 
-/** Selects the records whose audience names the member. */
+/** Selects the open records whose audience names the member. */
 export const selectPersonalRecords = (database, orgId, memberId) =>
   database
     .select({ entity: changeFeed.entity, id: changeFeed.recordId })
@@ -38,7 +39,7 @@ export const selectPersonalRecords = (database, orgId, memberId) =>
       and(
         eq(changeFeed.orgId, orgId),
         arrayContains(changeFeed.memberIds, [memberId]),
-        isNotNull(changeFeed.record),
+        isOpenRecord,
       ),
     );
 

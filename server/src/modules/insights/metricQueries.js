@@ -7,6 +7,7 @@ import { jhas } from '../../db/schema/jhas.js';
 import { observations } from '../../db/schema/observations.js';
 import { safetyTasks } from '../../db/schema/tasks.js';
 import { isInPeriod, selectByPeriod, toSiteDate } from './periods.js';
+import { filterByPeriod } from './rowTotals.js';
 
 export const isAtSite = (table, { orgId }) =>
   sql`${table.orgId} = ${orgId} and ${table.siteId} = "siteId"`;
@@ -29,22 +30,26 @@ export const selectTasksOnTime = (scope) =>
       group by 1`,
   );
 
-const isActionAtSite = ({
-  orgId,
-}) => sql`${controlActions.orgId} = ${orgId} and "siteId" = coalesce(
+const selectActionSiteId = ({ orgId }) => sql`coalesce(
   (select site_id from ${hazards} where org_id = ${orgId} and id = ${controlActions.hazardId}),
   (select site_id from ${incidents} where org_id = ${orgId} and id = ${controlActions.incidentId}))`;
 
-export const selectActionsOnTime = (scope) =>
-  selectByPeriod(
+/** The actions are materialized, so that each one's site is looked up once and not once per site. */
+export function selectActionsOnTime(scope) {
+  const startDates = filterByPeriod(scope.periods, true).map(({ startDate }) => startDate);
+  return selectByPeriod(
     scope,
     sql`select coalesce(assignee_id, done_by) as "memberId", count(*)::int as total,
-        ${countOnTime(controlActions.dueDate, controlActions.doneAt)} as count
-      from ${controlActions}
-      where "isCurrent" and ${isDueAndDecided(controlActions.dueDate, controlActions.doneAt)}
-        and ${isActionAtSite(scope)}
+        ${countOnTime(sql`due_date`, sql`done_at`)} as count
+      from actions
+      where "isCurrent" and site_id = "siteId" and ${isDueAndDecided(sql`due_date`, sql`done_at`)}
       group by 1`,
+    sql`with actions as materialized (
+      select assignee_id, due_date, done_at, done_by, ${selectActionSiteId(scope)} as site_id
+      from ${controlActions}
+      where org_id = ${scope.orgId} and due_date >= ${startDates.sort()[0] ?? null})`,
   );
+}
 
 /** Counts the actions that were overdue at the end of each period. */
 export const selectOverdueActions = (scope) =>
@@ -52,8 +57,9 @@ export const selectOverdueActions = (scope) =>
     scope,
     sql`select count(*)::int as count
       from ${controlActions}
-      where coalesce(done_at, 'infinity') >= "endAt" and created_at < "endAt"
-        and coalesce(due_date < "endDate", false) and ${isActionAtSite(scope)}`,
+      where org_id = ${scope.orgId} and coalesce(done_at, 'infinity') >= "endAt"
+        and created_at < "endAt" and coalesce(due_date < "endDate", false)
+        and "siteId" = ${selectActionSiteId(scope)}`,
   );
 
 /** `count` is the sum of the days from report to control, over `total` hazards. */

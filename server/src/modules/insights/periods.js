@@ -23,9 +23,11 @@ export function createPeriods(site, dayCount, now) {
 /**
  * Runs `query` once for each period, whose fields it reads as columns, and returns the rows with
  * `siteId` and `isCurrent`. Each run is an index range scan, so older history costs nothing.
+ * `withClause` can name rows that all runs share.
  */
-export async function selectByPeriod({ database, periods }, query) {
+export async function selectByPeriod({ database, periods }, query, withClause = sql``) {
   const { rows } = await database.execute(sql`
+    ${withClause}
     select "siteId", "isCurrent", result.*
     from json_to_recordset(${JSON.stringify(periods)}) as period(
       "siteId" uuid, "timeZone" text, "isCurrent" boolean, today date,

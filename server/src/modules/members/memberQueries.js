@@ -1,6 +1,7 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { members } from '../../db/schema/organizations.js';
 import { changeFeed } from '../../db/schema/sync.js';
+import { isOpenRecord } from '../sync/feedQueries.js';
 
 export const selectActiveMembers = (database, orgId) =>
   database
@@ -42,7 +43,7 @@ export const selectAssignedRecords = (database, orgId, entity, field, memberIds)
       and(
         eq(changeFeed.orgId, orgId),
         eq(changeFeed.entity, entity),
-        eq(changeFeed.isClosed, false),
+        isOpenRecord,
         sql`${changeFeed.record}::json ->> ${field} = any(${sql.param(memberIds)})`,
       ),
     );

@@ -43,22 +43,45 @@ export const selectChildren = prepareStatement(
         and record is not null`,
 );
 
+/** Keeps the existing records that are not closed, through `change_feed_open_index`. */
+export const isOpenRecord = sql`not ${changeFeed.isClosed} and ${changeFeed.record} is not null`;
+
+/**
+ * Selects the lowest version among the closed records that changed since `retentionStart`. The rows
+ * are materialized because a plain min() is planned as a scan from the organization's first version.
+ */
+export const selectFirstRecentVersion = prepareStatement(
+  'select_first_recent_version',
+  sql`with recent as materialized (
+        select version from ${changeFeed}
+        where org_id = ${placeholder('orgId')} and is_closed and updated_at >= ${placeholder('retentionStart')})
+      select min(version)::float8 as version from recent`,
+);
+
+const selectPageRange = (condition) => sql`(
+  select entity, record_id as id, version, record from ${changeFeed}
+  where org_id = ${placeholder('orgId')} and ${condition}
+    and version > ${placeholder('afterVersion')} and version <= ${placeholder('lastVersion')}
+    and ${createAudienceCondition({
+      memberId: placeholder('memberId'),
+      role: placeholder('role'),
+      siteIds: placeholder('siteIds'),
+    })}
+  order by version
+  limit ${placeholder('pageSize')})`;
+
 /**
  * Selects the changes in (`afterVersion`, `lastVersion`] that a member may see. Up to
- * `fullPullVersion`, deletions and closed records from before `retentionStart` are left out.
+ * `fullPullVersion`, deletions and closed records from before `retentionStart` are left out. Every
+ * closed record below `firstRecentVersion` is from before it, so only open ones are read there.
  */
 export const selectFeedPage = prepareStatement(
   'select_feed_page',
-  sql`select entity, record_id as id, version, record from ${changeFeed}
-      where org_id = ${placeholder('orgId')}
-        and version > ${placeholder('afterVersion')} and version <= ${placeholder('lastVersion')}
+  sql`${selectPageRange(sql`version < ${placeholder('firstRecentVersion')} and ${isOpenRecord}`)}
+      union all
+      ${selectPageRange(sql`version >= ${placeholder('firstRecentVersion')}
         and (version > ${placeholder('fullPullVersion')}
-          or (record is not null and (not is_closed or updated_at >= ${placeholder('retentionStart')})))
-        and ${createAudienceCondition({
-          memberId: placeholder('memberId'),
-          role: placeholder('role'),
-          siteIds: placeholder('siteIds'),
-        })}
+          or (record is not null and (not is_closed or updated_at >= ${placeholder('retentionStart')})))`)}
       order by version
       limit ${placeholder('pageSize')}`,
 );
