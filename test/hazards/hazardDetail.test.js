@@ -25,7 +25,8 @@ test('the history says who changed the status and when', async () => {
 test('a worker is offered no change to another member’s hazard', async () => {
   await renderHazard({ role: 'worker' });
 
-  expect(screen.getAllByRole('button')).toEqual([screen.getByRole('button', { name: 'Back' })]);
+  const labels = screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel);
+  expect(labels).toEqual(['Back', 'Share as PDF']);
 });
 
 test('a supervisor assigns an owner', async () => {
