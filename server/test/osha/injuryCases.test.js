@@ -67,6 +67,8 @@ for (const role of ['supervisor', 'worker']) {
       '/audit-entries',
       '/exports/incident',
       '/exports/injuryCase',
+      `/history/incident/${incident.id}`,
+      `/history/injuryCase/${id}`,
     ];
     const responses = await Promise.all(paths.map((path) => team[role].get(path)));
 
