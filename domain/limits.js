@@ -1,4 +1,4 @@
-/** Input limits shared by the app's forms and the server. docs/limits.md lists them for users. */
+/** Input limits shared by the forms and the server. The guide page of each feature states its own. */
 export const LIMITS = {
   nameLength: 120,
   titleLength: 200,
