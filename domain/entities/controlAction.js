@@ -26,7 +26,7 @@ function getParentRecord(action, getRecord) {
 
 function canManageAction(member, action, getRecord) {
   const parent = getParentRecord(action, getRecord);
-  // An assignee still sees the action after leaving its site.
+  // An assignee still sees the action after its parent moves to another site.
   if (!parent || !canAccessSite(member, parent.siteId)) return false;
   return action.hazardId ? canEditHazard(member, parent) : canInvestigateIncident(member, parent);
 }

@@ -206,22 +206,18 @@ export const ENTITY_TABLE = [
   },
   {
     entity: 'controlAction',
-    variant: 'whose assignee has left its site',
+    variant: "whose hazard has moved away from its assignee's site",
     async getRecord(team) {
-      const {
-        admin,
-        site,
-        otherSite,
-        otherSiteSupervisor: { member },
-      } = team;
-      const wideMember = await admin.update('member', member, { siteIds: [site.id, otherSite.id] });
-      const action = await createSample('controlAction', team, { assigneeId: member.id });
-      await admin.update('member', wideMember, { siteIds: member.siteIds });
+      const { admin, site, otherSite, otherSiteSupervisor } = team;
+      const hazard = await createSample('hazard', { author: admin, site: otherSite });
+      const values = { hazardId: hazard.id, assigneeId: otherSiteSupervisor.member.id };
+      const action = await createSample('controlAction', { ...team, supervisor: admin }, values);
+      await admin.update('hazard', hazard, { siteId: site.id });
       return action;
     },
     read: ALL_MEMBERS,
-    update: AUTHOR_AND_SUPERVISORS,
-    delete: AUTHOR_AND_SUPERVISORS,
+    update: SITE_SUPERVISORS,
+    delete: SITE_SUPERVISORS,
     buildChange: changeText('text'),
   },
 
