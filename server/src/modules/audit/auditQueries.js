@@ -1,9 +1,10 @@
 import { and, desc, eq, lt } from 'drizzle-orm';
 import { auditEntries } from '../../db/schema/audit.js';
+import { splitIntoBatches } from '../sync/bulkStatements.js';
 
 /** @param {object[]} entries `{ orgId, at, actorId, action, entity, recordId, details }` */
 export async function insertAuditEntries(database, entries) {
-  if (entries.length > 0) await database.insert(auditEntries).values(entries);
+  for (const batch of splitIntoBatches(entries)) await database.insert(auditEntries).values(batch);
 }
 
 export const selectAuditEntries = (database, { orgId, action, beforeId, limit }) =>

@@ -6,6 +6,9 @@ const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const JPEG_QUALITY = 80;
 const MAX_EDGE_BY_SIZE = { full: 2048, thumbnail: 400 };
 
+// No image is processed twice, so libvips's cache would only hold memory.
+sharp.cache(false);
+
 export const PHOTO_SIZES = Object.keys(MAX_EDGE_BY_SIZE);
 
 function throwUnreadableError() {

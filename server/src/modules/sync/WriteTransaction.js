@@ -4,6 +4,7 @@ import { buildChange } from '../../../../domain/sync/buildChange.js';
 import { getScope } from '../../../../domain/sync/visibility.js';
 import { runTransaction } from '../../db/database.js';
 import { resyncMembersWhoLostAccess } from '../members/memberAccess.js';
+import { splitIntoBatches } from './bulkStatements.js';
 import { lockCounter, updateCounter } from './counterQueries.js';
 import { selectChildren, upsertFeedRows } from './feedQueries.js';
 import { CHANGE_LISTENERS, HANDLERS } from './handlers.js';
@@ -102,10 +103,13 @@ class WriteTransaction {
       const deletedIds = ownEntries.filter(({ record }) => !record).map(({ id }) => id);
       const records = ownEntries.flatMap(({ record }) => record ?? []);
       if (deletedIds.length > 0) await deleteRecords(database, table, orgId, deletedIds);
-      if (records.length > 0) await upsertRecords(database, entity, table, records);
+      for (const batch of splitIntoBatches(records))
+        await upsertRecords(database, entity, table, batch);
     }
-    const feedRows = entries.map((entry) => toFeedRow(entry, orgId, this.now));
-    await upsertFeedRows(database, feedRows);
+    for (const batch of splitIntoBatches(entries)) {
+      const feedRows = batch.map((entry) => toFeedRow(entry, orgId, this.now));
+      await upsertFeedRows(database, feedRows);
+    }
   }
 
   /** Children are deleted with their parent, and follow its audience and its closed state. */

@@ -2,6 +2,15 @@ import { getTableColumns, getTableName, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { prepareStatement } from '../../db/database.js';
 
+const BATCH_SIZE = 1000;
+
+/** Bounds a statement's parameters, and the memory that serializing its rows takes. */
+export function* splitIntoBatches(rows) {
+  for (let start = 0; start < rows.length; start += BATCH_SIZE) {
+    yield rows.slice(start, start + BATCH_SIZE);
+  }
+}
+
 const joinList = (fragments) => sql.join(fragments, sql`, `);
 const toColumnName = (field) => sql.identifier(toSnakeCase(field));
 
