@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { addDays, countDaysBetween, getWeekday, getWeekStart, isCalendarDate } from '../dates.js';
 import { isEqual } from '../equality.js';
 import { deriveId, isUuid } from '../ids.js';
-import { escapeFormula, unescapeFormula } from '../importColumns.js';
+import { escapeCellText, unescapeCellText } from '../importColumns.js';
 import { computeSiteScore } from '../risk.js';
 import { addWeeks, expandRecurrenceThrough, getDueDate, getFirstOpenWeekStart } from '../tasks.js';
 
@@ -85,6 +85,6 @@ test('two JSON values are equal exactly when they are deeply equal', () => {
 
 test('an import reads back any text that an export escapes', () => {
   assertProperty(fc.string({ unit: fc.constantFrom(...`'=+-@\t 0a`) }), (text) => {
-    assert.equal(unescapeFormula(escapeFormula(text)), text);
+    assert.equal(unescapeCellText(escapeCellText(text)), text);
   });
 });
