@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { appState } from '../src/services/appState';
 import { clock } from '../src/services/clock';
 import { compressImage } from '../src/services/compressImage';
@@ -12,6 +11,7 @@ import { BrowserDatePicker } from './standIns/BrowserDatePicker';
 import { browserNetwork } from './standIns/browserNetwork';
 import { browserPasskeyLibrary } from './standIns/browserPasskeyLibrary';
 import { browserPhotoFiles } from './standIns/browserPhotoFiles';
+import { browserStorage } from './standIns/browserStorage';
 import { createFakeSecureStore } from './standIns/createFakeSecureStore';
 import { downloadFile } from './standIns/downloadFile';
 import { downloadFromServer } from './standIns/downloadFromServer';
@@ -47,7 +47,8 @@ export function createBrowserServices({ apiPort }) {
     shareFile: downloadFile,
     sharePdf: downloadPrintablePage,
     shareText: ({ message }) => navigator.clipboard.writeText(message),
-    storage: AsyncStorage,
+    splashScreen: { hide: () => {} },
+    storage: browserStorage,
     tagScanner: fakeTagScanner,
     timers,
     uploadPhoto: createPhotoUploader(browserPhotoFiles),

@@ -70,7 +70,7 @@ test('an invited worker joins and sees only their site', async ({ openPhone }) =
   await workerPhone.press('Accept invite');
 
   await expect(workerPhone.getByText(/Loose dock plate/)).toBeVisible();
-  const storedText = await workerPhone.page.evaluate(() => JSON.stringify(globalThis.localStorage));
+  const storedText = await workerPhone.readStorage();
   expect(storedText).toContain('Loose dock plate');
   expect(storedText).not.toContain('Open shaft');
 });

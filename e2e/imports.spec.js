@@ -70,6 +70,6 @@ test('a new organization imports 8 sites, 300 members and 900 items, and a worke
   await expect(workerPhone.getByRole('heading', 'Harbor')).toBeVisible();
   await workerPhone.openTab('Equipment');
   await expect(workerPhone.getByRole('radio', 'All 113')).toBeVisible();
-  const storedText = await workerPhone.page.evaluate(() => JSON.stringify(globalThis.localStorage));
+  const storedText = await workerPhone.readStorage();
   expect(SITE_NAMES.filter((name) => storedText.includes(name))).toEqual(['Harbor']);
 });

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -9,6 +10,11 @@ import { ServicesContext } from './hooks/useServices';
 import { ThemePreferenceProvider } from './hooks/useThemePreference';
 import { AppNavigation } from './navigation/AppNavigation';
 import { createStore } from './store/createStore';
+import { useTheme } from './theme';
+
+function ThemedStatusBar() {
+  return <StatusBar style={useTheme().isDark ? 'light' : 'dark'} />;
+}
 
 /** Returns the root component. `services` holds every device capability that the app uses. */
 export function createApp(services, store = createStore(services)) {
@@ -19,13 +25,13 @@ export function createApp(services, store = createStore(services)) {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <ThemePreferenceProvider>
-                <ErrorBoundary>
-                  <StoreProvider store={store}>
-                    <SessionGate>
-                      <AppNavigation />
-                    </SessionGate>
-                  </StoreProvider>
-                </ErrorBoundary>
+                <ThemedStatusBar />
+<StoreProvider store={store}>
+<SessionGate>
+{/* Inside the gate, so that unsent work keeps syncing after a crash. */}
+<ErrorBoundary><AppNavigation /></ErrorBoundary>
+</SessionGate>
+</StoreProvider>
                 <ToastHost />
               </ThemePreferenceProvider>
             </KeyboardProvider>

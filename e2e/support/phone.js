@@ -43,6 +43,9 @@ function createPhone(page) {
       await phone.fill('Six-digit code', SIGN_IN_CODE);
     },
 
+    /** Returns everything that the app has stored, as JSON. */
+    readStorage: async () => JSON.stringify(await page.context().storageState({ indexedDB: true })),
+
     saveScreenshot: (name) =>
       page.screenshot({
         path: path.join(SCREENSHOT_DIRECTORY, `${name}.png`),

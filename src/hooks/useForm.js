@@ -24,6 +24,7 @@ export function useForm(requiredMessages = {}) {
   const formErrors = useFormErrors();
   const fieldNamesRef = useRef(new Set());
   const isSubmittingRef = useRef(false);
+  const wasSubmittedRef = useRef(false);
 
   function registerField(name, view) {
     if (view) fieldNamesRef.current.add(name);
@@ -53,6 +54,7 @@ export function useForm(requiredMessages = {}) {
     isSubmittingRef.current = true;
     try {
       await save();
+      wasSubmittedRef.current = true;
       formErrors.showErrors({});
       haptics.notifySuccess();
       return true;
@@ -65,5 +67,7 @@ export function useForm(requiredMessages = {}) {
     }
   }
 
-  return { ...formErrors, registerField, showProblems, submit };
+  const wasSubmitted = () => wasSubmittedRef.current;
+
+  return { ...formErrors, registerField, showProblems, submit, wasSubmitted };
 }

@@ -1,5 +1,4 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { useTheme } from '../theme';
 import { RootNavigator } from './RootNavigator';
 
@@ -22,7 +21,6 @@ export function AppNavigation() {
   const theme = useTheme();
   return (
     <NavigationContainer theme={createNavigationTheme(theme)} documentTitle={{ enabled: false }}>
-      <StatusBar style={theme.isDark ? 'light' : 'dark'} />
       <RootNavigator />
     </NavigationContainer>
   );

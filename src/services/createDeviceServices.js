@@ -21,6 +21,7 @@ import { shareDownload } from './shareDownload';
 import { shareFile } from './shareFile';
 import { sharePdf } from './sharePdf';
 import { shareText } from './shareText';
+import { holdSplashScreen } from './splashScreen';
 import { tagScanner } from './tagScanner';
 import { timers } from './timers';
 
@@ -49,6 +50,7 @@ export function createDeviceServices({ apiUrl, passkeyLibrary }) {
     shareFile,
     sharePdf,
     shareText,
+    splashScreen: holdSplashScreen(),
     storage: AsyncStorage,
     tagScanner,
     timers,

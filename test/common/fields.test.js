@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Button, PickerField, SelectField, StepperField } from '../../src/components/common';
@@ -16,7 +17,7 @@ function renderField(FieldComponent, initialValue, fieldProps) {
     };
     return <FieldComponent label="Crew" value={value} onChange={changeValue} {...fieldProps} />;
   }
-  render(<ControlledField />);
+  render(<ControlledField />, { wrapper: NavigationContainer });
   return onChange;
 }
 

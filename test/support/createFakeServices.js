@@ -53,6 +53,7 @@ export function createFakeServices({ clock }) {
     shareFile: jest.fn().mockResolvedValue(),
     sharePdf: jest.fn().mockResolvedValue(),
     shareText: jest.fn().mockResolvedValue(),
+    splashScreen: { hide: jest.fn() },
     storage: createFakeAsyncStorage(),
     tagScanner: fakeTagScanner,
     timers: createFakeTimers(),

@@ -8,7 +8,7 @@ import { DisplayNameField } from './DisplayNameField';
 export function NameSheet({ member, onClose }) {
   const dispatch = useDispatch();
   const form = useForm({ displayName: 'Enter your name' });
-  const { values, bindField } = useFormValues({ displayName: member.displayName });
+  const { values, hasChanges, bindField } = useFormValues({ displayName: member.displayName });
 
   async function saveName() {
     if (await form.submit(() => dispatch(updateRecord('member', member.id, values)))) onClose();
@@ -18,6 +18,7 @@ export function NameSheet({ member, onClose }) {
     <Sheet
       title="Change your name"
       form={form}
+hasChanges={hasChanges}
       onClose={onClose}
       footer={<Button title="Save name" onPress={saveName} />}
     >

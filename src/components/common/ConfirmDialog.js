@@ -5,8 +5,14 @@ import { Stack } from './Layout';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
-export function ConfirmDialog({
-  isVisible = true,
+export const DISCARD_QUESTION = {
+  title: 'Discard your changes?',
+  confirmTitle: 'Discard',
+  cancelTitle: 'Keep editing',
+  isDestructive: true,
+};
+
+export function ConfirmPanel({
   title,
   message,
   confirmTitle,
@@ -18,7 +24,6 @@ export function ConfirmDialog({
 }) {
   const { colors } = useTheme();
   return (
-    <Overlay isVisible={isVisible} label={title} onClose={onCancel} justify="center">
       <Stack gap="lg" style={[styles.dialog, { backgroundColor: colors.surface }]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Text variant="subtitle" role="heading">
@@ -36,6 +41,14 @@ export function ConfirmDialog({
           />
         </ButtonRow>
       </Stack>
+  );
+}
+
+/** Takes the props of `ConfirmPanel`. A sheet asks through its `question` prop instead. */
+export function ConfirmDialog({ isVisible = true, ...question }) {
+  return (
+    <Overlay isVisible={isVisible} label={question.title} onClose={question.onCancel} justify="center">
+      <ConfirmPanel {...question} />
     </Overlay>
   );
 }

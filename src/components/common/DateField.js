@@ -1,6 +1,5 @@
 import moment from 'moment';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { FieldButton } from './FieldButton';
 import { useField } from './formErrors';
@@ -65,10 +64,7 @@ export function DateField({
         icon="calendar-outline"
         text={value ? moment(value).format(MODES[mode].displayFormat) : ''}
         placeholder={placeholder}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
+        onPress={() => setIsOpen(true)}
         onClear={isClearable ? () => changeValue(null) : undefined}
         {...fieldProps}
       />

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import { Field, useInputBoxStyle } from './Field';
 import { useField } from './formErrors';
@@ -26,7 +26,10 @@ export function FieldButton({
       <Row>
         <Touchable
           label={`${label}: ${text || placeholder}`}
-          onPress={onPress}
+          onPress={() => {
+            Keyboard.dismiss();
+            onPress();
+          }}
           isDisabled={isDisabled}
           style={boxStyle}
         >

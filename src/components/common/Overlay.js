@@ -1,8 +1,9 @@
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme } from '../../theme';
+import { ModalWindow } from './ModalWindow';
 
 const ENTRY_ANIMATION = {
   animationName: { from: { opacity: 0, transform: [{ translateY: 32 }] } },
@@ -17,17 +18,11 @@ export function Overlay({ isVisible, label, onClose, justify, children }) {
   const isMotionReduced = useReducedMotion();
   if (!isVisible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      // While a modal animates away, iOS cannot present the next one or a system picker.
-      animationType="none"
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <ModalWindow label={label} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the bottom inset, which a sheet already has as padding.
+        keyboardVerticalOffset={-insets.bottom}
         onAccessibilityEscape={onClose}
         style={[
           styles.layer,
@@ -43,7 +38,7 @@ export function Overlay({ isVisible, label, onClose, justify, children }) {
           {children}
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalWindow>
   );
 }
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useForm } from '../../hooks/useForm';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useServices } from '../../hooks/useServices';
 import { useSiteDate } from '../../hooks/useSites';
 import { useIsOnline } from '../../hooks/useSync';
@@ -43,6 +44,8 @@ export function JhaForm({ id, initialValues }) {
     stepActions.removeBlankEntries();
     setView({ stage: nextStage, showsProblems: false });
   }
+
+  useHardwareBack(stage !== STAGES[0], () => openStage(STAGES[STAGES.indexOf(stage) - 1]));
 
   /** Opens `checkedStage` at its first problem and returns true, if it has one. */
   function showStageProblems(checkedStage) {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useServices } from '../../hooks/useServices';
-import { Button, Field, IconButton, ListGroup, ListRow } from '../common';
+import { Button, Field, IconButton, ListGroup, ListRow, TextLink } from '../common';
 
 const NO_COORDINATES = { lat: null, lng: null };
 
@@ -8,7 +8,7 @@ export const formatCoordinates = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toF
 
 /** Optional coordinates from the phone's position. `value` is `{ lat, lng }`, both null if empty. */
 export function LocationField({ label = 'Location', value, onChange }) {
-  const { location } = useServices();
+  const { location, openSettings } = useServices();
   const [isUnavailable, setIsUnavailable] = useState(false);
 
   async function addLocation() {
@@ -45,6 +45,7 @@ export function LocationField({ label = 'Location', value, onChange }) {
           onPress={addLocation}
         />
       )}
+      {isUnavailable && <TextLink title="Check location access in Settings" onPress={openSettings} />}
     </Field>
   );
 }

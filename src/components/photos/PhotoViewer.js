@@ -1,10 +1,11 @@
+import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { darkTheme, spacing, ThemeContext, TOUCH_TARGET } from '../../theme';
-import { Button, IconButton, Row, Text } from '../common';
+import { Button, IconButton, ModalWindow, Row, Text } from '../common';
 import { Photo } from './Photo';
 
 const MAX_SCALE = 4;
@@ -75,13 +76,8 @@ export function PhotoViewer({ photoKeys, initialIndex, onClose, onRemove }) {
   );
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label="Photo viewer"
-      onRequestClose={onClose}
-    >
+    <ModalWindow label="Photo viewer" onClose={onClose}>
+<StatusBar style="light" />
       <ThemeContext value={darkTheme}>
         {/* On Android a modal is outside the app's gesture root. */}
         <GestureHandlerRootView
@@ -111,7 +107,7 @@ export function PhotoViewer({ photoKeys, initialIndex, onClose, onRemove }) {
           </Row>
         </GestureHandlerRootView>
       </ThemeContext>
-    </Modal>
+    </ModalWindow>
   );
 }
 
