@@ -4,6 +4,7 @@ const { API_URL } = require('./addresses');
 // The dev server accepts any code for an example.com address.
 const SIGN_IN_CODE = '123456';
 const TIME_ZONE = 'America/Chicago';
+const ITEMS_PER_PUSH = 500;
 
 const createEmail = () => `user-${randomUUID().slice(0, 8)}@example.com`;
 
@@ -26,22 +27,28 @@ async function verifyEmail(email) {
   return postJson('/auth/code/verify', { email, code: SIGN_IN_CODE });
 }
 
-/** Creates a record as `author`, a member from this module, and returns the stored record. */
-async function createRecord(author, entity, payload) {
-  const item = {
+/** Creates records as `author`, a member from this module, and returns the stored records. */
+async function createRecords(author, entity, payloads) {
+  const items = payloads.map((payload) => ({
     id: randomUUID(),
     entity,
     recordId: randomUUID(),
     op: 'upsert',
     payload,
     baseValues: null,
-  };
-  const [result] = (await postJson('/sync/push', { items: [item] }, author.token)).results;
-  if (result.status !== 200) {
-    throw new Error(`Creating a ${entity} returned ${JSON.stringify(result)}`);
+  }));
+  const results = [];
+  while (items.length > 0) {
+    const body = { items: items.splice(0, ITEMS_PER_PUSH) };
+    results.push(...(await postJson('/sync/push', body, author.token)).results);
   }
-  return result.record;
+  const rejection = results.find(({ status }) => status !== 200);
+  if (rejection) throw new Error(`Creating a ${entity} returned ${JSON.stringify(rejection)}`);
+  return results.map(({ record }) => record);
 }
+
+const createRecord = async (author, entity, payload) =>
+  (await createRecords(author, entity, [payload]))[0];
 
 /** Returns `{organization, site, admin}`. A member has its record's fields and a `token`. */
 async function createOrganization({ displayName = 'Alex Morgan', ...organizationFields } = {}) {
@@ -76,5 +83,6 @@ module.exports = {
   createEmail,
   createOrganization,
   createRecord,
+  createRecords,
   postJson,
 };
