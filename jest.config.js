@@ -19,7 +19,10 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test', '<rootDir>/src', '<rootDir>/domain'],
     testMatch: ['<rootDir>/test/**/*.test.js'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setupNativeModules.js', '<rootDir>/test/support/setupConsole.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/setupNativeModules.js',
+      '<rootDir>/test/support/setupConsole.js',
+    ],
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   };
 }

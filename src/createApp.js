@@ -26,12 +26,14 @@ export function createApp(services, store = createStore(services)) {
             <KeyboardProvider>
               <ThemePreferenceProvider>
                 <ThemedStatusBar />
-<StoreProvider store={store}>
-<SessionGate>
-{/* Inside the gate, so that unsent work keeps syncing after a crash. */}
-<ErrorBoundary><AppNavigation /></ErrorBoundary>
-</SessionGate>
-</StoreProvider>
+                <StoreProvider store={store}>
+                  <SessionGate>
+                    {/* Inside the gate, so that unsent work keeps syncing after a crash. */}
+                    <ErrorBoundary>
+                      <AppNavigation />
+                    </ErrorBoundary>
+                  </SessionGate>
+                </StoreProvider>
                 <ToastHost />
               </ThemePreferenceProvider>
             </KeyboardProvider>

@@ -18,7 +18,7 @@ export function NameSheet({ member, onClose }) {
     <Sheet
       title="Change your name"
       form={form}
-hasChanges={hasChanges}
+      hasChanges={hasChanges}
       onClose={onClose}
       footer={<Button title="Save name" onPress={saveName} />}
     >

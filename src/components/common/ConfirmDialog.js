@@ -24,30 +24,35 @@ export function ConfirmPanel({
 }) {
   const { colors } = useTheme();
   return (
-      <Stack gap="lg" style={[styles.dialog, { backgroundColor: colors.surface }]}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <Text variant="subtitle" role="heading">
-            {title}
-          </Text>
-          {Boolean(message) && <Text color="textSecondary">{message}</Text>}
-          {children}
-        </ScrollView>
-        <ButtonRow>
-          <Button variant="secondary" title={cancelTitle} onPress={onCancel} />
-          <Button
-            variant={isDestructive ? 'danger' : 'primary'}
-            title={confirmTitle}
-            onPress={onConfirm}
-          />
-        </ButtonRow>
-      </Stack>
+    <Stack gap="lg" style={[styles.dialog, { backgroundColor: colors.surface }]}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <Text variant="subtitle" role="heading">
+          {title}
+        </Text>
+        {Boolean(message) && <Text color="textSecondary">{message}</Text>}
+        {children}
+      </ScrollView>
+      <ButtonRow>
+        <Button variant="secondary" title={cancelTitle} onPress={onCancel} />
+        <Button
+          variant={isDestructive ? 'danger' : 'primary'}
+          title={confirmTitle}
+          onPress={onConfirm}
+        />
+      </ButtonRow>
+    </Stack>
   );
 }
 
 /** Takes the props of `ConfirmPanel`. A sheet asks through its `question` prop instead. */
 export function ConfirmDialog({ isVisible = true, ...question }) {
   return (
-    <Overlay isVisible={isVisible} label={question.title} onClose={question.onCancel} justify="center">
+    <Overlay
+      isVisible={isVisible}
+      label={question.title}
+      onClose={question.onCancel}
+      justify="center"
+    >
       <ConfirmPanel {...question} />
     </Overlay>
   );

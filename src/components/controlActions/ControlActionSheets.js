@@ -7,7 +7,7 @@ import { useFormValues } from '../../hooks/useFormValues';
 import { useIsSoloOrganization } from '../../hooks/useMembers';
 import { useServices } from '../../hooks/useServices';
 import { createRecord, deleteRecord, updateRecord } from '../../store/slices/recordsSlice';
-import { Button, ButtonRow, ConfirmDialog, DateField, Sheet, TextField } from '../common';
+import { Button, ButtonRow, DateField, Sheet, TextField } from '../common';
 import { MemberField } from '../pickers/MemberField';
 
 const EMPTY_VALUES = { text: '', assigneeId: null, dueDate: null };
@@ -61,39 +61,39 @@ export function EditControlActionSheet({ action, siteId, onClose }) {
   const form = useForm(REQUIRED_MESSAGES);
   const { text, assigneeId, dueDate } = action;
   const [initialValues] = useState({ text, assigneeId, dueDate });
-  const { values, bindField } = useFormValues(initialValues);
-  const [question, setQuestion] = useState(null);
+  const { values, hasChanges, bindField } = useFormValues(initialValues);
+  const [isAskingToRemove, setIsAskingToRemove] = useState(false);
 
   async function submitWrite(write) {
-    setQuestion(null);
+    setIsAskingToRemove(false);
     if (await form.submit(() => dispatch(write))) onClose();
   }
 
   const saveAction = () =>
     submitWrite(updateRecord('controlAction', action.id, values, { initialValues }));
-  const askToRemove = () =>
-    setQuestion({
-      title: 'Remove this action?',
-      confirmTitle: 'Remove action',
-      onConfirm: () => submitWrite(deleteRecord('controlAction', action.id)),
-    });
-  const askToDiscard = () =>
-    setQuestion({ title: 'Discard your changes?', confirmTitle: 'Discard', onConfirm: onClose });
+  const removalQuestion = {
+    title: 'Remove this action?',
+    confirmTitle: 'Remove action',
+    isDestructive: true,
+    onConfirm: () => submitWrite(deleteRecord('controlAction', action.id)),
+    onCancel: () => setIsAskingToRemove(false),
+  };
 
   return (
     <Sheet
       title="Edit action"
       form={form}
-      onClose={values === initialValues ? onClose : askToDiscard}
+      hasChanges={hasChanges}
+      question={isAskingToRemove && removalQuestion}
+      onClose={onClose}
       footer={
         <ButtonRow>
-          <Button variant="secondary" title="Remove" onPress={askToRemove} />
+          <Button variant="secondary" title="Remove" onPress={() => setIsAskingToRemove(true)} />
           <Button title="Save action" onPress={saveAction} />
         </ButtonRow>
       }
     >
       <ControlActionFields siteId={siteId} bindField={bindField} />
-      {question && <ConfirmDialog isDestructive onCancel={() => setQuestion(null)} {...question} />}
     </Sheet>
   );
 }

@@ -4,7 +4,7 @@ import { showErrorToast } from '../../hooks/useForm';
 import { useHasPermission } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecords';
 import { deleteRecord } from '../../store/slices/recordsSlice';
-import { Button, ButtonRow, ConfirmDialog, Sheet, showToast, Text } from '../common';
+import { Button, ButtonRow, Sheet, showToast, Text } from '../common';
 import { StepsSummary } from './StepsSummary';
 
 /** Previews a starter or one of the organization's templates, which a supervisor can delete. */
@@ -21,23 +21,20 @@ export function TemplateSheet({ template, onUse, onClose }) {
     }, showErrorToast);
   }
 
-  if (isConfirming) {
-    return (
-      <ConfirmDialog
-        isDestructive
-        title={`Delete “${template.name}”?`}
-        message="Nobody can start from it after this. JHAs made from it stay as they are."
-        confirmTitle="Delete"
-        cancelTitle="Keep"
-        onConfirm={deleteTemplate}
-        onCancel={() => setIsConfirming(false)}
-      />
-    );
-  }
+  const deletionQuestion = {
+    title: `Delete “${template.name}”?`,
+    message: 'Nobody can start from it after this. JHAs made from it stay as they are.',
+    confirmTitle: 'Delete',
+    cancelTitle: 'Keep',
+    isDestructive: true,
+    onConfirm: deleteTemplate,
+    onCancel: () => setIsConfirming(false),
+  };
 
   return (
     <Sheet
       title={template.name}
+      question={isConfirming && deletionQuestion}
       onClose={onClose}
       footer={
         <ButtonRow>

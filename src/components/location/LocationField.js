@@ -45,7 +45,9 @@ export function LocationField({ label = 'Location', value, onChange }) {
           onPress={addLocation}
         />
       )}
-      {isUnavailable && <TextLink title="Check location access in Settings" onPress={openSettings} />}
+      {isUnavailable && (
+        <TextLink title="Check location access in Settings" onPress={openSettings} />
+      )}
     </Field>
   );
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { isEqual } from '../../../domain/equality';
 import { useForm } from '../../hooks/useForm';
 import { useFormValues } from '../../hooks/useFormValues';
 import { updateRecord } from '../../store/slices/recordsSlice';
@@ -24,5 +23,5 @@ export function useAccessForm(entity, record) {
     showToast({ title: 'Changes saved' });
   }
 
-  return { form, formValues, hasChanges: !isEqual(formValues.values, initialValues), saveAccess };
+  return { form, formValues, hasChanges: formValues.hasChanges, saveAccess };
 }

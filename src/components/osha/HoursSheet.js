@@ -25,7 +25,7 @@ export function HoursSheet({ site, month, entry, onClose }) {
   const dispatch = useDispatch();
   const form = useForm(REQUIRED_MESSAGES);
   const [initialValues] = useState(entry);
-  const { values, bindField } = useFormValues({
+  const { values, hasChanges, bindField } = useFormValues({
     hours: String(entry?.hours ?? ''),
     averageEmployees: String(entry?.averageEmployees ?? site.headcount ?? ''),
   });
@@ -46,6 +46,7 @@ export function HoursSheet({ site, month, entry, onClose }) {
     <Sheet
       title={`${site.name}, ${formatDate(month, 'MMMM YYYY')}`}
       form={form}
+      hasChanges={hasChanges}
       onClose={onClose}
       footer={<Button title="Save hours" onPress={saveHours} />}
     >

@@ -77,7 +77,7 @@ export function PhotoViewer({ photoKeys, initialIndex, onClose, onRemove }) {
 
   return (
     <ModalWindow label="Photo viewer" onClose={onClose}>
-<StatusBar style="light" />
+      <StatusBar style="light" />
       <ThemeContext value={darkTheme}>
         {/* On Android a modal is outside the app's gesture root. */}
         <GestureHandlerRootView

@@ -4,7 +4,7 @@ import { parseValidFields } from '../../../domain/parseFields';
 import { DisplayNameField } from '../../components/account/DisplayNameField';
 import { IndustryField } from '../../components/account/IndustryField';
 import { TimeZoneField } from '../../components/account/TimeZoneField';
-import { Button, Screen, TextField } from '../../components/common';
+import { Button, Screen, TextField, UnsavedChangesGuard } from '../../components/common';
 import { useForm } from '../../hooks/useForm';
 import { useFormValues } from '../../hooks/useFormValues';
 import { useServices } from '../../hooks/useServices';
@@ -20,7 +20,7 @@ export function CreateOrganizationScreen() {
   const dispatch = useDispatch();
   const { clock } = useServices();
   const form = useForm(REQUIRED_MESSAGES);
-  const { values, bindField } = useFormValues({ timeZone: clock.getTimeZone() });
+  const { values, hasChanges, bindField } = useFormValues({ timeZone: clock.getTimeZone() });
 
   const submit = () =>
     form.submit(() =>
@@ -49,6 +49,7 @@ export function CreateOrganizationScreen() {
         {...bindField('siteName')}
       />
       <TimeZoneField {...bindField('timeZone')} />
+      <UnsavedChangesGuard hasChanges={hasChanges} form={form} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { IndustryField } from '../../components/account/IndustryField';
-import { Button, Screen, showToast, TextField } from '../../components/common';
+import { Button, Screen, showToast, TextField, UnsavedChangesGuard } from '../../components/common';
 import { useForm } from '../../hooks/useForm';
 import { useFormValues } from '../../hooks/useFormValues';
 import { useOrganization } from '../../hooks/useMember';
@@ -12,7 +12,7 @@ export function OrganizationScreen({ navigation }) {
   const { id, name, industry } = useOrganization();
   const form = useForm({ name: 'Enter the organization’s name' });
   const [initialValues] = useState({ name, industry });
-  const { values, bindField } = useFormValues(initialValues);
+  const { values, hasChanges, bindField } = useFormValues(initialValues);
 
   async function saveOrganization() {
     const queueUpdate = () => dispatch(updateRecord('organization', id, values, { initialValues }));
@@ -29,6 +29,7 @@ export function OrganizationScreen({ navigation }) {
     >
       <TextField label="Organization name" autoCapitalize="words" {...bindField('name')} />
       <IndustryField {...bindField('industry')} />
+      <UnsavedChangesGuard hasChanges={hasChanges} form={form} />
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import {
   SwitchRow,
   Text,
   TextField,
+  UnsavedChangesGuard,
 } from '../../components/common';
 import { useForm } from '../../hooks/useForm';
 import { useFormValues } from '../../hooks/useFormValues';
@@ -25,7 +26,10 @@ export function OshaSettingsScreen({ navigation }) {
   const { id, isOshaEnabled, address, industryDescription, naicsCode } = useOrganization();
   const form = useForm(REQUIRED_MESSAGES);
   const [initialValues] = useState({ isOshaEnabled, address, industryDescription, naicsCode });
-  const { values, setValues, bindField } = useFormValues({ ...initialValues, isOshaEnabled: true });
+  const { values, hasChanges, setValues, bindField } = useFormValues({
+    ...initialValues,
+    isOshaEnabled: true,
+  });
 
   async function saveSettings() {
     const queueUpdate = () => dispatch(updateRecord('organization', id, values, { initialValues }));
@@ -74,6 +78,7 @@ export function OshaSettingsScreen({ navigation }) {
         Midrail follows the federal rules in 29 CFR 1904 and helps you classify. You decide what is
         recordable, and you report to OSHA yourself.
       </Text>
+      <UnsavedChangesGuard hasChanges={hasChanges} form={form} />
     </Screen>
   );
 }
