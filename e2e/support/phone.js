@@ -43,8 +43,13 @@ function createPhone(page) {
       await phone.fill('Six-digit code', SIGN_IN_CODE);
     },
 
-    /** Returns everything that the app has stored, as JSON. */
-    readStorage: async () => JSON.stringify(await page.context().storageState({ indexedDB: true })),
+    /** Returns everything that the app has stored, as JSON, once a pull has been stored. */
+    async readStorage() {
+      const readJson = async () =>
+        JSON.stringify(await page.context().storageState({ indexedDB: true }));
+      await expect.poll(readJson).toContain('/checkpoint');
+      return readJson();
+    },
 
     saveScreenshot: (name) =>
       page.screenshot({
