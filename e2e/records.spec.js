@@ -1,11 +1,9 @@
-const { execFileSync } = require('node:child_process');
 const { readFileSync } = require('node:fs');
-const decodeQrCode = require('jsqr');
-const { PNG } = require('pngjs');
 const { test, expect, createOrganization, createRecord } = require('./support/fixtures');
-const { printSharedPdf } = require('./support/printPdf');
+const { printSharedPdf, scanQrCode } = require('./support/printPdf');
 
 const LITERAL_TEXT = '<b>=1+1</b> Peñasco';
+const FIRST_LABEL_AREA = { width: 600, height: 310 };
 
 const buildStep = (_, index) => ({
   id: `step-${index}`,
@@ -19,15 +17,6 @@ const buildStep = (_, index) => ({
     controls: ['Clip on before leaving the basket', `Hold tag line ${index + 1} from the ground`],
   })),
 });
-
-/** Renders the top left label of the first page at 150 dpi and returns what its QR code holds. */
-function scanFirstLabel(pdfPath) {
-  const cropOptions = ['-r', '150', '-x', '0', '-y', '0', '-W', '600', '-H', '310'];
-  const { data, width, height } = PNG.sync.read(
-    execFileSync('pdftoppm', ['-png', '-singlefile', ...cropOptions, pdfPath]),
-  );
-  return decodeQrCode(data, width, height).data;
-}
 
 test('a 30-step JHA prints offline with each step whole on one page', async ({ openPhone }) => {
   const { site, admin } = await createOrganization();
@@ -82,15 +71,13 @@ test('a printed label scans back to its item, and the export keeps its tag', asy
   await phone.press(/^QR labels/);
   await phone.press('Select all');
   await phone.expectAccessible();
-  const { pdfPath, text } = await printSharedPdf(phone, 'labels', () =>
-    phone.press(/^Make 2 labels/),
-  );
+  const { pdf, text } = await printSharedPdf(phone, 'labels', () => phone.press(/^Make 2 labels/));
   expect(text).toContain(LITERAL_TEXT);
   await phone.goBack();
 
   await phone.openTab('Equipment');
   await phone.press('Scan tag');
-  await phone.fill('Code in front of the camera', scanFirstLabel(pdfPath));
+  await phone.fill('Code in front of the camera', await scanQrCode(pdf, FIRST_LABEL_AREA));
   await phone.page.keyboard.press('Enter');
   await expect(phone.getByRole('heading', LITERAL_TEXT)).toBeVisible();
 });
