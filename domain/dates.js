@@ -1,5 +1,6 @@
-/** Arithmetic on calendar dates (`YYYY-MM-DD`). No function here involves a time zone. */
+/** Arithmetic on calendar dates (`YYYY-MM-DD`) and ISO instants. None involves a time zone. */
 
+const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 const DATE_PATTERN = /^(19|20|21)\d\d-\d\d-\d\d$/;
 
@@ -22,6 +23,9 @@ export const getWeekday = (date) => new Date(toTimestamp(date)).getUTCDay() || 7
 
 export const getWeekStart = (date) => addDays(date, 1 - getWeekday(date));
 
+export const addMinutesToInstant = (instant, minuteCount) =>
+  new Date(Date.parse(instant) + minuteCount * MINUTE_MS).toISOString();
+
 /** Adds whole 24-hour days to an ISO instant. */
 export const addDaysToInstant = (instant, dayCount) =>
-  new Date(Date.parse(instant) + dayCount * DAY_MS).toISOString();
+  addMinutesToInstant(instant, dayCount * 24 * 60);

@@ -1,7 +1,7 @@
 import { addDays, countDaysBetween } from './dates.js';
 
 export const EQUIPMENT_STATUSES = ['in_service', 'out_of_service', 'retired'];
-export const DUE_SOON_DAYS = 7;
+const DUE_SOON_DAYS = 7;
 
 /** Tags are compared as text, without regard to letter case. Leading zeros count. */
 export const getTagKey = (tagCode) => tagCode.trim().normalize('NFC').toLowerCase();

@@ -1,4 +1,4 @@
-import { canAccessSite } from './permissions.js';
+import { canWorkAtSite } from './permissions.js';
 import { hasRecurrenceEnded } from './tasks.js';
 
 const getOwnSiteId = (record) => record.siteId;
@@ -28,19 +28,17 @@ export const HANDOVER_RULES = {
   },
 };
 
-const canWorkAt = (member, siteId) => member.active && canAccessSite(member, siteId);
-
 /** True if `record` is open work of `member`, whose state or sites no longer allow them to do it. */
 export function needsHandover(member, entity, record, getRecord) {
   const { field, isOpen, getSiteId } = HANDOVER_RULES[entity];
   if (record[field] !== member.id || !isOpen(record)) return false;
-  return !canWorkAt(member, getSiteId(record, getRecord));
+  return !canWorkAtSite(member, getSiteId(record, getRecord));
 }
 
 /** Returns the values that give `record` to the first of `candidates` who can work at its site. */
 export function getHandoverValues(entity, record, candidates, getRecord) {
   const { field, getSiteId } = HANDOVER_RULES[entity];
   const siteId = getSiteId(record, getRecord);
-  const assignee = candidates.find((member) => member && canWorkAt(member, siteId));
+  const assignee = candidates.find((member) => member && canWorkAtSite(member, siteId));
   return { [field]: assignee?.id ?? null };
 }

@@ -11,7 +11,7 @@ const isPlainObject = (value) =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
 /** Both the written date and the UTC date must exist, since an offset can leave the valid years. */
-export const isInstant = (value) =>
+const isInstant = (value) =>
   INSTANT_PATTERN.test(value) &&
   isCalendarDate(value.slice(0, 10)) &&
   isCalendarDate(new Date(value).toISOString().slice(0, 10));

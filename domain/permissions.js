@@ -33,6 +33,8 @@ export const getAccessibleSiteIds = (member) => (member.role === 'admin' ? null 
 export const canAccessSite = (member, siteId) =>
   getAccessibleSiteIds(member)?.includes(siteId) ?? true;
 
+export const canWorkAtSite = (member, siteId) => member.active && canAccessSite(member, siteId);
+
 /** Returns `member` with access to the sites they have left, for reports queued before leaving. */
 export function includeFormerSites(member) {
   const hasAllSites = member.siteIds === null || member.formerSiteIds === null;

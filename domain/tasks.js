@@ -5,7 +5,7 @@ import { deriveId } from './ids.js';
 export const TASK_TYPES = ['jha', 'inspection', 'observation', 'checklist'];
 
 /** How far back a recurrence is expanded when its earlier weeks were never stored. */
-export const MAX_CATCH_UP_WEEK_COUNT = 12;
+const MAX_CATCH_UP_WEEK_COUNT = 12;
 
 export const addWeeks = (weekStart, weekCount) => addDays(weekStart, weekCount * 7);
 

@@ -1,9 +1,8 @@
 import { isInAudience } from '../../domain/audience.js';
+import { VISIBILITY_FIELD_NAMES } from '../../domain/entities/member.js';
 import { isEqual } from '../../domain/equality.js';
 import { buildChange, includeEffects } from '../../domain/sync/buildChange.js';
 import { getScope } from '../../domain/sync/visibility.js';
-
-const ACCESS_FIELDS = ['role', 'siteIds', 'active'];
 
 /** Every organization's records in memory, each with a version and an audience. */
 export function createRecordStore({ getNow }) {
@@ -22,7 +21,7 @@ export function createRecordStore({ getNow }) {
     for (const member of getRecords('member')) {
       const hasNewAccess =
         member.id === after.id &&
-        ACCESS_FIELDS.some((field) => !isEqual(before.record[field], member[field]));
+        VISIBILITY_FIELD_NAMES.some((field) => !isEqual(before.record[field], member[field]));
       const hasLostRecord =
         isInAudience(member, before.audience) && !isInAudience(member, after.audience);
       if (hasNewAccess || hasLostRecord) accessVersions.set(member.id, lastVersion);

@@ -1,6 +1,6 @@
 import { createSiteAudience } from '../audience.js';
 import { instant, optional, reference, uuid } from '../fields.js';
-import { canAccessSite, hasPermission } from '../permissions.js';
+import { canWorkAtSite, hasPermission } from '../permissions.js';
 
 /** Set by the server on every record. `createdAt` is the device's time, `receivedAt` the server's. */
 const METADATA_FIELDS = {
@@ -77,6 +77,5 @@ export function validateAssignee({ next, changedFields, getRecord }, field, site
   const isAssignmentChanged = changedFields.includes(field) || changedFields.includes('siteId');
   if (!next[field] || !isAssignmentChanged) return [];
   const assignee = getRecord('member', next[field]);
-  const isAvailable = assignee.active && canAccessSite(assignee, siteId);
-  return isAvailable ? [] : [{ path: field, code: 'member_not_at_site' }];
+  return canWorkAtSite(assignee, siteId) ? [] : [{ path: field, code: 'member_not_at_site' }];
 }

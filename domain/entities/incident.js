@@ -22,7 +22,7 @@ import { changesOnly, defineEntity } from './defineEntity.js';
 export const INCIDENT_TYPES = ['injury', 'near_miss', 'property', 'environmental'];
 export const INCIDENT_STATUSES = ['open', 'investigating', 'closed'];
 export const SEVERE_OUTCOMES = ['fatality', 'hospitalization', 'amputation', 'eye_loss'];
-export const INCIDENT_CAUSES = [
+const INCIDENT_CAUSES = [
   'equipment',
   'procedure',
   'training',

@@ -14,7 +14,7 @@ import { getTaskCompletionEffects, getTaskLinkIds, taskLinkField } from '../task
 import { changesOnly, defineEntity } from './defineEntity.js';
 
 export const INSPECTION_KINDS = ['periodic', 'pre_use'];
-export const ITEM_RESULTS = ['pass', 'fail', 'na'];
+const ITEM_RESULTS = ['pass', 'fail', 'na'];
 
 const FAILURE_RATING = { likelihood: 3, severity: 3 };
 

@@ -20,6 +20,9 @@ export const ACCESS_FIELDS = {
   siteIds: optional(list(reference('site'), LIMITS.sitesPerMember)),
 };
 
+/** The fields of a member that decide which records they can see. */
+export const VISIBILITY_FIELD_NAMES = [...Object.keys(ACCESS_FIELDS), 'active'];
+
 export const validateAccess = ({ next }) =>
   next.siteIds?.length === 0 ? [{ path: 'siteIds', code: 'required' }] : [];
 

@@ -7,7 +7,7 @@ const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
 export const CONNECTION_ERROR_CODES = ['network_unavailable', 'timeout', 'invalid_response'];
 
 /** A failed request. `code` is from domain/errors.js or one of CONNECTION_ERROR_CODES. */
-export class RequestError extends Error {
+class RequestError extends Error {
   constructor({ code, message, details }, status = null) {
     super(message);
     this.name = 'RequestError';

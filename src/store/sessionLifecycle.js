@@ -15,7 +15,7 @@ import { connectivityChanged, syncStateChanged } from './slices/syncSlice';
 
 const ACCOUNT_STATE_BY_ERROR_CODE = { invalid_token: 'expired', member_deactivated: 'deactivated' };
 
-export const showSession = (session) => sessionChanged({ session });
+const showSession = (session) => sessionChanged({ session });
 
 const showDeactivation =
   ({ email, memberId }) =>

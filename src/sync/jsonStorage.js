@@ -1,6 +1,6 @@
 // Android writes a value of any size but cannot read one over about 2 MB. A UTF-16 code unit takes
 // at most 3 bytes in UTF-8.
-export const MAX_VALUE_LENGTH = 500_000;
+const MAX_VALUE_LENGTH = 500_000;
 
 export class StorageError extends Error {
   constructor(message, options) {

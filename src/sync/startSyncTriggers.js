@@ -1,4 +1,4 @@
-export const POLL_INTERVAL_MS = 30_000;
+const POLL_INTERVAL_MS = 30_000;
 
 /**
  * Calls `sync` now, on reconnect, on foreground and on a timer while the app is active.

@@ -1,7 +1,7 @@
 import Ajv from 'ajv';
 import { ApiError } from '../../../domain/errors.js';
 
-export const MODEL_TIMEOUT_MS = 15_000;
+const MODEL_TIMEOUT_MS = 15_000;
 
 const ajv = new Ajv();
 

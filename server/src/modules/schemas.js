@@ -1,10 +1,12 @@
 import { Type } from '@sinclair/typebox';
-import { ENTITIES } from '../../../domain/entities/index.js';
+import { ENTITIES, ENTITY_NAMES } from '../../../domain/entities/index.js';
 import { ERROR_STATUSES } from '../../../domain/errors.js';
 
 const toSchemaId = (entity) => entity[0].toUpperCase() + entity.slice(1);
 
 export const uuidSchema = Type.String({ pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$' });
+export const instantSchema = Type.String({ format: 'date-time' });
+
 export const anyObjectSchema = Type.Object({}, { additionalProperties: true });
 export const noContentSchema = { type: 'null', description: 'No content' };
 
@@ -26,7 +28,7 @@ export function createRecordSchema(entity) {
   return { type: 'object', properties: recordFields, required: Object.keys(recordFields) };
 }
 
-export const recordSchemas = Object.keys(ENTITIES).map((entity) => ({
+export const recordSchemas = ENTITY_NAMES.map((entity) => ({
   $id: toSchemaId(entity),
   ...createRecordSchema(entity),
 }));

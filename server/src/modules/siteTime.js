@@ -6,7 +6,8 @@ const TIME_ZONE_NAMES = new Map(moment.tz.names().map((name) => [name.toLowerCas
 /** Returns the IANA spelling of `name`, in which case does not matter, or null. */
 export const findTimeZoneName = (name) => TIME_ZONE_NAMES.get(name.toLowerCase()) ?? null;
 
-export const isTimeZone = (name) => findTimeZoneName(name) !== null;
+export const findTimeZoneProblems = (timeZone) =>
+  findTimeZoneName(timeZone) ? [] : [{ path: 'timeZone', code: 'unknown_time_zone' }];
 
 export const getSiteDate = (site, instant) =>
   moment.tz(instant, site.timeZone).format('YYYY-MM-DD');

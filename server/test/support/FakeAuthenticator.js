@@ -3,8 +3,8 @@ import { isoCBOR } from '@simplewebauthn/server/helpers';
 
 const FLAGS = { userPresent: 0x01, userVerified: 0x04, hasCredential: 0x40 };
 
-const hash = (data) => createHash('sha256').update(data).digest();
-const encode = (bytes) => Buffer.from(bytes).toString('base64url');
+const hashBytes = (data) => createHash('sha256').update(data).digest();
+const encodeBytes = (bytes) => Buffer.from(bytes).toString('base64url');
 
 function encodeCoseKey(publicKey) {
   const { x, y } = publicKey.export({ format: 'jwk' });
@@ -23,7 +23,7 @@ function encodeCoseKey(publicKey) {
 function createAuthenticatorData(rpId, flags, counter) {
   const counterBytes = Buffer.alloc(4);
   counterBytes.writeUInt32BE(counter);
-  return Buffer.concat([hash(rpId), Buffer.of(FLAGS.userPresent | flags), counterBytes]);
+  return Buffer.concat([hashBytes(rpId), Buffer.of(FLAGS.userPresent | flags), counterBytes]);
 }
 
 /** Holds one passkey and answers WebAuthn options as a phone at `origin` would. */
@@ -48,8 +48,8 @@ export class FakeAuthenticator {
     ]);
     const attestation = { fmt: this.attestationFormat, attStmt: new Map(), authData };
     return this.#createCredential({
-      clientDataJSON: encode(this.#createClientData('webauthn.create', challenge)),
-      attestationObject: encode(isoCBOR.encode(new Map(Object.entries(attestation)))),
+      clientDataJSON: encodeBytes(this.#createClientData('webauthn.create', challenge)),
+      attestationObject: encodeBytes(isoCBOR.encode(new Map(Object.entries(attestation)))),
     });
   }
 
@@ -57,11 +57,11 @@ export class FakeAuthenticator {
     const flags = this.isUserVerified ? FLAGS.userVerified : 0;
     const authData = createAuthenticatorData(rpId, flags, this.counter);
     const clientData = this.#createClientData('webauthn.get', challenge);
-    const signedData = Buffer.concat([authData, hash(clientData)]);
+    const signedData = Buffer.concat([authData, hashBytes(clientData)]);
     return this.#createCredential({
-      clientDataJSON: encode(clientData),
-      authenticatorData: encode(authData),
-      signature: encode(sign('sha256', signedData, this.keyPair.privateKey)),
+      clientDataJSON: encodeBytes(clientData),
+      authenticatorData: encodeBytes(authData),
+      signature: encodeBytes(sign('sha256', signedData, this.keyPair.privateKey)),
     });
   }
 
@@ -70,7 +70,7 @@ export class FakeAuthenticator {
   }
 
   #createCredential(response) {
-    const id = encode(this.credentialId);
+    const id = encodeBytes(this.credentialId);
     return { id, rawId: id, type: 'public-key', response, clientExtensionResults: {} };
   }
 }

@@ -67,7 +67,7 @@ export const buildInspection = (equipment, result, values) => ({
   ...values,
 });
 
-/** The spec's fields only: a task due on the Wednesday of START_TIME. */
+/** A task due on the Wednesday of START_TIME, without equipment or checklist items. */
 export const buildTask = (site, values) => ({
   siteId: site.id,
   title: 'Loading dock walk',

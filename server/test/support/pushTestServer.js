@@ -3,11 +3,11 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, before } from 'node:test';
-import { setTimeout } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { startFakeApnsServer } from './fakeApnsServer.js';
 import { startFakeFcmServer } from './fakeFcmServer.js';
 import { startTestServer } from './testServer.js';
+import { waitUntil } from './waitUntil.js';
 
 const UNLOCK_TIMEOUT_MS = 10_000;
 
@@ -42,8 +42,8 @@ export async function registerDevice(client, platform, token = randomBytes(32).t
 // graphile-worker does not await the statement that records a failure and unlocks the job.
 async function waitUntilJobsUnlocked(database) {
   const query = sql`select 1 from graphile_worker.jobs where locked_at is not null`;
-  const signal = AbortSignal.timeout(UNLOCK_TIMEOUT_MS);
-  while ((await database.execute(query)).rowCount > 0) await setTimeout(10, null, { signal });
+  const hasNoLockedJob = async () => (await database.execute(query)).rowCount === 0;
+  await waitUntil('no job is locked', hasNoLockedJob, UNLOCK_TIMEOUT_MS);
 }
 
 /** Runs the failed jobs again without waiting for their backoff. */

@@ -1,12 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import net from 'node:net';
-import { setTimeout as delay } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { createDevConfig } from '../../dev/devConfig.js';
+import { waitUntil } from './waitUntil.js';
 
 const ENTRY_PATH = fileURLToPath(new URL('../../src/server.js', import.meta.url));
-const POLL_INTERVAL_MS = 50;
 
 export async function findFreePort() {
   const listener = net.createServer().listen(0, '127.0.0.1');
@@ -29,13 +28,14 @@ export async function startServerProcess(environment, nodeOptions = []) {
     PORT: await findFreePort(),
     ...environment,
   });
-  const child = spawn(process.execPath, [...nodeOptions, ENTRY_PATH], { env: config, stdio: 'inherit' });
+  const child = spawn(process.execPath, [...nodeOptions, ENTRY_PATH], {
+    env: config,
+    stdio: 'inherit',
+  });
   const exit = once(child, 'exit');
   const url = `http://127.0.0.1:${config.PORT}`;
-  while (!(await isHealthy(url))) {
-    if (child.exitCode !== null) throw new Error(`The server exited with code ${child.exitCode}`);
-    await delay(POLL_INTERVAL_MS);
-  }
+  await waitUntil('the server is healthy', () => child.exitCode !== null || isHealthy(url));
+  if (child.exitCode !== null) throw new Error(`The server exited with code ${child.exitCode}`);
   return {
     url,
     pid: child.pid,

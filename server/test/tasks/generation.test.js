@@ -25,7 +25,7 @@ function generateAt(instant) {
 const listDueDates = async (client) =>
   (await client.listRecords('safetyTask')).map(({ dueDate }) => dueDate).sort();
 
-test("a repeating task with only the spec's fields is stored again next week", async () => {
+test('a repeating task is stored again next week', async () => {
   const team = await createTeam(server);
   await createRepeatingTask(team);
 

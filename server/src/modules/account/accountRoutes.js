@@ -1,5 +1,5 @@
 import { Type } from '@sinclair/typebox';
-import { noContentSchema, uuidSchema } from '../schemas.js';
+import { instantSchema, noContentSchema, uuidSchema } from '../schemas.js';
 import { deleteAccount, listSessions, revokeSession } from './accountService.js';
 
 const listSessionsSchema = {
@@ -10,7 +10,7 @@ const listSessionsSchema = {
         Type.Object({
           id: uuidSchema,
           deviceName: Type.String(),
-          createdAt: Type.String({ format: 'date-time' }),
+          createdAt: instantSchema,
           isCurrent: Type.Boolean(),
         }),
       ),

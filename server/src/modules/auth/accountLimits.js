@@ -1,23 +1,22 @@
 import { lte, sql } from 'drizzle-orm';
+import { addMinutesToInstant } from '../../../../domain/dates.js';
 import { ApiError } from '../../../../domain/errors.js';
 import { rateLimitCounters } from '../../db/schema/accounts.js';
 
-const MINUTE_MS = 60_000;
-
-export const ACCOUNT_LIMITS = {
-  codeRequestsPerEmail: { maxCount: 5, windowMs: 15 * MINUTE_MS },
-  dailyCodeRequestsPerEmail: { maxCount: 20, windowMs: 24 * 60 * MINUTE_MS },
+const ACCOUNT_LIMITS = {
+  codeRequestsPerEmail: { maxCount: 5, windowMinutes: 15 },
+  dailyCodeRequestsPerEmail: { maxCount: 20, windowMinutes: 24 * 60 },
   // High enough for a whole company to sign in from one network on the same morning.
-  codeRequestsPerAddress: { maxCount: 600, windowMs: 15 * MINUTE_MS },
-  passkeySignInsPerAddress: { maxCount: 600, windowMs: 15 * MINUTE_MS },
-  passkeyRegistrationsPerUser: { maxCount: 10, windowMs: 15 * MINUTE_MS },
+  codeRequestsPerAddress: { maxCount: 600, windowMinutes: 15 },
+  passkeySignInsPerAddress: { maxCount: 600, windowMinutes: 15 },
+  passkeyRegistrationsPerUser: { maxCount: 10, windowMinutes: 15 },
 };
 
 /** Counts one use of the named limit by `subject`, and throws `rate_limited` past its maximum. */
 async function consumeLimit({ database, clock }, limitName, subject) {
-  const { maxCount, windowMs } = ACCOUNT_LIMITS[limitName];
+  const { maxCount, windowMinutes } = ACCOUNT_LIMITS[limitName];
   const now = clock.now();
-  const expiresAt = new Date(Date.parse(now) + windowMs).toISOString();
+  const expiresAt = addMinutesToInstant(now, windowMinutes);
   const hasExpired = lte(rateLimitCounters.expiresAt, now);
   const [counter] = await database
     .insert(rateLimitCounters)
@@ -38,5 +37,6 @@ async function consumeLimit({ database, clock }, limitName, subject) {
 
 export const createAccountLimits = ({ database, clock }) => ({
   consume: (limitName, subject) => consumeLimit({ database, clock }, limitName, subject),
-  deleteExpired: () => database.delete(rateLimitCounters).where(lte(rateLimitCounters.expiresAt, clock.now())),
+  deleteExpired: () =>
+    database.delete(rateLimitCounters).where(lte(rateLimitCounters.expiresAt, clock.now())),
 });

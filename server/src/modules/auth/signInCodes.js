@@ -1,5 +1,6 @@
 import { createHmac, randomInt } from 'node:crypto';
 import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
+import { addMinutesToInstant } from '../../../../domain/dates.js';
 import { CODE_LENGTH, CODE_VALIDITY_MINUTES } from '../../../../domain/onboarding.js';
 import { signInCodes } from '../../db/schema/accounts.js';
 
@@ -14,10 +15,9 @@ export function createSignInCodes({ database, clock, secret }) {
   return {
     async issue(email) {
       const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-      const expiresAt = new Date(Date.parse(clock.now()) + CODE_VALIDITY_MINUTES * 60_000);
       const values = {
         codeHash: hashCode(email, code),
-        expiresAt: expiresAt.toISOString(),
+        expiresAt: addMinutesToInstant(clock.now(), CODE_VALIDITY_MINUTES),
         attemptCount: 0,
       };
       await database

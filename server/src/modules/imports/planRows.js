@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError } from '../../../../domain/errors.js';
+import { groupBy } from '../../../../domain/groupBy.js';
 import { applyItem } from '../../../../domain/sync/applyItem.js';
 import { CellError } from './importErrors.js';
 
@@ -26,13 +27,8 @@ function toProblems(error, path) {
 }
 
 function groupRowsByKey(rows, { keyField, toKey }) {
-  const rowsByKey = new Map();
-  for (const row of rows.filter(({ texts }) => texts[keyField])) {
-    const key = toKey(row.texts[keyField]);
-    if (!rowsByKey.has(key)) rowsByKey.set(key, []);
-    rowsByKey.get(key).push(row);
-  }
-  return rowsByKey;
+  const keyedRows = rows.filter(({ texts }) => texts[keyField]);
+  return groupBy(keyedRows, ({ texts }) => toKey(texts[keyField]));
 }
 
 /** Rows that share a key are all refused, because nothing says which of them is right. */

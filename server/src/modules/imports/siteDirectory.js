@@ -1,3 +1,4 @@
+import { groupBy } from '../../../../domain/groupBy.js';
 import { sites as sitesTable } from '../../db/schema/organizations.js';
 import { toNameKey } from './cellText.js';
 import { CellError } from './importErrors.js';
@@ -6,11 +7,7 @@ import { loadAllRecords } from './importQueries.js';
 /** Returns the organization's sites, oldest first, with lookups by name. */
 export async function loadSiteDirectory(transaction) {
   const sites = await loadAllRecords(transaction, 'site', sitesTable);
-  const sitesByName = new Map();
-  for (const site of sites) {
-    const nameKey = toNameKey(site.name);
-    sitesByName.set(nameKey, [...(sitesByName.get(nameKey) ?? []), site]);
-  }
+  const sitesByName = groupBy(sites, (site) => toNameKey(site.name));
 
   /** Returns the site called `name`, or null. An active site comes before an archived one. */
   function findSite(name) {

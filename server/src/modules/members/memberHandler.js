@@ -1,4 +1,8 @@
-import { isActiveAdmin, isLastAdmin } from '../../../../domain/entities/member.js';
+import {
+  isActiveAdmin,
+  isLastAdmin,
+  VISIBILITY_FIELD_NAMES,
+} from '../../../../domain/entities/member.js';
 import { assertNoProblems } from '../../../../domain/errors.js';
 import { members } from '../../db/schema/organizations.js';
 import { revokeUserSessions } from '../auth/sessionQueries.js';
@@ -9,8 +13,6 @@ import {
   incrementAccessVersions,
   selectActiveMembers,
 } from './memberQueries.js';
-
-const ACCESS_FIELDS = ['role', 'siteIds', 'active'];
 
 async function assertNotLastAdmin(transaction, member) {
   await transaction.flush();
@@ -46,7 +48,7 @@ export const memberHandler = {
     const { database, orgId } = transaction;
     const accessChanges = changes.filter(
       ({ previous, changedFields }) =>
-        previous && changedFields.some((field) => ACCESS_FIELDS.includes(field)),
+        previous && changedFields.some((field) => VISIBILITY_FIELD_NAMES.includes(field)),
     );
     const memberIds = accessChanges.map(({ id }) => id);
     await incrementAccessVersions(database, orgId, memberIds);

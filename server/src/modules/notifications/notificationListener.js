@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { addMinutesToInstant } from '../../../../domain/dates.js';
 import { getScope } from '../../../../domain/sync/visibility.js';
 import { selectActiveMembers } from '../members/memberQueries.js';
 import { selectAnnouncedRecurrences } from './notificationQueries.js';
 import { NOTIFICATION_RULES } from './notificationRules.js';
 
 // A phone edits a task and its recurrence as two items, which can arrive in separate pushes.
-const RECURRENCE_ANNOUNCEMENT_WINDOW_MS = 10 * 60 * 1000;
+const RECURRENCE_ANNOUNCEMENT_WINDOW_MINUTES = 10;
 
 async function buildNotifications(change, members, transaction) {
   const { entity, id, member: actor, next } = change;
@@ -27,7 +28,7 @@ async function buildNotifications(change, members, transaction) {
 /** Keeps one notification for each recipient of a repeating task, however many records changed. */
 async function omitAnnouncedRecurrences(candidates, { database, orgId, now }) {
   if (!candidates.some(({ recurrenceId }) => recurrenceId)) return candidates;
-  const windowStart = new Date(Date.parse(now) - RECURRENCE_ANNOUNCEMENT_WINDOW_MS).toISOString();
+  const windowStart = addMinutesToInstant(now, -RECURRENCE_ANNOUNCEMENT_WINDOW_MINUTES);
   const rows = await selectAnnouncedRecurrences(database, orgId, windowStart);
   const announcedKeys = new Set(rows.map((row) => `${row.recipientId}:${row.recurrenceId}`));
   return candidates.filter(({ values, recurrenceId }) => {

@@ -11,7 +11,7 @@ import { runTransaction } from '../../db/database.js';
 import { lockUser } from '../auth/sessionQueries.js';
 import { selectPendingInvites } from '../members/inviteQueries.js';
 import { findActiveMemberByUser, findMemberByEmail } from '../members/memberQueries.js';
-import { findTimeZoneProblems } from '../sites/siteHandler.js';
+import { findTimeZoneProblems } from '../siteTime.js';
 import { insertCounter } from '../sync/counterQueries.js';
 import { writeRecords } from '../sync/WriteTransaction.js';
 

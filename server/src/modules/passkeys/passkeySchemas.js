@@ -1,8 +1,12 @@
 import { Type } from '@sinclair/typebox';
 import { deviceNameSchema, signInResponseSchema } from '../auth/authSchemas.js';
-import { anyObjectSchema, createNullableSchema, noContentSchema, uuidSchema } from '../schemas.js';
-
-const instantSchema = Type.String({ format: 'date-time' });
+import {
+  anyObjectSchema,
+  createNullableSchema,
+  instantSchema,
+  noContentSchema,
+  uuidSchema,
+} from '../schemas.js';
 
 const passkeySchema = Type.Object({
   id: uuidSchema,

@@ -5,6 +5,7 @@ import {
   verifyRegistrationResponse,
 } from '@simplewebauthn/server';
 import { decodeAttestationObject } from '@simplewebauthn/server/helpers';
+import { addMinutesToInstant } from '../../../../domain/dates.js';
 import { ApiError } from '../../../../domain/errors.js';
 import { LIMITS } from '../../../../domain/limits.js';
 import { startSession } from '../auth/sessionService.js';
@@ -18,7 +19,8 @@ import {
   updatePasskey,
 } from './passkeyQueries.js';
 
-const CHALLENGE_VALIDITY_MS = 5 * 60_000;
+const CHALLENGE_VALIDITY_MINUTES = 5;
+const CHALLENGE_VALIDITY_MS = CHALLENGE_VALIDITY_MINUTES * 60_000;
 
 // The options ask for no attestation, which leaves these two. Verifying another format would make
 // the library fetch the revocation lists that the client's certificates name.
@@ -30,7 +32,7 @@ function getRelyingParty({ relyingParty }) {
 }
 
 async function storeChallenge({ database, clock }, challenge, userId) {
-  const expiresAt = new Date(Date.parse(clock.now()) + CHALLENGE_VALIDITY_MS).toISOString();
+  const expiresAt = addMinutesToInstant(clock.now(), CHALLENGE_VALIDITY_MINUTES);
   await insertChallenge(database, { challenge, userId, expiresAt });
 }
 

@@ -1,5 +1,4 @@
-import moment from 'moment-timezone';
-import { addDays } from '../../../../domain/dates.js';
+import { addDays, addMinutesToInstant } from '../../../../domain/dates.js';
 import { getRiskSnapshotId } from '../../../../domain/entities/riskSnapshot.js';
 import { isEqual } from '../../../../domain/equality.js';
 import { callRiskModel } from '../callRiskModel.js';
@@ -21,7 +20,7 @@ export const areScoresStale = (counter, now) =>
   counter.staleSiteIds.length > 0 || haveScoresExpired(counter, now);
 
 /** Returns a snapshot's forecast fields, or null if the model fails, which must not fail a sync. */
-async function tryForecast({ riskModel, logger }, modelInput) {
+async function requestForecast({ riskModel, logger }, modelInput) {
   try {
     const { probability, comparison, factors } = await callRiskModel(
       () => riskModel.predictIncident(modelInput),
@@ -52,7 +51,9 @@ function saveSnapshotIfChanged(transaction, values, forecast) {
 async function saveSnapshots(transaction, sites) {
   const { services, database, orgId, now } = transaction;
   const risks = await loadSiteRisks(database, orgId, sites, now);
-  const forecasts = await Promise.all(risks.map((risk) => tryForecast(services, risk.modelInput)));
+  const forecasts = await Promise.all(
+    risks.map((risk) => requestForecast(services, risk.modelInput)),
+  );
   await transaction.loadRecords(
     risks.map(({ values }) => getRiskSnapshotId(values.siteId, values.date)),
   );
@@ -78,7 +79,7 @@ export function refreshScores(services, orgId) {
       ...sites.map((site) => getNextMidnight(site, now)),
       // An earlier retry may still be pending for a site that was not recomputed.
       !haveExpired && counter.scoresExpireAt,
-      !isComplete && moment.utc(now).add(FORECAST_RETRY_MINUTES, 'minutes').toISOString(),
+      !isComplete && addMinutesToInstant(now, FORECAST_RETRY_MINUTES),
     ];
     counter.staleSiteIds = [];
     counter.scoresExpireAt = expiryTimes.filter(Boolean).sort()[0] ?? null;

@@ -1,11 +1,8 @@
 import { isLastActiveSite } from '../../../../domain/entities/site.js';
 import { assertNoProblems } from '../../../../domain/errors.js';
 import { sites } from '../../db/schema/organizations.js';
-import { isTimeZone } from '../siteTime.js';
+import { findTimeZoneProblems } from '../siteTime.js';
 import { selectActiveSites } from './siteQueries.js';
-
-export const findTimeZoneProblems = (timeZone) =>
-  isTimeZone(timeZone) ? [] : [{ path: 'timeZone', code: 'unknown_time_zone' }];
 
 async function assertNotLastActiveSite(transaction, site) {
   await transaction.flush();

@@ -3,7 +3,7 @@ import { getRetentionStart } from '../../../../domain/sync/visibility.js';
 import { decodeCursor, encodeCursor } from './cursor.js';
 import { selectFeedPage, selectFirstRecentVersion } from './feedQueries.js';
 
-export const PAGE_SIZE = 1000;
+const PAGE_SIZE = 1000;
 
 // Records are stored as JSON text, so a page is assembled without parsing them.
 const serializeChange = ({ entity, id, version, record }) =>

@@ -14,7 +14,7 @@ import { runWriteTransaction } from './WriteTransaction.js';
 const getItemRecordIds = (item) => [item.recordId, ...getReferencedIds(item.entity, item.payload)];
 
 // The member is read under the counter's lock, so a role change always precedes or follows an item.
-function createStore({ now, getRecord, getVersion, isDeleted }, memberId) {
+function createItemStore({ now, getRecord, getVersion, isDeleted }, memberId) {
   return { member: getRecord('member', memberId), now, getRecord, getVersion, isDeleted };
 }
 
@@ -34,7 +34,7 @@ function assertCanReuseId({ entity, recordId, op, baseValues }, member, transact
 async function stageItem(transaction, memberId, item, rejectedRecordIds) {
   try {
     assertNoRejectedDependency(item, rejectedRecordIds);
-    const store = createStore(transaction, memberId);
+    const store = createItemStore(transaction, memberId);
     assertActive(store.member);
     assertCanReuseId(item, store.member, transaction);
     const changes = applyItem(item, store);
@@ -67,7 +67,7 @@ async function applyItems(transaction, memberId, items) {
     const error = isReplay ? null : await stageItem(transaction, memberId, item, rejectedRecordIds);
     if (!error) unappliedItemIds.delete(item.id);
     else if (error.code !== 'conflict') rejectedRecordIds.add(item.recordId);
-    results.push(createItemResult(item, error, createStore(transaction, memberId)));
+    results.push(createItemResult(item, error, createItemStore(transaction, memberId)));
   }
 
   // Only a success keeps its receipt, so that a rejected item is checked again on its next attempt.

@@ -1,12 +1,18 @@
 import { Type } from '@sinclair/typebox';
 import { ENTITY_NAMES } from '../../../../domain/entities/index.js';
 import { LIMITS } from '../../../../domain/limits.js';
-import { anyObjectSchema, createEnumSchema, createNullableSchema, uuidSchema } from '../schemas.js';
+import {
+  anyObjectSchema,
+  createEnumSchema,
+  createNullableSchema,
+  instantSchema,
+  uuidSchema,
+} from '../schemas.js';
 
 const createFieldsSchema = (description) =>
   createNullableSchema({ ...anyObjectSchema, description });
 
-export const recordSchema = createFieldsSchema(
+const recordSchema = createFieldsSchema(
   'The component schema named after the entity; null if deleted or not visible.',
 );
 
@@ -37,7 +43,7 @@ export const pushResultSchema = Type.Object({
   error: Type.Optional(Type.Unsafe({ $ref: 'Error#' })),
 });
 
-export const changeSchema = Type.Object({
+const changeSchema = Type.Object({
   entity: createEnumSchema(ENTITY_NAMES),
   id: uuidSchema,
   version: Type.Integer(),
@@ -53,7 +59,7 @@ export const pullSchema = {
       cursor: Type.String(),
       hasMore: Type.Boolean(),
       isFullResync: Type.Boolean({ description: 'True on the first page of a full pull.' }),
-      serverTime: Type.String({ format: 'date-time' }),
+      serverTime: instantSchema,
     }),
   },
 };

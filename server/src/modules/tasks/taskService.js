@@ -1,4 +1,5 @@
 import { addDays, getWeekStart } from '../../../../domain/dates.js';
+import { groupBy } from '../../../../domain/groupBy.js';
 import { addWeeks, expandRecurrenceThrough } from '../../../../domain/tasks.js';
 import { getSiteDate } from '../siteTime.js';
 import { runWriteTransaction } from '../sync/WriteTransaction.js';
@@ -30,13 +31,11 @@ export async function generateWeeklyTasks(services) {
   // No time zone is more than a day ahead of UTC.
   const latestSiteDate = addDays(now.slice(0, 10), 1);
   const candidates = await selectUnexpandedRecurrences(services.database, latestSiteDate);
-  const recurrenceIdsByOrgId = new Map();
-  for (const { orgId, id, nextWeekStart, site } of candidates) {
-    if (nextWeekStart > getSiteDate(site, now)) continue;
-    if (!recurrenceIdsByOrgId.has(orgId)) recurrenceIdsByOrgId.set(orgId, []);
-    recurrenceIdsByOrgId.get(orgId).push(id);
-  }
-  for (const [orgId, ids] of recurrenceIdsByOrgId) {
+  const dueRecurrences = candidates.filter(
+    ({ nextWeekStart, site }) => nextWeekStart <= getSiteDate(site, now),
+  );
+  for (const [orgId, recurrences] of groupBy(dueRecurrences, (recurrence) => recurrence.orgId)) {
+    const ids = recurrences.map(({ id }) => id);
     await runWriteTransaction(services, orgId, (transaction) => storeDueTasks(transaction, ids));
   }
 }
