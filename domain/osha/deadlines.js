@@ -2,7 +2,7 @@
 import { addDaysToInstant } from '../dates.js';
 
 const HOUR_MS = 3_600_000;
-const RECORDING_DAY_COUNT = 7;
+export const RECORDING_DAY_COUNT = 7;
 
 /** An outcome within `windowHours` of its incident is reported within `deadlineHours`. */
 const FATALITY_RULE = { windowHours: 30 * 24, deadlineHours: 8 };

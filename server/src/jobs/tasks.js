@@ -2,6 +2,7 @@ import { deleteExpiredSignInData } from '../modules/auth/signInService.js';
 import { deleteUnattachedPhotos } from '../modules/media/mediaService.js';
 import { sendInviteMail } from '../modules/members/inviteMail.js';
 import { deliverNotification } from '../modules/notifications/deliveryService.js';
+import { sendCaseReminders } from '../modules/osha/reminderService.js';
 import { refreshExpiredScores } from '../modules/scores/scoreService.js';
 import { generateWeeklyTasks } from '../modules/tasks/taskService.js';
 import { releaseAbandonedJobs } from './jobQueue.js';
@@ -14,6 +15,7 @@ export const TASKS = {
   generateWeeklyTasks,
   refreshExpiredScores,
   releaseAbandonedJobs,
+  sendCaseReminders,
   sendInviteMail,
 };
 
@@ -24,4 +26,5 @@ export const SCHEDULES = {
   deleteUnattachedPhotos: '43 3 * * *',
   refreshExpiredScores: '*/15 * * * *',
   releaseAbandonedJobs: '* * * * *',
+  sendCaseReminders: '7 * * * *',
 };
