@@ -32,6 +32,7 @@ export function createBrowserServices({ apiPort }) {
     createId: () => window.crypto.randomUUID(),
     DatePicker: BrowserDatePicker,
     deviceName: 'Browser preview',
+    eraseSharedFiles: async () => {},
     haptics: stubHaptics,
     location,
     network: browserNetwork,

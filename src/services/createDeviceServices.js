@@ -17,6 +17,7 @@ import { pickSpreadsheet } from './pickSpreadsheet';
 import { pushNotifications } from './pushNotifications';
 import { readPhotoDataUrl } from './readPhotoDataUrl';
 import { secureStore } from './secureStore';
+import { eraseSharedFiles } from './sharedFiles';
 import { shareDownload } from './shareDownload';
 import { shareFile } from './shareFile';
 import { sharePdf } from './sharePdf';
@@ -35,6 +36,7 @@ export function createDeviceServices({ apiUrl, passkeyLibrary }) {
     createId: randomUUID,
     DatePicker: NativeDatePicker,
     deviceName: modelName ?? '',
+    eraseSharedFiles,
     haptics,
     location,
     network: createNetwork(apiUrl),

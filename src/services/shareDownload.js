@@ -1,9 +1,10 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { prepareSharedFile } from './sharedFiles';
 
 /** Streams `source` to a temporary file called `name`, never into memory, and shares the file. */
 export async function shareDownload({ name, source, mimeType }) {
-  const file = await File.downloadFileAsync(source.uri, new File(Paths.cache, name), {
+  const file = await File.downloadFileAsync(source.uri, prepareSharedFile(name), {
     headers: source.headers,
     idempotent: true,
   });

@@ -1,7 +1,8 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { PAGE_MARGIN_POINTS as MARGIN } from '../documents/documentStyles';
+import { prepareSharedFile } from './sharedFiles';
 
 const LETTER_PORTRAIT = { width: 612, height: 792 };
 const LETTER_LANDSCAPE = { width: 792, height: 612 };
@@ -15,7 +16,7 @@ export async function sharePdf({ name, content, isLandscape }) {
     // Android would otherwise scale the page by the phone's font size setting.
     textZoom: 100,
   });
-  const file = new File(Paths.cache, `${name}.pdf`);
+  const file = prepareSharedFile(`${name}.pdf`);
   await new File(uri).move(file, { overwrite: true });
   await shareAsync(file.uri, {
     mimeType: 'application/pdf',

@@ -19,10 +19,11 @@ const showSession = (session) => sessionChanged({ session });
 
 const showDeactivation =
   ({ email, memberId }) =>
-  async (dispatch, _getState, { photoFiles, storage }) => {
+  async (dispatch, _getState, { eraseSharedFiles, photoFiles, storage }) => {
     const memberStorage = createMemberStorage(storage, memberId);
     await eraseConfirmedData(memberStorage);
     await eraseConfirmedPhotos(photoFiles, memberId, memberStorage);
+    await eraseSharedFiles();
     const unsentWork = await readUnsentWork(memberStorage, await memberStorage.listKeys());
     dispatch(showSession({ status: 'deactivated', email, unsentWork }));
   };

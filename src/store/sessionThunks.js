@@ -16,17 +16,19 @@ import { eraseConfirmedPhotos } from './photoThunks';
 import { openAccount, revokeRetiredTokens } from './sessionLifecycle';
 
 // What cannot be erased stays under that member's keys, which nobody else's session reads.
-async function eraseAccountData({ storage, photoFiles }, account, eraseData) {
+async function eraseAccountData({ eraseSharedFiles, photoFiles, storage }, account, eraseData) {
   if (!account?.memberId) return;
   const memberStorage = createMemberStorage(storage, account.memberId);
   await eraseData(memberStorage).catch(() => {});
   await eraseConfirmedPhotos(photoFiles, account.memberId, memberStorage).catch(() => {});
+  await eraseSharedFiles().catch(() => {});
 }
 
 /** Signs in with the response of code or passkey verification. */
 export const startSession =
   ({ token, email, member, organization, invites }) =>
-  async (dispatch, _getState, { connection, storage, photoFiles }) => {
+  async (dispatch, _getState, services) => {
+    const { connection, storage } = services;
     if (member) {
       await createMemberStorage(storage, member.id).write(KEYS.profile, { member, organization });
     }
@@ -35,7 +37,7 @@ export const startSession =
     await connection.credentials.saveAccount(account);
     // A member whose session expired never signed out, so their records are still on the phone.
     if (previousAccount?.memberId !== account.memberId) {
-      await eraseAccountData({ storage, photoFiles }, previousAccount, eraseConfirmedData);
+      await eraseAccountData(services, previousAccount, eraseConfirmedData);
     }
     dispatch(revokeRetiredTokens());
     await dispatch(openAccount(account, invites));
@@ -83,12 +85,13 @@ export const acceptInvite = (values) =>
  */
 export const signOut =
   ({ erasesUnsentWork = false } = {}) =>
-  async (dispatch, _getState, { connection, photoFiles, storage }) => {
+  async (dispatch, _getState, services) => {
+    const { connection } = services;
     const { account } = await connection.credentials.read();
     await connection.credentials.saveAccount(null);
     connection.close();
     const eraseData = erasesUnsentWork ? eraseMemberData : eraseConfirmedData;
-    await eraseAccountData({ storage, photoFiles }, account, eraseData);
+    await eraseAccountData(services, account, eraseData);
     await dispatch(openAccount(null));
     dispatch(revokeRetiredTokens());
   };

@@ -7,6 +7,7 @@ import { unsupportedPasskeyLibrary } from '../../dev/standIns/unsupportedPasskey
 import { stubPushNotifications } from '../../dev/standIns/stubPushNotifications';
 import { createPhotoUploader } from '../../src/services/mediaApi';
 import { createPasskeys } from '../../src/services/passkeys';
+import { eraseSharedFiles } from '../../src/services/sharedFiles';
 import { FakeDatePicker } from './FakeDatePicker';
 import { createFakePhotoPicker, testPhotoFiles } from './fakePhotos';
 import { createFakeTimers } from './fakeTime';
@@ -38,6 +39,7 @@ export function createFakeServices({ clock }) {
     createId: randomUUID,
     DatePicker: FakeDatePicker,
     deviceName: 'Pixel 9',
+    eraseSharedFiles,
     haptics: stubHaptics,
     location: { getCoordinates: async () => ({ lat: 41.87811, lng: -87.6298 }) },
     network: createFakeSignal(true, { reportsOnSubscribe: true }),
