@@ -9,6 +9,12 @@ export const EXPORTS = {
   inspection: { fileName: 'inspections', dateField: 'createdAt' },
   controlAction: { fileName: 'actions', dateField: 'createdAt' },
   safetyTask: { fileName: 'tasks', dateField: 'dueDate' },
+  injuryCase: {
+    fileName: 'injury-cases',
+    dateField: 'injuryDate',
+    permission: 'manageInjuryCases',
+  },
+  siteHours: { fileName: 'hours-worked', dateField: 'month', permission: 'manageInjuryCases' },
   equipment: { fileName: 'equipment', dateField: 'createdAt' },
   member: { fileName: 'members', dateField: 'createdAt', permission: 'manageMembers' },
   site: { fileName: 'sites', dateField: 'createdAt', permission: 'manageSites' },

@@ -102,12 +102,13 @@ export const SITE_NAME_SEPARATOR = '; ';
 export const getTemplateColumns = (entity) =>
   IMPORT_COLUMNS[entity].filter((column) => !column.isImportOnly);
 
-// What a spreadsheet does not keep as typed: a formula, a number such as 000417 or 1E5, and a date
-// such as 3-4 or MAR-01. A whole number of up to 11 digits is safe.
+// What a spreadsheet does not keep as typed: a formula, a number such as 000417 or 1E5, a date such
+// as 3-4 or MAR-01, a time such as 1 PM, and TRUE. A whole number of up to 11 digits is safe.
 const CONVERTED_TEXT_PATTERNS = [
   /^[=+\-@\t\r]/,
   /^(?![1-9]\d{0,10}$)[$(.]?\d[\d .,:/%()e+-]*$/i,
   /^(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*[ /-]?\d{1,4}$/i,
+  /^(\d[\d:]* ?[ap]m|true|false)$/i,
 ];
 
 function needsApostrophe(text) {

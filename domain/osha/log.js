@@ -1,8 +1,10 @@
 /** The lines of form 300 and the totals of form 300A. */
+import { normalizeText } from '../search.js';
 import { CASE_TYPES, isPrivacyCase, isRecordable, RECORDABLE_CLASSES } from './classification.js';
 import { countCaseDays } from './dayCounts.js';
 
-const WORD_PATTERN = /[^\s.,;:!?&+()[\]<>"'‘’“”/–—-]+/g;
+// A run of anything but whitespace and punctuation.
+const WORD_PATTERN = /[^\s!-/:-@[-`{-~‘’“”–—…]+/g;
 const PRIVACY_CASE_NAME = 'Privacy case';
 const REMOVED_NAME = '[name]';
 
@@ -11,10 +13,10 @@ export const getYear = (date) => Number(date.slice(0, 4));
 /** Taken from the ID, so that it exists offline and survives the deletion of other cases. */
 export const getCaseNumber = ({ id }) => id.slice(-6).toUpperCase();
 
-/** Returns a function that replaces each word of `names` in a text. Initials are kept. */
+/** Returns a function that replaces each word of `names`, ignoring case and accents. Initials stay. */
 function createNameRemover(names) {
-  const nameWords = new Set(names.join(' ').toLowerCase().match(WORD_PATTERN));
-  const isName = (word) => word.length > 1 && nameWords.has(word.toLowerCase());
+  const nameWords = new Set(normalizeText(names.join(' ')).match(WORD_PATTERN));
+  const isName = (word) => word.length > 1 && nameWords.has(normalizeText(word));
   return (text) => text.replace(WORD_PATTERN, (word) => (isName(word) ? REMOVED_NAME : word));
 }
 
@@ -26,7 +28,8 @@ const removeNames = (line, removeFromText, employeeName) => ({
   description: removeFromText(line.description),
 });
 
-function createLogLine(injuryCase, today) {
+/** A privacy case's line has no name. */
+export function createLogLine(injuryCase, today) {
   const { siteId, employeeName, jobTitle, injuryDate, location, description } = injuryCase;
   const line = {
     caseNumber: getCaseNumber(injuryCase),

@@ -1,4 +1,5 @@
 import { addDays } from '../../domain/dates';
+import { getMonth } from '../../domain/osha/rates';
 
 const IMPORTABLE_DESCRIPTION = 'An admin can edit this file and import it again.';
 
@@ -43,15 +44,28 @@ export const EXPORT_OPTIONS = [
   {
     value: 'safetyTask',
     label: 'Tasks',
-    description: 'Done, pending and overdue.',
+    description: 'Done, pending and overdue, with checklist answers.',
     dateLabel: 'Due',
+  },
+  {
+    value: 'injuryCase',
+    label: 'Injury cases',
+    description: 'The OSHA log’s columns, for first aid too. A privacy case has no name.',
+    dateLabel: 'Date of injury',
+    needsOsha: true,
+  },
+  {
+    value: 'siteHours',
+    label: 'Hours worked',
+    description: 'A row for each site and month.',
+    dateLabel: 'Month starting',
+    needsOsha: true,
   },
   { value: 'equipment', label: 'Equipment', description: IMPORTABLE_DESCRIPTION },
   { value: 'member', label: 'Members', description: IMPORTABLE_DESCRIPTION },
   { value: 'site', label: 'Sites', description: IMPORTABLE_DESCRIPTION },
 ];
 
-const getMonthStart = (date) => `${date.slice(0, 7)}-01`;
 const getYearStart = (date) => `${date.slice(0, 4)}-01-01`;
 
 function getPreviousRange(today, getStart) {
@@ -62,7 +76,7 @@ function getPreviousRange(today, getStart) {
 /** `getRange(today, customRange)` returns the site dates `{ from, to }`, null for no bound. */
 export const EXPORT_PERIODS = {
   all: { label: 'Any time', getRange: () => ({ from: null, to: null }) },
-  lastMonth: { label: 'Last month', getRange: (today) => getPreviousRange(today, getMonthStart) },
+  lastMonth: { label: 'Last month', getRange: (today) => getPreviousRange(today, getMonth) },
   thisYear: {
     label: 'This year',
     getRange: (today) => ({ from: getYearStart(today), to: `${today.slice(0, 4)}-12-31` }),

@@ -105,7 +105,7 @@ for (const [kind, urls] of Object.entries(LISTING_URLS)) {
   });
 }
 
-for (const entity of ['member', 'site']) {
+for (const entity of ['member', 'site', 'injuryCase', 'siteHours']) {
   test(`only an admin exports the ${entity} list`, async () => {
     const actors = await createActors(server);
 

@@ -6,6 +6,7 @@ import {
   buildEquipment,
   buildHazard,
   buildIncident,
+  buildInjuryCase,
   buildInspection,
   buildJha,
   buildObservation,
@@ -37,6 +38,7 @@ const TEXT_CASES = {
   ],
   equipment: ['Name', (text) => admin.create('equipment', buildEquipment(site, { name: text }))],
   safetyTask: ['Task', (text) => admin.create('safetyTask', buildTask(site, { title: text }))],
+  injuryCase: ['Description', (text) => admin.create('injuryCase', buildInjuryCase(site, { description: text }))],
   member: ['Name', (text) => addMember(admin, { displayName: text })],
   site: ['Site', (text) => admin.create('site', { name: text })],
   inspection: [
@@ -81,6 +83,16 @@ test('a line break stays inside its quoted cell', async () => {
 
   assert.match(body, /,"Wet floor\n=1\+1",/);
 });
+
+for (const note of ['Wet floor;=1+1', 'Wet floor\t=1+1']) {
+  test(`${JSON.stringify(note)} is quoted, so that no delimiter setting splits it`, async () => {
+    await worker.create('observation', buildObservation(site, { note }));
+
+    const { body } = await admin.get('/exports/observation');
+
+    assert.ok(body.includes(`,"${note}",`));
+  });
+}
 
 test('an observation has names, site time and unescaped numbers', async () => {
   await worker.create(
@@ -146,6 +158,32 @@ const createTaggedEquipment = (tagCodes) =>
   Promise.all(
     tagCodes.map((tagCode) => admin.create('equipment', buildEquipment(site, { tagCode }))),
   );
+
+test('a done checklist task has its answers', async () => {
+  const task = await admin.create('safetyTask', buildTask(site, { type: 'checklist', checklistItems: ['Exits', 'Eyewash'] }));
+  await admin.create('checklist', {
+    siteId: site.id,
+    title: task.title,
+    items: [{ label: 'Exits', checked: true }, { label: 'Eyewash', checked: false }],
+    note: 'Bottle is empty',
+    taskLink: { id: task.id },
+  });
+
+  const [row] = await exportRows(admin, 'safetyTask');
+
+  assert.deepEqual(
+    [row['Checklist items done'], row['Checklist items not done'], row['Checklist note']],
+    ['Exits', 'Eyewash', 'Bottle is empty'],
+  );
+});
+
+for (const note of ['1 PM', 'TRUE']) {
+  test(`the note "${note}" is marked as text`, async () => {
+    await worker.create('observation', buildObservation(site, { note }));
+
+    assert.deepEqual(await exportColumn(admin, 'observation', 'Note'), [`'${note}`]);
+  });
+}
 
 test('a tag that a spreadsheet would convert is marked as text', async () => {
   await createTaggedEquipment(['000417', '417', '123456789012', '1E5', '3-4', 'MAR-01', 'NL-7']);

@@ -13,6 +13,7 @@ import {
 } from '../../components/common';
 import { EXPORT_OPTIONS, EXPORT_PERIODS } from '../../config/exports';
 import { useMember } from '../../hooks/useMember';
+import { useIsOshaEnabled } from '../../hooks/useOsha';
 import { useRecords } from '../../hooks/useRecords';
 import { useCallApi } from '../../hooks/useRequest';
 import { useServices } from '../../hooks/useServices';
@@ -37,6 +38,7 @@ export function ExportScreen() {
   const { shareDownload } = useServices();
   const callApi = useCallApi();
   const member = useMember();
+  const isOshaEnabled = useIsOshaEnabled();
   const sites = useRecords('site');
   const isOnline = useIsOnline();
   const { pendingCount, failedCount } = useSyncStatus();
@@ -47,7 +49,9 @@ export function ExportScreen() {
   const [customRange, setCustomRange] = useState(NO_RANGE);
   const today = useSiteDate(siteId);
 
-  const options = EXPORT_OPTIONS.filter(({ value }) => canExport(member, value));
+  const options = EXPORT_OPTIONS.filter(
+    ({ value, needsOsha }) => canExport(member, value) && (isOshaEnabled || !needsOsha),
+  );
   const { description, dateLabel } = EXPORT_OPTIONS.find(({ value }) => value === entity);
   const range = dateLabel ? EXPORT_PERIODS[period].getRange(today, customRange) : NO_RANGE;
 

@@ -4,8 +4,8 @@ import { formatSiteTime } from '../siteTime.js';
 
 const CSV_OPTIONS = {
   record_delimiter: 'windows',
-  // With a two-character delimiter, the library would leave a lone line feed unquoted.
-  quoted_match: /[\r\n]/,
+  // The library would leave a lone line feed unquoted, and spreadsheets also split at `;` and tab.
+  quoted_match: /[\r\n;\t]/,
   cast: {
     string: escapeCellText,
     boolean: (value) => (value ? 'Yes' : 'No'),

@@ -11,11 +11,12 @@ import { formatSiteTime } from '../siteTime.js';
 import { HANDLERS } from '../sync/handlers.js';
 import { formatHeader, formatRows } from './csvCells.js';
 import { IMPORTABLE_LAYOUTS } from './importableLayouts.js';
+import { OSHA_LAYOUTS } from './oshaLayouts.js';
 import { RECORD_LAYOUTS } from './recordLayouts.js';
 
 export const BATCH_SIZE = 500;
 
-const LAYOUTS = { ...RECORD_LAYOUTS, ...IMPORTABLE_LAYOUTS };
+const LAYOUTS = { ...RECORD_LAYOUTS, ...OSHA_LAYOUTS, ...IMPORTABLE_LAYOUTS };
 const DATE_LENGTH = 'YYYY-MM-DD'.length;
 
 /** Yields the rows that `member` may see, from a range wide enough for every time zone. */

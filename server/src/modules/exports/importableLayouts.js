@@ -6,14 +6,15 @@ import {
 } from '../../../../domain/importColumns.js';
 import { canAccessSite } from '../../../../domain/permissions.js';
 import { getSiteDate } from '../siteTime.js';
-import { createDateCell, formatKey } from './csvCells.js';
+import { readKey, readSiteName, readValue } from './cellReaders.js';
+import { createDateCell } from './csvCells.js';
 
 /** A field that has no entry in `gettersByField` is written as it is stored. */
 const createTemplateColumns = (entity, gettersByField = {}) =>
   Object.fromEntries(
     getTemplateColumns(entity).map(({ field, header }) => [
       header,
-      gettersByField[field] ?? ((record) => record[field]),
+      gettersByField[field] ?? readValue(field),
     ]),
   );
 
@@ -21,8 +22,8 @@ export const IMPORTABLE_LAYOUTS = {
   equipment: {
     sortField: 'tagKey',
     columns: createTemplateColumns('equipment', {
-      siteId: (_item, { site }) => site.name,
-      status: ({ status }) => formatKey(status),
+      siteId: readSiteName,
+      status: readKey('status'),
       lastInspectedAt: ({ lastInspectedAt }, { site }) =>
         createDateCell(lastInspectedAt && getSiteDate(site, lastInspectedAt)),
     }),
@@ -34,15 +35,15 @@ export const IMPORTABLE_LAYOUTS = {
       ...createTemplateColumns('member', {
         // A deleted account has a placeholder address.
         email: ({ userId, email }) => (userId ? email : ''),
-        role: ({ role }) => formatKey(role),
+        role: readKey('role'),
         siteIds: ({ siteIds }, { sitesById }) =>
           siteIds?.map((id) => sitesById.get(id).name).join(SITE_NAME_SEPARATOR) ?? ALL_SITES_CELL,
       }),
-      Active: ({ active }) => active,
+      Active: readValue('active'),
     },
   },
   site: {
     sortField: 'name',
-    columns: { ...createTemplateColumns('site'), Archived: ({ archived }) => archived },
+    columns: { ...createTemplateColumns('site'), Archived: readValue('archived') },
   },
 };

@@ -16,24 +16,9 @@ import {
 import { computeRiskScore, getRiskBand } from '../../../../domain/risk.js';
 import { getTaskStatus } from '../../../../domain/tasks.js';
 import { formatSiteTime, getSiteDate } from '../siteTime.js';
-import { createDateCell, createTimeCell, formatKey, joinList } from './csvCells.js';
+import { readDate, readKey, readLinked, readMember, readSiteName, readTime, readValue } from './cellReaders.js';
+import { formatKey, joinList } from './csvCells.js';
 
-const readValue = (field) => (row) => row[field];
-const readKey = (field) => (row) => formatKey(row[field]);
-const readDate = (field) => (row) => createDateCell(row[field]);
-const readTime =
-  (field) =>
-  (row, { site }) =>
-    createTimeCell(site, row[field]);
-const readMember =
-  (field) =>
-  (row, { getMemberName }) =>
-    getMemberName(row[field]);
-const readLinked =
-  (idField, field) =>
-  (row, { getRecord }) =>
-    getRecord(row[idField])?.[field];
-const readSiteName = (_row, { site }) => site.name;
 const countPhotos = (row) => row.photoKeys.length;
 
 const RATING_COLUMNS = {
@@ -71,6 +56,14 @@ function listInspectionItems({ items }, result) {
   const matchingItems = items.filter((item) => item.result === result);
   return joinList(matchingItems.map(({ label, note }) => (note ? `${label}: ${note}` : label)));
 }
+
+const readChecklist = (getCell) => (task, { getRecord }) => {
+  const checklist = task.type === 'checklist' ? getRecord(task.linkedRecordId) : undefined;
+  return checklist && getCell(checklist);
+};
+
+const listChecklistItems = ({ items }, isChecked) =>
+  joinList(items.filter(({ checked }) => checked === isChecked).map(({ label }) => label));
 
 function formatInvestigationNotes(_incident, { site, children, getMemberName }) {
   return children
@@ -189,7 +182,7 @@ export const RECORD_LAYOUTS = {
     },
   },
   safetyTask: {
-    referenceFields: ['equipmentId'],
+    referenceFields: ['equipmentId', 'linkedRecordId'],
     columns: {
       Due: readDate('dueDate'),
       Site: readSiteName,
@@ -201,6 +194,9 @@ export const RECORD_LAYOUTS = {
       'Completed by': readMember('completedBy'),
       'Repeats weekly': readValue('repeatWeekly'),
       ...EQUIPMENT_COLUMNS,
+      'Checklist items done': readChecklist((checklist) => listChecklistItems(checklist, true)),
+      'Checklist items not done': readChecklist((checklist) => listChecklistItems(checklist, false)),
+      'Checklist note': readChecklist(({ note }) => note),
     },
   },
 };
