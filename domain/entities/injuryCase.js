@@ -70,10 +70,14 @@ function validateCase({ next, now }) {
   // A site's date can be one day ahead of UTC's.
   const latestDate = addDays(now.slice(0, 10), 1);
   const isRequestInvalid = next.privacyReason === 'worker_request' && next.caseType === 'injury';
+  // 1904.9(b)(1) puts a medical removal in column H or I, never in J.
+  const isRemovalWithoutAbsence =
+    next.findings.includes('medical_removal') && classifyCase(next) === 'other_recordable';
   return [
     ...listProblems([
       [next.injuryDate > latestDate, 'injuryDate', 'future_date'],
       [isRequestInvalid, 'privacyReason', 'request_needs_illness'],
+      [isRemovalWithoutAbsence, 'findings', 'removal_needs_absence'],
     ]),
     ...validateAbsences(next),
     ...validateSevereEvents(next),

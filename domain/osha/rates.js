@@ -38,14 +38,23 @@ export function computeRates(injuryCases, hours) {
   return { recordableCount, dartCount, trir: toRate(recordableCount), dart: toRate(dartCount) };
 }
 
-/** Returns the rates of up to 12 months, ending with the last that has hours, or null if none has. */
+/**
+ * Returns the rates of up to 12 months, ending with the last that has hours, or null if none has.
+ * A case counts only against the hours of its own site and month. `omittedCount` is the number of
+ * recordable cases since `firstMonth` that have no such hours.
+ */
 export function computeRecentRates(injuryCases, entries) {
   const months = entries.map(({ month }) => month).sort();
   const lastMonth = months.at(-1);
   if (!lastMonth) return null;
   const firstMonth = months.find((month) => month > addMonths(lastMonth, -12));
-  const isInRange = (date) => date >= firstMonth && getMonth(date) <= lastMonth;
-  const { hours } = sumSiteHours(entries.filter(({ month }) => isInRange(month)));
-  const recentCases = injuryCases.filter(({ injuryDate }) => isInRange(injuryDate));
-  return { firstMonth, lastMonth, hours, ...computeRates(recentCases, hours) };
+  const recentEntries = entries.filter(({ month }) => month >= firstMonth);
+  const recentCases = injuryCases.filter(({ injuryDate }) => injuryDate >= firstMonth);
+  const enteredKeys = new Set(recentEntries.map(({ siteId, month }) => `${siteId}/${month}`));
+  const hasHours = ({ siteId, injuryDate }) => enteredKeys.has(`${siteId}/${getMonth(injuryDate)}`);
+
+  const { hours } = sumSiteHours(recentEntries);
+  const rates = computeRates(recentCases.filter(hasHours), hours);
+  const omittedCount = recentCases.filter(isRecordable).length - rates.recordableCount;
+  return { firstMonth, lastMonth, hours, omittedCount, ...rates };
 }

@@ -208,6 +208,17 @@ test('the copy for an outside party names nobody', () => {
   );
 });
 
+for (const [description, expected] of [
+  ['Needle in thumb of Penaloza', 'Needle in thumb of [name]'],
+  ['Needle in thumb of @rosa_penaloza', 'Needle in thumb of @[name]_[name]'],
+]) {
+  test(`a privacy case loses its name in "${description}"`, () => {
+    const [line] = createLines(buildCase({ findings: ['contaminated_sharps'], description }));
+
+    assert.equal(line.description, expected);
+  });
+}
+
 test('there is no rate without hours', () => {
   assert.equal(computeRates([{ classification: 'days_away' }], 0).trir, null);
 });
@@ -224,6 +235,7 @@ test('average employees add up across sites and round up', () => {
 
 test('recent rates cover the 12 months that end with the last hours entered', () => {
   const entries = ['2026-03-01', '2026-04-01', '2027-03-01'].map((month) => ({
+    siteId: 'north',
     month,
     hours: 50_000,
   }));
@@ -234,4 +246,15 @@ test('recent rates cover the 12 months that end with the last hours entered', ()
   const { firstMonth, lastMonth, trir } = computeRecentRates(injuryCases, entries);
 
   assert.deepEqual([firstMonth, lastMonth, trir], ['2026-04-01', '2027-03-01', 4]);
+});
+
+test('recent rates do not set a case against the hours of another site', () => {
+  const entries = [{ siteId: 'north', month: '2027-03-01', hours: 50_000 }];
+  const injuryCases = ['north', 'harbor'].map((siteId) =>
+    buildCase({ siteId, treatments: ['stitches'] }),
+  );
+
+  const { trir, omittedCount } = computeRecentRates(injuryCases, entries);
+
+  assert.deepEqual({ trir, omittedCount }, { trir: 4, omittedCount: 1 });
 });

@@ -139,6 +139,8 @@ export const OSHA_PROBLEM_MESSAGES = {
   future_date: 'Choose a date that isn’t in the future',
   hours_exceed_employees: 'This is more than that many employees can work in a month',
   invalid_naics: 'Enter 2 to 6 digits, such as 236220',
+  removal_needs_absence:
+    'A medical removal is logged as days away or restricted work. Add one below',
   request_needs_illness: 'A worker’s request makes a privacy case only for an illness',
   return_too_early: 'Choose a date after the first day',
 };

@@ -2,6 +2,11 @@ import { PERIOD_DAY_COUNTS } from '../../domain/insights';
 import { getSiteScoreBand } from '../../domain/risk';
 import { describeMetric } from '../components/insights/describeMetric';
 import { describeTheme, getThemeName } from '../components/insights/describeTheme';
+import {
+  describeRateCoverage,
+  describeRates,
+  RATES_EXPLANATION,
+} from '../components/osha/describeRates';
 import { RISK_BAND_STYLES } from '../config/risk';
 import { lightTheme } from '../theme/palettes';
 import { formatDate } from '../utils/siteTime';
@@ -33,6 +38,15 @@ const renderTile = ({ label, value, badge, caption }) =>
     ${badge ? renderBadge(badge) : renderSecondary(caption)}
   </div>`;
 
+const renderTiles = (tiles) => html`<div class="tiles">${tiles.map(renderTile)}</div>`;
+
+const renderRates = (rates, industry) =>
+  html`<div class="unbroken">
+    ${renderTiles(describeRates(rates, industry))}
+    <p class="secondary caption">${describeRateCoverage(rates)}</p>
+    <p class="secondary">${RATES_EXPLANATION}</p>
+  </div>`;
+
 const renderThemes = ({ themes, sites }) =>
   renderTable(
     { Theme: 35, 'How often': 65 },
@@ -53,12 +67,13 @@ const renderSites = ({ sites }) =>
     ]),
   );
 
-/** The summary of `metrics`, from INSIGHT_METRICS. It names no people, because clients read it. */
-export function createInsightsDocument({ insights, period, metrics, imprint }) {
+/**
+ * The summary of `metrics`, from INSIGHT_METRICS, and of `rates`, from `useRecentRates`. It names no
+ * people, because clients read it.
+ */
+export function createInsightsDocument({ insights, period, metrics, rates, industry, imprint }) {
   const { startDate, endDate, sites } = insights;
-  const tiles = metrics.map((metric) =>
-    renderTile(describeMetric(metric, insights.metrics[metric.key])),
-  );
+  const tiles = metrics.map((metric) => describeMetric(metric, insights.metrics[metric.key]));
   return createDocument({
     imprint,
     kind: 'Safety insights',
@@ -67,7 +82,8 @@ export function createInsightsDocument({ insights, period, metrics, imprint }) {
     subtitle: `${formatDate(startDate)} to ${formatDate(endDate)}, compared with the ${PERIOD_DAY_COUNTS[period]} days before`,
     styles: STYLES,
     body: [
-      html`<div class="tiles">${tiles}</div>`,
+      renderTiles(tiles),
+      renderSection('Injury rates', rates && renderRates(rates, industry)),
       renderSection('What keeps coming up', renderThemes(insights)),
       renderSection('Risk score by site', renderSites(insights)),
     ],

@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { getDaysAgo } from '../equipment/support';
 import { createTeam } from '../support/createTeam';
 import { renderApp } from '../support/renderApp';
 import { fill, openTab, press, selectDate } from '../support/userActions';
@@ -6,9 +7,9 @@ import { addCase, addInjury, createOshaTeam, ESTABLISHMENT, openRoute } from './
 
 const REPORT_PROMPT = /^Report to OSHA within/;
 
-async function openCaseForm(incidentValues) {
+async function openCaseForm(incidentValues, reportedAt) {
   const team = createOshaTeam();
-  const { id } = addInjury(team, incidentValues);
+  const { id } = addInjury(team, incidentValues, reportedAt);
   const app = await openRoute(team, 'IncidentDetail', { id });
   await press('Add a case');
   fill('Job title', 'Framer');
@@ -152,4 +153,38 @@ test('a supervisor cannot open the log', async () => {
   await openRoute(createOshaTeam(), 'OshaLog', undefined, 'supervisor');
 
   expect(await screen.findByText('You don’t have access to this')).toBeOnTheScreen();
+});
+
+describe('an incident that has left the phone', () => {
+  const OLD_TIME = getDaysAgo(200);
+  const OLD_VALUES = { status: 'closed', occurredAt: OLD_TIME };
+
+  test('takes a new case', async () => {
+    await openCaseForm(OLD_VALUES, OLD_TIME);
+
+    await press('Save case');
+
+    expect(await screen.findByRole('button', { name: 'Edit case' })).toBeOnTheScreen();
+  });
+
+  test('opens from its case', async () => {
+    const team = createOshaTeam();
+    const incidentId = addInjury(team, OLD_VALUES, OLD_TIME).id;
+    await openRoute(team, 'InjuryCaseDetail', { id: addCase(team, { incidentId }).id });
+
+    await press('Open the incident');
+
+    expect(await screen.findByText(/This is an older record/)).toBeOnTheScreen();
+  });
+});
+
+test('a medical removal is not saved without days away or restricted', async () => {
+  await openCaseForm();
+  await press(/^Diagnoses and events: /);
+  await press(/^Medical removal/, 'checkbox');
+  await press('Done');
+
+  await press('Save case');
+
+  expect(await screen.findByText(/^A medical removal is logged as days away/)).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { getEntityDisplay } from '../../src/config/entities';
 import { INSIGHT_METRICS } from '../../src/config/insights';
+import { addCase, addHours, createOshaTeam } from '../osha/support';
 import {
   buildEquipment,
   buildHazard,
@@ -54,8 +55,7 @@ test.each(Object.keys(BUILDERS))(
   },
 );
 
-test('the Insights PDF has its figures and keeps its text literal', async () => {
-  const team = createTeam();
+async function openInsights(team, role) {
   const figure = { value: 0.5, previousValue: 0.25 };
   team.server.setRoute('GET /insights', () => ({
     startDate: '2026-12-15',
@@ -65,13 +65,31 @@ test('the Insights PDF has its figures and keeps its text literal', async () => 
     members: [],
     themes: [],
   }));
-  const app = await renderApp({ team, role: 'supervisor' });
+  const app = await renderApp({ team, role });
   await app.navigate('Insights');
+  return app;
+}
 
-  const { text } = await shareDocument(app);
+test('the Insights PDF has its figures', async () => {
+  const { text } = await shareDocument(await openInsights(createTeam(), 'supervisor'));
 
   expect(text).toContain('Tasks on time 50% Up 25 points');
+});
+
+test('the Insights PDF keeps a site name literal', async () => {
+  const { text } = await shareDocument(await openInsights(createTeam(), 'supervisor'));
+
   expect(text).toContain(`${LITERAL_TEXT} High 54 40`);
+});
+
+test("an admin's Insights PDF has TRIR and DART beside the industry's rates", async () => {
+  const team = createOshaTeam();
+  addCase(team);
+  addHours(team, 80_000);
+
+  const { text } = await shareDocument(await openInsights(team, 'admin'));
+
+  expect(text).toContain('TRIR 2.50 Industry 2.2 DART 0.00 Industry 1.3 Jan 2027 · 80,000 hours');
 });
 
 test('a JHA has its ratings, controls and every signature', async () => {

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { canInvestigateIncident } from '../../../domain/entities/incident';
 import { createSevereEvents } from '../../../domain/osha/deadlines';
 import { useHasPermission, useMember } from '../../hooks/useMember';
-import { useIsOshaEnabled, useKeepsOshaRecords, useOshaReminders } from '../../hooks/useOsha';
+import { useIsOshaEnabled, useKeepsOshaRecords } from '../../hooks/useOsha';
+import { useOshaReminders } from '../../hooks/useOshaReminders';
 import { useRecords } from '../../hooks/useRecords';
 import { useSiteTimeZone } from '../../hooks/useSites';
 import { getSiteDate } from '../../utils/siteTime';
@@ -46,8 +47,7 @@ export function IncidentCases({ incident }) {
     ({ incidentId }) => incidentId === incident.id,
   );
   const dueCase = useOshaReminders().dueCases.find((entry) => entry.incident.id === incident.id);
-  const canAddCase = incident.injury && !incident.isOlder;
-  if (!keepsRecords || (!canAddCase && incidentCases.length === 0)) return null;
+  if (!keepsRecords || (!incident.injury && incidentCases.length === 0)) return null;
 
   const openForm = () =>
     navigation.navigate('InjuryCaseForm', {
@@ -61,14 +61,12 @@ export function IncidentCases({ incident }) {
       {incidentCases.map((injuryCase) => (
         <InjuryCaseRow key={injuryCase.id} injuryCase={injuryCase} />
       ))}
-      {!incident.isOlder && (
-        <Button
-          variant="secondary"
-          icon="add"
-          title={dueCase ? 'Add a case' : 'Add another person’s case'}
-          onPress={openForm}
-        />
-      )}
+      <Button
+        variant="secondary"
+        icon="add"
+        title={dueCase ? 'Add a case' : 'Add another person’s case'}
+        onPress={openForm}
+      />
     </>
   );
 }

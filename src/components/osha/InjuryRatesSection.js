@@ -1,28 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { computeRecentRates } from '../../../domain/osha/rates';
 import { useKeepsOshaRecords } from '../../hooks/useOsha';
-import { useRecords } from '../../hooks/useRecords';
-import { formatNumber } from '../../utils/formatNumber';
-import { joinDetails } from '../../utils/joinDetails';
-import { formatDate } from '../../utils/siteTime';
+import { useRecentRates } from '../../hooks/useOshaLog';
 import { Banner, SectionHeader, Text, TextLink } from '../common';
+import { describeRateCoverage } from './describeRates';
 import { RateTiles } from './RateTiles';
-
-function describeRange({ firstMonth, lastMonth, hours }) {
-  const months = [...new Set([firstMonth, lastMonth])].map((month) =>
-    formatDate(month, 'MMM YYYY'),
-  );
-  return joinDetails(months.join(' to '), `${formatNumber(hours)} hours`);
-}
 
 /** TRIR and DART at `siteId`, or at all sites. Small counts identify people, so only admins see them. */
 export function InjuryRatesSection({ siteId }) {
   const navigation = useNavigation();
-  const isAtSite = (record) => !siteId || record.siteId === siteId;
-  const rates = computeRecentRates(
-    useRecords('injuryCase').filter(isAtSite),
-    useRecords('siteHours').filter(isAtSite),
-  );
+  const rates = useRecentRates(siteId);
   if (!useKeepsOshaRecords()) return null;
   return (
     <>
@@ -32,7 +18,7 @@ export function InjuryRatesSection({ siteId }) {
       />
       {rates ? (
         <>
-          <Text variant="secondary">{describeRange(rates)}</Text>
+          <Text variant="secondary">{describeRateCoverage(rates)}</Text>
           <RateTiles rates={rates} />
         </>
       ) : (

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useKeepsOshaRecords, useOshaReminders } from '../../hooks/useOsha';
+import { useKeepsOshaRecords } from '../../hooks/useOsha';
+import { useOshaReminders } from '../../hooks/useOshaReminders';
 import { useSiteDate, useSiteTimeZone } from '../../hooks/useSites';
 import { formatCount } from '../../utils/formatCount';
 import { formatDueDate } from '../../utils/formatDueDate';

@@ -63,7 +63,7 @@ export function InsightsScreen() {
       // A new list starts at its top, where the chosen site is named.
       key={siteId}
       title="Insights"
-      right={<ShareInsightsButton insights={request.data} period={period} />}
+      right={<ShareInsightsButton insights={request.data} period={period} siteId={siteId} />}
       header={
         <Stack>
           <InsightFilters period={period} onPeriodChange={setPeriod} siteFilter={siteFilter} />

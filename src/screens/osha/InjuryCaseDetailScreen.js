@@ -56,7 +56,6 @@ function CaseFacts({ injuryCase, navigation }) {
   const { siteId, incidentId, injuryDate, location, treatments, findings, severeEvents } =
     injuryCase;
   const site = useRecord('site', siteId);
-  const incident = useRecord('incident', incidentId);
   const formatSiteTime = useFormatSiteTime(siteId);
   return (
     <ListGroup>
@@ -90,7 +89,7 @@ function CaseFacts({ injuryCase, navigation }) {
           )}
         />
       ))}
-      {incident && (
+      {incidentId && (
         <ListRow
           icon="medkit-outline"
           title="Open the incident"

@@ -12,7 +12,7 @@ import {
   Text,
 } from '../../components/common';
 import { HoursSheet } from '../../components/osha/HoursSheet';
-import { useLogSites, useYearOptions, useYearRecords } from '../../hooks/useOsha';
+import { useLogSites, useYearOptions, useYearRecords } from '../../hooks/useOshaLog';
 import { useCurrentSite, useSiteDate } from '../../hooks/useSites';
 import { useSyncNow } from '../../hooks/useSync';
 import { formatCount } from '../../utils/formatCount';
