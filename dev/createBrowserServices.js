@@ -17,12 +17,14 @@ import { downloadFile } from './standIns/downloadFile';
 import { downloadFromServer } from './standIns/downloadFromServer';
 import { downloadPrintablePage } from './standIns/downloadPrintablePage';
 import { fakeTagScanner } from './standIns/fakeTagScanner';
+import { followBrowserFontSize } from './standIns/followBrowserFontSize';
 import { pickBrowserSpreadsheet } from './standIns/pickBrowserSpreadsheet';
 import { stubHaptics } from './standIns/stubHaptics';
 import { stubPushNotifications } from './standIns/stubPushNotifications';
 
 /** Services for the browser preview. An `apiPort` query parameter overrides `apiPort`. */
 export function createBrowserServices({ apiPort }) {
+  followBrowserFontSize();
   const { hostname, searchParams } = new URL(window.location.href);
   return {
     apiUrl: `http://${hostname}:${Number(searchParams.get('apiPort') ?? apiPort)}`,

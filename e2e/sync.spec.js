@@ -1,20 +1,13 @@
-const { randomUUID } = require('node:crypto');
 const {
   addMember,
   createOrganization,
   createRecord,
   expect,
-  postJson,
   test,
+  updateRecord,
 } = require('./support/fixtures');
 
 const RETRY_COUNT = 5;
-
-function updateRecord(author, entity, record, payload) {
-  const baseValues = Object.fromEntries(Object.keys(payload).map((name) => [name, record[name]]));
-  const item = { id: randomUUID(), entity, recordId: record.id, op: 'upsert', payload, baseValues };
-  return postJson('/sync/push', { items: [item] }, author.token);
-}
 
 /** A supervisor renames a Critical hazard with no connection, and opens the Sync screen. */
 async function editHazardOffline(openPhone) {

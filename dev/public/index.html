@@ -19,10 +19,15 @@
       }
       /* Inter, where installed, is the closest match to the phones' system fonts. Icons set theirs inline. */
       body [dir='auto'],
+      body svg text,
       body input,
       body textarea,
       body select {
         font-family: Inter, system-ui, sans-serif;
+      }
+      /* A phone's multiline input grows with its text. */
+      body textarea {
+        field-sizing: content;
       }
     </style>
   </head>

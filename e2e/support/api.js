@@ -50,6 +50,24 @@ async function createRecords(author, entity, payloads) {
 const createRecord = async (author, entity, payload) =>
   (await createRecords(author, entity, [payload]))[0];
 
+function updateRecord(author, entity, record, payload) {
+  const baseValues = Object.fromEntries(Object.keys(payload).map((name) => [name, record[name]]));
+  const item = { id: randomUUID(), entity, recordId: record.id, op: 'upsert', payload, baseValues };
+  return postJson('/sync/push', { items: [item] }, author.token);
+}
+
+function deleteRecord(admin, entity, record, reason) {
+  const item = {
+    id: randomUUID(),
+    entity,
+    recordId: record.id,
+    op: 'delete',
+    payload: { reason },
+    baseValues: null,
+  };
+  return postJson('/sync/push', { items: [item] }, admin.token);
+}
+
 /** Returns `{organization, site, admin}`. A member has its record's fields and a `token`. */
 async function createOrganization({ displayName = 'Alex Morgan', ...organizationFields } = {}) {
   const { token } = await verifyEmail(createEmail());
@@ -84,5 +102,7 @@ module.exports = {
   createOrganization,
   createRecord,
   createRecords,
+  deleteRecord,
   postJson,
+  updateRecord,
 };

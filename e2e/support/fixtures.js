@@ -14,46 +14,47 @@ function collectProblems(page, problems) {
   });
 }
 
+/** Opens the app with storage of its own, and adds its errors and warnings to `problems`. */
+async function launchPhone(browser, problems, options = {}) {
+  const { member, colorScheme = 'light', width = 390, height = 844 } = options;
+  const { timeZone = api.TIME_ZONE, deviceScaleFactor } = options;
+  const context = await browser.newContext({
+    viewport: { width, height },
+    deviceScaleFactor,
+    colorScheme,
+    locale: 'en-US',
+    timezoneId: timeZone,
+    reducedMotion: 'reduce',
+  });
+  const page = await context.newPage();
+  collectProblems(page, problems);
+  await page.goto(PREVIEW_URL);
+  const phone = createPhone(page);
+  if (member) {
+    await phone.signIn(member.email);
+    await expect(phone.getByRole('tab', 'Home')).toBeVisible();
+  }
+  return phone;
+}
+
 const test = baseTest.extend({
   /**
-   * Opens the app with storage of its own, signed in as `member` (anything with an `email`) if
-   * given. The test fails if any phone logs an error or a warning.
+   * Opens a phone, signed in as `member` (anything with an `email`) if given. The test fails if
+   * any phone logs an error or a warning.
    */
   openPhone: async ({ browser }, use) => {
-    const contexts = [];
+    const phones = [];
     const problems = [];
 
-    await use(
-      async ({
-        member,
-        colorScheme = 'light',
-        width = 390,
-        height = 844,
-        timeZone = api.TIME_ZONE,
-      } = {}) => {
-        const context = await browser.newContext({
-          viewport: { width, height },
-          colorScheme,
-          locale: 'en-US',
-          timezoneId: timeZone,
-          reducedMotion: 'reduce',
-        });
-        contexts.push(context);
-        const page = await context.newPage();
-        collectProblems(page, problems);
-        await page.goto(PREVIEW_URL);
-        const phone = createPhone(page);
-        if (member) {
-          await phone.signIn(member.email);
-          await expect(phone.getByRole('tab', 'Home')).toBeVisible();
-        }
-        return phone;
-      },
-    );
+    await use(async (options) => {
+      const phone = await launchPhone(browser, problems, options);
+      phones.push(phone);
+      return phone;
+    });
 
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(phones.map(({ page }) => page.context().close()));
     expect(problems, 'console errors and warnings').toEqual([]);
   },
 });
 
-module.exports = { test, expect, ...api };
+module.exports = { test, expect, launchPhone, ...api };

@@ -24,6 +24,12 @@ function createPhone(page) {
     /** Chooses `optionLabel` in the SelectField labelled `fieldLabel`. */
     async select(fieldLabel, optionLabel) {
       await phone.press(new RegExp(`^${fieldLabel}: `));
+      await page.getByRole('dialog').last().waitFor();
+      // A long list renders only its first options, and has a search box.
+      const searchBox = page.getByRole('dialog').getByRole('textbox', { name: 'Search' });
+      if (typeof optionLabel === 'string' && (await searchBox.count())) {
+        await searchBox.fill(optionLabel);
+      }
       await phone.press(optionLabel, 'radio');
     },
 
@@ -59,6 +65,8 @@ function createPhone(page) {
 
     async expectAccessible() {
       const { violations } = await new AxeBuilder({ page })
+        // The app has no frames, so axe needs no second page to merge their results.
+        .setLegacyMode()
         .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
         // Concerns keyboard scrolling in a browser; a phone scrolls by touch or screen reader.
         .disableRules(['scrollable-region-focusable'])

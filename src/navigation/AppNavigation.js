@@ -20,7 +20,7 @@ function createNavigationTheme({ colors, isDark }) {
 export function AppNavigation() {
   const theme = useTheme();
   return (
-    <NavigationContainer theme={createNavigationTheme(theme)} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={createNavigationTheme(theme)}>
       <RootNavigator />
     </NavigationContainer>
   );
