@@ -80,10 +80,15 @@ function buildItems(category, failure = []) {
 function addItem(timeline, siteKey, row, index) {
   const [name, tagCode, category, location, inspectionIntervalDays, daysSinceInspection] = row;
   const values = { name, tagCode, category, location, inspectionIntervalDays };
-  const id = timeline.create(timeline.getInstant(FIRST_DAY, '05:00'), timeline.members.maria, 'equipment', {
-    ...values,
-    siteId: timeline.sites[siteKey].id,
-  });
+  const id = timeline.create(
+    timeline.getInstant(FIRST_DAY, '05:00'),
+    timeline.members.maria,
+    'equipment',
+    {
+      ...values,
+      siteId: timeline.sites[siteKey].id,
+    },
+  );
   const inspectorKeys = INSPECTOR_KEYS[siteKey];
   const inspector = timeline.members[inspectorKeys[index % inspectorKeys.length]];
   const lastDay = daysSinceInspection === null ? -Infinity : -daysSinceInspection;

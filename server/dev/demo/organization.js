@@ -63,8 +63,12 @@ export async function createDemoOrganization(services, timeZone) {
       const values = { ...user, displayName, role, siteIds };
       members[key] = transaction.saveRecord('member', randomUUID(), values);
     }
-    const invite = { ...DEMO_INVITE, siteIds: [sites.mill.id] };
-    transaction.saveRecord('invite', randomUUID(), invite, members.maria);
   });
   return { organization: created.organization, sites, members };
+}
+
+/** Sent yesterday, so that it has not expired. */
+export function addDemoInvite(timeline) {
+  const invite = { ...DEMO_INVITE, siteIds: [timeline.sites.mill.id] };
+  timeline.create(timeline.getInstant(-1), timeline.members.maria, 'invite', invite);
 }

@@ -12,7 +12,7 @@ import { addDemoIncidents } from './incidents.js';
 import { addDemoJhas } from './jhas.js';
 import { markNotificationsReadBefore } from './notifications.js';
 import { addDemoObservations } from './observations.js';
-import { createDemoOrganization } from './organization.js';
+import { addDemoInvite, createDemoOrganization } from './organization.js';
 import { addDemoRecordkeeping } from './osha.js';
 import { drawPhoto } from './photos.js';
 import { addDemoTasks } from './tasks.js';
@@ -22,6 +22,8 @@ const HISTORY_DAY_COUNT = 84;
 
 /** Each function adds one feature's events to the timeline. */
 const FEATURE_SEEDS = [
+  addDemoInvite,
+
   // Planning
   addDemoJhas,
 

@@ -10,16 +10,16 @@ const HISTORY_WEEK_COUNT = 12;
 // prettier-ignore
 const WEEKLY_TASKS = [
   { site: 'north', weekday: 1, type: 'jha', title: 'Monday crew JHA', assignee: 'marcus' },
-  { site: 'north', weekday: 1, type: 'checklist', title: 'Toolbox talk', assignee: 'sam', late: [9], items: ['Last week’s hazards reviewed', 'This week’s high-risk work named', 'New starters introduced', 'Attendance taken'] },
+  { site: 'north', weekday: 1, type: 'checklist', title: 'Toolbox talk', assignee: 'sam', late: [5, 9], items: ['Last week’s hazards reviewed', 'This week’s high-risk work named', 'New starters introduced', 'Attendance taken'] },
   { site: 'north', weekday: 2, type: 'inspection', title: 'Scaffold inspection', assignee: 'dana', equipment: ['SCF-002', 'Scaffold'], late: [4, 10], missed: [0] },
-  { site: 'north', weekday: 3, type: 'observation', title: 'Loading dock walk', assignee: 'lee', category: 'vehicles', late: [7], notes: ['Spotter used for every reversing truck.', 'Pallets left in the walkway.', 'Wheels chocked before unloading.'] },
-  { site: 'north', weekday: 3, type: 'checklist', title: 'First aid kits', assignee: 'dana', late: [8, 11], missed: [2], items: ['Office kit is stocked', 'Level 2 kit is stocked', 'Eyewash is sealed and in date', 'Defibrillator shows ready'] },
+  { site: 'north', weekday: 3, type: 'observation', title: 'Loading dock walk', assignee: 'lee', category: 'vehicles', late: [6, 7], notes: ['Spotter used for every reversing truck.', 'Pallets left in the walkway.', 'Wheels chocked before unloading.'] },
+  { site: 'north', weekday: 3, type: 'checklist', title: 'First aid kits', assignee: 'dana', late: [5, 8, 11], missed: [2], items: ['Office kit is stocked', 'Level 2 kit is stocked', 'Eyewash is sealed and in date', 'Defibrillator shows ready'] },
   { site: 'north', weekday: 4, type: 'inspection', title: 'Forklift FL-01', assignee: 'lee', equipment: ['000416', 'Forklift'], late: [6] },
   { site: 'north', weekday: 5, type: 'checklist', title: 'End-of-week lockup', assignee: 'jo', items: ['Floor openings covered', 'Loose materials tied down', 'Fuel store locked', 'Temporary power isolated', 'Gates locked'] },
   { site: 'harbor', weekday: 3, type: 'jha', title: 'Unloading JHA', assignee: 'kenji' },
   { site: 'harbor', weekday: 4, type: 'checklist', title: 'Racking walk', assignee: 'aisha', late: [3, 5], missed: [1], items: ['Uprights are straight', 'Beam clips are in place', 'Load signs are readable', 'Aisles are clear'] },
   { site: 'mill', weekday: 2, type: 'inspection', title: 'Boom lift check', assignee: 'marcus', equipment: ['MEWP-005', 'Aerial lift'], late: [2] },
-  { site: 'workshop', weekday: 5, type: 'checklist', title: 'Machine guards', assignee: 'tom', late: [10], items: ['Saw guard and riving knife fitted', 'Grinder tool rest adjusted', 'Emergency stops work'] },
+  { site: 'workshop', weekday: 5, type: 'checklist', title: 'Machine guards', assignee: 'tom', late: [7, 10], items: ['Saw guard and riving knife fitted', 'Grinder tool rest adjusted', 'Emergency stops work'] },
 ];
 
 // prettier-ignore
