@@ -22,5 +22,5 @@ export const INSIGHT_METRICS = [
     emptyText: 'No equipment',
   },
   { key: 'peopleReporting', label: 'People reporting', unit: 'share', emptyText: 'No members' },
-  { key: 'jhasReviewed', label: 'JHAs reviewed', unit: 'share', emptyText: 'No JHAs' },
+  { key: 'jhasReviewed', label: 'JHA reviews done', unit: 'share', emptyText: 'No JHAs' },
 ];

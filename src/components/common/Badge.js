@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, useTheme } from '../../theme';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { Text } from './Text';
 
 /** A status pill. Inside a Stack, wrap it in a Row so that it does not stretch. */
@@ -8,10 +8,12 @@ export function Badge({ label, icon, tone = 'neutral' }) {
   const { tones } = useTheme();
   return (
     <View style={[styles.badge, { backgroundColor: tones[tone].fill }]}>
-      {icon && <Icon name={icon} size={13} tone={tone} />}
-      <Text variant="badge" tone={tone}>
-        {label}
-      </Text>
+      {icon && <InlineIcon name={icon} size={13} tone={tone} />}
+      {label !== null && (
+        <Text variant="badge" tone={tone}>
+          {label}
+        </Text>
+      )}
     </View>
   );
 }

@@ -17,7 +17,11 @@ export function Banner({ tone = 'info', icon, title, message, onPress, action })
   const { tones } = useTheme();
   return (
     <Touchable onPress={onPress} style={[styles.banner, { backgroundColor: tones[tone].fill }]}>
-      <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'information-circle'} tone={tone} />
+      <Icon
+        name={icon ?? DEFAULT_ICONS[tone] ?? 'information-circle'}
+        tone={tone}
+        style={Boolean(message) && styles.topIcon}
+      />
       <Stack flex gap="xxs" aria-live="polite">
         {Boolean(title) && (
           <Text variant="link" tone={tone}>
@@ -45,4 +49,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.row,
   },
+  topIcon: { alignSelf: 'flex-start' },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { radii, spacing, useTheme } from '../../theme';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -22,11 +22,13 @@ export function Card({ tone, title, icon, right, onPress, label, style, children
       ]}
     >
       {title && (
-        <Row gap={6}>
-          {icon && <Icon name={icon} size={15} tone={tone} />}
-          <Text flex variant="label" role="heading" tone={tone}>
-            {title}
-          </Text>
+        <Row wrap justify="space-between">
+          <Row gap={6} style={styles.title}>
+            {icon && <InlineIcon name={icon} size={15} tone={tone} />}
+            <Text variant="label" role="heading" tone={tone}>
+              {title}
+            </Text>
+          </Row>
           {right}
         </Row>
       )}
@@ -37,4 +39,5 @@ export function Card({ tone, title, icon, right, onPress, label, style, children
 
 const styles = StyleSheet.create({
   card: { gap: spacing.gap, padding: spacing.lg, borderRadius: radii.card, borderWidth: 1 },
+  title: { flexShrink: 1 },
 });

@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import { RowContent } from './RowContent';
 import { Touchable } from './Touchable';
 
-function CheckboxMark({ isChecked, tone, size }) {
+function CheckboxMark({ isChecked, tone, size, isTopAligned }) {
   const { colors, tones } = useTheme();
   const { solid, onSolid } = tones[tone];
   return (
@@ -12,6 +12,7 @@ function CheckboxMark({ isChecked, tone, size }) {
       style={[
         styles.mark,
         { width: size, height: size, borderColor: colors.textSecondary },
+        isTopAligned && styles.topMark,
         isChecked && { backgroundColor: solid, borderColor: solid },
       ]}
     >
@@ -31,7 +32,14 @@ export function CheckboxRow({
   isDisabled,
   ...contentProps
 }) {
-  const mark = <CheckboxMark isChecked={isChecked} tone={tone} size={isTrailing ? 30 : 22} />;
+  const mark = (
+    <CheckboxMark
+      isChecked={isChecked}
+      tone={tone}
+      size={isTrailing ? 30 : 22}
+      isTopAligned={!isTrailing}
+    />
+  );
   const layoutProps = isTrailing ? { trailing: mark } : { left: mark, titleVariant: 'strong' };
   return (
     <Touchable
@@ -49,7 +57,8 @@ export function CheckboxRow({
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'center', paddingVertical: spacing.xs },
+  row: { justifyContent: 'center', paddingVertical: 6 },
   trailingRow: { paddingVertical: spacing.gap },
   mark: { alignItems: 'center', justifyContent: 'center', borderRadius: 5, borderWidth: 2 },
+  topMark: { alignSelf: 'flex-start' },
 });

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { radii, spacing, useTheme } from '../../theme';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -24,11 +24,11 @@ export function Chip({ label, isSelected, onPress, icon, trailingIcon }) {
             : { backgroundColor: colors.surface, borderColor: colors.border },
         ]}
       >
-        {icon && <Icon name={icon} size={16} color={color} />}
+        {icon && <InlineIcon name={icon} size={16} color={color} />}
         <Text variant="link" color={color} style={styles.label}>
           {label}
         </Text>
-        {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
+        {trailingIcon && <InlineIcon name={trailingIcon} size={14} color={color} />}
       </View>
     </Touchable>
   );
@@ -68,7 +68,7 @@ export function ChipRow({ options = [], value, onChange, wrap = false, children 
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: 288 },
+  target: { justifyContent: 'center', maxWidth: 288, paddingVertical: spacing.xs },
   chip: {
     minHeight: 40,
     flexDirection: 'row',

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { radii, spacing, useTheme } from '../../theme';
 import { useField } from './formErrors';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
 
@@ -14,8 +14,8 @@ export function Field({ label, isLabelHidden, name, error: explicitError, hint, 
       {hasLabel && <Text variant="label">{label}</Text>}
       {children}
       {Boolean(error) && (
-        <Row gap="xs">
-          <Icon name="alert-circle" size={16} tone="danger" />
+        <Row gap="xs" align="flex-start">
+          <InlineIcon name="alert-circle" size={17} tone="danger" />
           <Text role="alert" variant="secondary" tone="danger">
             {error}
           </Text>

@@ -1,11 +1,26 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Icon } from './Icon';
+import { spacing } from '../../theme';
+import { Icon, InlineIcon } from './Icon';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
 
 const MIN_TEXT_WIDTH = 110;
 
-/** The inside of a list row. `right` wraps below the text when needed; `trailing` never does. */
+function Subtitle({ text, icon, tone }) {
+  return (
+    <Row gap="xs">
+      {icon && <InlineIcon name={icon} size={14} tone={tone} />}
+      <Text variant="secondary" tone={tone}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+/**
+ * The inside of a list row. `right` wraps below the text when needed; `trailing` never does. With
+ * `isSubtitleWide`, `right` sits beside the title alone, and the subtitle runs under both.
+ */
 export function RowContent({
   left,
   title,
@@ -16,34 +31,37 @@ export function RowContent({
   subtitle,
   subtitleIcon,
   subtitleTone,
+  isSubtitleWide = false,
   right,
   trailing,
   hasChevron,
 }) {
   const { fontScale } = useWindowDimensions();
+  const subtitleLine = Boolean(subtitle) && (
+    <Subtitle text={subtitle} icon={subtitleIcon} tone={subtitleTone} />
+  );
   return (
     <Row gap="md">
       {left}
-      <Row flex wrap>
-        <Stack gap="xxs" style={[styles.text, { flexBasis: minTextWidth * fontScale }]}>
-          <Text variant={titleVariant} tone={titleTone} numberOfLines={titleLineCount}>
-            {title}
-          </Text>
-          {Boolean(subtitle) && (
-            <Row gap="xs">
-              {subtitleIcon && <Icon name={subtitleIcon} size={14} tone={subtitleTone} />}
-              <Text variant="secondary" tone={subtitleTone}>
-                {subtitle}
-              </Text>
-            </Row>
-          )}
-        </Stack>
-        {right}
-      </Row>
+      <Stack flex gap="xs">
+        <Row wrap align={isSubtitleWide ? 'flex-start' : 'center'} style={styles.line}>
+          <Stack gap="xxs" style={[styles.text, { flexBasis: minTextWidth * fontScale }]}>
+            <Text variant={titleVariant} tone={titleTone} numberOfLines={titleLineCount}>
+              {title}
+            </Text>
+            {!isSubtitleWide && subtitleLine}
+          </Stack>
+          {right}
+        </Row>
+        {isSubtitleWide && subtitleLine}
+      </Stack>
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} />}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ text: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  line: { rowGap: spacing.xs },
+  text: { flexGrow: 1, flexShrink: 1 },
+});

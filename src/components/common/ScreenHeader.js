@@ -41,7 +41,14 @@ export function StackHeader({ title, right, onBack }) {
           <IconButton icon="chevron-back" label="Back" onPress={onBack ?? navigation.goBack} />
         )}
       </View>
-      <Text flex variant="heading" role="heading" align="center" numberOfLines={2}>
+      <Text
+        flex
+        variant="heading"
+        role="heading"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.5}
+      >
         {title}
       </Text>
       <Row gap="none" justify="flex-end" style={styles.side}>

@@ -5,8 +5,8 @@ import { Text } from './Text';
 
 export function SectionHeader({ title, right }) {
   return (
-    <Row style={styles.header}>
-      <Text flex variant="label" role="heading">
+    <Row wrap style={styles.header}>
+      <Text variant="label" role="heading" style={styles.title}>
         {title}
       </Text>
       {right}
@@ -14,4 +14,7 @@ export function SectionHeader({ title, right }) {
   );
 }
 
-const styles = StyleSheet.create({ header: { marginTop: spacing.sm } });
+const styles = StyleSheet.create({
+  header: { marginTop: spacing.sm, rowGap: spacing.gap },
+  title: { flexGrow: 1 },
+});

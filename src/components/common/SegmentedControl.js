@@ -20,7 +20,9 @@ function Segment({ option, isSelected, isDisabled, onPress }) {
       isDisabled={isDisabled}
       style={[
         styles.segment,
-        { backgroundColor: isSelected ? tone.solid : colors.inputBackground },
+        isSelected
+          ? { backgroundColor: tone.solid, borderColor: tone.solid }
+          : { backgroundColor: colors.inputBackground, borderColor: colors.border },
       ]}
     >
       {option.icon && <Icon name={option.icon} size={18} style={textStyle} />}
@@ -63,5 +65,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     padding: spacing.sm,
     borderRadius: radii.row,
+    borderWidth: 1,
   },
 });

@@ -11,7 +11,7 @@ export function EmptyState({ icon, tone, title, message, action, secondaryAction
     <Stack gap={isCompact ? 'md' : 'lg'} style={isCompact ? styles.compact : styles.full}>
       <Stack align="center" gap={isCompact ? 'sm' : 'md'}>
         <IconTile isRound icon={icon} tone={tone} size={isCompact ? 48 : 84} />
-        <Text variant={isCompact ? 'heading' : 'subtitle'} align="center">
+        <Text variant={isCompact ? 'heading' : 'subtitle'} align="center" style={styles.title}>
           {title}
         </Text>
         {Boolean(message) && (
@@ -60,5 +60,6 @@ export function NoPermissionState({ message = 'Ask an admin if you need it for y
 
 const styles = StyleSheet.create({
   full: { flexGrow: 1, justifyContent: 'center', padding: spacing.xl },
+  title: { paddingHorizontal: spacing.lg },
   compact: { paddingVertical: spacing.sm },
 });

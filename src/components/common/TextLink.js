@@ -1,6 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { spacing } from '../../theme';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -15,30 +15,32 @@ export function TextLink({
   isDisabled,
 }) {
   const color = isDisabled ? 'textSecondary' : 'primary';
+  const { fontScale } = useWindowDimensions();
+  // The negative margin keeps the full touch target without adding its height to the layout.
+  const marginVertical = -spacing.gap * Math.max(0, 2 - Math.max(1, fontScale));
   return (
     <Touchable
       label={label}
       onPress={onPress}
       isDisabled={isDisabled}
-      style={[styles.link, align === 'center' && styles.centered]}
+      style={[styles.link, { marginVertical }, styles[align]]}
     >
-      {icon && <Icon name={icon} size={18} tone={tone} color={color} />}
+      {icon && <InlineIcon name={icon} size={18} tone={tone} color={color} />}
       <Text variant="link" tone={tone} color={color}>
         {title}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={14} tone={tone} color={color} />}
+      {trailingIcon && <InlineIcon name={trailingIcon} size={14} tone={tone} color={color} />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  // The negative margin keeps the full touch target without adding its height to the layout.
   link: {
     flexDirection: 'row',
     alignItems: 'center',
     flexShrink: 1,
     gap: spacing.xs,
-    marginVertical: -spacing.gap,
   },
-  centered: { justifyContent: 'center', marginVertical: 0 },
+  center: { justifyContent: 'center', marginVertical: 0 },
+  right: { justifyContent: 'flex-end' },
 });

@@ -59,7 +59,7 @@ export function ChooserTile({ icon, tone, title, description, onPress }) {
 const styles = StyleSheet.create({
   metric: { flexGrow: 1, gap: spacing.xs, padding: 14 },
   // Aligns the figures of tiles whose labels wrap differently.
-  metricLabel: { flexGrow: 1 },
+  metricLabel: { flexGrow: 1, letterSpacing: 0 },
   count: {
     flexGrow: 1,
     gap: spacing.xxs,

@@ -7,9 +7,6 @@ import { Badge, Stack, StripeRow } from '../common';
 import { SyncStateBadge } from '../sync/SyncStateBadge';
 import { describeSchedule } from './equipmentEntries';
 
-// Fits a tag and its due date on one line. With less room, the badge goes below the text.
-const MIN_TEXT_WIDTH = 160;
-
 function describeProgress({ equipment, condition, schedule, timeZone, today }) {
   // The badge already says it.
   if (condition === 'never_inspected') return null;
@@ -23,14 +20,13 @@ function describeProgress({ equipment, condition, schedule, timeZone, today }) {
 export function EquipmentRow({ entry, isSiteShown, onPress }) {
   const { equipment, condition } = entry;
   const site = useRecord('site', equipment.siteId);
-  const details = joinDetails(equipment.tagCode, describeProgress(entry));
   const isFlagged = condition !== 'in_service';
   return (
     <StripeRow
       tone={CONDITION_STYLES[condition].tone}
       title={equipment.name}
-      minTextWidth={MIN_TEXT_WIDTH}
-      subtitle={isSiteShown ? `${details}\n${site?.name ?? ''}` : details}
+      isSubtitleWide
+      subtitle={joinDetails(equipment.tagCode, describeProgress(entry), isSiteShown && site?.name)}
       right={
         Boolean(isFlagged || equipment.syncState) && (
           <Stack gap="xs" align="flex-start">

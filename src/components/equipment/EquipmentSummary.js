@@ -2,7 +2,7 @@ import { CONDITION_STYLES } from '../../config/equipment';
 import { useRecord } from '../../hooks/useRecords';
 import { formatCount } from '../../utils/formatCount';
 import { joinDetails } from '../../utils/joinDetails';
-import { formatRelativeDate } from '../../utils/siteTime';
+import { formatDate, formatRelativeDate } from '../../utils/siteTime';
 import { Badge, Card, ListGroup, ListRow, Row, Stack, Text } from '../common';
 import { SyncStateBadge } from '../sync/SyncStateBadge';
 import { describeSchedule, needsInspection } from './equipmentEntries';
@@ -48,7 +48,7 @@ export function EquipmentFacts({ entry }) {
         <ListRow
           icon="calendar-outline"
           tone={schedule.state === 'overdue' ? 'high' : undefined}
-          title={formatRelativeDate(schedule.dueDate, today)}
+          title={formatDate(schedule.dueDate)}
           subtitle={joinDetails(
             'Next inspection',
             describeSchedule(schedule).replace('Next in', 'In'),

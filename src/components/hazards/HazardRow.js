@@ -24,6 +24,7 @@ export function HazardRow({ hazard, isSiteShown, onPress }) {
     <StripeRow
       tone={isOpen ? getRiskBand(hazard.riskScore) : 'neutral'}
       title={hazard.title}
+      isSubtitleWide
       subtitle={joinDetails(progress, ownerName, isSiteShown && site?.name)}
       subtitleTone={isOverdue ? 'danger' : undefined}
       right={

@@ -30,6 +30,7 @@ export function OpenHazardTiles({ site }) {
         title="Open hazards"
         right={
           <TextLink
+            align="right"
             title={`All ${openCount}`}
             label="All open hazards"
             onPress={() => openList()}

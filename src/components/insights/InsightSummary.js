@@ -14,7 +14,7 @@ export function InsightSummary({ insights, period, onSelectSite }) {
   return (
     <>
       <Text variant="secondary">
-        {`${scope} since ${since}, compared with the ${PERIOD_DAY_COUNTS[period]} days before`}
+        {`${scope} since ${since}, vs. the ${PERIOD_DAY_COUNTS[period]} days before`}
       </Text>
       <Grid>
         {shownMetrics.map((metric) => (

@@ -36,7 +36,7 @@ export function JhaHomeSection({ site }) {
   return (
     <>
       <SectionHeader
-        title="JHAs"
+        title="Job hazard analyses"
         right={
           <TextLink
             icon="add"

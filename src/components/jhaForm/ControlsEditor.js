@@ -52,7 +52,7 @@ export function ControlsEditor({ hazard, result, onChange }) {
           />
           {typedIndex === index && (
             <MatchList
-              title="From your JHAs"
+              title="Used before"
               icon="time-outline"
               matches={findMatches(controlIndex, control, isUnused)}
               onSelect={({ text }) => setControl(index, text)}

@@ -48,7 +48,7 @@ export function CrewSheet({ siteId, crew, onChange, onClose }) {
 
   return (
     <Sheet
-      title={`Crew of ${crew.length}`}
+      title={crew.length > 0 ? `Crew of ${crew.length}` : 'Choose the crew'}
       onClose={onClose}
       footer={<Button title="Done" onPress={finish} />}
     >

@@ -40,7 +40,7 @@ function HazardTextField({ hazard, onChange }) {
         }}
       />
       <MatchList
-        title="From your JHAs"
+        title="Used before"
         icon="time-outline"
         matches={matches.map((match) => ({
           ...match,

@@ -65,15 +65,16 @@ export function PhotoViewer({ photoKeys, initialIndex, onClose, onRemove }) {
   const title = `Photo ${index + 1} of ${photoKeys.length}`;
   const hasPhotoAt = (step) => photoKeys[index + step] !== undefined;
   const showPhotoAt = (step) => hasPhotoAt(step) && setIndex(index + step);
-  const renderStepButton = (step, icon, label) => (
-    <IconButton
-      variant="circle"
-      icon={icon}
-      label={label}
-      isDisabled={!hasPhotoAt(step)}
-      onPress={() => showPhotoAt(step)}
-    />
-  );
+  const renderStepButton = (step, icon, label) =>
+    photoKeys.length > 1 && (
+      <IconButton
+        variant="circle"
+        icon={icon}
+        label={label}
+        isDisabled={!hasPhotoAt(step)}
+        onPress={() => showPhotoAt(step)}
+      />
+    );
 
   return (
     <ModalWindow label="Photo viewer" onClose={onClose}>
@@ -92,7 +93,7 @@ export function PhotoViewer({ photoKeys, initialIndex, onClose, onRemove }) {
           <ZoomableView key={key} onSwipe={showPhotoAt}>
             <Photo photoKey={key} size="full" contentFit="contain" label={title} />
           </ZoomableView>
-          <Row justify="space-between" style={styles.footer}>
+          <Row justify={photoKeys.length > 1 ? 'space-between' : 'center'} style={styles.footer}>
             {renderStepButton(-1, 'chevron-back', 'Previous photo')}
             {onRemove && (
               <Button

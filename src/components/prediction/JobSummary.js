@@ -16,7 +16,7 @@ export function JobSummary({ job, onEdit }) {
           WEATHER_STYLES[job.weather].label,
           job.hasNewWorkers && 'New workers',
         )}
-        trailing={<TextLink title="Edit" onPress={onEdit} />}
+        trailing={<TextLink align="right" title="Edit" onPress={onEdit} />}
       />
     </ListGroup>
   );

@@ -13,6 +13,7 @@ export function ReportRow({ record, category, time, badge, isSiteShown, ...rowPr
   return (
     <StripeRow
       titleLineCount={2}
+      isSubtitleWide
       subtitle={joinDetails(category, date, isSiteShown && site?.name)}
       subtitleIcon={record.photoKeys.length > 0 ? 'camera' : undefined}
       right={

@@ -43,7 +43,7 @@ export function FailedItemRow({ entry: item }) {
         >
           <Badge tone="danger" icon="refresh" label={RETRY_LABEL} />
         </Touchable>
-        <Row gap="md">
+        <Row gap="lg">
           {editRoute !== undefined && record !== null && (
             <TextLink
               title="Edit"

@@ -47,7 +47,12 @@ export function TasksDueThisWeek({ site }) {
         title="Due this week"
         right={
           openTasks.length > 0 && (
-            <TextLink title={`All ${openTasks.length}`} label="All tasks" onPress={showWeek} />
+            <TextLink
+              align="right"
+              title={`All ${openTasks.length}`}
+              label="All tasks"
+              onPress={showWeek}
+            />
           )
         }
       />

@@ -5,7 +5,6 @@ import {
   Button,
   EmptyState,
   ErrorState,
-  IconTile,
   ListScreen,
   StripeRow,
   Text,
@@ -30,10 +29,10 @@ function AuditEntryRow({ entry, onOpen }) {
   return (
     <StripeRow
       tone={tone}
-      left={<IconTile icon={icon} tone={tone} />}
       title={title}
       titleLineCount={2}
       subtitle={summary}
+      subtitleIcon={icon}
       onPress={values && onOpen}
     >
       <Text variant="secondary">

@@ -46,7 +46,10 @@ export function ChecklistTemplateListScreen({ navigation }) {
             key={key}
             icon="list-outline"
             title={category}
-            subtitle={joinDetails(describeChecks(key, category), formatCount(itemCount, 'item'))}
+            subtitle={joinDetails(
+              describeChecks(key, category),
+              `Used by ${formatCount(itemCount, 'item')}`,
+            )}
             right={Boolean(checklists.get(key)?.id) && <Badge label="Custom" tone="info" />}
             onPress={() => openForm(category)}
           />
