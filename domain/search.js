@@ -30,6 +30,7 @@ const SEARCH_TEXT_GETTERS = {
     OBSERVATION_CATEGORY_LABELS[category],
     getMemberName(authorId),
   ],
+  safetyTask: ({ title }) => [title],
 };
 
 export const SEARCHABLE_ENTITIES = Object.keys(SEARCH_TEXT_GETTERS);

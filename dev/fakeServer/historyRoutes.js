@@ -17,13 +17,17 @@ const isOlder = ({ isClosed, record }, { getNow }) =>
 export const historyRoutes = {
   // Every match is on one page.
   'GET /history/:entity': {
-    handle({ member, params: { entity }, query: { query = '', siteId, equipmentId } }, server) {
+    handle(
+      { member, params: { entity }, query: { query = '', siteId, equipmentId, weekStart } },
+      server,
+    ) {
       const getMemberName = (id) => server.store.getRecord('member', id).displayName;
       const records = listVisibleEntries(server, member)
         .filter((entry) => entry.entity === entity && isOlder(entry, server))
         .filter(({ audience }) => !siteId || audience.siteId === siteId)
         .map(({ record }) => record)
         .filter((record) => !equipmentId || record.equipmentId === equipmentId)
+        .filter((record) => !weekStart || record.weekStart === weekStart)
         .filter(createRecordMatcher(entity, query, getMemberName));
       return { records: records.reverse(), next: null };
     },

@@ -25,17 +25,27 @@ function addPage(search, { records, next }) {
  * the list to sort and filter as usual, and the state that `OlderSearchFooter` shows. Changing the
  * query or a filter ends the search.
  */
-export function useOlderSearch(entity, storedRecords, { query, siteId, equipmentId }) {
+export function useOlderSearch(
+  entity,
+  storedRecords,
+  { query = '', siteId, equipmentId, weekStart },
+) {
   const callApi = useCallApi();
   const trimmedQuery = query.trim();
-  const key = JSON.stringify([trimmedQuery, siteId, equipmentId]);
+  const key = JSON.stringify([trimmedQuery, siteId, equipmentId, weekStart]);
   const [search, setSearch] = useState({ ...IDLE_SEARCH, key });
   if (search.key !== key) setSearch({ ...IDLE_SEARCH, key });
 
   useEffect(() => {
     if (search.status !== 'searching') return undefined;
     let isCurrent = true;
-    const params = { query: trimmedQuery, siteId, equipmentId, cursor: search.next?.cursor };
+    const params = {
+      query: trimmedQuery,
+      siteId,
+      equipmentId,
+      weekStart,
+      cursor: search.next?.cursor,
+    };
     callApi(searchHistory, entity, params)
       .then(
         (page) => addPage(search, page),
@@ -45,7 +55,7 @@ export function useOlderSearch(entity, storedRecords, { query, siteId, equipment
     return () => {
       isCurrent = false;
     };
-  }, [callApi, entity, search, trimmedQuery, siteId, equipmentId]);
+  }, [callApi, entity, search, trimmedQuery, siteId, equipmentId, weekStart]);
 
   const records = useMemo(
     () => appendOlderRecords(storedRecords, search.records),

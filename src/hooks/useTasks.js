@@ -1,21 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { shallowEqual, useSelector, useStore } from 'react-redux';
+import { getRetentionStart } from '../../domain/sync/visibility';
 import { createTaskLink } from '../../domain/taskLinks';
 import { listTasksThrough } from '../../domain/tasks';
 import { TASK_TYPE_STYLES } from '../config/tasks';
 import { selectTask, selectTaskDraftId } from '../store/slices/tasksSlice';
+import { useOlderSearch } from './useOlderSearch';
 import { useRecords } from './useRecords';
+import { useServices } from './useServices';
 import { useSiteDates } from './useSites';
 
 const compareTasks = (left, right) =>
   left.dueDate.localeCompare(right.dueDate) || left.title.localeCompare(right.title);
 
-/** Returns the tasks of one week at `sites`, and those left pending in earlier weeks, by due date. */
+/**
+ * Returns the tasks of one week at `sites`, and those left pending in earlier weeks, by due date.
+ * `olderSearch` is null unless the week's done tasks can have left the phone.
+ */
 export function useWeekTasks(sites, weekStart) {
-  const storedTasks = useRecords('safetyTask');
+  const isOlderWeek = weekStart < getRetentionStart(useServices().clock.now().toISOString());
+  const olderSearch = useOlderSearch('safetyTask', useRecords('safetyTask'), {
+    siteId: sites.length === 1 ? sites[0].id : null,
+    weekStart,
+  });
+  const storedTasks = olderSearch.records;
   const recurrences = useRecords('taskRecurrence');
-  return useMemo(() => {
+  const week = useMemo(() => {
     const isAtSite = (record) => sites.some(({ id }) => id === record.siteId);
     const tasks = listTasksThrough(
       storedTasks.filter(isAtSite),
@@ -28,6 +39,7 @@ export function useWeekTasks(sites, weekStart) {
       missedTasks: tasks.filter(isMissed).sort(compareTasks),
     };
   }, [recurrences, sites, storedTasks, weekStart]);
+  return { ...week, olderSearch: isOlderWeek ? olderSearch : null };
 }
 
 /** Returns the task for a route's parameters; see `selectTask`. */
@@ -53,7 +65,9 @@ export function useOpenTask() {
   const startTask = useStartTask();
   return (task) => {
     const needsEquipment = task.type === 'inspection' && task.equipmentId === null;
-    if (task.status === 'done' || needsEquipment) {
+    if (task.isOlder) {
+      navigation.navigate('OlderTaskDetail', { id: task.id });
+    } else if (task.status === 'done' || needsEquipment) {
       navigation.navigate('TaskDetail', createTaskLink(task));
     } else {
       startTask(task);

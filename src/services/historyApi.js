@@ -1,4 +1,4 @@
-/** Resolves with `{ records, next }`. `params` is `{ query, siteId, equipmentId, cursor }`. */
+/** Resolves with `{ records, next }`. `params` is `{ query, siteId, equipmentId, weekStart, cursor }`. */
 export const searchHistory = async (api, entity, params) =>
   (await api.get(`/history/${entity}`, { params })).data;
 

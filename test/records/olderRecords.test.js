@@ -95,6 +95,28 @@ test("finds an item's older inspection", async () => {
   expect(await screen.findByText('Mast chains')).toBeOnTheScreen();
 });
 
+test("finds an old week's done task and opens the record that completed it", async () => {
+  const weekStart = '2026-06-22';
+  addOldRecord('safetyTask', {
+    siteId: team.site.id,
+    title: 'Stair walk',
+    type: 'observation',
+    weekday: 3,
+    weekStart,
+    status: 'done',
+    linkedRecordId: addOldRecord('observation', buildObservation(team.site)).id,
+    completedAt: OLD_TIME,
+    completedBy: team.worker.id,
+  });
+  await openRoute('Tabs', { screen: 'Tasks', params: { weekStart } });
+
+  await press('Search older records');
+  await press(/Stair walk/);
+  await press(/Open the record/);
+
+  expect(await screen.findByText(/Offcuts on the stairs/)).toBeOnTheScreen();
+});
+
 test.each([
   ['jha', 'JhaDetail', (site) => buildJha(site), /Review|Late arrival|Delete/],
   [

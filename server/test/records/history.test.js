@@ -10,6 +10,7 @@ import {
   buildInspection,
   buildJha,
   buildObservation,
+  buildTask,
 } from '../support/payloads.js';
 import { uploadPhoto } from '../support/photos.js';
 import { createOrganization, createTeam } from '../support/team.js';
@@ -165,3 +166,21 @@ test('refuses equipmentId for an entity other than inspection', async () => {
     'invalid_request',
   );
 });
+
+test("finds one week's done tasks", async () => {
+  for (const weekStart of ['2027-01-11', '2027-01-18']) {
+    const { id } = await admin.create('safetyTask', buildTask(site, { weekStart }));
+    await worker.create('observation', buildObservation(site, { taskLink: { id } }));
+  }
+  passRetentionWindow();
+
+  const { records } = await searchHistory(worker, 'safetyTask', { weekStart: '2027-01-18' });
+
+  assert.deepEqual(records.map(({ dueDate }) => dueDate), ['2027-01-20']);
+});
+
+for (const [entity, weekStart] of [['hazard', '2027-01-11'], ['safetyTask', '0000-01-01']]) {
+  test(`refuses weekStart ${weekStart} for ${entity}`, async () => {
+    assert.equal((await searchHistory(worker, entity, { weekStart })).code, 'invalid_request');
+  });
+}

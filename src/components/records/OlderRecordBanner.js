@@ -7,7 +7,7 @@ export function OlderRecordBanner({ record }) {
     <Banner
       tone="neutral"
       icon="time-outline"
-      message="This is an older record. You can read and share it, but not change it."
+      message="This is an older record. It can’t be changed."
     />
   );
 }

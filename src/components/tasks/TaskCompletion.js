@@ -49,11 +49,11 @@ export function TaskCompletion({ task }) {
             <Badge label={isOnTime ? 'On time' : 'Late'} tone={isOnTime ? 'success' : 'warning'} />
           }
         />
-        {record && type !== 'checklist' && (
+        {(record || task.isOlder) && type !== 'checklist' && (
           <ListRow
             icon={icon}
             tone={tone}
-            title={getRecordTitle(type, record)}
+            title={record ? getRecordTitle(type, record) : 'Open the record'}
             subtitle={label}
             onPress={() => navigation.navigate(detailRoute, { id: linkedRecordId })}
           />

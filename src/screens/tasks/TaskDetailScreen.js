@@ -14,6 +14,7 @@ import {
 } from '../../components/common';
 import { EquipmentField } from '../../components/equipment/EquipmentField';
 import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
+import { OlderRecordBanner } from '../../components/records/OlderRecordBanner';
 import { SyncStateBadge } from '../../components/sync/SyncStateBadge';
 import { TaskCompletion } from '../../components/tasks/TaskCompletion';
 import { TaskRemovalLinks } from '../../components/tasks/TaskRemovalLinks';
@@ -65,8 +66,9 @@ function TaskSummary({ task }) {
 
 /** Route parameters: a task link, or the `id` of a stored task or of a recurrence. */
 export function TaskDetailScreen({ navigation, route }) {
-  const task = useTask(route.params);
-  const canManage = useHasPermission('manageTasks');
+  const olderTask = useRecord('safetyTask', route.params.id);
+  const task = useTask(route.params) ?? olderTask;
+  const canManage = useHasPermission('manageTasks') && !task?.isOlder;
   const startTask = useStartTask();
   const syncNow = useSyncNow();
   const form = useForm();
@@ -98,6 +100,7 @@ export function TaskDetailScreen({ navigation, route }) {
       }
       onRefresh={syncNow}
     >
+      <OlderRecordBanner record={task} />
       <TaskSummary task={task} />
       {needsEquipment && (
         <EquipmentField

@@ -4,6 +4,7 @@ import { getWeekday, getWeekStart } from '../../../domain/dates';
 import { createTaskLink } from '../../../domain/taskLinks';
 import { Button, Chip, EmptyState, ListScreen, Row, TextLink } from '../../components/common';
 import { SiteSwitcherSheet } from '../../components/home/SiteSwitcherSheet';
+import { OlderSearchFooter } from '../../components/records/OlderSearchFooter';
 import { TaskRow } from '../../components/tasks/TaskRow';
 import { WeekStrip } from '../../components/tasks/WeekStrip';
 import { useHasPermission, useMember } from '../../hooks/useMember';
@@ -147,12 +148,15 @@ export function TasksScreen({ navigation, route }) {
         renderItem={renderTask}
         isLoading={isLoading}
         onRefresh={syncNow}
+        listFooter={week.olderSearch && <OlderSearchFooter search={week.olderSearch} />}
         empty={
-          <NoTasksState
-            period={selectedDate ? 'on this day' : 'this week'}
-            isMineOnly={isMineOnly}
-            onAddTask={canManage ? addTask : undefined}
-          />
+          !week.olderSearch && (
+            <NoTasksState
+              period={selectedDate ? 'on this day' : 'this week'}
+              isMineOnly={isMineOnly}
+              onAddTask={canManage ? addTask : undefined}
+            />
+          )
         }
       />
       {isSwitchingSite && (

@@ -18,6 +18,7 @@ const searchSchema = {
     query: Type.Optional(Type.String({ maxLength: LIMITS.sentenceLength })),
     siteId: Type.Optional(uuidSchema),
     equipmentId: Type.Optional({ ...uuidSchema, description: 'For inspections only.' }),
+    weekStart: Type.Optional(Type.String({ format: 'date', description: 'For tasks only.' })),
     cursor: Type.Optional({ ...uuidSchema, description: '`next.cursor` of the previous page.' }),
   }),
   response: {

@@ -1,4 +1,5 @@
-import { and, eq, lt } from 'drizzle-orm';
+import { and, between, eq, lt } from 'drizzle-orm';
+import { addDays, isCalendarDate } from '../../../../domain/dates.js';
 import { ApiError } from '../../../../domain/errors.js';
 import { EXPORTS } from '../../../../domain/exports.js';
 import { createRecordMatcher } from '../../../../domain/search.js';
@@ -15,20 +16,31 @@ import {
 export const PAGE_SIZE = 50;
 export const MAX_SCANNED_ROW_COUNT = 5000;
 const BATCH_SIZE = 500;
+// Their dates can be later than their last change. The other entities' times cannot.
+const PLANNED_ENTITIES = ['jha', 'safetyTask'];
 
 const isOlder = ({ isClosed, record }, retentionStart) =>
   isClosed && record.updatedAt < retentionStart;
 
-function createScanOptions(entity, { siteId, equipmentId }, retentionStart) {
+function assertFilters(entity, { equipmentId, weekStart }) {
   if (equipmentId && entity !== 'inspection') {
     throw new ApiError('invalid_request', `equipmentId does not apply to entity "${entity}"`);
   }
+  if (weekStart && entity !== 'safetyTask') {
+    throw new ApiError('invalid_request', `weekStart does not apply to entity "${entity}"`);
+  }
+  if (weekStart && !isCalendarDate(weekStart)) {
+    throw new ApiError('invalid_request', `weekStart "${weekStart}" is not a date from 1900 to 2199`);
+  }
+}
+
+function createScanOptions(entity, { siteId, equipmentId, weekStart }, retentionStart) {
   const { table } = HANDLERS[entity];
   const sortColumn = table[EXPORTS[entity].dateField];
   const condition = and(
-    // A JHA's date can be later than its last change. The other entities' times cannot.
-    entity === 'jha' ? undefined : lt(sortColumn, retentionStart),
+    PLANNED_ENTITIES.includes(entity) ? undefined : lt(sortColumn, retentionStart),
     equipmentId && eq(table.equipmentId, equipmentId),
+    weekStart && between(table.dueDate, weekStart, addDays(weekStart, 6)),
   );
   return { entity, table, sortColumn, condition, siteId, isDescending: true, limit: BATCH_SIZE };
 }
@@ -45,6 +57,7 @@ const createPage = (records, lastRow) => ({
  * has been deleted, the search starts again.
  */
 export async function searchOlderRecords({ database, clock }, member, entity, filters) {
+  assertFilters(entity, filters);
   const { query = '', cursor } = filters;
   const retentionStart = getRetentionStart(clock.now());
   const options = createScanOptions(entity, filters, retentionStart);
