@@ -18,11 +18,13 @@ const IMAGES = {
   overview: {
     colorScheme: 'light',
     background: '#e2e5ea',
+    statusBarColor: '#f9fafb',
     screens: [[], paths.assessedJha, paths.signingJha, paths.prediction],
   },
   dark: {
     colorScheme: 'dark',
     background: '#2b2f36',
+    statusBarColor: '#111111',
     screens: [
       openTab('Tasks'),
       [openTab('Equipment'), showNorthYardEquipment],
@@ -37,8 +39,8 @@ const IMAGES = {
   },
 };
 
-function renderRow(screenshots, background) {
-  const style = `width: ${SCREEN.width}px; border-radius: 28px`;
+function renderRow(screenshots, { background, statusBarColor }) {
+  const style = `width: ${SCREEN.width}px; border-radius: 28px; padding-top: 20px; background: ${statusBarColor}`;
   const images = screenshots.map(
     (screenshot) =>
       `<img style="${style}" src="data:image/png;base64,${screenshot.toString('base64')}">`,
@@ -48,7 +50,7 @@ function renderRow(screenshots, background) {
   </div>`;
 }
 
-for (const [name, { colorScheme, background, screens }] of Object.entries(IMAGES)) {
+for (const [name, { colorScheme, screens, ...colors }] of Object.entries(IMAGES)) {
   test(`docs/images/${name}.png`, async ({ openPhone }) => {
     const phone = await PERSONAS.supervisor.open((options) =>
       openPhone({ ...options, ...SCREEN, colorScheme }),
@@ -62,7 +64,7 @@ for (const [name, { colorScheme, background, screens }] of Object.entries(IMAGES
     }
 
     const page = await phone.page.context().newPage();
-    await page.setContent(renderRow(screenshots, background));
+    await page.setContent(renderRow(screenshots, colors));
     await sharp(await page.locator('div').screenshot())
       .resize(IMAGE_WIDTH)
       .png({ palette: true, dither: 0 })

@@ -1,8 +1,10 @@
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useForm } from '../../hooks/useForm';
 import { useGetMemberName, useIsSoloOrganization } from '../../hooks/useMembers';
 import { useSiteDate, useSiteTimeZone } from '../../hooks/useSites';
 import { updateRecord } from '../../store/slices/recordsSlice';
+import { spacing } from '../../theme';
 import { formatDueDate } from '../../utils/formatDueDate';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatRelativeTime } from '../../utils/siteTime';
@@ -31,7 +33,7 @@ export function ControlActionRow({ action, siteId, canComplete, onEdit }) {
     form.submit(() => dispatch(updateRecord('controlAction', action.id, { done: isDone })));
 
   return (
-    <Row gap="none">
+    <Row gap="none" style={Boolean(onEdit) && styles.editable}>
       <Stack flex>
         <CheckboxRow
           title={action.text}
@@ -53,3 +55,5 @@ export function ControlActionRow({ action, siteId, canComplete, onEdit }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ editable: { marginRight: -spacing.md } });
