@@ -67,6 +67,10 @@ const COMPARISONS = {
     input,
     { ...input, siteScore: 0, hasCriticalHazard: true },
   ],
+  'a month without entered hours': (input) => [
+    { ...input, history: input.history.slice(1) },
+    { ...input, history: input.history.with(0, { ...input.history[0], isEntered: false }) },
+  ],
   'history without entered hours': (input) => [
     { ...input, history: [] },
     { ...input, history: input.history.filter(({ isEntered }) => !isEntered) },
@@ -105,6 +109,19 @@ test('a year of entered hours without an injury lowers the band', () => {
   const input = { industry: 'construction', siteScore: 0, siteHours: 20_000, history };
 
   assert.equal(predictIncident(input).comparison.band, 'low');
+});
+
+test('months without entered hours or reports do not offset an injury', () => {
+  const history = Array.from({ length: 36 }, (_, monthsAgo) => ({
+    monthsAgo,
+    hours: 8000,
+    isEntered: false,
+    recordableCount: monthsAgo === 0 ? 1 : 0,
+  }));
+
+  const input = { industry: 'construction', siteScore: 0, siteHours: 8000, history };
+
+  assert.equal(predictIncident(input).comparison.band, 'high');
 });
 
 test('recently entered hours replace the headcount', () => {

@@ -14,28 +14,37 @@ const INTERVAL_Z_SCORE = 1.2816;
 
 export const computeExpectedCount = (rate, hours) => (rate * hours) / RATE_BASE_HOURS;
 
+const getRatio = ({ observed, expected }) => observed / expected;
+
+const addCounts = (left, right) => ({
+  observed: left.observed + right.observed,
+  expected: left.expected + right.expected,
+});
+
 /**
  * Returns the gamma distribution of a site's injury rate, as a multiple of `industryRate`.
  *
- * A month with no report and no entered hours may be a month in which nobody used the app, so
- * months with estimated hours can raise the mean and never lower it.
+ * Without entered hours, few reports may only mean that nobody used the app. So a month with
+ * estimated hours counts only if it raises the mean, and never offsets another month's injury.
  *
  * @param {HistoryMonth[]} history
  */
 export function estimateRelativeRate(history, industryRate, { priorShape, halfLifeMonths }) {
-  const all = { observed: priorShape, expected: priorShape };
-  const entered = { ...all };
-  for (const { monthsAgo, hours, isEntered, recordableCount } of history) {
+  const months = history.map(({ monthsAgo, hours, isEntered, recordableCount }) => {
     const weight = 2 ** (-monthsAgo / halfLifeMonths);
-    for (const totals of isEntered ? [all, entered] : [all]) {
-      totals.observed += weight * recordableCount;
-      totals.expected += weight * computeExpectedCount(industryRate, hours);
-    }
+    const expected = weight * computeExpectedCount(industryRate, hours);
+    return { isEntered, observed: weight * recordableCount, expected };
+  });
+  const prior = { observed: priorShape, expected: priorShape };
+  let totals = months.filter(({ isEntered }) => isEntered).reduce(addCounts, prior);
+  // Taking the highest ratio first gives the highest mean that any set of these months can give.
+  const estimatedMonths = months
+    .filter(({ isEntered, observed }) => !isEntered && observed > 0)
+    .sort((left, right) => getRatio(right) - getRatio(left));
+  for (const month of estimatedMonths) {
+    if (getRatio(month) > getRatio(totals)) totals = addCounts(totals, month);
   }
-  return {
-    shape: all.observed,
-    mean: Math.max(all.observed / all.expected, entered.observed / entered.expected),
-  };
+  return { shape: months.reduce(addCounts, prior).observed, mean: getRatio(totals) };
 }
 
 /** Returns P(count >= 1) of the negative binomial with mean `expectedCount`. */
