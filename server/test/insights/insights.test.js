@@ -94,6 +94,14 @@ test('counts a person once, however much they report', async () => {
   assert.equal((await getMetric(admin, 'peopleReporting')).value, 1 / 3);
 });
 
+test("doesn't reveal to a worker that somebody else reported an incident", async () => {
+  const { supervisor, worker, site } = await createTeam(server);
+  await supervisor.create('incident', buildIncident(site));
+
+  assert.equal((await getMetric(worker, 'peopleReporting')).value, 0);
+  assert.equal((await getMetric(supervisor, 'peopleReporting')).value, 1 / 3);
+});
+
 test('leaves drafts out of the share of JHAs reviewed', async () => {
   const { supervisor, worker, site } = await createTeam(server);
   await worker.create('jha', buildJha(site, { status: 'draft' }));

@@ -77,6 +77,21 @@ test('raises the likelihood after a similar incident', async () => {
   assert.equal((await assessText(worker, 'Hornet nest')).likelihood, 3);
 });
 
+test("raises a supervisor's likelihood after a worker's incident", async () => {
+  const { supervisor, worker, site } = await createTeam(server);
+  await worker.create('incident', buildIncident(site, WASP_INCIDENT));
+
+  assert.equal((await assessText(supervisor, 'Hornet nest')).likelihood, 3);
+});
+
+test("reveals nothing to a worker of somebody else's incident", async () => {
+  const { supervisor, worker, site } = await createTeam(server);
+  const resultBefore = await assessText(worker, 'Hornet nest');
+  await supervisor.create('incident', buildIncident(site, WASP_INCIDENT));
+
+  assert.deepEqual(await assessText(worker, 'Hornet nest'), resultBefore);
+});
+
 test('ignores an incident from more than a year ago', async () => {
   const { worker, site } = await createTeam(server);
   const occurredAt = '2026-01-01T12:00:00.000Z';
@@ -86,10 +101,10 @@ test('ignores an incident from more than a year ago', async () => {
 });
 
 test("ignores incidents at a site that isn't the member's", async () => {
-  const { worker, admin, otherSite } = await createTeam(server);
+  const { supervisor, admin, otherSite } = await createTeam(server);
   await admin.create('incident', buildIncident(otherSite, WASP_INCIDENT));
 
-  assert.equal((await assessText(worker, 'Hornet nest')).likelihood, 2);
+  assert.equal((await assessText(supervisor, 'Hornet nest')).likelihood, 2);
 });
 
 test("ignores another organization's incidents", async () => {

@@ -1,7 +1,9 @@
 import { and, desc, eq, gte, inArray, ne, sql } from 'drizzle-orm';
+import { getAccessibleSiteIds } from '../../../../domain/permissions.js';
 import { incidents } from '../../db/schema/incidents.js';
 import { jhas } from '../../db/schema/jhas.js';
 import { observations } from '../../db/schema/observations.js';
+import { createIncidentAccessCondition } from '../createIncidentAccessCondition.js';
 
 const INCIDENT_LIMIT = 50;
 const OBSERVATION_LIMIT = 100;
@@ -11,28 +13,28 @@ const CONTROL_LIMIT = 1000;
 /** A report names its hazard in its first sentences. */
 const EXCERPT_LENGTH = 300;
 
-/** @typedef {{orgId: string, siteIds: string[] | null}} Scope `siteIds` is null for all sites. */
+function createSiteCondition(table, member) {
+  const siteIds = getAccessibleSiteIds(member);
+  return and(eq(table.orgId, member.orgId), siteIds ? inArray(table.siteId, siteIds) : undefined);
+}
 
-const createScopeCondition = (table, { orgId, siteIds }) =>
-  and(eq(table.orgId, orgId), siteIds ? inArray(table.siteId, siteIds) : undefined);
-
-export async function selectIncidentDescriptions(database, scope, since) {
+export async function selectIncidentDescriptions(database, member, since) {
   const rows = await database
     .select({ text: sql`left(${incidents.description}, ${EXCERPT_LENGTH})` })
     .from(incidents)
-    .where(and(createScopeCondition(incidents, scope), gte(incidents.occurredAt, since)))
+    .where(and(createSiteCondition(incidents, member), createIncidentAccessCondition(member), gte(incidents.occurredAt, since)))
     .orderBy(desc(incidents.occurredAt))
     .limit(INCIDENT_LIMIT);
   return rows.map(({ text }) => text);
 }
 
-export async function selectAtRiskNotes(database, scope, since) {
+export async function selectAtRiskNotes(database, member, since) {
   const rows = await database
     .select({ text: sql`left(${observations.note}, ${EXCERPT_LENGTH})` })
     .from(observations)
     .where(
       and(
-        createScopeCondition(observations, scope),
+        createSiteCondition(observations, member),
         eq(observations.kind, 'at_risk'),
         gte(observations.createdAt, since),
       ),

@@ -1,6 +1,5 @@
 import moment from 'moment-timezone';
 import { ApiError } from '../../../../domain/errors.js';
-import { getAccessibleSiteIds } from '../../../../domain/permissions.js';
 import { callRiskModel } from '../callRiskModel.js';
 import { findOrganization } from '../organizations/organizationQueries.js';
 import {
@@ -13,15 +12,14 @@ import { assessmentSchema } from './assessmentSchemas.js';
 const INCIDENT_WINDOW_DAYS = 365;
 const OBSERVATION_WINDOW_DAYS = 90;
 
-/** Reports come only from the member's sites, so a rating reveals nothing about the others. */
+/** Loads only the reports that `member` may read, since a rating would reveal the others. */
 async function loadContext({ database, clock }, member) {
-  const scope = { orgId: member.orgId, siteIds: getAccessibleSiteIds(member) };
   const getWindowStart = (days) => moment.utc(clock.now()).subtract(days, 'days').toISOString();
   const [organization, incidentDescriptions, observationNotes, acceptedControls] =
     await Promise.all([
       findOrganization(database, member.orgId),
-      selectIncidentDescriptions(database, scope, getWindowStart(INCIDENT_WINDOW_DAYS)),
-      selectAtRiskNotes(database, scope, getWindowStart(OBSERVATION_WINDOW_DAYS)),
+      selectIncidentDescriptions(database, member, getWindowStart(INCIDENT_WINDOW_DAYS)),
+      selectAtRiskNotes(database, member, getWindowStart(OBSERVATION_WINDOW_DAYS)),
       selectAcceptedControls(database, member.orgId),
     ]);
   const { industry } = organization;

@@ -27,7 +27,7 @@ async function loadRows(scope) {
   return rows;
 }
 
-const belongsToSite = (member, siteId) => member.siteIds?.includes(siteId) ?? true;
+const isAssignedToSite = (member, siteId) => member.siteIds?.includes(siteId) ?? true;
 
 function computeReportingShare(reportRows, members, periods) {
   const reporterIds = new Set(reportRows.map(({ memberId }) => memberId));
@@ -97,11 +97,11 @@ export async function getInsights({ database, clock }, member, { period, siteId 
   const sites = await loadAccessibleSites(database, member, siteId);
   const now = clock.now();
   const periods = sites.flatMap((site) => createPeriods(site, PERIOD_DAY_COUNTS[period], now));
-  const scope = { database, orgId: member.orgId, periods };
+  const scope = { database, orgId: member.orgId, member, periods };
 
   const rows = await loadRows(scope);
   const siteMembers = (await selectActiveMembers(scope)).filter((siteMember) =>
-    sites.some((site) => belongsToSite(siteMember, site.id)),
+    sites.some((site) => isAssignedToSite(siteMember, site.id)),
   );
   const visibleMembers = siteMembers.filter(
     ({ id }) => id === member.id || hasPermission(member, 'viewTeamInsights'),

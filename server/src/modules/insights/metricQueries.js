@@ -1,4 +1,4 @@
-/** Each query takes `{ database, orgId, periods }` and returns rows with `count` out of `total`. */
+/** Each query takes `{ database, orgId, member, periods }` and returns rows with `count` out of `total`. */
 import { sql } from 'drizzle-orm';
 import { equipment, inspections } from '../../db/schema/equipment.js';
 import { controlActions, hazards } from '../../db/schema/hazards.js';
@@ -6,6 +6,7 @@ import { incidents } from '../../db/schema/incidents.js';
 import { jhas } from '../../db/schema/jhas.js';
 import { observations } from '../../db/schema/observations.js';
 import { safetyTasks } from '../../db/schema/tasks.js';
+import { createIncidentAccessCondition } from '../createIncidentAccessCondition.js';
 import { isInPeriod, selectByPeriod, toSiteDate } from './periods.js';
 import { filterByPeriod } from './rowTotals.js';
 
@@ -123,7 +124,10 @@ export const selectObservationCounts = (scope) =>
       group by 1`,
   );
 
-/** Returns who reported a hazard or an incident, and deliberately not how many. */
+/**
+ * Returns who reported a hazard or an incident, and deliberately not how many. In a small crew the
+ * share would identify an incident's reporter, so only incidents that the member may read count.
+ */
 export const selectReporters = (scope) =>
   selectByPeriod(
     scope,
@@ -131,5 +135,6 @@ export const selectReporters = (scope) =>
       where ${isAtSite(hazards, scope)} and ${isInPeriod(hazards.createdAt)}
       union
       select reporter_id from ${incidents}
-      where ${isAtSite(incidents, scope)} and ${isInPeriod(incidents.occurredAt)}`,
+      where ${isAtSite(incidents, scope)} and ${isInPeriod(incidents.occurredAt)}
+        and ${createIncidentAccessCondition(scope.member)}`,
   );

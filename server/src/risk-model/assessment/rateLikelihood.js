@@ -40,7 +40,6 @@ function rateHistory(types, history) {
   const incidentCount = countReports(history.incidentTypes);
   const observationCount = countReports(history.observationTypes);
   if (incidentCount === 0 && observationCount < MINIMUM_OBSERVATION_COUNT) return { increase: 0 };
-  // One total, because a worker may not see incidents and should not learn which kind occurred.
   const reportCount = incidentCount + observationCount;
   const reports = reportCount === 1 ? 'a recent report' : `${reportCount} recent reports`;
   return { increase: 1, reason: `Your team has ${reports} like this.` };
