@@ -139,6 +139,15 @@ test('explains a rating', async () => {
   expect(screen.getByText('In 1,210 similar injury records')).toBeOnTheScreen();
 });
 
+test('shows a rare outcome as under 1%, not as 0%', async () => {
+  const explanation = { ...RESULT.explanation, outcomes: [{ label: 'Fatal', share: 0.002 }] };
+  await runAssessment(await openUnratedSteps(['Stairs'], { result: { ...RESULT, explanation } }));
+
+  await press('Why this rating?');
+
+  expect(screen.getByText('<1%')).toBeOnTheScreen();
+});
+
 test('says when it does not recognize a hazard', async () => {
   const result = {
     isRecognized: false,

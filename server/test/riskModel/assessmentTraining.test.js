@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { getTypeSeverity } from '../../src/risk-model/assessment/rateSeverity.js';
+import { getTypeSeverity, rateSeverity } from '../../src/risk-model/assessment/rateSeverity.js';
 import { loadTaxonomy } from '../../src/risk-model/assessment/taxonomy/loadTaxonomy.js';
 import { labelRecords } from '../../training/assessment/labelRecords.js';
 import { trainClassifier } from '../../training/assessment/trainClassifier.js';
@@ -47,6 +47,14 @@ test('labels an uncoded record by its predicted event', () => {
 
 test('takes the worst outcome that a tenth of the records reach', () => {
   assert.equal(getTypeSeverity(UNBOUNDED, [0, 50, 40, 9, 1]), 4);
+});
+
+test('states the sum of the rounded outcome shares as the reason', () => {
+  const type = { name: 'Saw', severity: 4, outcomeCounts: [0, 0, 848, 106, 46] };
+
+  const { reason } = rateSeverity(type, { wordingMatches: [] });
+
+  assert.equal(reason, 'Saw can cause permanent harm. 16% of similar records were this bad or worse.');
 });
 
 test("never goes below a type's minimum severity", () => {

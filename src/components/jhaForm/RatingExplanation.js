@@ -2,6 +2,9 @@ import { useState } from 'react';
 import { formatRating } from '../../config/risk';
 import { Card, ProgressBar, Row, Stack, Text, TextLink } from '../common';
 
+/** An outcome that did occur never reads as 0%. */
+const formatShare = (share) => (share < 0.005 ? '<1%' : `${Math.round(share * 100)}%`);
+
 function Reason({ title, text }) {
   if (!text) return null;
   return (
@@ -23,7 +26,7 @@ function Outcomes({ similarRecordCount, outcomes }) {
         <Stack key={label} accessible gap="xs">
           <Row justify="space-between">
             <Text variant="secondary">{label}</Text>
-            <Text variant="secondary">{Math.round(share * 100)}%</Text>
+            <Text variant="secondary">{formatShare(share)}</Text>
           </Row>
           <ProgressBar value={share} />
         </Stack>

@@ -56,8 +56,12 @@ function describeRecords({ severity, outcomeCounts }) {
   if (recordedSeverity === null) return 'Injury records say little about this kind of harm.';
   if (recordedSeverity < severity) return 'It is rated for the worst case, not the usual one.';
   if (recordedSeverity > severity) return 'The records lean toward the most serious cases.';
-  const percentage = Math.round(100 * getTailShare(outcomeCounts, severity));
-  return `${percentage}% of similar records were ${severity === 5 ? 'fatal' : 'this bad or worse'}.`;
+  // The app shows each outcome as a whole percentage, and this figure must equal their sum.
+  const recordCount = sumCounts(outcomeCounts);
+  const percentage = sumCounts(
+    outcomeCounts.slice(severity - 1).map((count) => Math.round(100 * (count / recordCount))),
+  );
+  return `${Math.min(100, percentage)}% of similar records were ${severity === 5 ? 'fatal' : 'this bad or worse'}.`;
 }
 
 /** Rates the gravest type of a hazard, or the outcome that its text states if that is worse. */
