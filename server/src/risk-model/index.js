@@ -3,15 +3,15 @@ import { createIncidentPredictor } from './probability/createIncidentPredictor.j
 
 let hazardAssessor;
 
-/** The assessor is immutable and takes a moment to load, so a process shares one. */
-function getHazardAssessor() {
+/** The assessor is immutable and slow to load, so a process loads one, on first use. */
+export function getHazardAssessor() {
   hazardAssessor ??= createHazardAssessor();
   return hazardAssessor;
 }
 
 /** Returns the trained implementation of the risk model's interface. */
 export function createRiskModel() {
-  const { assessHazards } = getHazardAssessor();
+  const assessHazards = (input) => getHazardAssessor().assessHazards(input);
   const { predictIncident } = createIncidentPredictor();
   return { assessHazards, predictIncident };
 }

@@ -14,6 +14,12 @@ for (const [behavior, text, expectedKeys] of [
   ['prefers a phrase to a word inside it', 'fire ants', ['insect_sting']],
   ['skips modifiers after a preposition', 'cords on the server room floor', ['trip']],
   ['treats equipment as only the source of a named harm', 'noise from the dozer', ['noise']],
+  ['rates loud equipment for its noise alone', 'loud table saw', ['noise']],
+  ['reads any number from a minimum', '65 lbs', ['manual_lifting']],
+  ['reads a number with a thousands separator', '3,500 psi', ['fluid_injection']],
+  ['reads a foot mark as a unit', "working at 37'", ['fall_from_height']],
+  ['reads a minus sign', '-40 c', ['cold_stress']],
+  ["doesn't let the classifier add an excluded type", 'frayed phone charger', ['overloaded_circuit']],
   ['keeps equipment that has its own clause', 'noise and the dozer', ['noise', 'heavy_equipment']],
 ]) {
   test(behavior, () => {
@@ -24,6 +30,8 @@ for (const [behavior, text, expectedKeys] of [
 for (const [description, text] of [
   ['empty text', ''],
   ['punctuation', '?!...'],
+  ['a number below every minimum', '5 v'],
+  ['a request made of workplace words', 'We need a new phone'],
   ['random letters', 'sdkfj wpoei'],
   ['an everyday sentence', 'Please forward the newsletter to my cousin'],
   ['a hazard word in an everyday sentence', 'The corporate ladder rewards ambition and loyalty'],

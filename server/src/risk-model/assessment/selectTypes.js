@@ -13,17 +13,22 @@ const OFF_TOPIC_SHARE = 0.25;
 const CERTAIN_PROBABILITY = 0.9;
 
 /** The least score at which cues and the classifier alone decide the type, by the kind of text. */
-const MINIMUM_SCORES = { hazardWording: 0.35, workplaceWords: 0.5, other: 1.3 };
+const MINIMUM_SCORES = { hazardWording: 0.35, workplaceWords: 0.4, other: 1.3 };
 const MINIMUM_WORKPLACE_WORD_COUNT = 3;
 
 /** The least probability at which the classifier adds a type, by what the text has matched. */
-const MINIMUM_ADDED_PROBABILITIES = { terms: 0.5, sources: 0.2 };
+const MINIMUM_ADDED_PROBABILITIES = { terms: 0.6, sources: 0.35 };
 
-/** From this probability a source is a hazard of its own, whatever other harm the text names. */
+/** From this probability a source is a hazard of its own, unless the harm is an emission. */
 const PROBABLE_SOURCE_PROBABILITY = 0.15;
 
 /** A runner-up this close to the best inferred type is as plausible, and is kept with it. */
 const RUNNER_UP_RATIO = 0.8;
+
+/** Words of a message to somebody, as in "we need more paper clips". */
+const CONVERSATION_WORDS = new Set(
+  'how i lets need needs please remember should thank thanks want wants we what who why you'.split(' '),
+);
 
 const LOCATION_WORDS = new Set(['in', 'inside', 'into', 'on', 'under', 'up']);
 
@@ -37,12 +42,15 @@ function dropExplainedSources({ matches, tokens, getProbability }) {
   const harmMatches = matches.filter(
     ({ term }) => term.role === 'terms' && term.type.isSpecificHarm,
   );
+  const isExplainedBy = (source, harm) =>
+    getClauseIndex(harm) === getClauseIndex(source) &&
+    (harm.term.type.isEmission ||
+      getProbability(source.term.type.key) < PROBABLE_SOURCE_PROBABILITY);
   return matches.filter(
     (match) =>
       match.term.role !== 'sources' ||
       isLocation(match) ||
-      getProbability(match.term.type.key) >= PROBABLE_SOURCE_PROBABILITY ||
-      !harmMatches.some((harmMatch) => getClauseIndex(harmMatch) === getClauseIndex(match)),
+      !harmMatches.some((harm) => isExplainedBy(match, harm)),
   );
 }
 
@@ -82,8 +90,11 @@ function isOffTopic({ tokens, matches, wordingMatches, foreignWordCount, getProb
 function getMinimumScore({ tokens, matches, wordingMatches, foreignWordCount }) {
   const isOnlyCues = new Set(matches.flatMap(({ indexes }) => indexes)).size === tokens.length;
   if (isOnlyCues || wordingMatches.length > 0) return MINIMUM_SCORES.hazardWording;
+  const contentStems = new Set(tokens.filter(isContentToken).map(({ stem }) => stem));
   const isWorkplaceText =
-    foreignWordCount === 0 && tokens.filter(isContentToken).length >= MINIMUM_WORKPLACE_WORD_COUNT;
+    foreignWordCount === 0 &&
+    contentStems.size >= MINIMUM_WORKPLACE_WORD_COUNT &&
+    !tokens.some(({ word }) => CONVERSATION_WORDS.has(word));
   return isWorkplaceText ? MINIMUM_SCORES.workplaceWords : MINIMUM_SCORES.other;
 }
 
@@ -105,6 +116,7 @@ function inferTypes(analysis, types, contextTypes) {
 
 /** Adds the classifier's choice if the terms missed it: a buried cable for "core drilling". */
 function addProbableType(namedTypes, types, { matches, getProbability }) {
+  if (namedTypes.every(({ isEmission }) => isEmission)) return namedTypes;
   const probableType = types.reduce((a, b) =>
     getProbability(b.key) > getProbability(a.key) ? b : a,
   );

@@ -31,6 +31,7 @@ function parseType(definition) {
     minimumSeverity: definition.minimumSeverity ?? 1,
     maximumSeverity: definition.maximumSeverity ?? 5,
     isSpecificHarm: definition.isSpecificHarm ?? false,
+    isEmission: definition.isEmission ?? false,
     suggestion: definition.suggestion,
     controls: definition.controls.map(parseControl),
   };

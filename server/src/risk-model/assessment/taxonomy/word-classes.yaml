@@ -21,3 +21,9 @@ leak: leak|leaky|spill|spilt|drip|seep|overflow|release|escaping|hissing|spray o
 enter: enter|entry|inside|go in|go into|going in|going into|go down|going down|get in|get into|climb in|climb into|climb down|descend|crawl in|crawl into|work in|down in|clean out
 floor: floor|ground|surface|walkway|aisle|tile|path|deck|entrance|lobby|hallway|corridor|ramp|sidewalk|pavement|mat|entry|flooring
 enclosed: indoors|inside|indoor|enclosed|closed|basement|garage|tent|unventilated|ventilation|crawl space|container|shop|building|room
+fallHeight: 6+ foot/ft|2+ m/meter/metre|2+ story/storey
+smoking: smoking|cigarette|cig|cigar|vape|lighting up|smoke break
+running: running|spinning|turning|still going|still moving|still on|powered up|in motion
+exhausted: knackered|zonked|dead tired|dead on foot|half asleep|zombie
+overcome: woozy|dizzy|light headed|passed out|fainted|blacked out|unresponsive|cant breathe|short breath
+weapon: knife|gun|pistol|rifle|shotgun|machete|switchblade

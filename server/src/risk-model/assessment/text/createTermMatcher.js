@@ -12,12 +12,15 @@ const PREPOSITIONS = new Set(
 );
 const MAXIMUM_MODIFIER_COUNT = 2;
 
-const createTrieNode = () => ({ children: new Map(), entries: [] });
+const createTrieNode = () => ({ children: new Map(), minimumStems: [], entries: [] });
 
 function addPhrase(root, phrase) {
   let node = root;
   for (const { stem } of phrase) {
-    if (!node.children.has(stem)) node.children.set(stem, createTrieNode());
+    if (!node.children.has(stem)) {
+      node.children.set(stem, createTrieNode());
+      if (stem.endsWith('+')) node.minimumStems.push(stem);
+    }
     node = node.children.get(stem);
   }
   return node;
@@ -58,6 +61,12 @@ function getNextIndexes(tokens, indexes) {
   return nextIndexes;
 }
 
+/** A number matches its own stem and each minimum that it reaches: "25" matches `6+`. */
+function findChildren({ children, minimumStems }, { stem }) {
+  const reachedStems = minimumStems.filter((minimum) => parseFloat(stem) >= parseFloat(minimum));
+  return [stem.replace('+', ''), ...reachedStems].map((key) => children.get(key)).filter(Boolean);
+}
+
 /** @returns {{node: object, indexes: number[]}[]} Each phrase of the trie in `tokens`. */
 function findPhrases(root, tokens) {
   const occurrences = [];
@@ -65,13 +74,15 @@ function findPhrases(root, tokens) {
   function visitNode(node, indexes) {
     occurrences.push({ node, indexes });
     for (const nextIndex of getNextIndexes(tokens, indexes)) {
-      const child = node.children.get(tokens[nextIndex]?.stem);
-      if (child) visitNode(child, [...indexes, nextIndex]);
+      if (nextIndex === tokens.length) continue;
+      for (const child of findChildren(node, tokens[nextIndex])) {
+        visitNode(child, [...indexes, nextIndex]);
+      }
     }
   }
 
-  tokens.forEach(({ stem }, index) => {
-    if (root.children.has(stem)) visitNode(root.children.get(stem), [index]);
+  tokens.forEach((token, index) => {
+    for (const child of findChildren(root, token)) visitNode(child, [index]);
   });
   return occurrences;
 }

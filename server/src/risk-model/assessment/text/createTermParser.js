@@ -17,6 +17,7 @@ function expandWordAlternatives(phrase) {
  * - `power line` is a phrase, matched in any inflection;
  * - `power/overhead line` gives alternatives for one word;
  * - `ladder|step stool` gives alternative phrases, and `$damaged` those of a word class;
+ * - `6+ ft` matches any number from 6;
  * - `ladder + $damaged` needs both slots near each other, in any order.
  *
  * A parsed term is a list of slots, a slot a list of phrases, and a phrase a list of tokens.

@@ -158,7 +158,8 @@
     fractious, feral, rottweiler, german shepherd, doberman, k9, canine, beware dog,
     cat + restrain|claw|hiss|handling, goose + attack|nest|aggressive, rooster, skunk, raccoon,
     coyote, bear + woods|site|black|grizzly, javelina, wild boar/hog, crocodile, shark,
-    animal + encounter|attack
+    animal + encounter|attack,
+    goose|geese|turkey|swan|gull|magpie + chase|attack|swoop|peck
   cues: dog, animal, bite, pet, cat, leash, bark, growl, claw, kennel, yard, paw
   activities: meter reading, home visit, door to door, groom
   suggestion: Being bitten by a dog

@@ -14,7 +14,8 @@
     reach + over burner|into oven|over grill|over flame, uninsulated + pipe|line|exhaust, hot melt,
     hot to touch + metal|pipe|part, curling/flat/steam iron, hot plate/pack/box,
     heat lamp + touch|arm, fuser, freshly welded, just welded, shrink tunnel, brand + iron,
-    tray|pan|dish + out oven|out combi
+    tray|pan|dish + out oven|out combi,
+    150+ degree/f, 60+ c/celsius
   sources:
     oven, griddle, grill, stove, flat top, broiler, kiln, panini press, wok, burner, toaster oven,
     pizza oven, salamander + broiler|kitchen, rotisserie, waffle iron/maker, char grill, plancha,

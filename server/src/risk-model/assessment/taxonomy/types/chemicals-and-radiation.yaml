@@ -225,12 +225,13 @@
   minimumSeverity: 3
   maximumSeverity: 4
   isSpecificHarm: true
+  isEmission: true
   terms: noise, noisy, loud, deafening, hearing loss/damage/protection, decibel, db, dba, tinnitus,
     ear plug/muff/pro/protection/defender, ringing + ear, deaf, shout + hear|heard,
     cant/cannot hear + machine|over|talk|each other, ear + ring|hurt|pain|damage|buzz, hearing,
     high pitched, screech, roar, racket, din, banging + constant|all day, sound level, acoustic,
     volume + headset|music|high, music + blasting|blaring, barking + kennel|constant, siren, squeal,
-    85/90/95/100/110 db/dba, ear splitting/piercing, whine + machine|motor|saw|router,
+    80+ db/dba, ear splitting/piercing, whine + machine|motor|saw|router,
     screaming + machine|saw|motor|compressor
   cues: hearing, ear, sound, plug, muff, alarm, compressor, music, shout
   activities:

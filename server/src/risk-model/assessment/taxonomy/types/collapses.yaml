@@ -17,7 +17,8 @@
     hole|dig|cut|pit + straight side|vertical side|vertical wall|straight wall|sheer side,
     bank|face|wall + sand|dirt|clay|soil|earth + let go|give way|come in|slide|slump,
     dig|digging + under footing|under foundation|under slab|under wall,
-    5/6/7/8/9/10/12/14/15/20 foot/ft hole/trench/ditch/cut/excavation
+    4+ foot/ft hole/trench/ditch/cut/excavation,
+    4+ foot/ft down|2+ m/meter/metre down|waist/chest/shoulder/head deep + dirt|soil|dig|hole|ditch|pipe|main
   sources: trench, excavation, test pit, shoring
   cues:
     collapse, ditch, dig, soil, cave, excavate, spoil, deep, slough, dirt, clay, bank, box, slope,

@@ -43,7 +43,7 @@
     panel + cover off|cover missing|dead front,
     live + test|testing|troubleshoot|work on|working on|could be|might be|still|assume,
     get/getting/got bit/lit/fried/hit + wire|120|277|480|240|current|power|circuit,
-    120/208/220/230/240/277/347/400/415/600 v, 277, three/3 phase,
+    50+ v/vac/vdc, 15+ amp, 277, three/3 phase,
     neutral + open|shared|loaded|floating, meter|multimeter|tester|megger + live|probe|voltage,
     dc + string|bus|high|solar, wire + sticking out|hanging|uncapped|cut into|nicked|copper showing,
     stray voltage, ev + battery|orange cable|high voltage, electric current,
@@ -56,7 +56,8 @@
     water|leak|drip|rain + into panel|on panel|onto panel|into switchgear|on breaker|into junction,
     across + terminal|phase|bus|lug,
     casing|housing|frame|enclosure|fence|pipe|metal + live|electrified|energized|hot to ground,
-    electrified, suicide cord, solar string, service mast, think + dead + cable|wire|circuit
+    electrified, suicide cord, solar string, service mast, think + dead + cable|wire|circuit,
+    spark|buzz|crackle|hum|smoke|sizzle + panel|breaker|disconnect|junction box|fuse box|meter base
   sources:
     breaker panel/box, circuit breaker, fuse box, junction box, distribution board, panel board,
     wiring, rewire, ballast, inverter, disconnect switch, bus bar, meter base/socket, electrical,
@@ -105,7 +106,7 @@
     ground|grounding + line|circuit|conductor + $missing,
     primary + energized|live|hot|work|splice|underground|elbow|cover,
     cover up + $missing|line|conductor, rubber glove/sleeve + hole|test|expired|pinhole|$missing,
-    4160, 7200, 12470, 13800, re energize, switching + error|order|wrong, load break,
+    4160, 7200, 12470, 13800, 1000+ v/volt, re energize, switching + error|order|wrong, load break,
     bare hand + line, equipotential, ferroresonance, energized/energised/live phase,
     setting pole + energized|live|hot,
     ground + not installed|not applied|removed|missing + splice|splicing|line|conductor|cable
@@ -139,6 +140,7 @@
   cues: cord, plug, outlet, extension cord, shock, appliance, prong, frayed, wet, socket, spliced,
     insulation, charger, tingle, electric, puddle
   activities: extension cord, power tool, corded, sump pump
+  exclusions: laptop/phone/usb/tablet charger/cable
   suggestion: Shock from a damaged cord or a tool in the wet
   controls:
     - elimination: Inspect cords, plugs and outlets before use; unplug, tag out and replace damaged ones [1926.416, 1910.334]
@@ -158,7 +160,8 @@
     toaster,
     extension cord|power strip|adapter|splitter|multi plug + plugged into|chained|one after|into another|multiple|several|too many|piggyback|permanent|under rug|under carpet|coiled,
     heater + under desk|left on|unattended, burning smell + outlet|plug|electrical|wire|panel,
-    outlet|plug + warm|buzzing, extension cord + after another|into extension|two|three|four
+    outlet|plug + warm|buzzing, extension cord + after another|into extension|two|three|four,
+    laptop/phone/usb/tablet charger/cable + $damaged|hot|melted|sparking
   cues: outlet, heater, overloaded, strip, adapter, plugged, socket, breaker, microwave
   suggestion: Fire from an overloaded outlet
   controls:

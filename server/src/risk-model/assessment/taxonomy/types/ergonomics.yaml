@@ -13,7 +13,7 @@
     sprain strain, heavy box/load/object/item/bag/package/tray/pot/case/material/keg/trash,
     slipped/herniated disc, team lift,
     $lifting|swap|swapping|changing|change|throwing|tossing|slinging|dumping|emptying|lower|lowering|wrestling|muscling|pick up|grab + keg|water bottle|water jug|cooler bottle|sack|bag|case|crate|bale|mattress|couch|sofa|desk|fridge|refrigerator|washer|tv|battery|motor|pump|cylinder|drum|pail|bucket|sheetrock|plywood|cinder block|paver|shingle|rebar|door|window|cabinet|suitcase|baggage|linen|laundry|garbage|produce|flour|ice|feed|salt|cement|dog food|ream|toolbox|generator|ladder,
-    40/50/55/60/70/75/80/90/94/100 lb/lbs/pound, 20/25/30/40/50 kg/kilo,
+    35+ lb/lbs/pound, 16+ kg/kilo,
     by hand + unload|load|move|stack|lift|carry|pop|pull|palletize,
     hand bomb/stack/unload/load/carry/ball, floor loaded, lumping, too heavy,
     weigh + ton|lot|too much,
@@ -26,9 +26,12 @@
     unload|unloading|offload|stocking|restocking|palletizing + truck|delivery|shelf|freight|van|container + hand|manual|heavy|back,
     moving|stacking|setting up|rearranging + table|chair|furniture|desk|cabinet|shelving,
     manhole lid/cover + pop|pry|lifting|pull|hand|heavy|remove,
-    moving|move|unstack|unstacking|stacking|shifting|handling|unloading|loading + box|carton|sack|crate|empty pallet|bag|case|tote
+    moving|move|unstack|unstacking|stacking|shifting|handling|unloading|loading + box|carton|sack|crate|empty pallet|bag|case|tote,
+    lug, schlep, tub|tote|tray|bag|bin|bucket + overloaded|overfilled|too full
   sources: sack
-  exclusions: forklift|crane|hoist|excavator|telehandler|loader|backhoe|sling|boom|rigging|scissor lift|reach truck + lifting|lift|carry|load|moving|hoisting|heavy
+  exclusions:
+    forklift|crane|hoist|excavator|telehandler|loader|backhoe|sling|boom|rigging|scissor lift|reach truck + lifting|lift|carry|load|moving|hoisting|heavy,
+    1+ ton/tonne, 500+ lb/lbs/pound + crane|machine|die|beam|coil|load
   cues: lifting, lift, heavy, carry, strain, sprain, weight, back, muscle, shoulder, box, bag, case,
     keg, sack, load, unload, pound, lb, furniture, bucket, carton, spine, haul, awkward, twist,
     delivery, stock, table, chair, truck
@@ -84,7 +87,8 @@
     digging + hand|shovel|spade|hard ground|all day, pitching + hay|manure, mucking, tugging,
     yanking, prying + lid|cover,
     sweeping|vacuuming|mopping|scrubbing + shoulder|back|arm|all day|hour, row cart, string cart,
-    screeding, hose + drag|heavy|charged, push|pull + stretcher|gurney|wheelchair|bed
+    screeding, hose + drag|heavy|charged, push|pull + stretcher|gurney|wheelchair|bed,
+    moving|sliding|shoving|relocating + fixture|gondola|display|shelving|cabinet|appliance
   cues: push, pull, strain, cart, force, drag, tug, wheel, ramp, valve, crank, shove, dig, spade
   suggestion: Strain from pushing or pulling
   controls:
@@ -104,13 +108,13 @@
     musculoskeletal, wrist|elbow|thumb + pain|strain|sore|ache|hurt|numb,
     scanning + item|grocery|all day|checkout|hour|barcode, pipetting, gripping, scooping,
     tying rebar, kneading, tamping,
-    hundred|thousand|500|600|800|900|1000 + time|box|piece|part|unit|item|bird|case + hour|shift|day|minute,
+    hundred|thousand|200+ + time|box|piece|part|unit|item|bird|case + hour|shift|day|minute,
     all day|all shift|for hour|constant|nonstop|non stop + packing|folding|sorting|cutting|stapling|taping|twisting|squeezing|clipping|pruning|scanning|assembling|wrapping|sewing|stirring|rolling|screwing|crimping|labeling|picking|trimming|peeling|chopping|whisking|clicking,
     line speed, piece rate/work, pinch grip, hand + cramp|ache|numb|tingle|sore|fatigue,
     forearm + pain|sore|ache, de quervain, bursitis, epicondylitis, ganglion, cumulative trauma,
     ctd, wmsd, sonographer, ultrasound + scanning|probe|shoulder, same task/thing + all day|hour,
     no rotation, hand packing, tape gun, pricing gun, massage + thumb|hand,
-    hundred|thousand|500|1000|2000|3000|5000 + day|shift|hour + screw|fastener|part|box|time|piece|cut|scan
+    hundred|thousand|200+ + day|shift|hour + screw|fastener|part|box|time|piece|cut|scan
   sources: checkout belt
   cues:
     wrist, scanning, assembly, elbow, packing, grip, squeeze, hand, thumb, scan, fold, sort, repeat,
@@ -195,6 +199,7 @@
   minimumSeverity: 3
   maximumSeverity: 3
   isSpecificHarm: true
+  isEmission: true
   terms: vibration, vibrate, vibratory, havs, white finger,
     numb|tingling + hand|finger + tool|grinder|breaker|hammer|sander, jolting, jarring, rough ride,
     hand|finger|arm + buzz|tingle|numb|white|shake + after|from|using, raynaud,

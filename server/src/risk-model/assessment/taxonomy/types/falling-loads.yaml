@@ -174,7 +174,9 @@
   terms: crush hazard/point/zone/injury/risk, caught/pinned/trapped/crushed/sandwiched between,
     pinned against, struck by hazard/object/material, line fire,
     heavy|large + tip over|topple|fall over|shift|roll off, crushed + load|object|material|by,
-    motor|gearbox|pump|valve|part|section|door|plate + fall|drop|swing + unbolt|last bolt|bolt come out|cut free|cut loose|released
+    motor|gearbox|pump|valve|part|section|door|plate + fall|drop|swing + unbolt|last bolt|bolt come out|cut free|cut loose|released,
+    500+ lb/lbs/pound|250+ kg/kilo|1+ ton/tonne + tip|fall|shift|swing|roll|lean|balanced|under|unsecured,
+    weigh + 1+ ton/tonne|500+ lb/lbs/pound
   sources:
     skidding + machine|equipment, machine skate, moving + safe|vending machine|piano|transformer,
     sliding/rolling/automatic gate

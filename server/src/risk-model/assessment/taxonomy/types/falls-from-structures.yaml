@@ -7,7 +7,7 @@
     elevated work/platform/walkway/deck/surface, leading edge,
     unprotected/unguarded/open/exposed edge/side, open sided,
     edge + slab|deck|floor|building|platform|cliff|mezzanine|balcony|bridge|$fall, tie/tied off,
-    clipped in/on, harness + $missing|$damaged|wearing|expired|anchor,
+    clipped in/on + $missing|harness|lanyard|edge|climb, harness + $missing|$damaged|wearing|expired|anchor,
     lanyard + $damaged|$missing|anchor|shock, lifeline, anchor point,
     guard rail + $missing|$damaged, railing + mezzanine|balcony|platform|deck, edge protection,
     drop off + edge|foot, suspension trauma, rope access, bosun chair, abseil, rappel,
@@ -25,26 +25,31 @@
     fall to lower level, edge work, straddling + beam|wall|truss|ridge,
     window cleaning/washing + floor|outside|high|ledge, cage/fixed/vertical ladder,
     fall + greater than|more than|over six|over 6|over 4|six foot|potential|possible|risk|danger,
-    $fall + ft|meter|metre|6 foot|10 foot|20 foot|30 foot,
+    $fall + ft|meter|metre|6+ foot,
     fall from/off/through/out + story|storey|balcony|mezzanine|platform|beam|bridge|catwalk|loft|rafter|joist|truss|ledge|elevation|formwork|tank|silo|window|wall|transformer|structure|top|steel,
     fall + height|elevation|balcony|mezzanine|catwalk|ledge,
     wash|washing|clean|cleaning + window + floor|story|storey|high|outside|upper,
     high bay + light|bulb|lamp|fixture,
     top + form|formwork|wall|machine|rack + working|walking|standing|off,
     climb + machine|equipment + reach|top|access, pick module + gate|edge|open|rail,
-    at/up 10/12/15/18/20/25/30/35/40/45/50/60/70/80/100/150/200 foot/ft/meter/metre, unclip,
+    at/up 10+ foot/ft, at/up 3+ m/meter/metre,
+    $fallHeight + off ground|in air|above ground|ledge|platform|climb|$fall, unclip,
     unclipped, unhook + harness|lanyard|move, nothing to + hook|tie|clip|anchor,
     nowhere to + hook|tie|clip|anchor,
     up on + steel|iron|beam|truss|rafter|wall|tank|structure|frame,
     stand|standing|climb|sit|sitting + on guardrail|on guard rail|on handrail|on railing|on rail|over rail|over railing|on ledge|on parapet,
     hanging off/over + side|edge|tank|building|bridge,
     step|walk|back|slide|go + off deck|off edge|off side|off platform|off slab|off end,
-    no net/netting + below|under
+    no net/netting + below|under,
+    scaling|monkeying|clambering|shimmying + rack|racking|structure|frame|wall|column,
+    ledge|sill|outside|edge|open window + 2+ nd/rd/th floor/story/storey/level,
+    $fallHeight + to ground|to slab|to floor|to concrete|below|down to
   sources:
     mezzanine, catwalk, balcony, hay loft, steel erection, iron work, ironworker, setting/set truss,
     high rise, gantry walkway, top tank/silo/bin, billboard, mezz, hay mow, top plate,
     connecting steel/iron, metal decking, pipe rack + walk|climb|working, lighting grid/truss,
-    grain leg + climb, water tank + climb, height
+    grain leg + climb, water tank + climb, height,
+    ledge, rafter, purlin
   exclusions: shoulder/waist/knee/head/eye/chest/desk/chair/monitor/bench/table/bed height
   cues: fall, edge, harness, elevated, guard rail, platform, climbing, lanyard, elevation, story,
     storey, high, rafter, joist, truss, beam, ledge, landing, rail, railing, anchor, deck, decking,
@@ -67,10 +72,12 @@
     roof + edge|steep|pitch|slope|slip|slippery|wet|icy|frost|harness|tie off|fall protection|guard rail|parapet,
     eave, parapet, roof work/access/hatch, pitch + steep|12|sheeting|slippery|wet|frost|dew,
     roof + $missing|snow|dew|walk|working|ridge|jack|anchor, ridge + roof|walking|working,
-    warning line, rake edge, gable + edge|fall|end
+    warning line, rake edge, gable + edge|fall|end,
+    patch|replace|repair|fix|screw down|lay|paint + tin|sheeting|flashing|membrane|gutter|vent + barn|shed|house|building|garage
   sources:
     roof, rooftop, roofer, shingle, reroof, chimney, solar panel + install|installing|mount, rtu,
-    re roof, roofing, tear off, standing seam, tpo, epdm
+    re roof, roofing, tear off, standing seam, tpo, epdm,
+    roof membrane, membrane + pull|roll|lay|weld
   exclusions: roof leak + drip|floor|aisle|puddle
   cues: fall, edge, slip, pitch, ridge, sheeting, sheathing, gable, gutter, dormer, valley, fascia,
     soffit, underlayment, felt, solar, slope, dew, hvac unit, satellite dish
@@ -174,7 +181,8 @@
     forklift + off dock|dock edge,
     driver|truck|trailer|semi + pull off|pull out|pull away|drive away|drove off|leave|left|take off|move|roll + loading|unloading|dock|inside|still in,
     trailer + floor|nose dive|tip|upend + rotten|hole|weak|forklift|jack,
-    dock lock/light/ramp/pit/bumper, glad lock, yard ramp, pup trailer
+    dock lock/light/ramp/pit/bumper, glad lock, yard ramp, pup trailer,
+    trailer + nose|dip|rock|bounce|sag|tip + lift|forklift|loading
   sources: loading dock/bay
   cues: dock, trailer, chock, bay, leveler, door, driver, gap, restraint, shipping, receiving
   activities: unload/load trailer, unload/load truck, receiving

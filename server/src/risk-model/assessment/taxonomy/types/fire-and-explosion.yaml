@@ -54,7 +54,8 @@
     lighter fluid, white gas, fuel + line|filter|pump|tank + leak|open|drain|removing,
     bonding + $missing + drum|transfer|tank|container, ungrounded + drum|container|tank,
     prep + alcohol + cautery|fire, aerosol can, combustible liquid,
-    vapor + ignite|pilot|spark|flash, gasoline|petrol|fuel + vapor|fume
+    vapor + ignite|pilot|spark|flash, gasoline|petrol|fuel + vapor|fume,
+    $smoking + gasoline|petrol|fuel|diesel|solvent|thinner|gas pump|paint
   sources:
     gasoline, petrol, kerosene, jet fuel, ethanol, methanol, naphtha, crude oil, fuel tank/truck,
     hexane, gas station, fuel island/dispenser/cell/storage, isopropyl, ipa + drum|wipe|bottle,
@@ -85,7 +86,8 @@
     squeeze off, kick + well|gas, vapor cloud, bleve, ignition source, flammable gas/atmosphere,
     atex, classified area, gas + tie in|tapping|live main, pipeline + rupture|leak,
     pilot + go out|going out|went out|blow out|wont stay, propane|butane|methane + fume|vapor,
-    burner|stove|range|oven|grill + not lit|unlit|wont light|no flame|blew out
+    burner|stove|range|oven|grill + not lit|unlit|wont light|no flame|blew out,
+    $smoking + propane|lpg|butane|gas line|gas meter
   sources:
     methane, gas line/main/meter/pipe/regulator/valve, lng, biogas, digester, wellhead, hydrogen,
     cng, gas well/plant/furnace/boiler, regulator station, compressor station, landfill gas,
@@ -111,7 +113,8 @@
     cardboard|paper|trash|pallet|rag|box|hay|straw|lint|curtain|towel + near|next to|against|by|on top|touching + heater|furnace|boiler|lamp|light|oven|panel|exhaust|stove|radiator,
     heat lamp, halogen, engine|motor|bearing|brake|dryer|combine + overheating|smoking|on fire,
     burning + trash|brush|field|stubble|smell, bonfire, controlled/prescribed burn, fuel load,
-    dumpster fire, hot ash/coal, incense, smell smoke, surgical fire, on fire
+    dumpster fire, hot ash/coal, incense, smell smoke, surgical fire, on fire,
+    $smoking + hay|straw|barn|dumpster|pallet|cardboard|bed|sawdust|storeroom
   exclusions: fire sale
   cues: flame, smoke, ignite, smoking, heater, burning, ember, ash, lint, cigarette, lighter, match,
     chimney, overheat
@@ -132,7 +135,8 @@
     hood|vent|duct|filter|flue + greasy|degreased|not cleaned|dirty|caked|build up + kitchen|grease|fryer|grill|hood,
     hood + degreased|greasy|caked, oil|grease + smoking|overheat|ignite|catch fire|flame,
     suppression system, sleeve|apron|towel|hair + burner|flame|gas range, water on grease fire,
-    char broiler + flare|grease, butane torch/burner + kitchen|table|dessert, smoker + wood|ash|fire
+    char broiler + flare|grease, butane torch/burner + kitchen|table|dessert, smoker + wood|ash|fire,
+    fire/hood suppression
   cues: hood, grease, range, burner, kitchen, flame, cooking
   activities: fry, grill, saute
   suggestion: A grease fire at the cook line
@@ -141,6 +145,20 @@
     - elimination: Clean grease from the hood, filters and ducts on schedule [1910.39]
     - administrative: Never leave hot oil or a lit burner unattended, and keep towels and sleeves away from flames
     - administrative: Shut off the heat and smother a pan fire with a lid; never use water
+
+- key: oxygen_fire
+  name: Oxygen-enriched fire
+  events: [31, 32]
+  minimumSeverity: 4
+  terms:
+    oxygen|o2|concentrator|nasal cannula + $smoking|candle|flame|spark|stove|cautery|electrocautery|laser|enriched|fire,
+    home oxygen
+  suggestion: Fire where oxygen is in use
+  controls:
+    - elimination: Keep smoking, flames and every other ignition source at least 10 feet from oxygen in use
+    - engineering: Turn the oxygen off or down, and let it clear, before using anything that sparks or heats
+    - administrative: Post no-smoking signs, and keep lighters and matches with staff
+    - administrative: Keep oil, grease and petroleum jelly off oxygen equipment, and an extinguisher within reach [1910.157]
 
 - key: blocked_exit
   name: Blocked exit or emergency equipment
@@ -161,7 +179,8 @@
     hydrant|hose reel|pull station|fire lane|riser|standpipe + blocked|obstructed,
     stacked + sprinkler, eye wash + $missing|expired|dirty|untested,
     first aid + $missing|empty|expired, emergency access, rescue plan + $missing, panic bar,
-    emergency light, back/rear/side door + blocked|obstructed, only/single/one exit, no exit
+    emergency light, back/rear/side door + blocked|obstructed, only/single/one exit, no exit,
+    door + chained|padlocked|bolted|barricaded|screwed shut|nailed shut|welded shut
   cues: exit, emergency, sprinkler, door, alarm, escape, drill, route, blocked, egress
   suggestion: Blocked exits or extinguishers in an emergency
   controls:

@@ -19,7 +19,9 @@
     overcome + gas|fume|tank|pit, manway, one way in,
     limited access/egress/entry + space|tank|crawl, rescue + tank|manhole|pit|hole, entrant,
     rescuer + collapse|follow|overcome,
-    clean|cleaning|scrub|inspect|paint|painting|repair + vessel|tank interior|silo interior|vat|fermenter|digester|cistern
+    clean|cleaning|scrub|inspect|paint|painting|repair + vessel|tank interior|silo interior|vat|fermenter|digester|cistern,
+    $overcome + hole|pit|tank|vault|manhole|trench|bin|silo|well|sewer|cellar,
+    gas/co2/halon/argon dump/suppression/flooding, fm200, inergen
   sources: manhole, wet well, septic tank, utility/underground/electrical/valve vault, lift station,
     cistern, culvert, ballast tank, fermenter, storm drain,
     wine/beer/milk/fuel/frac/storage/water/holding/mix tank + clean|cleaning|inspect|coat|weld,
@@ -72,7 +74,8 @@
     agitate|agitation|stir|pump out|pumping + pit|lagoon|slurry + hog|barn|manure|dairy|swine|under|slat,
     pit + hog barn|under barn|slatted, sulfide, sulphide, sulfur/sulphur smell/odor,
     sour + oil|service|tank|site, silo filler, fresh silage + gas, knock down gas,
-    sewage|sewer|sludge|wastewater|headworks + gas|fume|vapor|smell
+    sewage|sewer|sludge|wastewater|headworks + gas|fume|vapor|smell,
+    silo + haze|gas|fume|bleach smell
   cues: manure, slurry, sludge, sour, sewer, lagoon, sulfur
   activities: sewer, wastewater, manure
   suggestion: Hydrogen sulfide gas

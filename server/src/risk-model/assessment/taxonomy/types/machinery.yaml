@@ -23,7 +23,9 @@
     wound/wind/wrapped up/around + spinning|rotating|turning|shaft|roller|mandrel|drum|spindle,
     sleeve|glove|hair|clothing|jacket + spinning|rotating|turning|wound|winding,
     light beam + reach|bypass|blocked|safety, open/exposed gear,
-    defeat + guard|interlock|switch|safety|sensor
+    defeat + guard|interlock|switch|safety|sensor,
+    reach|$body + while running|while spinning|still going|still moving|powered up|in motion + $machine|shaft|belt|chain|gear|drum,
+    $body|head|reach|lean + past/through/behind/over/under/around guard/gate/fence/cage/shield
   sources:
     pulley, sprocket, flywheel, drive belt/shaft/chain, v belt, belt/chain drive, calender, winder,
     rewinder, slitter, extruder, agitator, impeller,
@@ -71,7 +73,8 @@
     isolation + wrong|missing|point|failure, coast down,
     jam|unjam|unclog|blockage|clog|unblock + $machine|clear|reach|running|chute|palletizer|wrapper,
     pump|motor|fan|machine|conveyor|mixer|agitator|compressor + start|restart|kick on|cycle + while|when|during,
-    energy source
+    energy source,
+    poke|pry|scrape|kick|yank|dig|wipe + $running + $machine|shaft|belt|chain|gear|drum
   exclusions: copier|printer|photocopier|stapler|paper shredder|toilet|sink + jam|clog|unclog|blockage|unblock
   cues: jam, maintenance, start up, servicing, isolation, start, restart, lock, tag, stuck, clog,
     cleaning, repair, reset, fault, mechanic, inside, cycle, service, troubleshoot, sanitation,
@@ -137,7 +140,8 @@
     hydraulic + drift|bleed down|drop|fail + bed|bucket|arm|boom|lift|table,
     held up + hydraulic|jack|only, cinder/concrete block + $vehicle,
     safety prop/strut/bar + $missing, tilt cab, two/2/four/4 post, creeper,
-    lift + lock|arm + not engaged|car|vehicle
+    lift + lock|arm + not engaged|car|vehicle,
+    under|underneath|beneath + nothing holding|no prop|not propped|not blocked|no stand|unsupported|only hydraulic
   cues: jack, raised, underneath, under, hoist, prop, stand, hydraulic, blocking, axle, ramp
   activities: change tire/oil, brake job, jack up
   suggestion: The raised vehicle or attachment coming down
@@ -145,6 +149,18 @@
     - engineering: Support it on rated jack stands, cribbing or its safety props and locks; never trust a jack or hydraulics alone [1926.305, 1910.244]
     - elimination: Lower the bed, bucket or arms to the ground before working near them [1926.600]
     - administrative: Work on firm, level ground with wheels chocked, the key out and the controls locked out [1910.147]
+
+- key: elevator_entrapment
+  name: Stalled or misleveled elevator
+  events: [64, 43]
+  minimumSeverity: 4
+  maximumSeverity: 4
+  terms: elevator + stuck|stalled|trapped|between floor|pry|force door|climb out|not level|mislevel|drop|jerk
+  suggestion: Being trapped in a stalled elevator
+  controls:
+    - administrative: Stay in the car, use its alarm or phone, and wait for trained rescue; never force the doors
+    - elimination: Take the elevator out of service until an elevator technician has repaired it
+    - engineering: Lock out the elevator's power before anyone is helped out of the car [1910.147]
 
 - key: pinch_point
   name: Pinch point

@@ -5,12 +5,11 @@
   terms: gas/oxygen/acetylene/propane/argon/helium/co2/nitrogen/o2/lpg/lp cylinder/bottle,
     oxygen/acetylene/propane/argon/helium/co2/o2 tank,
     cylinder|bottle + unsecured|not chained|unchained|not secured|uncapped|valve cap|regulator,
-    compressed gas, flash back, oxygen + oil|grease|enriched|smoking,
+    compressed gas, flash back, oxygen + oil|grease,
     propane + changing|swap + forklift,
     cylinder|bottle|tank + loose|free standing|freestanding|knocked over|fall over|laying down|lying down|on side|no cap|not strapped|rolling around|valve shear|missile|in van|in cab + gas|oxygen|argon|acetylene|propane|helium|co2|o2|nitrogen|welding|cylinder,
     lp/propane tank + swap|change|forklift,
-    oxygen|acetylene + stored together|next to|hose|leak|regulator, torch hose, smoking + oxygen|o2,
-    home oxygen, scuba/scba tank/cylinder
+    oxygen|acetylene + stored together|next to|hose|leak|regulator, torch hose, scuba/scba tank/cylinder
   sources: acetylene, oxy acetylene, propane, nitrogen tank, gas bottle, e cylinder, h cylinder,
     six pack + gas
   cues: cylinder, regulator, bottle, oxygen, argon, helium, valve, chain, cap, tank
@@ -66,7 +65,7 @@
     hydraulic + check|feel|hand|spray|mist|blown|worn|bulging|fitting|disconnect|cylinder,
     injector + diesel|fuel|test, common rail, paint sprayer + tip|finger|hand, jetter, water lance,
     wand + pressure|foot|boot|hand, injected + skin|finger|hand|oil|paint|grease,
-    3000/4000/5000/10000 psi, high pressure fluid/oil/water/spray/jet
+    2000+ psi, high pressure fluid/oil/water/spray/jet
   cues: hydraulic, nozzle, wand, pinhole, jet, lance
   suggestion: High-pressure fluid piercing the skin
   controls:

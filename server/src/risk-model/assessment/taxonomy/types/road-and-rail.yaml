@@ -17,7 +17,8 @@
     high vis|hi vis|hi viz|reflective vest|safety vest + $missing, drunk/distracted driver,
     crosswalk + street|road, school crossing, tow + shoulder,
     on shoulder + flat|tire|parked|stopped|breakdown|broken down|truck|van,
-    ignore + cone|sign|flagger|barricade
+    ignore + cone|sign|flagger|barricade,
+    $vehicle + jump curb|mount curb|into store|into storefront|into building|into patio|through window
   sources: traffic, highway, freeway, motorway, interstate, roadway, median, carriageway
   cues:
     road, street, car, lane, intersection, parking lot, cone, shoulder, vehicle, driver, passing,
@@ -50,7 +51,9 @@
     tractor|combine|implement|sprayer|slow moving + on road|on highway|public road, smv,
     ambulance + driving|light siren|crash, motor vehicle, fender bender, hours service,
     bike|bicycle|scooter|moped + traffic|rain|street|courier|rider, windshield + cracked|icy|fog,
-    journey management, drive/driving home
+    journey management, drive/driving home,
+    standing|unbelted|unrestrained|not belted|not buckled|not strapped in + ambulance|moving van|moving bus|back rig|en route|in transit,
+    2+ hr/hrs/hour/mile + drive|driving|on road
   sources: driving, commute, company car/vehicle/van/truck, towing, motorcycle
   exclusions: driving + forklift|stake|pile|nail|screw|post|rod|scissor lift|boom lift|reach truck
   cues:
@@ -105,6 +108,7 @@
     cargo, freight, strap, load, container, unload, flatbed, bundle, shift, trailer, binder, secure,
     delivery
   activities: unload, flatbed, shipping container
+  exclusions: unload + autoclave|oven|dishwasher|dryer|washer|sterilizer|kiln
   suggestion: Cargo shifting or falling when it is released
   controls:
     - engineering: Secure the load with rated straps, chocks or load bars, and check them before moving [1910.176]
@@ -123,7 +127,8 @@
     ramp + aircraft|plane|airport, pushback + aircraft|plane, live rail, level/grade crossing
   sources: rail car, rail road, railway, locomotive, box car, aircraft, helicopter, runway, taxiway,
     tarmac + plane|airport, subway, light rail, tram + line|track, rail spur/siding, airplane,
-    crop duster + prop, drone, rolling stock
+    crop duster + prop, drone, rolling stock,
+    helipad, medevac, chopper + land|rotor
   cues: train, track, rail, plane, coupler, switch
   suggestion: Being struck by moving rail cars or aircraft
   controls:

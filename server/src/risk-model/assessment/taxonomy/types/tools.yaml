@@ -55,7 +55,8 @@
     glass + opening|handling|carrying|washing
   cues:
     cut, sharp, laceration, glass, metal, edge, jagged, gash, tin, steel, wire, can, lid, broken,
-    scrap, duct, stud, blank, pane, rough
+    scrap, duct, stud, blank, pane, rough,
+    shaving
   activities: duct, flashing, glass, deburr, bus table, trash
   suggestion: Cuts from sharp edges
   controls:
@@ -134,6 +135,7 @@
     captive bolt, powder tool/load, pat + fastener, shoot|shooting|firing + pin|nail|fastener
   cues: trigger, fastener, pneumatic, stud
   activities: framing, sheathing, shingle, nailing, fasten
+  exclusions: fire suppression/extinguisher/alarm
   suggestion: A nail gun firing into a hand or a coworker
   controls:
     - substitution: Use a full sequential trigger instead of bump fire

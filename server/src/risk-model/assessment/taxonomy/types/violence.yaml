@@ -43,7 +43,8 @@
     tailgating|tailgater|piggyback + door|badge|reception|entrance|lobby|building,
     security + threat|breach|risk, break in, burglary, burglar, prowler, thief, smash grab,
     repossession, collections + visit, shut off + customer|angry, walking to car, attacked, punched,
-    gang + activity|member|violence|territory, hostile + customer|resident|landowner|crowd|person
+    gang + activity|member|violence|territory, hostile + customer|resident|landowner|crowd|person,
+    cuss|curse|swear|scream|yell + at staff|at us|at me|at desk|at cashier|at crew|at server
   cues:
     customer, threat, aggressive, angry, theft, attack, abuse, yell, scream, drunk, guest, security,
     stranger, argue, complaint, police, crime, steal, refund
@@ -71,7 +72,9 @@
     hostage, kidnap, terrorist, terrorism, hijack, hunter + field|woods|season|stray, stray bullet,
     armored + car|truck, atm + refill|service|cash,
     man/guy/person/someone/customer/intruder with knife/gun/machete/weapon/bat,
-    bomb + scare|suspected|found|package
+    bomb + scare|suspected|found|package,
+    brought|bring|pulled|brandish|flashed|waving|hiding + $weapon + $patient|visitor|customer|guest|student|stranger|man|inmate,
+    threat|threaten + kill|shoot|stab|$weapon
   cues: cash, gun, shooting, crime, register, till, deposit, money, safe, pistol, rifle, bullet, rob
   activities: close store/register, cash out, till
   suggestion: Robbery while handling cash

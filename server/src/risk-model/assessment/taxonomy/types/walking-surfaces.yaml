@@ -15,7 +15,8 @@
     floor + just cleaned|being cleaned|wax|stripping|scrubber,
     drain + backing up|backed up|overflow|clogged, no mat, banana peel, smooth sole, slimy,
     $floor + soaked|flooded|soaking|covered in|coated|always wet|slimy|sticky,
-    oil|grease|water|liquid|spill + on step|on stair, on floor + spilled|leaked|wet|puddle|slick
+    oil|grease|water|liquid|spill + on step|on stair, on floor + spilled|leaked|wet|puddle|slick,
+    $chemical|polymer|paint|foam|syrup + on floor
   exclusions: fall from + floor
   cues: wet, spill, fall, floor, grease, oily, leak, water, puddle, damp, greasy, tile, mat, drip,
     traction, shoe, bathroom, restroom, shower, sink, kitchen, soapy, condensation, lobby, entrance,
@@ -39,7 +40,8 @@
     ice|snow|frost|sleet|frozen + slip|slippery|$floor|parking lot|lot|car park|step|yard|build up|patch,
     muddy, mud + slip|slippery|$floor|site|deep, wet grass/leaves, slush, algae,
     ice|snow|frost + door|entrance|stair|dock|driveway|porch|outside|walk|freezer floor|unsalted|covered,
-    unsalted, not salted/gritted, freezing rain, mud + boot|stuck|rain|walking|everywhere
+    unsalted, not salted/gritted, freezing rain, mud + boot|stuck|rain|walking|everywhere,
+    muddy|icy + $floor
   cues: ice, snow, mud, frost, slip, salt, frozen, winter, sidewalk, thaw, slop, muck, clay
   activities: snow, deice
   suggestion: Slipping on ice or mud

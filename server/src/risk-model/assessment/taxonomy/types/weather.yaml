@@ -8,10 +8,10 @@
     high/extreme temperature/temp/humidity, dehydration, dehydrated, sun stroke, humid, humidity,
     sweltering, scorching, too/very/really hot, no shade/ac, no air conditioning, triple digit,
     hyperthermia, overheating + worker|crew|suit|ppe|people|body,
-    90/95/98/100/102/105/110/115 degree/f, 100f, 95f, 105f, 110f, 40c, blazing sun,
+    90+ degree/f, 32+ c/celsius, blazing sun,
     summer + attic|outside|outdoor|field|roof|working,
     degree|temp|temperature + 90|95|100|105|110|115|120|130|140|hundred|soaring|high|over + outside|inside|today|attic|trailer|kitchen|warehouse|roof|shade|get to|hit|field|sun|degree,
-    in shade + 90|95|100|105|110|115,
+    in shade + 90+,
     hot + today|out there|in here|as hell|afternoon|july|august|humid|no breeze|no fan|no air|inside|upstairs|in summer|in attic|in trailer|in suit|in tyvek|in ppe,
     no/without/enough water + shade|drink|field|crew|hot|break, not drinking, hydration,
     overheat + could|get|might + worker|crew|guy|we|people,
@@ -20,8 +20,11 @@
     baking/boiling/roasting/cooking + in sun|in attic|in cab, muggy, stifling, scorcher, wbgt,
     acclimatize, acclimate, radiant heat, tyvek|coverall|suit|turnout + hot|sweat|summer,
     heat related, working|work|outside|outdoor + july|august|midday|noon sun,
-    100|105|110 + summer|kitchen|outside|attic
-  exclusions: no/without heat, heat + broken|off|out
+    100|105|110 + summer|kitchen|outside|attic,
+    sauna, like oven/furnace, sweat box, sweating bucket/bullet/through, drenched|soaked|dripping|pouring + sweat
+  exclusions: no/without heat, heat + broken|off|out,
+    150+ degree/f, 60+ c/celsius, 90 degree angle/bend/turn/corner/elbow,
+    minus 1+, turn/twist/rotate/bend 90 degree
   cues: hot, sun, summer, temperature, sweat, weather, shade, degree, thirsty, water, july, august,
     attic, cramp, dizzy, desert, greenhouse, paving, outdoors, warm
   activities: pave, harvest, attic, outdoor, roof, asphalt, picking + field|fruit|crop
@@ -48,7 +51,9 @@
     minus + degree|10|20|30|40|temperature, negative + degree|temperature,
     numb + cold|freezing|freezer, frigid, polar vortex, arctic, trench foot, chilblain,
     frozen + finger|hand|toe|product handling, low temperature/temp, shivering,
-    winter + weather|work|condition|outdoor, cold injury/related, no/without heat/heating
+    winter + weather|work|condition|outdoor, cold injury/related, no/without heat/heating,
+    cant feel + finger|toe|hand|foot|face + cold|freezer|outside|snow|wind, like icebox,
+    minus 1+ c/f/degree
   sources:
     freezer, walk in cooler, blast chiller, reefer, cold chain, chiller + working|room, meat locker,
     ice house

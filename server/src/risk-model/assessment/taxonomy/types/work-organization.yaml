@@ -31,16 +31,18 @@
   minimumSeverity: 3
   terms: fatigue, tired, tiredness, exhausted, drowsy, sleepy, sleep deprived/deprivation,
     lack/no/little sleep, long hour/shift/day, double shift, overtime,
-    night/graveyard/rotating/extended shift, 12/14/16/24 hour shift/day, back to back shift,
+    night/graveyard/rotating/extended shift, 12+ hour shift/day, back to back shift,
     no/skipping/without break, nodding off, fall asleep, shift work, clopening,
-    double|doubles + mandatory|working|pulling|shift, 60/70/80 hour,
+    double|doubles + mandatory|working|pulling|shift, 60+ hour,
     hour + straight|in row|no sleep|awake|without rest,
     day + straight|in row|without off|no day off, all nighter, on call + night|all week|sleep,
     call out + night|2 am|3 am, third shift, 3rd shift, overnight + shift|work, swing shift,
     early start, quick turnaround, worn out + crew|staff|everyone|worker, wiped out,
     burned out + hour|shift, jet lag, micro sleep, yawning, groggy, missed + break|lunch|meal,
-    no lunch, long + week|night, 12s, 12/14/16/18 hr/hrs/hour, running on + fume|empty|coffee,
-    since + 4 am|5 am|3 am|yesterday|dawn + here|working|up|awake
+    no lunch, long + week|night, 12s, 12+ hr/hrs/hour, running on + fume|empty|coffee,
+    since + 4 am|5 am|3 am|yesterday|dawn + here|working|up|awake,
+    $exhausted, everyone/everybody/im/totally wiped/drained/spent/beat, second/third/fourth/another double, barely awake, keep eye open, dozing,
+    cant/cannot/never take/get break
   cues: sleep, exhaustion, shift, hour, night, rest, awake, break, weary
   suggestion: Mistakes from fatigue on a long shift
   controls:
@@ -134,11 +136,9 @@
   minimumSeverity: 3
   terms:
     public|child|kid|visitor|bystander|pedestrian|unauthorized + entering site|work area|wander|on site|near site|job site|access|playing|walking through|walking past,
-    unauthorized entry/access/person, crowd, overcrowding, crowd surge/crush, black friday,
+    unauthorized entry/access/person,
     site + unfenced|not fenced|unsecured,
-    kid|child|toddler|student|customer|tenant|resident|people|public|neighbor|tourist + near|around|through|into|under|past + work zone|site|work area|barricade|equipment|ladder|scaffold|cone|tape|machinery,
-    doorbuster, stampede + crowd|shopper|customer, over capacity, queue + crush|pushing, mosh,
-    concert + crowd, fence|gate|barricade|hoarding + down|open|gap|missing + site|public|kid,
+    kid|child|toddler|student|customer|tenant|resident|people|public|neighbor|tourist + near|around|through|into|under|past + work zone|site|work area|barricade|equipment|ladder|scaffold|cone|tape|machinery, fence|gate|barricade|hoarding + down|open|gap|missing + site|public|kid,
     sidewalk + open|closure|pedestrian + work|site, occupied + building|space|school, trespassing,
     onlooker, spectator, passer by, passerby, general public, member public
   cues: public, visitor, bystander, child, kid, fence, barricade, sidewalk, school, tenant, people
@@ -147,6 +147,22 @@
     - engineering: Fence or barricade the area, with signs and a safe route around it [1926.200]
     - administrative: Control entry and numbers, escort visitors, and stop work when someone comes in
     - elimination: Do the work outside opening hours, and secure tools and equipment when you leave
+
+- key: crowd_crush
+  name: Crowd crush
+  events: [12, 64]
+  minimumSeverity: 4
+  maximumSeverity: 4
+  terms:
+    crowd + door|entrance|gate|pushing|huge|big|large|control|sale|event|stage, overcrowding, crowd surge/crush, black friday, doorbuster, over capacity, mosh,
+    stampede|mob|surge|trample + crowd|shopper|customer|fan|door, queue + crush|pushing
+  cues: crowd, queue, shopper, mob, capacity
+  suggestion: A crowd surging at the entrance
+  controls:
+    - engineering: Set up barriers that hold the queue away from the doors, with breaks and turns
+    - administrative: Count people in and out, and stop entry at the occupancy limit
+    - administrative: Post trained security or crowd staff, with radios, to the side of the entrance
+    - administrative: Keep every exit unlocked and clear [1910.37]
 
 - key: indoor_air
   name: Stuffy or uncomfortable indoor air
@@ -159,7 +175,8 @@
     hvac + dirty|broken|smell|filter|not working, vent + dirty|dusty|blowing,
     office|room|cubicle + freezing|stuffy|smell|stale|chilly, new carpet + smell, dry air,
     low humidity, printer + ozone|smell, vaping, vape, cigarette smoke,
-    co2 + office|meeting|classroom, iaq
+    co2 + office|meeting|classroom, iaq,
+    ac|air conditioning|vent + blowing|draft|freezing
   cues: air, office, hvac, vent, draft, conference room, headache
   suggestion: Headaches from poor indoor air
   controls:
