@@ -76,8 +76,8 @@ function describeJhaDraft({ steps = [], crew = [] }) {
 }
 
 /**
- * The kinds of draft that "Your drafts" lists. `route` receives `getParams(draft)`, by default
- * `{ id }`. Without `describe`, a row shows the label and the time of the last change.
+ * The kinds of draft that "Your drafts" lists. `route` receives `{ id }`. Without `describe`, a row
+ * shows the label and the time of the last change.
  */
 export const DRAFT_KINDS = {
   safetyTask: { label: 'Task', route: 'TaskForm', getTitle: (values) => values.title },

@@ -5,6 +5,9 @@ import { useFocusedSelector } from './useFocusedSelector';
 import { useFormValues } from './useFormValues';
 import { useServices } from './useServices';
 
+/** The draft ID of a form that keeps one unfinished new record, such as an invite. */
+export const NEW_RECORD_DRAFT_ID = 'new';
+
 const SAVE_LABELS = { unsaved: '', saved: 'Saved', failed: 'Not saved' };
 
 /** Returns every draft, `{ kind, id, values, updatedAt }`, the most recently changed first. */

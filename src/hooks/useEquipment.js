@@ -1,7 +1,7 @@
 import { useCallback, useMemo } from 'react';
 import { indexChecklists } from '../../domain/checklists';
 import { getScannedTagKeys } from '../../domain/equipment';
-import { compareEntries, createEquipmentEntry } from '../components/equipment/equipmentEntries';
+import { compareEntries, createEquipmentEntry } from '../utils/equipmentEntries';
 import { useRecords, useRecordsById } from './useRecords';
 import { useSiteDate, useSiteDates, useSiteTimeZone } from './useSites';
 

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { isEqual } from '../../domain/equality';
+import { compareTimes } from '../utils/compare';
 import { useDrafts } from './useDraft';
 import { useRecords } from './useRecords';
 import { useServices } from './useServices';
@@ -7,7 +8,7 @@ import { useServices } from './useServices';
 // Answers from an earlier shift say nothing about the item now. They stay in "Your drafts".
 const MAX_RESUMED_DRAFT_AGE_MS = 12 * 60 * 60 * 1000;
 
-const compareNewestFirst = (left, right) => (left.createdAt < right.createdAt ? 1 : -1);
+const compareNewestFirst = (left, right) => compareTimes(right.createdAt, left.createdAt);
 
 /** Returns an item's inspections that are on this phone, the newest first. */
 export function useInspections(equipmentId) {

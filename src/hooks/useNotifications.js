@@ -38,10 +38,10 @@ export function usePushNotifications() {
   const openNotification = useOpenNotification();
 
   useEffect(() => {
-    const refresh = () => dispatch(refreshDeviceRegistration());
+    const refreshRegistration = () => dispatch(refreshDeviceRegistration());
     // `network` reports its state on subscribing, which makes the first registration.
-    const unsubscribeNetwork = network.subscribe(refresh);
-    const unsubscribeAppState = appState.subscribe((isActive) => isActive && refresh());
+    const unsubscribeNetwork = network.subscribe(refreshRegistration);
+    const unsubscribeAppState = appState.subscribe((isActive) => isActive && refreshRegistration());
     return () => {
       unsubscribeNetwork();
       unsubscribeAppState();

@@ -6,13 +6,14 @@ import { createTaskLink } from '../../domain/taskLinks';
 import { listTasksThrough } from '../../domain/tasks';
 import { TASK_TYPE_STYLES } from '../config/tasks';
 import { selectTask, selectTaskDraftId } from '../store/slices/tasksSlice';
+import { compareNames, compareTimes } from '../utils/compare';
 import { useOlderSearch } from './useOlderSearch';
 import { useRecords } from './useRecords';
 import { useServices } from './useServices';
 import { useSiteDates } from './useSites';
 
 const compareTasks = (left, right) =>
-  left.dueDate.localeCompare(right.dueDate) || left.title.localeCompare(right.title);
+  compareTimes(left.dueDate, right.dueDate) || compareNames(left.title, right.title);
 
 /**
  * Returns the tasks of one week at `sites`, and those left pending in earlier weeks, by due date.

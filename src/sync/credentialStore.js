@@ -19,7 +19,7 @@ export function createCredentialStore(secureStore) {
   const read = async () =>
     JSON.parse(await secureStore.getItem(STORAGE_KEY)) ?? { account: null, retiredTokens: [] };
 
-  function update(getNextValue) {
+  function updateCredentials(getNextValue) {
     const write = lastUpdate.then(async () =>
       secureStore.setItem(STORAGE_KEY, JSON.stringify(getNextValue(await read()))),
     );
@@ -32,7 +32,7 @@ export function createCredentialStore(secureStore) {
 
     /** Replaces the account. A token that this leaves unused is kept for revocation. */
     saveAccount: (account) =>
-      update(({ account: previousAccount, retiredTokens }) => {
+      updateCredentials(({ account: previousAccount, retiredTokens }) => {
         const previousToken = previousAccount?.token;
         const isRetired = Boolean(previousToken) && previousToken !== account?.token;
         return {
@@ -42,7 +42,7 @@ export function createCredentialStore(secureStore) {
       }),
 
     forgetToken: (token) =>
-      update(({ account, retiredTokens }) => ({
+      updateCredentials(({ account, retiredTokens }) => ({
         account,
         retiredTokens: retiredTokens.filter((retiredToken) => retiredToken !== token),
       })),

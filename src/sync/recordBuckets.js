@@ -113,7 +113,9 @@ export function createRecordBuckets(storage, storedKeys) {
       obsoleteKeys = [];
       // Newest first, so the entries that a split moves are stored before their source drops them.
       while (dirtyBuckets.size > 0) {
-        const newestBucket = [...dirtyBuckets].reduce((a, b) => (a.index > b.index ? a : b));
+        const newestBucket = [...dirtyBuckets].reduce((left, right) =>
+          left.index > right.index ? left : right,
+        );
         await flushBucket(newestBucket);
       }
     },

@@ -7,18 +7,18 @@ const POLL_INTERVAL_MS = 30_000;
 export function startSyncTriggers({ network, appState, timers }, sync) {
   let pollTimer;
 
-  function poll() {
+  function pollServer() {
     timers.clearTimeout(pollTimer);
-    pollTimer = timers.setTimeout(poll, POLL_INTERVAL_MS);
+    pollTimer = timers.setTimeout(pollServer, POLL_INTERVAL_MS);
     sync();
   }
 
-  poll();
+  pollServer();
   const unsubscribeNetwork = network.subscribe((isOnline) => {
     if (isOnline) sync();
   });
   const unsubscribeAppState = appState.subscribe((isActive) => {
-    if (isActive) poll();
+    if (isActive) pollServer();
     else timers.clearTimeout(pollTimer);
   });
 

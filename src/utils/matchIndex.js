@@ -1,4 +1,4 @@
-import { createSearchMatcher, normalizeText } from './matchesSearch';
+import { createSearchMatcher, normalizeText } from '../../domain/search';
 
 const MIN_QUERY_LENGTH = 2;
 const MAX_MATCH_COUNT = 3;

@@ -1,7 +1,5 @@
 import { createSearchMatcher, normalizeText } from '../../domain/search';
 
-export { createSearchMatcher, normalizeText };
-
 /** True when every word of `query` occurs in one of `texts`, ignoring case and accents. */
 export function matchesSearch(query, ...texts) {
   return query.trim() === '' || createSearchMatcher(query)(normalizeText(texts.join(' ')));

@@ -32,6 +32,9 @@ export function formatRelativeDate(date, today) {
   );
 }
 
+/** "Today" or "Monday" */
+export const formatWeekday = (date, today) => (date === today ? 'Today' : formatDate(date, 'dddd'));
+
 /** "4:55 PM" */
 export const formatTime = (instant, timeZone) => moment.tz(instant, timeZone).format('h:mm A');
 

@@ -29,7 +29,7 @@ function createFakeSignal(initialValue, { reportsOnSubscribe }) {
   };
 }
 
-/** Builds one phone's services. Each feature adds a line for the service that it brings. */
+/** Builds one phone's services. */
 export function createFakeServices({ clock }) {
   return {
     apiUrl: 'http://api.example.com',

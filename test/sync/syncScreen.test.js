@@ -1,13 +1,12 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { ApiError } from '../../domain/errors';
 import { createRecord, updateRecord } from '../../src/store/slices/recordsSlice';
 import { buildHazard, buildIncident } from '../support/builders';
 import { createFakeClock } from '../support/fakeTime';
 import { createTeam } from '../support/createTeam';
 import { renderApp } from '../support/renderApp';
+import { press } from '../support/userActions';
 import { createId, failForKeys, RETRY_DELAYS_MS } from './support';
-
-const press = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 async function renderFailedHazard() {
   const app = await renderApp();

@@ -1,4 +1,4 @@
-import { INDUSTRY_OPTIONS } from '../../config/accounts';
+import { INDUSTRY_OPTIONS } from '../../config/industries';
 import { PickerField } from '../common';
 
 export function IndustryField(fieldProps) {

@@ -1,23 +1,14 @@
-import { useStore } from 'react-redux';
 import { AUDIT_ACTION_STYLES } from '../../config/audit';
-import { useSiteTimeZone } from '../../hooks/useSites';
-import { selectRecord } from '../../store/slices/recordsSlice';
-import { describeValues } from '../../utils/describeValues';
+import { useDescribeValues } from '../../hooks/useDescribeValues';
 import { Sheet, Stack, Text } from '../common';
 
 /** Shows what a deleted record held, or what changed in a case. */
 export function AuditEntrySheet({ entry, onClose }) {
   const { label, describe } = AUDIT_ACTION_STYLES[entry.action];
   const { title, summary, values, previousValues } = describe(entry);
-  const store = useStore();
-  const context = {
-    timeZone: useSiteTimeZone(),
-    getRecord: (entity, id) => selectRecord(store.getState(), entity, id),
-  };
-  const fields = describeValues(entry.entity, values, context).filter(
-    ({ isEmpty }) => previousValues || !isEmpty,
-  );
-  const previousFields = describeValues(entry.entity, previousValues ?? {}, context);
+  const describeValues = useDescribeValues(entry.entity);
+  const fields = describeValues(values).filter(({ isEmpty }) => previousValues || !isEmpty);
+  const previousFields = describeValues(previousValues ?? {});
 
   return (
     <Sheet title={label} onClose={onClose}>

@@ -6,14 +6,14 @@ import { IconButton } from './IconButton';
 import { Sheet } from './Sheet';
 
 export function getActiveFilters(filters) {
-  return filters.filter(({ value, defaultValue = null }) => value !== defaultValue);
+  return filters.filter(({ value }) => value !== null);
 }
 
 export function resetFilters(filters) {
-  filters.forEach(({ onChange, defaultValue = null }) => onChange(defaultValue));
+  filters.forEach(({ onChange }) => onChange(null));
 }
 
-/** Opens a sheet with one group of chips per `{label, options, value, defaultValue, onChange}`. */
+/** Opens a sheet with one group of chips per `{label, options, value, onChange}`. Null is no filter. */
 export function FilterButton({ filters, variant = 'tile' }) {
   const [isOpen, setIsOpen] = useState(false);
   return (

@@ -6,10 +6,10 @@ import { Chip, ChipRow } from './Chip';
 import { FilterButton, getActiveFilters, resetFilters } from './FilterButton';
 import { Row, Stack } from './Layout';
 import { Screen } from './Screen';
+import { SearchField } from './SearchField';
 import { SectionHeader } from './SectionHeader';
 import { SkeletonList } from './Skeleton';
 import { EmptyState } from './States';
-import { SearchField } from './TextField';
 import { useRefreshControl } from './useRefreshControl';
 
 function ListControls({ search, chips, filters }) {

@@ -8,9 +8,9 @@ import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { Divider } from './Layout';
 import { RowContent } from './RowContent';
+import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 import { EmptyState } from './States';
-import { SearchField } from './TextField';
 import { Touchable } from './Touchable';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;

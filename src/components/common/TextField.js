@@ -4,7 +4,6 @@ import { spacing, TOUCH_TARGET, useTheme } from '../../theme';
 import { Field, useInputBoxStyle } from './Field';
 import { useField } from './formErrors';
 import { Icon } from './Icon';
-import { IconButton } from './IconButton';
 import { Row } from './Layout';
 
 /** Other props go to the TextInput. `right` sits beside the box and `accessory` inside it. */
@@ -67,27 +66,6 @@ export function TextField({
         {right}
       </Row>
     </Field>
-  );
-}
-
-export function SearchField({ value, onChange, placeholder = 'Search', label = 'Search', right }) {
-  return (
-    <TextField
-      label={label}
-      isLabelHidden
-      isFilled
-      icon="search"
-      value={value}
-      onChange={onChange}
-      placeholder={placeholder}
-      autoCapitalize="none"
-      autoCorrect={false}
-      returnKeyType="search"
-      right={right}
-      accessory={
-        value ? <IconButton icon="close" label="Clear text" onPress={() => onChange('')} /> : null
-      }
-    />
   );
 }
 

@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useForm } from '../../hooks/useForm';
+import { useFormatSiteTime } from '../../hooks/useFormatSiteTime';
 import { useGetMemberName, useIsSoloOrganization } from '../../hooks/useMembers';
-import { useSiteDate, useSiteTimeZone } from '../../hooks/useSites';
+import { useSiteDate } from '../../hooks/useSites';
 import { updateRecord } from '../../store/slices/recordsSlice';
 import { spacing } from '../../theme';
 import { formatDueDate } from '../../utils/formatDueDate';
 import { joinDetails } from '../../utils/joinDetails';
-import { formatRelativeTime } from '../../utils/siteTime';
 import { CheckboxRow, IconButton, Row, Stack } from '../common';
 
 export function ControlActionRow({ action, siteId, canComplete, onEdit }) {
@@ -15,14 +15,11 @@ export function ControlActionRow({ action, siteId, canComplete, onEdit }) {
   const form = useForm();
   const getMemberName = useGetMemberName();
   const isSolo = useIsSoloOrganization();
-  const timeZone = useSiteTimeZone(siteId);
+  const formatSiteTime = useFormatSiteTime(siteId);
   const today = useSiteDate(siteId);
   const { done, doneAt, doneBy, assigneeId, dueDate } = action;
   const details = done
-    ? [
-        isSolo ? 'Done' : `Done by ${getMemberName(doneBy)}`,
-        formatRelativeTime(doneAt, timeZone, today),
-      ]
+    ? [isSolo ? 'Done' : `Done by ${getMemberName(doneBy)}`, formatSiteTime(doneAt)]
     : [
         !isSolo && assigneeId && getMemberName(assigneeId),
         dueDate && formatDueDate(dueDate, today),

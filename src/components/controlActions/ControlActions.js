@@ -1,22 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
+import { useControlActions } from '../../hooks/useControlActions';
 import { useMember } from '../../hooks/useMember';
-import { useRecords } from '../../hooks/useRecords';
-import { compareTimes } from '../../utils/compare';
 import { Card, Stack, Text, TextLink } from '../common';
 import { ControlActionRow } from './ControlActionRow';
 import { EditControlActionSheet, NewControlActionSheet } from './ControlActionSheets';
-
-/** Returns the actions whose `parentField`, "hazardId" or "incidentId", is `parentId`, oldest first. */
-export function useControlActions(parentField, parentId) {
-  const actions = useRecords('controlAction');
-  return useMemo(
-    () =>
-      actions
-        .filter((action) => action[parentField] === parentId)
-        .sort((left, right) => compareTimes(left.createdAt, right.createdAt)),
-    [actions, parentField, parentId],
-  );
-}
 
 /** The actions of `parent`, a hazard or an incident. An assignee can always tick their own. */
 export function ControlActions({ title = 'Control actions', parentField, parent, canManage }) {

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useEquipmentEntries } from '../../hooks/useEquipment';
+import { compareEntryNames } from '../../utils/equipmentEntries';
 import { joinDetails } from '../../utils/joinDetails';
 import { SelectField } from '../common';
 
@@ -10,7 +11,7 @@ export function EquipmentField({ siteId, value, ...selectProps }) {
     const isAvailable = (item) => item.status !== 'retired' && (!siteId || item.siteId === siteId);
     return entries
       .filter(({ id, equipment }) => isAvailable(equipment) || id === value)
-      .sort((left, right) => (left.searchText < right.searchText ? -1 : 1))
+      .sort(compareEntryNames)
       .map(({ id, equipment }) => ({
         value: id,
         label: equipment.name,

@@ -1,11 +1,11 @@
 import { CONDITION_STYLES } from '../../config/equipment';
 import { useRecord } from '../../hooks/useRecords';
+import { describeSchedule } from '../../utils/equipmentEntries';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatRelativeDate, getSiteDate } from '../../utils/siteTime';
 import { canReturnToService } from '../../../domain/equipment';
 import { Badge, Stack, StripeRow } from '../common';
 import { SyncStateBadge } from '../sync/SyncStateBadge';
-import { describeSchedule } from './equipmentEntries';
 
 function describeProgress({ equipment, condition, schedule, timeZone, today }) {
   // The badge already says it.

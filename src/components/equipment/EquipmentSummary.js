@@ -1,11 +1,11 @@
 import { CONDITION_STYLES } from '../../config/equipment';
 import { useRecord } from '../../hooks/useRecords';
+import { describeSchedule, needsInspection } from '../../utils/equipmentEntries';
 import { formatCount } from '../../utils/formatCount';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatDate, formatRelativeDate } from '../../utils/siteTime';
 import { Badge, Card, ListGroup, ListRow, Row, Stack, Text } from '../common';
 import { SyncStateBadge } from '../sync/SyncStateBadge';
-import { describeSchedule, needsInspection } from './equipmentEntries';
 
 export function EquipmentSummary({ entry }) {
   const { equipment, schedule } = entry;

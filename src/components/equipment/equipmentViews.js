@@ -21,12 +21,4 @@ export const createViewOptions = (entries, selectedView) =>
     return isListed ? { value, label: `${label} ${count}` } : [];
   });
 
-const getSectionTitle = (entry) => SECTION_TITLES[entry.condition] ?? 'Needs attention';
-
-/** Puts a section header before each group of the sorted `entries`. */
-export const addSectionHeaders = (entries) =>
-  entries.flatMap((entry, index) => {
-    const sectionTitle = getSectionTitle(entry);
-    const isFirst = index === 0 || getSectionTitle(entries[index - 1]) !== sectionTitle;
-    return isFirst ? [{ sectionTitle }, entry] : entry;
-  });
+export const getSectionTitle = (entry) => SECTION_TITLES[entry.condition] ?? 'Needs attention';

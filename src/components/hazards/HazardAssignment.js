@@ -8,7 +8,7 @@ import { useSiteDate } from '../../hooks/useSites';
 import { updateRecord } from '../../store/slices/recordsSlice';
 import { formatRelativeDate } from '../../utils/siteTime';
 import { Badge, DatePickerDialog, ListGroup, ListRow, OptionSheet } from '../common';
-import { useMemberOptions } from '../pickers/MemberField';
+import { useMemberOptions } from '../pickers/useMemberOptions';
 
 /** The owner, due date and site. The first two change in place for those who may change them. */
 export function HazardAssignment({ hazard, canEdit }) {

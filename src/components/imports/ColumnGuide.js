@@ -3,6 +3,7 @@ import { LIMITS } from '../../../domain/limits';
 import { IMPORT_KINDS, MAX_IMPORT_MEGABYTES } from '../../config/imports';
 import { showErrorToast } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
+import { formatNumber } from '../../utils/formatNumber';
 import { Badge, ListGroup, ListRow, SectionHeader, Text, TextLink } from '../common';
 
 // With this mark, Excel saves the file as UTF-8 again.
@@ -38,7 +39,7 @@ export function ColumnGuide({ entity }) {
         ))}
       </ListGroup>
       <Text variant="secondary">
-        CSV or Excel (.xlsx), up to {LIMITS.importRows.toLocaleString('en-US')} rows and{' '}
+        CSV or Excel (.xlsx), up to {formatNumber(LIMITS.importRows)} rows and{' '}
         {MAX_IMPORT_MEGABYTES} MB. Columns can be in any order. A blank cell keeps what is already
         stored.
       </Text>

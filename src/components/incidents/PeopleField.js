@@ -1,7 +1,7 @@
 import { LIMITS } from '../../../domain/limits';
 import { matchesSearch } from '../../utils/matchesSearch';
 import { Avatar, Chip, ChipRow, IconButton, ListGroup, ListRow, TextField } from '../common';
-import { useMemberOptions } from '../pickers/MemberField';
+import { useMemberOptions } from '../pickers/useMemberOptions';
 
 const MAX_SUGGESTION_COUNT = 12;
 

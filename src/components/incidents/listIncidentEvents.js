@@ -1,3 +1,5 @@
+import { compareTimes } from '../../utils/compare';
+
 const STATUS_EVENTS = {
   open: { title: 'Reopened', icon: 'refresh', tone: 'warning' },
   investigating: { title: 'Investigation opened', icon: 'search', tone: 'warning' },
@@ -30,5 +32,5 @@ export function listIncidentEvents({ id, createdAt, reporterId, history }, notes
       ...STATUS_EVENTS[status],
     })),
     ...notes.filter((note) => note.incidentId === id).map(describeNote),
-  ].sort((left, right) => left.at.localeCompare(right.at));
+  ].sort((left, right) => compareTimes(left.at, right.at));
 }

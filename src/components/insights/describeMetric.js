@@ -23,9 +23,9 @@ export function describeMetric(metric, { value, previousValue }) {
   const { label, unit, emptyText } = metric;
   if (value === null) return { label, value: '–', caption: emptyText };
   const { scale, decimalCount, suffix } = UNITS[unit];
-  const round = (number) => Number(number.toFixed(decimalCount));
-  const tile = { label, value: `${round(value * scale)}${suffix}` };
+  const roundNumber = (number) => Number(number.toFixed(decimalCount));
+  const tile = { label, value: `${roundNumber(value * scale)}${suffix}` };
   if (previousValue === null) return { ...tile, caption: 'No earlier figure' };
-  const change = round(round(value * scale) - round(previousValue * scale));
+  const change = roundNumber(roundNumber(value * scale) - roundNumber(previousValue * scale));
   return { ...tile, badge: describeChange(change, metric) };
 }

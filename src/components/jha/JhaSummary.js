@@ -1,10 +1,10 @@
 import { getHighestScore } from '../../../domain/jhaSteps';
 import { JHA_STATUS_STYLES } from '../../config/jhas';
+import { useFormatSiteTime } from '../../hooks/useFormatSiteTime';
 import { useGetMemberName, useIsSoloOrganization } from '../../hooks/useMembers';
 import { useRecord } from '../../hooks/useRecords';
-import { useSiteDate, useSiteTimeZone } from '../../hooks/useSites';
 import { joinDetails } from '../../utils/joinDetails';
-import { formatDate, formatRelativeTime } from '../../utils/siteTime';
+import { formatDate } from '../../utils/siteTime';
 import { Badge, Card, Icon, Row, Stack, Text } from '../common';
 import { RiskBadge } from '../risk/RiskBadge';
 import { SyncStateBadge } from '../sync/SyncStateBadge';
@@ -21,8 +21,7 @@ function Detail({ icon, text }) {
 
 export function JhaSummary({ jha }) {
   const site = useRecord('site', jha.siteId);
-  const timeZone = useSiteTimeZone(jha.siteId);
-  const today = useSiteDate(jha.siteId);
+  const formatSiteTime = useFormatSiteTime(jha.siteId);
   const isSolo = useIsSoloOrganization();
   const getMemberName = useGetMemberName();
   const highestScore = getHighestScore(jha.steps);
@@ -55,7 +54,7 @@ export function JhaSummary({ jha }) {
           <Text variant="secondary">
             {joinDetails(
               `Reviewed by ${getMemberName(jha.reviewerId)}`,
-              formatRelativeTime(jha.reviewedAt, timeZone, today),
+              formatSiteTime(jha.reviewedAt),
             )}
           </Text>
         </Card>

@@ -32,7 +32,7 @@ export function LateSignatureSheet({ jha, signers, onClose }) {
     ? []
     : unsignedEntries.filter((entry) => matchesSearch(name, entry.name));
 
-  async function sign() {
+  async function addSignature() {
     const hasSigned = !memberEntry && signers.some((signer) => isSameText(signer.name, name));
     const problems = [
       !name.trim() && { path: 'name', code: 'required' },
@@ -52,7 +52,7 @@ export function LateSignatureSheet({ jha, signers, onClose }) {
       title="Sign as a late arrival"
       form={form}
       onClose={onClose}
-      footer={<Button title="Sign" onPress={sign} />}
+      footer={<Button title="Sign" onPress={addSignature} />}
     >
       <TextField
         name="name"

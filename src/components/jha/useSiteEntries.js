@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useMemberOptions } from '../pickers/MemberField';
+import { useMemberOptions } from '../pickers/useMemberOptions';
 
 /** Returns an unsigned crew entry for each active member of the site, by name. */
 export function useSiteEntries(siteId) {

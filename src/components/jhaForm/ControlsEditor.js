@@ -13,8 +13,9 @@ export function ControlsEditor({ hazard, result, onChange }) {
   const { controls } = hazard;
   const controlIndex = useSelector(selectControlIndex);
   const [typedIndex, setTypedIndex] = useState(null);
-  const hasRoom = controls.length < LIMITS.controlsPerHazard;
-  const suggestions = result?.isRecognized && hasRoom ? listUnusedControls(hazard, result) : [];
+  const canAddControl = controls.length < LIMITS.controlsPerHazard;
+  const suggestions =
+    result?.isRecognized && canAddControl ? listUnusedControls(hazard, result) : [];
 
   const isUnused = ({ text }) => !controls.some((control) => isSameText(control, text));
 
@@ -64,8 +65,8 @@ export function ControlsEditor({ hazard, result, onChange }) {
         isCompact
         variant="secondary"
         icon="add"
-        title={hasRoom ? 'Add control' : `${LIMITS.controlsPerHazard} controls is the limit`}
-        isDisabled={!hasRoom}
+        title={canAddControl ? 'Add control' : `${LIMITS.controlsPerHazard} controls is the limit`}
+        isDisabled={!canAddControl}
         onPress={() => onChange([...controls, ''])}
       />
       <MatchList

@@ -40,7 +40,7 @@ export function CrewSheet({ siteId, crew, onChange, onClose }) {
     if (name) addEntry(namedEntry ?? createGuestEntry(name));
   }
 
-  function finish() {
+  function closeSheet() {
     // A name that matches nobody was typed to be added, not to search.
     if (matchingEntries.length === 0) addTypedName();
     onClose();
@@ -50,7 +50,7 @@ export function CrewSheet({ siteId, crew, onChange, onClose }) {
     <Sheet
       title={crew.length > 0 ? `Crew of ${crew.length}` : 'Choose the crew'}
       onClose={onClose}
-      footer={<Button title="Done" onPress={finish} />}
+      footer={<Button title="Done" onPress={closeSheet} />}
     >
       <TextField
         isLabelHidden

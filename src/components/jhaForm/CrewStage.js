@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { countSignatures, createMemberEntry, getCrewKey } from '../../../domain/jhaCrew';
 import { findStepsProblems } from '../../../domain/jhaProblems';
 import { countSuggestions } from '../../../domain/jhaSuggestions';
+import { useFormatSiteTime } from '../../hooks/useFormatSiteTime';
 import { useMember } from '../../hooks/useMember';
 import { useServices } from '../../hooks/useServices';
-import { useSiteDate, useSiteTimeZone } from '../../hooks/useSites';
-import { formatRelativeTime } from '../../utils/siteTime';
 import {
   Avatar,
   Banner,
@@ -45,8 +44,7 @@ function StepsWarning({ steps, hasSuggestions, onPress }) {
 function SignatureList({ draft, isDisabled, showsProblems }) {
   const { clock, haptics } = useServices();
   const { siteId, crew } = draft.values;
-  const timeZone = useSiteTimeZone(siteId);
-  const today = useSiteDate(siteId);
+  const formatSiteTime = useFormatSiteTime(siteId);
 
   function setSigned(index, isSigned) {
     const signedAt = isSigned ? clock.now().toISOString() : null;
@@ -66,9 +64,7 @@ function SignatureList({ draft, isDisabled, showsProblems }) {
           left={<Avatar name={entry.name} />}
           title={entry.name}
           subtitle={
-            entry.signedAt
-              ? `Signed · ${formatRelativeTime(entry.signedAt, timeZone, today)}`
-              : 'Not signed yet'
+            entry.signedAt ? `Signed · ${formatSiteTime(entry.signedAt)}` : 'Not signed yet'
           }
           subtitleTone={showsProblems && !entry.signedAt ? 'danger' : undefined}
           isChecked={Boolean(entry.signedAt)}

@@ -48,8 +48,8 @@ function HazardLine({ hazard, result, error, onPress }) {
 }
 
 export function StepHazards({ step, showsProblems, assessment, actions }) {
-  const hasRoom = step.hazards.length < LIMITS.hazardsPerStep;
-  const missingHazards = hasRoom ? listMissingHazards(assessment, step) : [];
+  const canAddHazard = step.hazards.length < LIMITS.hazardsPerStep;
+  const missingHazards = canAddHazard ? listMissingHazards(assessment, step) : [];
   return (
     <Stack gap="sm">
       {step.hazards.map((hazard) => {

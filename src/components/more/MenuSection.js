@@ -16,10 +16,10 @@ export function MenuSection({ title, items }) {
     <>
       <SectionHeader title={title} />
       <ListGroup>
-        {allowedItems.map(({ route, params, permission, soloTitle, ...rowProps }) => (
+        {allowedItems.map(({ route, permission, soloTitle, ...rowProps }) => (
           <ListRow
             key={rowProps.title}
-            onPress={() => navigation.navigate(route, params)}
+            onPress={() => navigation.navigate(route)}
             {...rowProps}
             title={(isSolo && soloTitle) || rowProps.title}
           />

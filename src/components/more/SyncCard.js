@@ -1,21 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSiteDate, useSiteTimeZone } from '../../hooks/useSites';
 import { useSyncNow, useSyncStatus } from '../../hooks/useSync';
 import { joinDetails } from '../../utils/joinDetails';
-import { formatRelativeTime } from '../../utils/siteTime';
 import { Button, Card, IconTile, RowContent, Touchable } from '../common';
 import { describeSyncStatus } from '../sync/describeSyncStatus';
+import { useLastSyncText } from '../sync/useLastSyncText';
 
 export function SyncCard() {
   const navigation = useNavigation();
   const status = useSyncStatus();
   const syncNow = useSyncNow();
-  const timeZone = useSiteTimeZone();
-  const today = useSiteDate();
+  const lastSyncText = useLastSyncText();
   const { label, icon, tone } = describeSyncStatus(status);
-  const lastSyncText = status.lastSyncedAt
-    ? `Last sync: ${formatRelativeTime(status.lastSyncedAt, timeZone, today)}`
-    : 'Not synced yet';
   return (
     <Card>
       <Touchable label={`Sync status: ${label}`} onPress={() => navigation.navigate('Sync')}>

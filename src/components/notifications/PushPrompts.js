@@ -20,11 +20,11 @@ export function PushPermissionCard() {
   const isRelevant = !isSolo && (isSupervisor || hasNotifications);
   if (permission !== 'undetermined' || isDismissed || !isRelevant) return null;
 
-  const dismiss = () => dispatch(saveCachedValue(DISMISSAL_CACHE_KEY, true));
+  const dismissPrompt = () => dispatch(saveCachedValue(DISMISSAL_CACHE_KEY, true));
 
   async function requestPermission() {
     await dispatch(requestPushPermission());
-    await dismiss();
+    await dismissPrompt();
   }
 
   return (
@@ -35,7 +35,7 @@ export function PushPermissionCard() {
         subtitle="Turn on notifications. They never name a person or an injury."
       />
       <ButtonRow>
-        <Button isCompact variant="secondary" title="Not now" onPress={dismiss} />
+        <Button isCompact variant="secondary" title="Not now" onPress={dismissPrompt} />
         <Button isCompact title="Turn on" onPress={requestPermission} />
       </ButtonRow>
     </Card>

@@ -10,13 +10,13 @@ export function MissingRecordScreen({ title, noun }) {
   const isLoading = useIsLoadingRecords() || status === 'loading';
   const syncNow = useSyncNow();
 
-  function refresh() {
+  function reloadRecord() {
     reload();
     return syncNow();
   }
 
   return (
-    <Screen title={title} onRefresh={refresh}>
+    <Screen title={title} onRefresh={reloadRecord}>
       {isLoading ? (
         <SkeletonList heights={[200, 120, 120]} />
       ) : (
@@ -28,7 +28,7 @@ export function MissingRecordScreen({ title, noun }) {
               ? 'Older records need a connection. Connect and sync to look for it.'
               : 'It may have been deleted, or it hasn’t synced yet.'
           }
-          secondaryAction={{ title: 'Sync now', icon: 'sync', onPress: refresh }}
+          secondaryAction={{ title: 'Sync now', icon: 'sync', onPress: reloadRecord }}
         />
       )}
     </Screen>

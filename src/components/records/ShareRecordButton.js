@@ -2,12 +2,12 @@ import { use } from 'react';
 import { useDispatch } from 'react-redux';
 import { createRecordDocument } from '../../documents/records/createRecordDocument';
 import { OlderRecordsContext } from '../../hooks/olderRecordsContext';
+import { useControlActions } from '../../hooks/useControlActions';
 import { useGetMemberName } from '../../hooks/useMembers';
 import { useRecord, useRecords } from '../../hooks/useRecords';
 import { useSiteTimeZone } from '../../hooks/useSites';
 import { readPhotos } from '../../store/photoThunks';
 import { formatDateTime } from '../../utils/siteTime';
-import { useControlActions } from '../controlActions/ControlActions';
 import { SharePdfButton } from './SharePdfButton';
 
 /** A header button that shares a JHA, hazard, incident, inspection or observation as a PDF. */

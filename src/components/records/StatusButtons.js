@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { useControlActions } from '../../hooks/useControlActions';
 import { useForm } from '../../hooks/useForm';
 import { updateRecord } from '../../store/slices/recordsSlice';
 import { formatCount } from '../../utils/formatCount';
 import { Button, ButtonRow, ConfirmDialog } from '../common';
-import { useControlActions } from '../controlActions/ControlActions';
 
 /**
  * Changes the status of a hazard or an incident. Closing one with open actions asks first.

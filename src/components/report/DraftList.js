@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { DRAFT_KINDS } from '../../config/reportMenu';
 import { useDrafts } from '../../hooks/useDraft';
+import { useFormatSiteTime } from '../../hooks/useFormatSiteTime';
 import { useJhaDrafts } from '../../hooks/useJhas';
-import { useSiteDate, useSiteTimeZone } from '../../hooks/useSites';
 import { compareTimes } from '../../utils/compare';
 import { joinDetails } from '../../utils/joinDetails';
-import { formatRelativeTime } from '../../utils/siteTime';
 import { SectionHeader, StripeRow, Text } from '../common';
 
 /** JHA drafts come from every phone of the member; the other kinds exist only on this one. */
@@ -24,17 +23,16 @@ function useListedDrafts() {
 
 function DraftRow({ draft }) {
   const navigation = useNavigation();
-  const timeZone = useSiteTimeZone();
-  const today = useSiteDate();
-  const { label, route, getTitle, getParams, describe } = DRAFT_KINDS[draft.kind];
-  const details = describe?.(draft.values) ?? formatRelativeTime(draft.updatedAt, timeZone, today);
+  const formatSiteTime = useFormatSiteTime();
+  const { label, route, getTitle, describe } = DRAFT_KINDS[draft.kind];
+  const details = describe?.(draft.values) ?? formatSiteTime(draft.updatedAt);
   return (
     <StripeRow
       title={getTitle(draft.values)?.trim() || 'Untitled'}
       titleLineCount={2}
       subtitle={joinDetails(label, details)}
       right={<Text variant="link">Continue</Text>}
-      onPress={() => navigation.navigate(route, getParams?.(draft) ?? { id: draft.id })}
+      onPress={() => navigation.navigate(route, { id: draft.id })}
     />
   );
 }

@@ -29,10 +29,10 @@ export function ArchiveSiteLink({ site }) {
   }
   if (isLastActiveSite(site, sites)) return null;
 
-  const worksOnlyHere = (member) =>
+  const hasOnlyThisSite = (member) =>
     member.active &&
     sites.every((other) => canAccessSite(member, other.id) === (other.id === site.id));
-  const affectedCount = members.filter(worksOnlyHere).length;
+  const affectedCount = members.filter(hasOnlyThisSite).length;
 
   return (
     <>

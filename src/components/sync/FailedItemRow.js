@@ -23,7 +23,7 @@ export function FailedItemRow({ entry: item }) {
   const { editRoute } = getEntityDisplay(item.entity);
   const closeDialog = () => setOpenDialog(null);
 
-  function discard() {
+  function discardChange() {
     closeDialog();
     return dispatch(discardItem(item)).catch(showErrorToast);
   }
@@ -61,7 +61,7 @@ export function FailedItemRow({ entry: item }) {
           message={`"${title}" was never sent, and you can't get it back.`}
           confirmTitle="Discard change"
           cancelTitle="Keep"
-          onConfirm={discard}
+          onConfirm={discardChange}
           onCancel={closeDialog}
         />
       )}

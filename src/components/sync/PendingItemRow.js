@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { getEntityDisplay } from '../../config/entities';
 import { getErrorMessage } from '../../config/messages';
+import { useFormatSiteTime } from '../../hooks/useFormatSiteTime';
 import { useIsSoloOrganization } from '../../hooks/useMembers';
-import { useSiteDate, useSiteTimeZone } from '../../hooks/useSites';
-import { formatRelativeTime } from '../../utils/siteTime';
+import { formatCount } from '../../utils/formatCount';
+import { joinDetails } from '../../utils/joinDetails';
 import { ListGroup, ListRow } from '../common';
 import { useEntryTitle } from './useEntryTitle';
 
 function describeChange({ op, baseValues, pendingPhotoKeys }) {
-  const photoCount = pendingPhotoKeys.length;
-  if (photoCount > 0) return photoCount === 1 ? '1 photo' : `${photoCount} photos`;
+  if (pendingPhotoKeys.length > 0) return formatCount(pendingPhotoKeys.length, 'photo');
   if (op === 'delete') return 'Deleted';
   return baseValues ? 'Changed' : 'New';
 }
@@ -18,13 +18,14 @@ export function PendingItemRow({ entry: item }) {
   const navigation = useNavigation();
   const isSolo = useIsSoloOrganization();
   const title = useEntryTitle(item);
-  const time = formatRelativeTime(item.performedAt, useSiteTimeZone(), useSiteDate());
+  const formatSiteTime = useFormatSiteTime();
   const { icon, tone, detailRoute, pendingHint } = getEntityDisplay(item.entity);
   const canOpen = detailRoute !== undefined && item.op !== 'delete';
 
   function getSubtitle() {
     if (item.lastError) return `Trying again. ${getErrorMessage(item.lastError)}`;
-    return (!isSolo && !item.baseValues && pendingHint) || `${describeChange(item)} · ${time}`;
+    const details = joinDetails(describeChange(item), formatSiteTime(item.performedAt));
+    return (!isSolo && !item.baseValues && pendingHint) || details;
   }
 
   return (

@@ -1,20 +1,15 @@
 import { getErrorMessage } from '../../config/messages';
-import { useSiteDate, useSiteTimeZone } from '../../hooks/useSites';
 import { useSyncNow, useSyncStatus } from '../../hooks/useSync';
-import { formatRelativeTime } from '../../utils/siteTime';
 import { Banner, Button, Card, IconTile, Row, Stack, Text } from '../common';
 import { describeSyncStatus } from './describeSyncStatus';
+import { useLastSyncText } from './useLastSyncText';
 
 export function SyncSummary() {
   const status = useSyncStatus();
   const syncNow = useSyncNow();
-  const timeZone = useSiteTimeZone();
-  const today = useSiteDate();
+  const lastSyncText = `${useLastSyncText()}.`;
   const { label, icon, tone } = describeSyncStatus(status);
   const hasUnsentWork = status.pendingCount + status.failedCount > 0;
-  const lastSyncText = status.lastSyncedAt
-    ? `Last sync: ${formatRelativeTime(status.lastSyncedAt, timeZone, today)}.`
-    : 'Not synced yet.';
 
   return (
     <Stack>

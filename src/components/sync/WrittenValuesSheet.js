@@ -1,20 +1,13 @@
-import { useStore } from 'react-redux';
-import { useSiteTimeZone } from '../../hooks/useSites';
-import { selectRecord } from '../../store/slices/recordsSlice';
-import { describeValues } from '../../utils/describeValues';
+import { useDescribeValues } from '../../hooks/useDescribeValues';
 import { Sheet, Stack, Text } from '../common';
 
 /** Shows the content of an outbox item or of a conflict, as text that the user can copy. */
 export function WrittenValuesSheet({ entry, onClose }) {
   const { entity, payload, serverRecord, conflictingFields = [] } = entry;
-  const store = useStore();
-  const context = {
-    timeZone: useSiteTimeZone(),
-    getRecord: (otherEntity, id) => selectRecord(store.getState(), otherEntity, id),
-  };
-  const keptFields = serverRecord ? describeValues(entity, serverRecord, context) : [];
+  const describeValues = useDescribeValues(entity);
+  const keptFields = serverRecord ? describeValues(serverRecord) : [];
   const getKeptText = (name) => keptFields.find((field) => field.name === name).text;
-  const fields = describeValues(entity, payload, context).filter(
+  const fields = describeValues(payload).filter(
     ({ name, isEmpty }) => !isEmpty || conflictingFields.includes(name) || entry.baseValues,
   );
 

@@ -16,7 +16,7 @@ function RemovalLink({ title, icon, question, message, confirmTitle, resultTitle
   const form = useForm();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  async function confirm() {
+  async function confirmRemoval() {
     if (!(await form.submit(onConfirm))) return;
     setIsConfirming(false);
     navigation.popToTop();
@@ -38,7 +38,7 @@ function RemovalLink({ title, icon, question, message, confirmTitle, resultTitle
         title={question}
         message={message}
         confirmTitle={confirmTitle}
-        onConfirm={confirm}
+        onConfirm={confirmRemoval}
         onCancel={() => setIsConfirming(false)}
       />
     </>

@@ -5,7 +5,7 @@ import { useHasPermission, useMember } from '../../hooks/useMember';
 import { useSiteDate } from '../../hooks/useSites';
 import { useOpenTask, useWeekTasks } from '../../hooks/useTasks';
 import { formatCount } from '../../utils/formatCount';
-import { formatDate } from '../../utils/siteTime';
+import { formatWeekday } from '../../utils/siteTime';
 import { Banner, PromptCard, SectionHeader, TextLink } from '../common';
 import { TaskRow } from './TaskRow';
 
@@ -61,7 +61,7 @@ export function TasksDueThisWeek({ site }) {
           key={task.id}
           task={task}
           today={today}
-          dateText={task.dueDate === today ? 'Today' : formatDate(task.dueDate, 'dddd')}
+          dateText={formatWeekday(task.dueDate, today)}
           onPress={() => openTask(task)}
         />
       ))}

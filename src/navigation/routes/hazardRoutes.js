@@ -1,3 +1,4 @@
+import { ControlActionScreen } from '../../screens/controlActions/ControlActionScreen';
 import { HazardDetailScreen } from '../../screens/hazards/HazardDetailScreen';
 import { HazardFormScreen } from '../../screens/hazards/HazardFormScreen';
 import { HazardListScreen } from '../../screens/hazards/HazardListScreen';
@@ -7,4 +8,5 @@ export const hazardRoutes = {
   HazardList: HazardListScreen,
   HazardDetail: withOlderRecord('hazard', HazardDetailScreen),
   HazardForm: HazardFormScreen,
+  ControlActionDetail: ControlActionScreen,
 };

@@ -11,7 +11,7 @@ import { notificationRoutes } from './notificationRoutes';
 import { syncRoutes } from './syncRoutes';
 import { taskRoutes } from './taskRoutes';
 
-/** Every screen above the tabs, by route name. Each feature adds one line. */
+/** Every screen above the tabs, by route name. */
 export const memberRoutes = {
   ...accountRoutes,
   ...importRoutes,

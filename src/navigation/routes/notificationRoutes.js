@@ -1,9 +1,7 @@
-import { ControlActionScreen } from '../../screens/controlActions/ControlActionScreen';
 import { InboxScreen } from '../../screens/notifications/InboxScreen';
 import { NotificationTargetScreen } from '../../screens/notifications/NotificationTargetScreen';
 
 export const notificationRoutes = {
   Inbox: InboxScreen,
   NotificationTarget: NotificationTargetScreen,
-  ControlActionDetail: ControlActionScreen,
 };

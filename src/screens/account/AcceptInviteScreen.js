@@ -17,14 +17,14 @@ export function AcceptInviteScreen({ route }) {
     displayName: invite.displayName,
   });
 
-  const submit = () =>
+  const submitAcceptance = () =>
     form.submit(() => dispatch(acceptInvite(parseValidFields(ACCEPT_INVITE_FIELDS, values))));
 
   return (
     <Screen
       title="Your invite"
       form={form}
-      footer={<Button title="Accept invite" onPress={submit} />}
+      footer={<Button title="Accept invite" onPress={submitAcceptance} />}
     >
       <ListGroup>
         <ListRow
@@ -39,7 +39,7 @@ export function AcceptInviteScreen({ route }) {
           subtitle={ROLE_DESCRIPTIONS[invite.role]}
         />
       </ListGroup>
-      <DisplayNameField {...bindField('displayName')} onSubmitEditing={submit} />
+      <DisplayNameField {...bindField('displayName')} onSubmitEditing={submitAcceptance} />
     </Screen>
   );
 }

@@ -17,6 +17,7 @@ import { useCachedRequest } from '../../hooks/useRequest';
 import { useSiteFilter } from '../../hooks/useSiteFilter';
 import { useSiteTimeZone } from '../../hooks/useSites';
 import { getInsights } from '../../services/analysisApi';
+import { createSection } from '../../utils/listSections';
 import { formatDateTime } from '../../utils/siteTime';
 
 function InsightsContent({ request, period, onSelectSite }) {
@@ -46,10 +47,8 @@ function InsightsContent({ request, period, onSelectSite }) {
   );
 }
 
-function createMemberItems(members = []) {
-  if (members.length === 0) return [];
-  return [{ sectionTitle: members.length > 1 ? 'People, by name' : 'Your figures' }, ...members];
-}
+const createMemberItems = (members = []) =>
+  createSection(members.length > 1 ? 'People, by name' : 'Your figures', members);
 
 export function InsightsScreen() {
   const [period, setPeriod] = useState('month');

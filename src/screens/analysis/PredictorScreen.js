@@ -31,7 +31,7 @@ function Predictor({ navigation, site }) {
   // `{ job, prediction }` or `{ job, error }`; null while the form is shown.
   const [outcome, setOutcome] = useState(null);
 
-  async function predict(job) {
+  async function requestPrediction(job) {
     try {
       setOutcome({ job, prediction: await callApi(postPrediction, job) });
     } catch (error) {
@@ -46,7 +46,7 @@ function Predictor({ navigation, site }) {
         icon="sparkles"
         title={title}
         isDisabled={!isOnline}
-        onPress={() => predict(values)}
+        onPress={() => requestPrediction(values)}
       />
     );
     return (
@@ -64,7 +64,7 @@ function Predictor({ navigation, site }) {
   const footer = error ? (
     <ButtonRow>
       <Button variant="secondary" title="Start a JHA" onPress={startJha} />
-      <Button icon="refresh" title="Try again" onPress={() => predict(job)} />
+      <Button icon="refresh" title="Try again" onPress={() => requestPrediction(job)} />
     </ButtonRow>
   ) : (
     <Button title="Start a JHA for this job" onPress={startJha} />

@@ -3,6 +3,7 @@ import { Badge, IconButton, ListGroup, ListRow, Screen, Text } from '../../compo
 import { useChecklists } from '../../hooks/useEquipment';
 import { useRecords } from '../../hooks/useRecords';
 import { useSyncNow } from '../../hooks/useSync';
+import { compareNames } from '../../utils/compare';
 import { formatCount } from '../../utils/formatCount';
 import { joinDetails } from '../../utils/joinDetails';
 
@@ -16,7 +17,7 @@ function listCategories(checklists, equipment) {
     if (!categories.has(key)) categories.set(key, { key, category, itemCount: 0 });
     categories.get(key).itemCount += 1;
   }
-  return [...categories.values()].sort((left, right) => left.key.localeCompare(right.key));
+  return [...categories.values()].sort((left, right) => compareNames(left.key, right.key));
 }
 
 export function ChecklistTemplateListScreen({ navigation }) {

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { createSearchMatcher } from '../../../domain/search';
 import {
   Button,
   CheckboxRow,
@@ -17,9 +18,9 @@ import {
 import { useEquipmentEntries } from '../../hooks/useEquipment';
 import { useIsLoadingRecords } from '../../hooks/useRecords';
 import { useSharePdf } from '../../hooks/useSharePdf';
+import { compareEntryNames } from '../../utils/equipmentEntries';
 import { formatCount } from '../../utils/formatCount';
 import { joinDetails } from '../../utils/joinDetails';
-import { createSearchMatcher } from '../../utils/matchesSearch';
 
 function ShareLabelsButton({ equipment }) {
   const sharePdf = useSharePdf();
@@ -51,9 +52,7 @@ export function EquipmentLabelsScreen() {
   const allEntries = useEquipmentEntries();
   const entries = useMemo(
     () =>
-      allEntries
-        .filter(({ equipment }) => equipment.status !== 'retired')
-        .sort((left, right) => (left.nameKey < right.nameKey ? -1 : 1)),
+      allEntries.filter(({ equipment }) => equipment.status !== 'retired').sort(compareEntryNames),
     [allEntries],
   );
   const { filters, filteredEntries } = useEquipmentFilters(entries);

@@ -1,10 +1,11 @@
 import { useMemo, useState } from 'react';
+import { createSearchMatcher } from '../../../domain/search';
 import { Button, EmptyState, FilterButton, IconButton, ListScreen } from '../../components/common';
 import { EquipmentRow } from '../../components/equipment/EquipmentRow';
 import {
-  addSectionHeaders,
   createViewOptions,
   EQUIPMENT_VIEWS,
+  getSectionTitle,
 } from '../../components/equipment/equipmentViews';
 import { NoEquipmentState } from '../../components/equipment/NoEquipmentState';
 import { useEquipmentFilters } from '../../components/equipment/useEquipmentFilters';
@@ -12,7 +13,7 @@ import { useEquipmentEntries } from '../../hooks/useEquipment';
 import { useHasPermission } from '../../hooks/useMember';
 import { useIsLoadingRecords } from '../../hooks/useRecords';
 import { useSyncNow } from '../../hooks/useSync';
-import { createSearchMatcher } from '../../utils/matchesSearch';
+import { addSectionHeaders } from '../../utils/listSections';
 
 /** The optional route parameter `query` fills in the search box. */
 export function EquipmentScreen({ navigation, route }) {
@@ -33,7 +34,7 @@ export function EquipmentScreen({ navigation, route }) {
     const isMatch = createSearchMatcher(query);
     const matches = filteredEntries.filter((entry) => isMatch(entry.searchText));
     return {
-      items: addSectionHeaders(matches.filter(EQUIPMENT_VIEWS[view].includes)),
+      items: addSectionHeaders(matches.filter(EQUIPMENT_VIEWS[view].includes), getSectionTitle),
       viewOptions: createViewOptions(matches, view),
     };
   }, [filteredEntries, query, view]);

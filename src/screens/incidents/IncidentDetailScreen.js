@@ -1,6 +1,6 @@
 import { canInvestigateIncident, hasSevereOutcome } from '../../../domain/entities/incident';
 import { IconButton, ListRow, Screen } from '../../components/common';
-import { ControlActions, useControlActions } from '../../components/controlActions/ControlActions';
+import { ControlActions } from '../../components/controlActions/ControlActions';
 import { CallNowBanner } from '../../components/incidents/CallNowBanner';
 import { DeliveryBanner } from '../../components/incidents/DeliveryBanner';
 import { IncidentFindings } from '../../components/incidents/IncidentFindings';
@@ -14,6 +14,7 @@ import { OlderRecordBanner } from '../../components/records/OlderRecordBanner';
 import { ReportFacts } from '../../components/records/ReportFacts';
 import { ShareRecordButton } from '../../components/records/ShareRecordButton';
 import { StatusButtons } from '../../components/records/StatusButtons';
+import { useControlActions } from '../../hooks/useControlActions';
 import { useMember } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecords';
 import { useSyncNow } from '../../hooks/useSync';

@@ -18,6 +18,7 @@ import { useForm } from '../../hooks/useForm';
 import { useMember } from '../../hooks/useMember';
 import { useRecord, useRecords } from '../../hooks/useRecords';
 import { updateRecord } from '../../store/slices/recordsSlice';
+import { compareTimes } from '../../utils/compare';
 import { createOptions } from '../../utils/createOptions';
 import { formatDate } from '../../utils/siteTime';
 
@@ -26,7 +27,7 @@ const CAUSE_OPTIONS = createOptions(INCIDENT_CAUSE_STYLES);
 function JhaField({ siteId, ...selectProps }) {
   const options = useRecords('jha')
     .filter((jha) => jha.siteId === siteId && jha.status !== 'draft')
-    .sort((left, right) => right.date.localeCompare(left.date))
+    .sort((left, right) => compareTimes(right.date, left.date))
     .map((jha) => ({ value: jha.id, label: jha.jobTitle, description: formatDate(jha.date) }));
   return (
     <SelectField

@@ -9,6 +9,7 @@ import { useOlderSearch } from '../../hooks/useOlderSearch';
 import { useIsLoadingRecords, useRecords } from '../../hooks/useRecords';
 import { useSiteFilter } from '../../hooks/useSiteFilter';
 import { useSyncNow } from '../../hooks/useSync';
+import { compareTimes } from '../../utils/compare';
 import { createCountOptions, createOptions } from '../../utils/createOptions';
 
 const TYPE_OPTIONS = [{ value: null, label: 'Any type' }, ...createOptions(INCIDENT_TYPE_STYLES)];
@@ -27,7 +28,7 @@ export function IncidentListScreen({ navigation, route }) {
 
   const isMatch = createRecordMatcher('incident', query);
   const newestFirst = useMemo(
-    () => [...incidents].sort((left, right) => (left.occurredAt < right.occurredAt ? 1 : -1)),
+    () => [...incidents].sort((left, right) => compareTimes(right.occurredAt, left.occurredAt)),
     [incidents],
   );
   const matches = newestFirst.filter(

@@ -8,6 +8,7 @@ import { SyncStateBadge } from '../../components/sync/SyncStateBadge';
 import { useGetRepeatValues, useJhaTemplates, useSubmittedJhas } from '../../hooks/useJhas';
 import { useIsLoadingRecords } from '../../hooks/useRecords';
 import { useCurrentSite } from '../../hooks/useSites';
+import { createSection } from '../../utils/listSections';
 
 const MAX_REPEAT_COUNT = 3;
 
@@ -21,9 +22,6 @@ function listDistinctJobs(jhas) {
   }
   return [...jhasByTitle.values()];
 }
-
-const createSection = (sectionTitle, items) =>
-  items.length > 0 ? [{ sectionTitle }, ...items] : [];
 
 /** Chooses what a new JHA starts from. The route's `initialValues` are passed on to the form. */
 export function JhaStartScreen({ navigation, route }) {

@@ -10,8 +10,7 @@ import {
   getAccessValues,
 } from '../../components/members/AccessFields';
 import { DiscardDraftButton } from '../../components/records/DiscardDraftButton';
-import { NEW_RECORD_DRAFT_ID } from '../../config/accounts';
-import { useDraft } from '../../hooks/useDraft';
+import { NEW_RECORD_DRAFT_ID, useDraft } from '../../hooks/useDraft';
 import { useForm } from '../../hooks/useForm';
 import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';

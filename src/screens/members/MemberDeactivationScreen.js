@@ -12,7 +12,7 @@ import {
 } from '../../components/common';
 import { PersonCard } from '../../components/members/PersonCard';
 import { useHandoverCounts } from '../../components/members/useHandoverCounts';
-import { useMemberOptions } from '../../components/pickers/MemberField';
+import { useMemberOptions } from '../../components/pickers/useMemberOptions';
 import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
 import { getEntityDisplay } from '../../config/entities';
 import { useForm } from '../../hooks/useForm';

@@ -47,7 +47,7 @@ export function MemberListScreen({ navigation }) {
   const [role, setRole] = useState(null);
   const [siteId, setSiteId] = useState(null);
 
-  const isAlone = people.length === 1;
+  const isOnlyPerson = people.length === 1;
   const items = people.filter(
     (entry) =>
       GROUPS[group].includes(entry) &&
@@ -68,14 +68,12 @@ export function MemberListScreen({ navigation }) {
         label: 'Role',
         options: [{ value: null, label: 'Any role' }, ...ROLE_OPTIONS],
         value: role,
-        defaultValue: null,
         onChange: setRole,
       },
       {
         label: 'Site',
         options: [{ value: null, label: 'Any site' }, ...siteOptions],
         value: siteId,
-        defaultValue: null,
         onChange: setSiteId,
       },
     ],
@@ -85,16 +83,16 @@ export function MemberListScreen({ navigation }) {
     <ListScreen
       title="Members"
       right={<ImportButton entity="member" />}
-      items={isAlone ? [] : items}
+      items={isOnlyPerson ? [] : items}
       renderItem={(entry) => <PersonRow {...entry} sitesById={sitesById} />}
       isLoading={isLoading}
       onRefresh={syncNow}
       empty={
         <EmptyState
           icon="people-outline"
-          title={isAlone ? 'It’s just you so far' : 'Nobody here'}
+          title={isOnlyPerson ? 'It’s just you so far' : 'Nobody here'}
           message={
-            isAlone
+            isOnlyPerson
               ? 'Invite a colleague to share JHAs, reports and equipment with them.'
               : 'Try another group or filter.'
           }
@@ -107,7 +105,7 @@ export function MemberListScreen({ navigation }) {
           onPress={() => navigation.navigate('InviteForm')}
         />
       }
-      {...(!isAlone && controls)}
+      {...(!isOnlyPerson && controls)}
     />
   );
 }

@@ -3,27 +3,23 @@ import { EmptyState, IconButton, ListScreen } from '../../components/common';
 import { NotificationRow } from '../../components/notifications/NotificationRow';
 import { PushPermissionBanner } from '../../components/notifications/PushPrompts';
 import { showErrorToast } from '../../hooks/useForm';
+import { useFormatSiteTime } from '../../hooks/useFormatSiteTime';
 import { useHasPermission } from '../../hooks/useMember';
 import { useIsLoadingRecords } from '../../hooks/useRecords';
-import { useSiteDate, useSiteTimeZone } from '../../hooks/useSites';
 import { useSyncNow } from '../../hooks/useSync';
 import {
   markAllNotificationsRead,
   selectNotifications,
   selectUnreadNotifications,
 } from '../../store/slices/notificationsSlice';
-import { formatRelativeTime } from '../../utils/siteTime';
-
-const createSection = (sectionTitle, items) =>
-  items.length > 0 ? [{ sectionTitle }, ...items] : [];
+import { createSection } from '../../utils/listSections';
 
 export function InboxScreen() {
   const dispatch = useDispatch();
   const unreadNotifications = useSelector(selectUnreadNotifications);
   const readNotifications = useSelector(selectNotifications).filter(({ read }) => read);
   const isSupervisor = useHasPermission('investigateIncidents');
-  const timeZone = useSiteTimeZone();
-  const today = useSiteDate();
+  const formatSiteTime = useFormatSiteTime();
   const isLoading = useIsLoadingRecords();
   const syncNow = useSyncNow();
 
@@ -47,7 +43,7 @@ export function InboxScreen() {
       renderItem={(notification) => (
         <NotificationRow
           notification={notification}
-          timeText={formatRelativeTime(notification.createdAt, timeZone, today)}
+          timeText={formatSiteTime(notification.createdAt)}
         />
       )}
       isLoading={isLoading}

@@ -9,6 +9,7 @@ import { useOlderSearch } from '../../hooks/useOlderSearch';
 import { useIsLoadingRecords, useRecords } from '../../hooks/useRecords';
 import { useSiteFilter } from '../../hooks/useSiteFilter';
 import { useSyncNow } from '../../hooks/useSync';
+import { compareTimes } from '../../utils/compare';
 import { createCountOptions, createOptions } from '../../utils/createOptions';
 
 const CATEGORY_OPTIONS = [
@@ -30,7 +31,7 @@ export function ObservationListScreen({ navigation, route }) {
 
   const isMatch = createRecordMatcher('observation', query, getMemberName);
   const newestFirst = useMemo(
-    () => [...observations].sort((left, right) => (left.createdAt < right.createdAt ? 1 : -1)),
+    () => [...observations].sort((left, right) => compareTimes(right.createdAt, left.createdAt)),
     [observations],
   );
   const matches = newestFirst.filter(

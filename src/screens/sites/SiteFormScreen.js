@@ -5,7 +5,7 @@ import { Button, Screen, showToast, TextField } from '../../components/common';
 import { LocationField } from '../../components/location/LocationField';
 import { DiscardDraftButton } from '../../components/records/DiscardDraftButton';
 import { ArchiveSiteLink } from '../../components/sites/ArchiveSiteLink';
-import { NEW_RECORD_DRAFT_ID } from '../../config/accounts';
+import { NEW_RECORD_DRAFT_ID } from '../../hooks/useDraft';
 import { useForm } from '../../hooks/useForm';
 import { useIsOshaEnabled } from '../../hooks/useOsha';
 import { useRecordDraft } from '../../hooks/useRecordDraft';

@@ -8,6 +8,7 @@ import { useSyncNow } from '../../hooks/useSync';
 import { compareNames } from '../../utils/compare';
 import { formatCount } from '../../utils/formatCount';
 import { joinDetails } from '../../utils/joinDetails';
+import { createSection } from '../../utils/listSections';
 import { matchesSearch } from '../../utils/matchesSearch';
 import { formatTimeZone } from '../../utils/siteTime';
 
@@ -48,7 +49,7 @@ export function SiteListScreen({ navigation }) {
       right={canManage && <ImportButton entity="site" />}
       items={[
         ...matchingSites.filter((site) => !site.archived),
-        ...(archivedSites.length > 0 ? [{ sectionTitle: 'Archived' }, ...archivedSites] : []),
+        ...createSection('Archived', archivedSites),
       ]}
       renderItem={(site) => (
         <SiteRow

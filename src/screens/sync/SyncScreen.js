@@ -6,10 +6,9 @@ import { PendingItemRow } from '../../components/sync/PendingItemRow';
 import { SyncSummary } from '../../components/sync/SyncSummary';
 import { useSyncNow } from '../../hooks/useSync';
 import { selectFailedItems, selectNotices, selectPendingItems } from '../../store/slices/syncSlice';
+import { createSection } from '../../utils/listSections';
 
 const createRows = (Row, entries) => entries.map((entry) => ({ id: entry.id, Row, entry }));
-
-const createSection = (sectionTitle, rows) => (rows.length > 0 ? [{ sectionTitle }, ...rows] : []);
 
 export function SyncScreen() {
   const syncNow = useSyncNow();

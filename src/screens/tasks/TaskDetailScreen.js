@@ -79,7 +79,7 @@ export function TaskDetailScreen({ navigation, route }) {
   const needsEquipment = isPending && task.type === 'inspection' && task.equipmentId === null;
   const openForm = () => navigation.navigate('TaskForm', createTaskLink(task));
 
-  function start() {
+  function startTaskWithEquipment() {
     if (needsEquipment && !chosenEquipmentId) {
       form.showErrors({ equipmentId: 'Choose the equipment to inspect' });
     } else {
@@ -96,7 +96,9 @@ export function TaskDetailScreen({ navigation, route }) {
         isPending && <IconButton icon="create-outline" label="Edit task" onPress={openForm} />
       }
       footer={
-        isPending && <Button title={TASK_TYPE_STYLES[task.type].startTitle} onPress={start} />
+        isPending && (
+          <Button title={TASK_TYPE_STYLES[task.type].startTitle} onPress={startTaskWithEquipment} />
+        )
       }
       onRefresh={syncNow}
     >

@@ -13,16 +13,8 @@ import { useIsLoadingRecords } from '../../hooks/useRecords';
 import { useCurrentSite, useSiteDate, useSiteDates, useSites } from '../../hooks/useSites';
 import { useSyncNow } from '../../hooks/useSync';
 import { useOpenTask, useWeekTasks } from '../../hooks/useTasks';
-import { formatDate } from '../../utils/siteTime';
-
-/** `tasks` are sorted by due date. */
-function groupByDay(tasks, today) {
-  return tasks.flatMap((task, index) => {
-    if (tasks[index - 1]?.dueDate === task.dueDate) return [task];
-    const sectionTitle = task.dueDate === today ? 'Today' : formatDate(task.dueDate, 'dddd');
-    return [{ sectionTitle }, task];
-  });
-}
+import { addSectionHeaders, createSection } from '../../utils/listSections';
+import { formatDate, formatWeekday } from '../../utils/siteTime';
 
 function NoTasksState({ period, isMineOnly, onAddTask }) {
   if (isMineOnly) {
@@ -72,8 +64,8 @@ export function TasksScreen({ navigation, route }) {
   const missedTasks =
     isCurrentWeek && !selectedDate ? week.missedTasks.filter(matchesAssignee) : [];
   const items = [
-    ...groupByDay(listedTasks, today),
-    ...(missedTasks.length > 0 ? [{ sectionTitle: 'Missed earlier' }, ...missedTasks] : []),
+    ...addSectionHeaders(listedTasks, (task) => formatWeekday(task.dueDate, today)),
+    ...createSection('Missed earlier', missedTasks),
   ];
 
   const showWeek = (nextWeekStart) => navigation.setParams({ weekStart: nextWeekStart });

@@ -1,8 +1,5 @@
 import { INDUSTRIES } from '../../domain/industries';
 
-/** The draft ID of a form that keeps one unfinished new record, such as an invite. */
-export const NEW_RECORD_DRAFT_ID = 'new';
-
 const INDUSTRY_LABELS = {
   construction: 'Construction',
   manufacturing: 'Manufacturing',

@@ -1,9 +1,9 @@
 /** Prepares equipment for display once per change, so that a keystroke in search only filters. */
-import { getInspectionSchedule } from '../../../domain/equipment';
-import { CONDITION_STYLES } from '../../config/equipment';
-import { formatCount } from '../../utils/formatCount';
-import { normalizeText } from '../../utils/matchesSearch';
-import { getSiteDate } from '../../utils/siteTime';
+import { getInspectionSchedule } from '../../domain/equipment';
+import { normalizeText } from '../../domain/search';
+import { CONDITION_STYLES } from '../config/equipment';
+import { formatCount } from './formatCount';
+import { getSiteDate } from './siteTime';
 
 const CONDITION_ORDER = Object.keys(CONDITION_STYLES);
 const ATTENTION_STATES = ['overdue', 'never_inspected'];
@@ -37,6 +37,8 @@ export function createEquipmentEntry(equipment, timeZone, today) {
 
 /** The most urgent first: by condition, then by due date, then by name. */
 export const compareEntries = (left, right) => (left.sortKey < right.sortKey ? -1 : 1);
+
+export const compareEntryNames = (left, right) => (left.nameKey < right.nameKey ? -1 : 1);
 
 /** "Due 3 days ago", "Due today" or "Next in 6 days". */
 export function describeSchedule({ state, daysUntilDue }) {
