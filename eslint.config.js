@@ -2,24 +2,43 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
-const UI_LAYERS = ['./src/screens', './src/navigation', './src/components', './src/hooks'];
+const UNSHIPPED_DIRECTORIES = [
+  './dev',
+  './test',
+  './e2e',
+  './integration',
+  './scripts',
+  './server',
+];
+const ROUTING_LAYERS = ['./src/navigation', './src/screens'];
+const UI_LAYERS = [...ROUTING_LAYERS, './src/components', './src/hooks'];
 
 // Files in `target` may not import from `from`. See docs/architecture.md.
 const IMPORT_ZONES = [
+  { target: ['./index.js', './src', './domain'], from: UNSHIPPED_DIRECTORIES },
+  { target: './domain', from: './src' },
+  { target: './src/screens', from: './src/navigation' },
+  { target: ['./src/components', './src/hooks', './src/documents'], from: ROUTING_LAYERS },
+  { target: './src/hooks', from: './src/components', except: ['./common'] },
+  { target: './src/components/common', from: './src/components', except: ['./common'] },
   {
-    target: ['./src', './index.js'],
-    from: ['./dev', './test', './e2e', './integration', './server'],
+    target: ['./src/components/common', './src/documents'],
+    from: ['./src/store', './src/sync', './src/services'],
   },
-  { target: './domain', from: ['./src', './dev', './test', './e2e', './integration', './server'] },
-  { target: './src/components', from: ['./src/screens'] },
-  { target: './src/components/common', from: ['./src/store', './src/sync'] },
-  { target: './src/hooks', from: ['./src/screens'] },
+  { target: './src/documents', from: './src/hooks' },
   { target: './src/store', from: UI_LAYERS },
+  { target: './src/sync', from: './src', except: ['./sync'] },
   {
-    target: ['./src/sync', './src/services', './src/theme', './src/config', './src/utils'],
-    from: [...UI_LAYERS, './src/store'],
+    target: ['./src/services', './src/theme', './src/config', './src/utils'],
+    from: [...UI_LAYERS, './src/store', './src/sync'],
   },
+  { target: ['./src/theme', './src/config', './src/utils'], from: './src/services' },
 ];
+
+const PACKAGE_IMPORTS = {
+  regex: '^[^.]',
+  message: 'The domain and the sync engine use no package.',
+};
 
 const ENVIRONMENT_BRANCHES = [
   "Identifier[name='__DEV__']",
@@ -65,8 +84,9 @@ module.exports = defineConfig([
     rules: { 'no-restricted-syntax': ['error', ...ENVIRONMENT_BRANCHES, COLOR_LITERAL] },
   },
   {
-    files: ['src/sync/**'],
-    rules: { 'no-restricted-imports': ['error', 'react', 'react-native', 'react-redux'] },
+    files: ['src/sync/**', 'domain/**'],
+    ignores: ['domain/test/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [PACKAGE_IMPORTS] }] },
   },
   {
     files: ['domain/**'],
