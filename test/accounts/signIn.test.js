@@ -126,6 +126,17 @@ test('finds an invite that was sent after signing in', async () => {
   expect(await screen.findByText('Worker · Invited by Maria Santos')).toBeOnTheScreen();
 });
 
+test('says so when a user without an organization cannot be signed out', async () => {
+  const app = await renderSignedOutApp();
+  await signIn(app, 'noor@example.com');
+  app.phone.services.secureStore.setItem = () =>
+    Promise.reject(new Error('The keychain is locked'));
+
+  await press('Sign out');
+
+  expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen();
+});
+
 test('sends unsent work after signing in again on a refused token', async () => {
   const app = await renderApp({ role: 'worker' });
   await queueRecordOffline(app, 'hazard', buildHazard(app.team.site, { title: 'Loose rail' }));

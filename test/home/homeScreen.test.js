@@ -52,6 +52,15 @@ test('breaks the score into its four terms', async () => {
   expect(points).toEqual(['+26', '+10', '+3', '−2']);
 });
 
+test('the term for safe observations opens the list of safe ones', async () => {
+  await renderApp({ team: createTeamWithRecords() });
+  await press('Why 37?');
+
+  await press(/1 safe observation/);
+
+  expect(screen.getByRole('radio', { name: 'Safe 1' })).toBeChecked();
+});
+
 test('shows the change since the same day last week', async () => {
   const { team, advanceTime, sync } = await renderApp();
   await advanceTime(7 * DAY_MS);

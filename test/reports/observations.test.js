@@ -112,6 +112,16 @@ test('an at-risk observation starts a hazard with its note and photo', async () 
   expect(screen.getByRole('button', { name: 'View photo 1' })).toBeOnTheScreen();
 });
 
+test('a long note starts a hazard whose title fits and ends on a whole character', async () => {
+  const app = await renderObservationForm();
+  fill('Note', `${'a'.repeat(199)}🔥 by the exit`);
+  await pressAndWait(app, 'Save observation');
+
+  await press('Create hazard');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('a'.repeat(199));
+});
+
 describe('the list', () => {
   async function renderList() {
     const team = createTeam();

@@ -39,6 +39,7 @@ function createTermRows(inputs) {
       tone: 'high',
       title: formatCount(inputs.atRiskObservationCount, 'at-risk observation'),
       route: 'ObservationList',
+      params: { kind: 'at_risk' },
     },
     {
       term: 'safeObservations',
@@ -46,6 +47,7 @@ function createTermRows(inputs) {
       tone: 'success',
       title: formatCount(inputs.safeObservationCount, 'safe observation'),
       route: 'ObservationList',
+      params: { kind: 'safe' },
     },
   ];
 }
@@ -54,20 +56,20 @@ export function ScoreBreakdownSheet({ snapshot, onClose }) {
   const navigation = useNavigation();
   const terms = computeSiteScoreTerms(snapshot.scoreInputs);
 
-  function openList(route) {
+  function openList(route, params) {
     onClose();
-    navigation.navigate(route, { siteId: snapshot.siteId });
+    navigation.navigate(route, { ...params, siteId: snapshot.siteId });
   }
 
   return (
     <Sheet title={`Why the score is ${snapshot.score}`} onClose={onClose}>
       <ListGroup>
-        {createTermRows(snapshot.scoreInputs).map(({ term, route, ...rowProps }) => (
+        {createTermRows(snapshot.scoreInputs).map(({ term, route, params, ...rowProps }) => (
           <ListRow
             key={term}
             subtitle={describeWeight(term)}
             right={<Text variant="subtitle">{formatPoints(terms[term])}</Text>}
-            onPress={() => openList(route)}
+            onPress={() => openList(route, params)}
             {...rowProps}
           />
         ))}

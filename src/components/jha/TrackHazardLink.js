@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { isSameText } from '../../../domain/jhaSuggestions';
 import { LIMITS } from '../../../domain/limits';
+import { truncateText } from '../../../domain/truncateText';
 import { useRecords } from '../../hooks/useRecords';
 import { TextLink } from '../common';
 
 /** Starts a tracked Hazard from a step's hazard, or opens the one that the site already tracks. */
 export function TrackHazardLink({ siteId, hazard }) {
   const navigation = useNavigation();
-  const title = hazard.text.slice(0, LIMITS.titleLength);
+  const title = truncateText(hazard.text, LIMITS.titleLength);
   const trackedHazard = useRecords('hazard').find(
     (other) =>
       other.siteId === siteId && other.status !== 'closed' && isSameText(other.title, title),

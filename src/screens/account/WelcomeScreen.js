@@ -12,6 +12,7 @@ import {
 } from '../../components/common';
 import { getErrorMessage } from '../../config/messages';
 import { ROLE_LABELS } from '../../config/roles';
+import { showErrorToast } from '../../hooks/useForm';
 import { refreshSession, signOut } from '../../store/sessionThunks';
 import { selectSession } from '../../store/slices/sessionSlice';
 
@@ -67,7 +68,11 @@ export function WelcomeScreen({ navigation }) {
           onPress={() => navigation.navigate('CreateOrganization')}
         />
       </ListGroup>
-      <TextLink align="center" title="Sign out" onPress={() => dispatch(signOut())} />
+      <TextLink
+        align="center"
+        title="Sign out"
+        onPress={() => dispatch(signOut()).catch(showErrorToast)}
+      />
       <DeleteAccountLink />
     </Screen>
   );

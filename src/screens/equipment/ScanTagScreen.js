@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { LIMITS } from '../../../domain/limits';
+import { truncateText } from '../../../domain/truncateText';
 import { Button, Screen, Text, TextField } from '../../components/common';
 import { LiveScanner } from '../../components/equipment/LiveScanner';
 import { PhotoScanButtons } from '../../components/equipment/PhotoScanButtons';
@@ -7,7 +8,7 @@ import { UnknownTagSheet } from '../../components/equipment/UnknownTagSheet';
 import { useFindEquipment } from '../../hooks/useEquipment';
 import { useServices } from '../../hooks/useServices';
 
-const toUnknownTag = (code) => code.trim().slice(0, LIMITS.titleLength);
+const toUnknownTag = (code) => truncateText(code.trim(), LIMITS.titleLength);
 
 export function ScanTagScreen({ navigation }) {
   const { haptics } = useServices();

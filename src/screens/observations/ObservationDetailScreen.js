@@ -1,4 +1,5 @@
 import { LIMITS } from '../../../domain/limits';
+import { truncateText } from '../../../domain/truncateText';
 import { Badge, Button, Card, ListRow, Row, Screen, Text } from '../../components/common';
 import { formatCoordinates } from '../../components/location/LocationField';
 import { PhotoGallery } from '../../components/photos/PhotoGallery';
@@ -28,7 +29,7 @@ export function ObservationDetailScreen({ navigation, route }) {
   function openHazardForm() {
     const initialValues = {
       siteId,
-      title: [...(note || categoryLabel).split('\n')[0]].slice(0, LIMITS.titleLength).join(''),
+      title: truncateText((note || categoryLabel).split('\n')[0], LIMITS.titleLength),
       // A member can attach only the photos that they took.
       photoKeys: photoKeys.filter((key) => photoFiles.getUri(member.id, key)),
     };

@@ -1,5 +1,6 @@
 import { IMPORT_COLUMNS } from '../../../../domain/importColumns.js';
 import { LIMITS } from '../../../../domain/limits.js';
+import { truncateText } from '../../../../domain/truncateText.js';
 import { runWriteTransaction } from '../sync/WriteTransaction.js';
 import { createEquipmentImporter } from './equipmentImporter.js';
 import { findTable } from './findTable.js';
@@ -15,7 +16,7 @@ const IMPORTER_FACTORIES = {
   equipment: createEquipmentImporter,
 };
 
-const shortenText = (text = '') => text.slice(0, LIMITS.nameLength);
+const shortenText = (text = '') => truncateText(text, LIMITS.nameLength);
 
 function getAction(change) {
   if (!change) return 'unchanged';
