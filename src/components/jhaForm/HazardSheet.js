@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { isRated } from '../../../domain/jhaSteps';
 import { getHazardResult } from '../../../domain/jhaSuggestions';
@@ -55,7 +55,11 @@ function HazardTextField({ hazard, onChange }) {
   );
 }
 
-function HazardEditor({ hazard, result, onChange, onRemove }) {
+function HazardEditor({ hazard, result, editHazard, onRemove }) {
+  const onChange = useCallback(
+    (changes) => editHazard(hazard.id, changes),
+    [editHazard, hazard.id],
+  );
   return (
     <>
       <HazardTextField hazard={hazard} onChange={onChange} />
@@ -123,7 +127,7 @@ export function HazardSheet({ steps, hazardId, assessment, actions }) {
         key={hazard.id}
         hazard={hazard}
         result={getHazardResult(assessment, hazard)}
-        onChange={(changes) => actions.editHazard(hazard.id, changes)}
+        editHazard={actions.editHazard}
         onRemove={() => actions.removeHazard(step.id, hazard.id)}
       />
     </Sheet>
