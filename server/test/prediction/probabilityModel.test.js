@@ -124,6 +124,15 @@ test('months without entered hours or reports do not offset an injury', () => {
   assert.equal(predictIncident(input).comparison.band, 'high');
 });
 
+test('a site’s injuries do not move the industry average', () => {
+  const history = [{ monthsAgo: 0, hours: 80_000, isEntered: true, recordableCount: 0 }];
+  const input = { industry: 'construction', siteScore: 0, siteHours: 80_000, history };
+
+  const [before, after] = [input, addInjury(input)].map(predictIncident);
+
+  assert.equal(after.comparison.typicalProbability, before.comparison.typicalProbability);
+});
+
 test('recently entered hours replace the headcount', () => {
   const history = [
     { monthsAgo: 1, hours: 9000, isEntered: true },

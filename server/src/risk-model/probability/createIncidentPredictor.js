@@ -52,7 +52,7 @@ export function createIncidentPredictor({ rates, prior } = loadParameters()) {
       interval: computeInterval(expectedCount, shape),
       comparison: {
         baseRate,
-        typicalProbability: computeProbability(typicalCount, shape),
+        typicalProbability: computeProbability(typicalCount, prior.priorShape),
         ratio,
         band: getProbabilityBand(ratio),
       },
