@@ -21,12 +21,12 @@ const STYLES = css`
     gap: 8pt;
   }
   .tile {
-    padding: 10pt 12pt;
+    padding: 8pt 12pt;
     border: 0.75pt solid ${lightTheme.colors.border};
     border-radius: 6pt;
   }
   .tile p {
-    font-size: 22pt;
+    font-size: 18pt;
     font-weight: 800;
   }
 `;
@@ -38,13 +38,10 @@ const renderTile = ({ label, value, badge, caption }) =>
     ${badge ? renderBadge(badge) : renderSecondary(caption)}
   </div>`;
 
-const renderTiles = (tiles) => html`<div class="tiles">${tiles.map(renderTile)}</div>`;
-
 const renderRates = (rates, industry) =>
-  html`<div class="unbroken">
-    ${renderTiles(describeRates(rates, industry))}
-    <p class="secondary caption">${describeRateCoverage(rates)}</p>
-    <p class="secondary">${RATES_EXPLANATION}</p>
+  html`<div class="tiles unbroken">
+    ${describeRates(rates, industry).map(renderTile)}
+    ${renderSecondary(`${describeRateCoverage(rates)}. ${RATES_EXPLANATION}`)}
   </div>`;
 
 const renderThemes = ({ themes, sites }) =>
@@ -82,10 +79,12 @@ export function createInsightsDocument({ insights, period, metrics, rates, indus
     subtitle: `${formatDate(startDate)} to ${formatDate(endDate)}, compared with the ${PERIOD_DAY_COUNTS[period]} days before`,
     styles: STYLES,
     body: [
-      renderTiles(tiles),
+      html`<div class="tiles">${tiles.map(renderTile)}</div>`,
       renderSection('Injury rates', rates && renderRates(rates, industry)),
       renderSection('What keeps coming up', renderThemes(insights)),
-      renderSection('Risk score by site', renderSites(insights)),
+      html`<div class="unbroken">
+        ${renderSection('Risk score by site', renderSites(insights))}
+      </div>`,
     ],
   });
 }
