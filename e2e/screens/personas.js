@@ -1,18 +1,23 @@
 const { expect } = require('@playwright/test');
-const moment = require('moment');
+const moment = require('moment-timezone');
 const {
+  TIME_ZONE,
   addMember,
   createOrganization,
   createRecord,
   deleteRecord,
   updateRecord,
 } = require('../support/api');
+const { backdateClosedRecords } = require('../support/database');
 const { choose, fill, goOffline, openTab, runSteps } = require('./steps');
 
 // A persona's `open(launchPhone)` returns a phone. Rows take turns on the phone of a shared one.
 
 const LONG_NAME = 'Bartholomew Montgomery-Featherstonehaugh';
 const LONG_TITLE = 'Unprotected floor opening beside the east stair core on level 14 of tower B';
+const OLD_TASK_WEEK_COUNT = 14;
+
+const getWeekStart = () => moment.tz(TIME_ZONE).startOf('isoWeek');
 
 async function launchSynced(launchPhone, member) {
   const phone = await launchPhone({ member });
@@ -68,11 +73,28 @@ async function createAssignee() {
     checklistItems: ['Office kit is stocked', 'Eyewash is in date', 'Defibrillator shows ready'],
     assigneeId: worker.id,
     weekday: 7,
-    weekStart: moment().startOf('isoWeek').format('YYYY-MM-DD'),
+    weekStart: getWeekStart().format('YYYY-MM-DD'),
   });
   const duplicate = await createRecord(admin, 'hazard', { ...hazard, ownerId: worker.id });
   await deleteRecord(admin, 'hazard', duplicate, 'Reported twice');
   return worker;
+}
+
+/** The admin of an organization whose only task was done too long ago to be on a phone. */
+async function createOldTaskAdmin() {
+  const { admin, organization, site } = await createOrganization();
+  const weekStart = getWeekStart().subtract(OLD_TASK_WEEK_COUNT, 'weeks');
+  const { id } = await createRecord(admin, 'safetyTask', {
+    siteId: site.id,
+    title: 'Stair walk',
+    type: 'observation',
+    weekday: 3,
+    weekStart: weekStart.format('YYYY-MM-DD'),
+  });
+  const observation = { siteId: site.id, kind: 'safe', category: 'housekeeping', taskLink: { id } };
+  await createRecord(admin, 'observation', observation);
+  await backdateClosedRecords(organization.id, weekStart.toISOString());
+  return admin;
 }
 
 /** A supervisor renames a hazard offline, while `changeOnServer` runs on another phone. */
@@ -118,6 +140,7 @@ const PERSONAS = {
   unsharedOrganization: { ...createSharedPersona(createSoloAdmin), isShared: false },
   longNames: createSharedPersona(createLongNames),
   assignee: createSharedPersona(createAssignee),
+  oldTask: createSharedPersona(createOldTaskAdmin),
   conflict: createOfflineEditPersona(({ admin, hazard }) =>
     updateRecord(admin, 'hazard', hazard, { title: 'Handrail missing two bolts' }),
   ),
@@ -130,4 +153,4 @@ const PERSONAS = {
   deactivated: createChangedMemberPersona([], { active: false }),
 };
 
-module.exports = { PERSONAS };
+module.exports = { OLD_TASK_WEEK_COUNT, PERSONAS };

@@ -11,12 +11,24 @@ function getDatabaseUrl(databaseName = DATABASE_NAME) {
   return url.href;
 }
 
-async function dropDatabase() {
-  const client = new Client(getDatabaseUrl('postgres'));
+async function runQuery(databaseName, sql, values) {
+  const client = new Client(getDatabaseUrl(databaseName));
   await client.connect();
-  await client
-    .query(`DROP DATABASE IF EXISTS ${escapeIdentifier(DATABASE_NAME)} WITH (FORCE)`)
-    .finally(() => client.end());
+  await client.query(sql, values).finally(() => client.end());
 }
 
-module.exports = { dropDatabase, getDatabaseUrl };
+const dropDatabase = () =>
+  runQuery('postgres', `DROP DATABASE IF EXISTS ${escapeIdentifier(DATABASE_NAME)} WITH (FORCE)`);
+
+/** Dates the last change of an organization's closed records to `instant`, which the API cannot. */
+const backdateClosedRecords = (organizationId, instant) =>
+  runQuery(
+    DATABASE_NAME,
+    `UPDATE change_feed
+     SET updated_at = $2::text::timestamptz,
+         record = jsonb_set(record::jsonb, '{updatedAt}', to_jsonb($2::text))::text
+     WHERE org_id = $1 AND is_closed`,
+    [organizationId, instant],
+  );
+
+module.exports = { backdateClosedRecords, dropDatabase, getDatabaseUrl };

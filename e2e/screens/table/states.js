@@ -1,4 +1,4 @@
-const { PERSONAS } = require('../personas');
+const { OLD_TASK_WEEK_COUNT, PERSONAS } = require('../personas');
 const steps = require('../steps');
 const { more, report } = require('./paths');
 
@@ -59,6 +59,13 @@ module.exports = [
     persona: PERSONAS.refused,
     rows: [
       ['sync-failed', 'Sync', /^Sync status/, waitForText(/^Trying again/), syncNow, waitForText('Failed, tap to retry')],
+    ],
+  },
+  {
+    title: 'older records',
+    persona: PERSONAS.oldTask,
+    rows: [
+      ['task-detail-older', 'OlderTaskDetail', openTab('Tasks'), Array(OLD_TASK_WEEK_COUNT).fill('Previous week'), 'Search older records', /^Stair walk/],
     ],
   },
   {
