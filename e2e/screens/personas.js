@@ -147,7 +147,7 @@ const PERSONAS = {
   refused: createOfflineEditPersona(({ admin, supervisor }) =>
     updateRecord(admin, 'member', supervisor, { role: 'worker' }),
   ),
-  demoted: createChangedMemberPersona([openTab('More'), /^Sites/], {
+  demoted: createChangedMemberPersona([openTab('More'), /^Members and invites/], {
     role: 'worker',
   }),
   deactivated: createChangedMemberPersona([], { active: false }),

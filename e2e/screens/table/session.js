@@ -30,6 +30,6 @@ module.exports = [
   {
     title: 'demoted',
     persona: PERSONAS.demoted,
-    rows: [['no-permission', 'SiteList', waitForText(/permission|access/)]],
+    rows: [['no-permission', 'MemberList', waitForText('You don’t have access to this')]],
   },
 ];
