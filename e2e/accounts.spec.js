@@ -120,5 +120,5 @@ test('a passkey signs in until it is removed', async ({ openPhone }) => {
   await signOut(phone);
 
   await phone.press('Use a passkey');
-  await expect(phone.getByText(/That passkey wasn't accepted/)).toBeVisible();
+  await expect(phone.getByText(/That passkey wasn’t accepted/)).toBeVisible();
 });

@@ -50,7 +50,7 @@ test('a refused change fails with its reason, and is sent by a later retry', asy
   await expect(phone.getByText(/^Trying again/)).toBeVisible();
   for (let retry = 0; retry < RETRY_COUNT; retry += 1) await phone.press('Sync now');
   await expect(
-    phone.getByText("You don't have permission for this. Ask your admin."),
+    phone.getByText('You don’t have permission for this. Ask your admin.'),
   ).toBeVisible();
   await phone.expectAccessible();
   await updateRecord(admin, 'member', { ...supervisor, role: 'worker' }, { role: 'supervisor' });

@@ -10,7 +10,7 @@ import { useServices } from './useServices';
 export const showPhotoErrorToast = () =>
   showToast({
     tone: 'danger',
-    title: "Couldn't add that photo",
+    title: 'Couldn’t add that photo',
     message: 'Try again, or save without it.',
   });
 

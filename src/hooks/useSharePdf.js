@@ -19,7 +19,7 @@ export function useSharePdf(siteId) {
       const imprint = { organizationName: organization.name, printedAt };
       await services.sharePdf(await buildDocument(imprint));
     } catch {
-      showToast({ tone: 'danger', title: "Couldn't make the PDF. Try again." });
+      showToast({ tone: 'danger', title: 'Couldn’t make the PDF. Try again.' });
     }
   };
 }

@@ -59,7 +59,7 @@ test.each([
 ])('shows no error when the passkey prompt is cancelled on %s', async (_platform, error) => {
   const { team } = await pressPasskeySignIn(error);
   expect(team.server.requests.map(({ path }) => path)).toEqual(['/auth/passkey/assert/options']);
-  expect(screen.queryByText(/passkey (didn't|wasn't)/)).toBeNull();
+  expect(screen.queryByText(/passkey (didn’t|wasn’t)/)).toBeNull();
 });
 
 test('says when the phone has no passkey', async () => {
@@ -69,7 +69,7 @@ test('says when the phone has no passkey', async () => {
 
 test('says when the server does not accept the passkey', async () => {
   await pressPasskeySignIn();
-  expect(screen.getByText(/That passkey wasn't accepted/)).toBeOnTheScreen();
+  expect(screen.getByText(/That passkey wasn’t accepted/)).toBeOnTheScreen();
 });
 
 test('offers no passkey on a phone that does not support them', async () => {

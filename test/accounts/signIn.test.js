@@ -7,7 +7,7 @@ import { createTeam } from '../support/createTeam';
 import { renderApp } from '../support/renderApp';
 import { fill, openTab, press } from '../support/userActions';
 
-const UNREACHABLE_MESSAGE = "Can't reach the server. Check your connection and try again.";
+const UNREACHABLE_MESSAGE = 'Can’t reach the server. Check your connection and try again.';
 
 const renderSignedOutApp = (team) => renderApp({ team, member: null });
 const findHomeTab = () => screen.findByRole('tab', { name: 'Home' });

@@ -34,7 +34,7 @@ test('hours that are not a number are refused beside the field', async () => {
   fill('Hours worked', '5k');
   await press('Save hours');
 
-  expect(await screen.findByText("This isn't a valid value")).toBeOnTheScreen();
+  expect(await screen.findByText('This isn’t a valid value')).toBeOnTheScreen();
 });
 
 test('Insights sums cases and hours across sites, beside the industry’s rates', async () => {

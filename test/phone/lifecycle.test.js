@@ -25,7 +25,7 @@ test('the splash screen gives way to the error when the session is unreadable', 
 
   const app = await renderApp({ member: null, services: { secureStore } });
 
-  expect(screen.getByText("Couldn't open your saved work")).toBeOnTheScreen();
+  expect(screen.getByText('Couldn’t open your saved work')).toBeOnTheScreen();
   expect(app.phone.services.splashScreen.hide).toHaveBeenCalled();
 });
 

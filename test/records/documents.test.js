@@ -154,5 +154,5 @@ test('says so when the PDF cannot be made', async () => {
 
   await press('Share as PDF');
 
-  expect(await screen.findByText("Couldn't make the PDF. Try again.")).toBeOnTheScreen();
+  expect(await screen.findByText('Couldn’t make the PDF. Try again.')).toBeOnTheScreen();
 });

@@ -79,5 +79,5 @@ test('says so when the download fails', async () => {
 
   await press('Export CSV');
 
-  expect(await screen.findByText("Couldn't download the export. Try again.")).toBeOnTheScreen();
+  expect(await screen.findByText('Couldn’t download the export. Try again.')).toBeOnTheScreen();
 });

@@ -77,7 +77,7 @@ test('leaves a denied location empty', async () => {
   const app = await renderObservationForm({ services: { location } });
 
   await pressAndWait(app, 'Add my location');
-  expect(screen.getByText(/Location isn't available/)).toBeOnTheScreen();
+  expect(screen.getByText(/Location isn’t available/)).toBeOnTheScreen();
   await pressAndWait(app, 'Save observation');
 
   expect(app.team.getRecords('observation')).toMatchObject([{ lat: null, lng: null }]);

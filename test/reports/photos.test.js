@@ -81,7 +81,7 @@ describe('adding photos', () => {
 
     await takePhoto(app);
 
-    expect(screen.getByText("Couldn't add that photo")).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t add that photo')).toBeOnTheScreen();
   });
 
   test('a save waits for a photo that is still being compressed', async () => {

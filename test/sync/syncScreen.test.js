@@ -59,7 +59,7 @@ test('shows why an item failed', async () => {
   await renderFailedHazard();
 
   expect(screen.getByText('Hazard: Loose handrail')).toBeOnTheScreen();
-  expect(screen.getByText("You don't have permission for this. Ask your admin.")).toBeOnTheScreen();
+  expect(screen.getByText('You don’t have permission for this. Ask your admin.')).toBeOnTheScreen();
 });
 
 test('sends a failed item when it is tapped', async () => {
@@ -115,7 +115,7 @@ test("warns when the phone's clock is a year ahead", async () => {
 
   await app.navigate('Sync');
 
-  expect(screen.getByText("This phone's clock is wrong")).toBeOnTheScreen();
+  expect(screen.getByText('This phone’s clock is wrong')).toBeOnTheScreen();
 });
 
 test('offers another try when unsent work cannot be read', async () => {
@@ -125,7 +125,7 @@ test('offers another try when unsent work cannot be read', async () => {
   const { storage } = app.phone.services;
   storage.beforeRead = failForKeys('outbox/');
   await app.restart();
-  expect(screen.getByText("Couldn't open your saved work")).toBeOnTheScreen();
+  expect(screen.getByText('Couldn’t open your saved work')).toBeOnTheScreen();
   storage.beforeRead = () => {};
 
   await press('Try again');

@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.xxs,
     paddingVertical: spacing.md,
-    paddingLeft: spacing.md,
+    paddingLeft: spacing.gap,
     borderRadius: radii.card,
   },
   chooser: { flexGrow: 1, paddingVertical: 14 },

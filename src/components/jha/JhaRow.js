@@ -15,6 +15,7 @@ export function JhaRow({ jha, isSiteShown, onPress }) {
   const site = useRecord('site', jha.siteId);
   const today = useSiteDate(jha.siteId);
   const isDraft = jha.status === 'draft';
+  const review = jha.status === 'reviewed' ? JHA_STATUS_STYLES.reviewed : undefined;
   const highestScore = getHighestScore(jha.steps);
   const size = isDraft ? formatCount(jha.steps.length, 'step') : `Crew of ${jha.crew.length}`;
   return (
@@ -22,11 +23,17 @@ export function JhaRow({ jha, isSiteShown, onPress }) {
       tone={isDraft ? 'neutral' : getRiskBand(highestScore)}
       title={jha.jobTitle.trim() || UNTITLED_JHA}
       titleLineCount={2}
-      subtitle={joinDetails(formatRelativeDate(jha.date, today), size, isSiteShown && site?.name)}
+      isSubtitleWide
+      subtitleIcon={review?.icon}
+      subtitle={joinDetails(
+        review?.label,
+        formatRelativeDate(jha.date, today),
+        size,
+        isSiteShown && site?.name,
+      )}
       right={
         <Stack gap="xs" align="flex-end">
-          {!isDraft && <RiskBadge score={highestScore} />}
-          {jha.status !== 'submitted' && <Badge {...JHA_STATUS_STYLES[jha.status]} />}
+          {isDraft ? <Badge {...JHA_STATUS_STYLES.draft} /> : <RiskBadge score={highestScore} />}
           <SyncStateBadge record={jha} />
         </Stack>
       }

@@ -20,7 +20,7 @@ export function LocationField({ label = 'Location', value, onChange }) {
   return (
     <Field
       label={label}
-      hint={isUnavailable ? "Location isn't available. You can save without it." : undefined}
+      hint={isUnavailable ? 'Location isn’t available. You can save without it.' : undefined}
     >
       {Number.isFinite(value.lat) && Number.isFinite(value.lng) ? (
         <ListGroup>

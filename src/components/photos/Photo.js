@@ -23,7 +23,7 @@ export function Photo({ photoKey, size, contentFit, label }) {
         <Icon name={isOnline ? 'image-outline' : 'cloud-offline-outline'} size={24} />
         {size === 'full' && (
           <Text color="textSecondary">
-            {isOnline ? "This photo couldn't be loaded" : 'Needs connection'}
+            {isOnline ? 'This photo couldn’t be loaded' : 'Needs connection'}
           </Text>
         )}
       </Stack>

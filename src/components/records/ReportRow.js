@@ -12,7 +12,7 @@ export function ReportRow({ record, category, time, badge, isSiteShown, ...rowPr
   const date = formatRelativeDate(getSiteDate(time, timeZone), useSiteDate(record.siteId));
   return (
     <StripeRow
-      titleLineCount={2}
+      titleLineCount={3}
       isSubtitleWide
       subtitle={joinDetails(category, date, isSiteShown && site?.name)}
       subtitleIcon={record.photoKeys.length > 0 ? 'camera' : undefined}

@@ -5,6 +5,9 @@ import { useIsSoloOrganization } from '../../hooks/useMembers';
 import { useRecords } from '../../hooks/useRecords';
 import { Badge, ListRow } from '../common';
 
+// Fits "Incidents", and leaves room for its badge on a 320 dp screen.
+const MIN_TITLE_WIDTH = 76;
+
 function CountBadge({ entity, isCounted, suffix, tone, permission, isHiddenWhenSolo }) {
   const member = useMember();
   const isSolo = useIsSoloOrganization();
@@ -22,6 +25,7 @@ export function RecordListRow({ entity, title, icon, route, badge }) {
     <ListRow
       icon={icon}
       title={title}
+      minTextWidth={MIN_TITLE_WIDTH}
       right={badge && <CountBadge entity={entity} {...badge} />}
       onPress={() => navigation.navigate(route)}
     />

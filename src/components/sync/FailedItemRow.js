@@ -58,7 +58,7 @@ export function FailedItemRow({ entry: item }) {
         <ConfirmDialog
           isDestructive
           title="Discard this change?"
-          message={`"${title}" was never sent, and you can't get it back.`}
+          message={`“${title}” was never sent, and you can’t get it back.`}
           confirmTitle="Discard change"
           cancelTitle="Keep"
           onConfirm={discardChange}

@@ -12,7 +12,7 @@ function describeNotice({ kind, serverRecord }, editor, member) {
   if (kind === 'photo_missing') {
     return 'A photo was no longer on this phone, so the record was sent without it.';
   }
-  if (!serverRecord) return "This was removed before your change arrived, so it wasn't saved.";
+  if (!serverRecord) return 'This was removed before your change arrived, so it wasn’t saved.';
   if (editor?.id === member.id)
     return 'You changed this on another phone, and that version was kept.';
   const name = editor?.displayName ?? 'Someone';

@@ -22,7 +22,7 @@ export function SessionGate({ children }) {
   return (
     <Screen>
       <ErrorState
-        title="Couldn't open your saved work"
+        title="Couldn’t open your saved work"
         message="Nothing was deleted. Free up space on this phone or update Midrail, then try again."
         onRetry={() => dispatch(restoreSession())}
       />

@@ -34,7 +34,7 @@ export function SyncSummary() {
         <Banner
           tone="warning"
           icon="time"
-          title="This phone's clock is wrong"
+          title="This phone’s clock is wrong"
           message="Your records may show the wrong time. Turn on automatic date and time in Settings."
         />
       )}
@@ -42,7 +42,7 @@ export function SyncSummary() {
         <Banner
           tone="warning"
           title="This phone is out of space"
-          message="New work may not save, and some records won't open offline. Free up some space."
+          message="New work may not save, and some records won’t open offline. Free up some space."
         />
       )}
     </Stack>

@@ -62,7 +62,7 @@ export function ExportScreen() {
       const source = callApi(createExportSource, entity, { siteId, ...range });
       await shareDownload({ name: getExportFileName(entity, range), source, mimeType: 'text/csv' });
     } catch {
-      showToast({ tone: 'danger', title: "Couldn't download the export. Try again." });
+      showToast({ tone: 'danger', title: 'Couldn’t download the export. Try again.' });
     }
   }
 
