@@ -67,9 +67,16 @@ const COMPARISONS = {
     input,
     { ...input, siteScore: 0, hasCriticalHazard: true },
   ],
-  'a month without entered hours': (input) => [
-    { ...input, history: input.history.slice(1) },
-    { ...input, history: input.history.with(0, { ...input.history[0], isEntered: false }) },
+  'an earlier month without entered hours': (input) => [
+    input,
+    {
+      ...input,
+      history: [...input.history, { ...input.history[0], monthsAgo: 37, isEntered: false }],
+    },
+  ],
+  'adding the months without entered hours to the entered ones': (input) => [
+    { ...input, history: input.history.filter(({ isEntered }) => isEntered) },
+    input,
   ],
   'history without entered hours': (input) => [
     { ...input, history: [] },
@@ -111,7 +118,7 @@ test('a year of entered hours without an injury lowers the band', () => {
   assert.equal(predictIncident(input).comparison.band, 'low');
 });
 
-test('months without entered hours or reports do not offset an injury', () => {
+test('earlier months without entered hours or reports do not offset an injury', () => {
   const history = Array.from({ length: 36 }, (_, monthsAgo) => ({
     monthsAgo,
     hours: 8000,
@@ -122,6 +129,20 @@ test('months without entered hours or reports do not offset an injury', () => {
   const input = { industry: 'construction', siteScore: 0, siteHours: 8000, history };
 
   assert.equal(predictIncident(input).comparison.band, 'high');
+});
+
+test('a site with an average record and no entered hours stays in the medium band', () => {
+  // About one injury a year is average for 8,000 construction hours a month.
+  const history = Array.from({ length: 36 }, (_, monthsAgo) => ({
+    monthsAgo,
+    hours: 8000,
+    isEntered: false,
+    recordableCount: monthsAgo % 12 === 6 ? 1 : 0,
+  }));
+
+  const input = { industry: 'construction', siteScore: 0, siteHours: 8000, history };
+
+  assert.equal(predictIncident(input).comparison.band, 'medium');
 });
 
 test('a site’s injuries do not move the industry average', () => {

@@ -24,8 +24,9 @@ const addCounts = (left, right) => ({
 /**
  * Returns the gamma distribution of a site's injury rate, as a multiple of `industryRate`.
  *
- * Without entered hours, few reports may only mean that nobody used the app. So a month with
- * estimated hours counts only if it raises the mean, and never offsets another month's injury.
+ * Without entered hours, few reports may only mean that nobody used the app. So of the months with
+ * estimated hours, only the most recent run that gives the highest mean counts, which may be none.
+ * Silence before an injury never offsets it, and silence after it only lets it fade.
  *
  * @param {HistoryMonth[]} history
  */
@@ -33,18 +34,19 @@ export function estimateRelativeRate(history, industryRate, { priorShape, halfLi
   const months = history.map(({ monthsAgo, hours, isEntered, recordableCount }) => {
     const weight = 2 ** (-monthsAgo / halfLifeMonths);
     const expected = weight * computeExpectedCount(industryRate, hours);
-    return { isEntered, observed: weight * recordableCount, expected };
+    return { monthsAgo, isEntered, observed: weight * recordableCount, expected };
   });
   const prior = { observed: priorShape, expected: priorShape };
   let totals = months.filter(({ isEntered }) => isEntered).reduce(addCounts, prior);
-  // Taking the highest ratio first gives the highest mean that any set of these months can give.
+  let mean = getRatio(totals);
   const estimatedMonths = months
-    .filter(({ isEntered, observed }) => !isEntered && observed > 0)
-    .sort((left, right) => getRatio(right) - getRatio(left));
+    .filter(({ isEntered }) => !isEntered)
+    .sort((left, right) => left.monthsAgo - right.monthsAgo);
   for (const month of estimatedMonths) {
-    if (getRatio(month) > getRatio(totals)) totals = addCounts(totals, month);
+    totals = addCounts(totals, month);
+    mean = Math.max(mean, getRatio(totals));
   }
-  return { shape: months.reduce(addCounts, prior).observed, mean: getRatio(totals) };
+  return { shape: totals.observed, mean };
 }
 
 /** Returns P(count >= 1) of the negative binomial with mean `expectedCount`. */
