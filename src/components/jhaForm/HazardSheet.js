@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { isRated } from '../../../domain/jhaSteps';
 import { getHazardResult } from '../../../domain/jhaSuggestions';
@@ -55,11 +55,7 @@ function HazardTextField({ hazard, onChange }) {
   );
 }
 
-function HazardEditor({ hazard, result, editHazard, onRemove }) {
-  const onChange = useCallback(
-    (changes) => editHazard(hazard.id, changes),
-    [editHazard, hazard.id],
-  );
+function HazardEditor({ hazard, result, onChange, onRemove }) {
   return (
     <>
       <HazardTextField hazard={hazard} onChange={onChange} />
@@ -127,7 +123,7 @@ export function HazardSheet({ steps, hazardId, assessment, actions }) {
         key={hazard.id}
         hazard={hazard}
         result={getHazardResult(assessment, hazard)}
-        editHazard={actions.editHazard}
+        onChange={(changes) => actions.editHazard(hazard.id, changes)}
         onRemove={() => actions.removeHazard(step.id, hazard.id)}
       />
     </Sheet>

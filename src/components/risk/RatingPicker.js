@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { computeRiskScore } from '../../../domain/risk';
 import { formatRating, RATING_SCALES, RATING_VALUES } from '../../config/risk';
 import { Row, SegmentedControl, Stack, Text } from '../common';
@@ -22,11 +21,8 @@ function RatingScale({ scaleName, value, onChange }) {
   );
 }
 
-/**
- * `onChange` receives `{likelihood}` or `{severity}`, which are also the form's field names.
- * Memoized, so that typing in a field beside it does not render its ten buttons.
- */
-export const RatingPicker = memo(function RatingPicker({ likelihood, severity, onChange }) {
+/** `onChange` receives `{likelihood}` or `{severity}`, which are also the form's field names. */
+export function RatingPicker({ likelihood, severity, onChange }) {
   return (
     <Stack>
       <RatingScale scaleName="likelihood" value={likelihood} onChange={onChange} />
@@ -39,4 +35,4 @@ export const RatingPicker = memo(function RatingPicker({ likelihood, severity, o
       )}
     </Stack>
   );
-});
+}
