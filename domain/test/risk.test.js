@@ -27,7 +27,7 @@ test('scores a site with no data as 0', () => {
   assert.equal(computeSiteScore(buildInputs()), 0);
 });
 
-test('divides only the hazard term, and rounds once', () => {
+test('combines the average hazard score with the other terms before rounding', () => {
   const inputs = buildInputs({
     openHazardCount: 3,
     openHazardScoreSum: 28,

@@ -103,6 +103,5 @@ module.exports = {
   createRecord,
   createRecords,
   deleteRecord,
-  postJson,
   updateRecord,
 };

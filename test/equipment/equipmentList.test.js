@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createTeam } from '../support/createTeam';
+import { DAY_MS } from '../support/fakeTime';
 import { fill, press } from '../support/userActions';
 import { getDaysAgo, renderEquipment } from './support';
-
-const DAY_MS = 86_400_000;
 
 const FLEET = [
   { name: 'Item sling', tagCode: 'SLG-4', category: 'Sling', lastInspectedAt: getDaysAgo(3) },

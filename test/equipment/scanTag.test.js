@@ -111,12 +111,19 @@ test('asks for the camera again after it was denied', async () => {
   expect(await screen.findByLabelText(CAMERA_LABEL)).toBeOnTheScreen();
 });
 
-test('leads to Settings when the camera is denied for good, and scans on return', async () => {
+test('leads to Settings when the camera is denied for good', async () => {
   const { phone } = await openScanner({ requestPermission: async () => 'blocked' });
 
   await press('Open Settings');
-  await act(async () => phone.services.appState.emit(true));
 
   expect(phone.services.openSettings).toHaveBeenCalled();
+});
+
+test('scans on returning from Settings with the camera allowed', async () => {
+  const { phone } = await openScanner({ requestPermission: async () => 'blocked' });
+  await press('Open Settings');
+
+  await act(async () => phone.services.appState.emit(true));
+
   expect(await screen.findByLabelText(CAMERA_LABEL)).toBeOnTheScreen();
 });

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { buildHazard, buildIncident, buildObservation } from '../support/builders';
 import { createTeam } from '../support/createTeam';
+import { DAY_MS } from '../support/fakeTime';
 import { renderApp } from '../support/renderApp';
 import { fill, pickValue, press } from '../support/userActions';
 
-const DAY_MS = 86_400_000;
 const CRITICAL_VALUES = { title: 'Open floor hole', likelihood: 4, severity: 5 };
 
 /** The score is 2 × (20 + 6) ÷ 2 + 10 + 3 − 2 = 37. */

@@ -37,7 +37,7 @@ function reportIncident(team) {
 const listDeviceRequests = ({ team }) =>
   team.server.requests.filter(({ path }) => path === '/device');
 
-async function tap(app, messages) {
+async function tapNotification(app, messages) {
   await act(async () => tapMessage(Platform.OS, messages));
   await app.waitUntilIdle();
 }
@@ -45,7 +45,7 @@ async function tap(app, messages) {
 test("acceptance check 6: tapping the server's message syncs the incident and opens it", async () => {
   const app = await renderWithPush();
 
-  await tap(app, reportIncident(app.team));
+  await tapNotification(app, reportIncident(app.team));
 
   expect(await screen.findByText(DESCRIPTION)).toBeOnTheScreen();
   expect(app.team.getRecords('notification')).toMatchObject([{ read: true }]);
@@ -63,7 +63,7 @@ test('a tap that launches the app opens the incident', async () => {
 test('a tap while offline opens the incident once the phone reconnects', async () => {
   const app = await renderWithPush();
   await app.goOffline();
-  await tap(app, reportIncident(app.team));
+  await tapNotification(app, reportIncident(app.team));
   expect(await screen.findByText('This incident isn’t on this phone')).toBeOnTheScreen();
 
   await app.goOnline();
@@ -75,7 +75,10 @@ test('a message that stands for several assignments opens the inbox', async () =
   const app = await renderWithPush();
   const data = { recipientId: app.member.id };
 
-  await tap(app, { fcmData: { body: JSON.stringify(data) }, apnsPayload: { body: data } });
+  await tapNotification(app, {
+    fcmData: { body: JSON.stringify(data) },
+    apnsPayload: { body: data },
+  });
 
   expect(await screen.findByText('No notifications yet')).toBeOnTheScreen();
 });
@@ -83,7 +86,7 @@ test('a message that stands for several assignments opens the inbox', async () =
 test("a tap on another member's message opens nothing", async () => {
   const app = await renderWithPush({ role: 'worker' });
 
-  await tap(app, reportIncident(app.team));
+  await tapNotification(app, reportIncident(app.team));
 
   expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
 });

@@ -8,12 +8,12 @@ import { fill, press, selectDate } from '../support/userActions';
 import { losePushResponses, refuseItems, restoreNetwork, RETRY_DELAYS_MS } from '../sync/support';
 import { pressAndWait, renderIncidentForm, takePhoto } from './support';
 
-const submit = (app) => pressAndWait(app, 'Submit report');
+const submitReport = (app) => pressAndWait(app, 'Submit report');
 
 test('sends a near miss with the current site and time, and confirms it', async () => {
   const app = await renderIncidentForm();
 
-  await submit(app);
+  await submitReport(app);
 
   expect(screen.getByText('Report sent')).toBeOnTheScreen();
   expect(app.team.getRecords('incident')).toMatchObject([
@@ -25,7 +25,7 @@ test('stores an earlier time', async () => {
   const app = await renderIncidentForm();
 
   await selectDate('When', '2027-01-12T16:30');
-  await submit(app);
+  await submitReport(app);
 
   const occurredAt = new Date('2027-01-12T16:30').toISOString();
   expect(app.team.getRecords('incident')).toMatchObject([{ occurredAt }]);
@@ -46,7 +46,7 @@ test('stores a picked member and a name that was typed but not added', async () 
 
   await press('Sam Okafor');
   fill('People involved', 'Delivery driver');
-  await submit(app);
+  await submitReport(app);
 
   expect(app.team.getRecords('incident')[0].peopleInvolved).toEqual([
     'Sam Okafor',
@@ -59,7 +59,7 @@ test('sends the link fields that the form was opened with', async () => {
   const jhaId = team.addRecord('jha', buildJha(team.site)).id;
   const app = await renderIncidentForm({ team, params: { initialValues: { jhaId } } });
 
-  await submit(app);
+  await submitReport(app);
 
   expect(team.getRecords('incident')).toMatchObject([{ jhaId }]);
 });
@@ -67,7 +67,7 @@ test('sends the link fields that the form was opened with', async () => {
 test('asks whether anyone was hurt in property damage', async () => {
   const app = await renderIncidentForm({ typeLabel: 'Property damage' });
 
-  await submit(app);
+  await submitReport(app);
 
   expect(screen.getByText('Say whether anyone was hurt')).toBeOnTheScreen();
 });
@@ -75,7 +75,7 @@ test('asks whether anyone was hurt in property damage', async () => {
 test('an injury needs an answer about severe outcomes', async () => {
   const app = await renderIncidentForm({ typeLabel: 'Injury' });
 
-  await submit(app);
+  await submitReport(app);
 
   expect(screen.getByText('Tick what happened, or “None of these”')).toBeOnTheScreen();
   expect(app.team.getRecords('incident')).toEqual([]);
@@ -92,17 +92,24 @@ test.each([
 
   await press(label, 'checkbox');
   expect(screen.getByText('Call your supervisor now')).toBeOnTheScreen();
-  await submit(app);
+  await submitReport(app);
 
   expect(app.phone.getRecords('incident')).toMatchObject([{ severeOutcomes: [outcome] }]);
 });
 
-test('"None of these" asks for no call, and is stored as an empty list', async () => {
+test('"None of these" asks for no call', async () => {
+  await renderIncidentForm({ typeLabel: 'Injury' });
+
+  await press('None of these', 'checkbox');
+
+  expect(screen.queryByText('Call your supervisor now')).not.toBeOnTheScreen();
+});
+
+test('"None of these" is stored as an empty list', async () => {
   const app = await renderIncidentForm({ typeLabel: 'Injury' });
 
   await press('None of these', 'checkbox');
-  expect(screen.queryByText('Call your supervisor now')).not.toBeOnTheScreen();
-  await submit(app);
+  await submitReport(app);
 
   expect(app.team.getRecords('incident')).toMatchObject([{ injury: true, severeOutcomes: [] }]);
 });
@@ -110,7 +117,7 @@ test('"None of these" asks for no call, and is stored as an empty list', async (
 test('says that an offline report is not sent yet, until it is', async () => {
   const app = await renderIncidentForm();
   await app.goOffline();
-  await submit(app);
+  await submitReport(app);
   expect(screen.getByText('Not sent yet. Tell your supervisor.')).toBeOnTheScreen();
 
   await app.goOnline();
@@ -122,7 +129,7 @@ test('sends the text while the photo is still uploading', async () => {
   const app = await renderIncidentForm({ services: { uploadPhoto: () => new Promise(() => {}) } });
   await takePhoto(app);
 
-  await submit(app);
+  await submitReport(app);
 
   expect(screen.getByText('Report sent')).toBeOnTheScreen();
   expect(app.team.getRecords('incident')).toMatchObject([{ photoKeys: [] }]);
@@ -145,7 +152,7 @@ test('a lost response leaves one incident, with its photo', async () => {
   const app = await renderIncidentForm();
   await takePhoto(app);
   losePushResponses(app.phone);
-  await submit(app);
+  await submitReport(app);
 
   restoreNetwork(app.phone);
   await app.sync();
@@ -161,7 +168,7 @@ describe('behind an observation that is always refused', () => {
     await app.goOffline();
     await app.dispatch(createRecord('observation', randomUUID(), buildObservation(app.team.site)));
     await press('None of these', 'checkbox');
-    await submit(app);
+    await submitReport(app);
     await app.goOnline();
     return app;
   }

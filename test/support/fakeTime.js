@@ -2,6 +2,7 @@
 export const START_TIME = '2027-01-13T15:00:00.000Z';
 export const TODAY = '2027-01-13';
 export const TIME_ZONE = 'America/Chicago';
+export const DAY_MS = 86_400_000;
 
 export function createFakeClock() {
   let currentTime = Date.parse(START_TIME);

@@ -75,15 +75,22 @@ test('queues one item when save is tapped twice', async () => {
   expect(phone.select(selectOutboxItems)).toHaveLength(1);
 });
 
-test('counts a record with several changes once, and a draft not at all', async () => {
+test('counts a record with several changes as one pending record', async () => {
   await phone.setOnline(false);
   const id = createId();
 
   await phone.dispatch(createRecord('hazard', id, buildHazard(team.site)));
   await phone.dispatch(updateRecord('hazard', id, { severity: 5 }));
-  await phone.dispatch(createRecord('jha', createId(), buildJha(team.site, { status: 'draft' })));
 
   expect(phone.getSyncStatus().pendingCount).toBe(1);
+});
+
+test('does not count a draft as pending', async () => {
+  await phone.setOnline(false);
+
+  await phone.dispatch(createRecord('jha', createId(), buildJha(team.site, { status: 'draft' })));
+
+  expect(phone.getSyncStatus().pendingCount).toBe(0);
 });
 
 test('sends only the changed fields of an update, with their previous values', async () => {

@@ -3,9 +3,8 @@ import { createRecord, updateRecord } from '../../src/store/slices/recordsSlice'
 import { buildHazard, buildIncident } from '../support/builders';
 import { startPhone } from '../support/createPhone';
 import { createTeam } from '../support/createTeam';
+import { DAY_MS } from '../support/fakeTime';
 import { createId, getTitles, holdNextResponse, refuseItems, restoreNetwork } from './support';
-
-const DAY_MS = 86_400_000;
 
 let team;
 
@@ -36,13 +35,21 @@ test('receives changes on a timer while the app is active', async () => {
   expect(getTitles(phone.getRecords('hazard'))).toEqual(['New']);
 });
 
-test('does not poll in the background, and syncs on returning to the foreground', async () => {
+test('does not poll in the background', async () => {
   const phone = await startPhone(team, team.worker);
   addHazard('New');
 
   phone.services.appState.emit(false);
   await phone.advanceTime(600_000);
+
   expect(phone.getRecords('hazard')).toEqual([]);
+});
+
+test('syncs on returning to the foreground', async () => {
+  const phone = await startPhone(team, team.worker);
+  phone.services.appState.emit(false);
+  addHazard('New');
+
   phone.services.appState.emit(true);
   await phone.advanceTime(0);
 

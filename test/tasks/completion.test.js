@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { addControlledHazard, addStep, sign } from '../jha/support';
 import { buildEquipment } from '../support/builders';
 import { createTeam } from '../support/createTeam';
+import { DAY_MS } from '../support/fakeTime';
 import { fill, press, select } from '../support/userActions';
-import { DAY_MS, findTaskRow, renderTasks } from './support';
+import { findTaskRow, renderTasks } from './support';
 
 async function submitChecklist() {
   await press(/First aid kits/);

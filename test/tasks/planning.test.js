@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createTeam } from '../support/createTeam';
+import { DAY_MS } from '../support/fakeTime';
 import { renderApp } from '../support/renderApp';
 import { fill, openTab, press, select } from '../support/userActions';
-import { DAY_MS, findTaskRow, planTask, renderTasks } from './support';
+import { findTaskRow, planTask, renderTasks } from './support';
 
 async function addRepeatingTask(weekdayName) {
   await openTab('Tasks');

@@ -5,8 +5,6 @@ import { createTeam } from '../support/createTeam';
 import { renderApp } from '../support/renderApp';
 import { openTab } from '../support/userActions';
 
-export const DAY_MS = 24 * 60 * 60 * 1000;
-
 /** Has the supervisor plan a task for the worker, due on the Wednesday that tests start on. */
 export async function planTask(team, values) {
   const phone = await startPhone(team, team.supervisor);

@@ -15,13 +15,18 @@ const deleteAccount = (client) => client.request('DELETE', '/account');
 const findMember = async (admin, { member }) =>
   (await admin.listRecords('member')).find(({ id }) => id === member.id);
 
-test('deletes the user and signs out every device', async () => {
+test('deletes the user', async () => {
   const { worker } = await createTeam(server);
   const { email } = worker.member;
-  const tablet = await signIn(server, email);
   await deleteAccount(worker);
   const rows = await server.services.database.select().from(users).where(eq(users.email, email));
   assert.deepEqual(rows, []);
+});
+
+test("signs out the user's other devices", async () => {
+  const { worker } = await createTeam(server);
+  const tablet = await signIn(server, worker.member.email);
+  await deleteAccount(worker);
   assert.equal((await tablet.get('/sync')).body.code, 'invalid_token');
 });
 
@@ -73,10 +78,15 @@ test('refuses the last admin of a team', async () => {
   assert.equal((await admin.get('/sync')).status, 200);
 });
 
-test('lets an organization of one leave, and revokes its invites', async () => {
+test('lets the admin of an organization of one leave', async () => {
+  const { admin } = await createOrganization(server);
+  assert.equal((await deleteAccount(admin)).status, 204);
+});
+
+test('revokes the invites of an organization that its only member leaves', async () => {
   const { admin } = await createOrganization(server);
   const { email } = await admin.create('invite', { email: createEmail(), role: 'worker' });
-  assert.equal((await deleteAccount(admin)).status, 204);
+  await deleteAccount(admin);
   const invitee = await signIn(server, email);
   assert.deepEqual((await invitee.get('/auth/session')).body.invites, []);
 });

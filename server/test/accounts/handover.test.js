@@ -7,7 +7,7 @@ import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
 
-const deactivate = ({ admin, worker }, successor) =>
+const deactivateMember = ({ admin, worker }, successor) =>
   admin.update('member', worker.member, { active: false, successorId: successor?.member.id });
 
 const createOwnedHazard = ({ admin, worker, site }, values) =>
@@ -25,7 +25,7 @@ async function getOnlyRecord({ admin }, entity) {
 test("gives an open hazard to the successor and records it in the hazard's history", async () => {
   const team = await createTeam(server);
   await createOwnedHazard(team);
-  await deactivate(team, team.supervisor);
+  await deactivateMember(team, team.supervisor);
   const { ownerId, history } = await getOnlyRecord(team, 'hazard');
   assert.equal(ownerId, team.supervisor.member.id);
   assert.deepEqual([history.at(-1).by, history.at(-1).to], [team.admin.member.id, ownerId]);
@@ -34,7 +34,7 @@ test("gives an open hazard to the successor and records it in the hazard's histo
 test('keeps the owner of a closed hazard', async () => {
   const team = await createTeam(server);
   await createOwnedHazard(team, { status: 'closed' });
-  await deactivate(team, team.supervisor);
+  await deactivateMember(team, team.supervisor);
   assert.equal((await getOnlyRecord(team, 'hazard')).ownerId, team.worker.member.id);
 });
 
@@ -43,7 +43,7 @@ test("lets a worker see the incident's action that they take over", async () => 
   const successor = await addMember(team.admin, { siteIds: [team.site.id] });
   const incident = await team.admin.create('incident', buildIncident(team.site));
   await createAssignedAction(team, { incidentId: incident.id });
-  await deactivate(team, successor);
+  await deactivateMember(team, successor);
   const [action] = await successor.listRecords('controlAction');
   assert.equal(action.assigneeId, successor.member.id);
 });
@@ -52,7 +52,7 @@ test('keeps the assignee of a finished action', async () => {
   const team = await createTeam(server);
   const hazard = await createOwnedHazard(team);
   await createAssignedAction(team, { hazardId: hazard.id, done: true });
-  await deactivate(team, team.supervisor);
+  await deactivateMember(team, team.supervisor);
   assert.equal((await getOnlyRecord(team, 'controlAction')).assigneeId, team.worker.member.id);
 });
 
@@ -67,7 +67,7 @@ test('gives a repeating task and its later weeks to the successor', async () => 
     weekStart: '2027-01-11',
     repeatWeekly: true,
   });
-  await deactivate(team, team.supervisor);
+  await deactivateMember(team, team.supervisor);
   const successorId = team.supervisor.member.id;
   assert.equal((await getOnlyRecord(team, 'safetyTask')).assigneeId, successorId);
   assert.equal((await getOnlyRecord(team, 'taskRecurrence')).assigneeId, successorId);
@@ -76,7 +76,7 @@ test('gives a repeating task and its later weeks to the successor', async () => 
 test('gives the admin the work at a site where the successor does not work', async () => {
   const team = await createTeam(server);
   await createOwnedHazard(team);
-  await deactivate(team, await addMember(team.admin, { siteIds: [team.otherSite.id] }));
+  await deactivateMember(team, await addMember(team.admin, { siteIds: [team.otherSite.id] }));
   assert.equal((await getOnlyRecord(team, 'hazard')).ownerId, team.admin.member.id);
 });
 
@@ -84,14 +84,14 @@ test('gives the admin the work if the successor was deactivated first', async ()
   const team = await createTeam(server);
   await createOwnedHazard(team);
   await team.admin.update('member', team.supervisor.member, { active: false });
-  await deactivate(team, team.supervisor);
+  await deactivateMember(team, team.supervisor);
   assert.equal((await getOnlyRecord(team, 'hazard')).ownerId, team.admin.member.id);
 });
 
 test('gives the admin the work if no successor is named', async () => {
   const team = await createTeam(server);
   await createOwnedHazard(team);
-  await deactivate(team);
+  await deactivateMember(team);
   assert.equal((await getOnlyRecord(team, 'hazard')).ownerId, team.admin.member.id);
 });
 

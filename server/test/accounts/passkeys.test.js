@@ -28,7 +28,7 @@ async function createRegistration(user, authenticator) {
   return { challenge: options.challenge, credential, deviceName: 'iPhone 16' };
 }
 
-const register = async (user, authenticator) =>
+const registerPasskey = async (user, authenticator) =>
   user.post('/auth/passkey/register', await createRegistration(user, authenticator));
 
 async function createAssertion(authenticator) {
@@ -42,7 +42,7 @@ async function createUserWithPasskey(origin = ORIGIN) {
   const email = createEmail();
   const user = await signIn(server, email);
   const authenticator = new FakeAuthenticator(origin);
-  const { body: passkey } = await register(user, authenticator);
+  const { body: passkey } = await registerPasskey(user, authenticator);
   return { email, user, authenticator, passkey };
 }
 
@@ -69,7 +69,7 @@ test('lists a passkey with its last use and without its key', async () => {
 
 test('refuses a registration from a wrong origin', async () => {
   const authenticator = new FakeAuthenticator('https://other.example.com');
-  assertRefused(await register(await signIn(server), authenticator), /origin/);
+  assertRefused(await registerPasskey(await signIn(server), authenticator), /origin/);
 });
 
 test('refuses a sign-in from a wrong origin', async () => {
@@ -134,12 +134,12 @@ test('refuses a signature counter that did not advance', async () => {
 test('refuses an attestation format that it did not ask for', async () => {
   const authenticator = new FakeAuthenticator(ORIGIN);
   authenticator.attestationFormat = 'android-key';
-  assertRefused(await register(await signIn(server), authenticator), /not accepted/);
+  assertRefused(await registerPasskey(await signIn(server), authenticator), /not accepted/);
 });
 
 test("refuses to register another user's credential", async () => {
   const { authenticator } = await createUserWithPasskey();
-  assertRefused(await register(await signIn(server), authenticator), /already registered/);
+  assertRefused(await registerPasskey(await signIn(server), authenticator), /already registered/);
 });
 
 test('refuses a removed passkey', async () => {

@@ -72,14 +72,21 @@ test('stores the answers about severe outcomes', async () => {
   assert.deepEqual(incident.severeOutcomes, ['hospitalization', 'amputation']);
 });
 
-test('stores causes, a linked JHA and who closed the incident', async () => {
+test("stores an investigation's findings", async () => {
   const { worker, supervisor, site, incident } = await reportIncident();
   const jha = await worker.create('jha', buildJha(site));
 
-  const values = { status: 'closed', causes: ['training'], jhaId: jha.id };
-  const { causes, jhaId, history } = await supervisor.update('incident', incident, values);
+  const values = { causes: ['training'], jhaId: jha.id };
+  const { causes, jhaId } = await supervisor.update('incident', incident, values);
 
   assert.deepEqual([causes, jhaId], [['training'], jha.id]);
+});
+
+test('records who closed the incident', async () => {
+  const { supervisor, incident } = await reportIncident();
+
+  const { history } = await supervisor.update('incident', incident, { status: 'closed' });
+
   assert.deepEqual(history, [{ at: START_TIME, by: supervisor.member.id, status: 'closed' }]);
 });
 

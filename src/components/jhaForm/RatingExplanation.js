@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { formatRating } from '../../config/risk';
+import { formatNumber } from '../../utils/formatNumber';
 import { Card, ProgressBar, Row, Stack, Text, TextLink } from '../common';
 
 /** An outcome that did occur never reads as 0%. */
@@ -19,9 +20,7 @@ function Outcomes({ similarRecordCount, outcomes }) {
   if (outcomes.length === 0) return null;
   return (
     <Stack gap="sm">
-      <Text variant="strong">
-        In {similarRecordCount.toLocaleString('en-US')} similar injury records
-      </Text>
+      <Text variant="strong">In {formatNumber(similarRecordCount)} similar injury records</Text>
       {outcomes.map(({ label, share }) => (
         <Stack key={label} accessible gap="xs">
           <Row justify="space-between">

@@ -22,7 +22,7 @@ export function CreateOrganizationScreen() {
   const form = useForm(REQUIRED_MESSAGES);
   const { values, hasChanges, bindField } = useFormValues({ timeZone: clock.getTimeZone() });
 
-  const submit = () =>
+  const submitOrganization = () =>
     form.submit(() =>
       dispatch(createOrganization(parseValidFields(NEW_ORGANIZATION_FIELDS, values))),
     );
@@ -31,7 +31,7 @@ export function CreateOrganizationScreen() {
     <Screen
       title="New organization"
       form={form}
-      footer={<Button title="Create organization" onPress={submit} />}
+      footer={<Button title="Create organization" onPress={submitOrganization} />}
     >
       <DisplayNameField {...bindField('displayName')} />
       <TextField

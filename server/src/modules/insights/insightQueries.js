@@ -1,19 +1,12 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { hazards } from '../../db/schema/hazards.js';
 import { observations } from '../../db/schema/observations.js';
-import { members } from '../../db/schema/organizations.js';
 import { riskSnapshots } from '../../db/schema/riskSnapshots.js';
 import { isAtSite } from './metricQueries.js';
 import { isInPeriod, selectByPeriod } from './periods.js';
 
 /** Bounds the time spent classifying, which is about 0.2 ms a title. */
 const MAX_CLASSIFIED_HAZARD_COUNT = 300;
-
-export const selectActiveMembers = ({ database, orgId }) =>
-  database
-    .select()
-    .from(members)
-    .where(and(eq(members.orgId, orgId), eq(members.active, true)));
 
 /** Returns the score that each site had at the end of each period. */
 export const selectScores = (scope) =>

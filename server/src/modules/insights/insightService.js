@@ -1,11 +1,13 @@
+import { groupBy } from '../../../../domain/groupBy.js';
 import { PERIOD_DAY_COUNTS } from '../../../../domain/insights.js';
 import { hasPermission } from '../../../../domain/permissions.js';
+import { selectActiveMembers } from '../members/memberQueries.js';
 import { loadAccessibleSites } from '../sites/loadAccessibleSites.js';
-import { selectActiveMembers, selectScores } from './insightQueries.js';
+import { selectScores } from './insightQueries.js';
 import { loadThemes } from './loadThemes.js';
 import * as metricQueries from './metricQueries.js';
 import { createPeriods } from './periods.js';
-import { computeRatio, filterByPeriod, groupByField, sumField } from './rowTotals.js';
+import { computeRatio, filterByPeriod, sumField } from './rowTotals.js';
 
 const QUERIES = {
   tasks: metricQueries.selectTasksOnTime,
@@ -38,19 +40,21 @@ function computeReportingShare(reportRows, members, periods) {
 }
 
 function computeMetrics(rows, members, periods) {
-  const compare = (metricRows, computeValue) => ({
+  const comparePeriods = (metricRows, computeValue) => ({
     value: computeValue(filterByPeriod(metricRows, true), true),
     previousValue: computeValue(filterByPeriod(metricRows, false), false),
   });
   return {
-    tasksOnTime: compare(rows.tasks, computeRatio),
-    daysToControl: compare(rows.controlledHazards, computeRatio),
-    overdueActions: compare(rows.overdueActions, (counts) => sumField(counts, 'count')),
-    inspectionsCurrent: compare(rows.equipment, computeRatio),
-    peopleReporting: compare([...rows.observations, ...rows.reporters], (reports, isCurrent) =>
-      computeReportingShare(reports, members, filterByPeriod(periods, isCurrent)),
+    tasksOnTime: comparePeriods(rows.tasks, computeRatio),
+    daysToControl: comparePeriods(rows.controlledHazards, computeRatio),
+    overdueActions: comparePeriods(rows.overdueActions, (counts) => sumField(counts, 'count')),
+    inspectionsCurrent: comparePeriods(rows.equipment, computeRatio),
+    peopleReporting: comparePeriods(
+      [...rows.observations, ...rows.reporters],
+      (reports, isCurrent) =>
+        computeReportingShare(reports, members, filterByPeriod(periods, isCurrent)),
     ),
-    jhasReviewed: compare(rows.jhas, computeRatio),
+    jhasReviewed: comparePeriods(rows.jhas, computeRatio),
   };
 }
 
@@ -75,7 +79,7 @@ function listMemberFigures(members, rows) {
     rows.jhas,
     rows.inspections,
     rows.observations,
-  ].map((ownRows) => groupByField(filterByPeriod(ownRows, true), 'memberId'));
+  ].map((ownRows) => groupBy(filterByPeriod(ownRows, true), (row) => row.memberId));
   return members
     .map(({ id, displayName }) => {
       const sumOwn = (rowsByMemberId, field) => sumField(rowsByMemberId.get(id) ?? [], field);
@@ -100,7 +104,7 @@ export async function getInsights({ database, clock }, member, { period, siteId 
   const scope = { database, orgId: member.orgId, member, periods };
 
   const rows = await loadRows(scope);
-  const siteMembers = (await selectActiveMembers(scope)).filter((siteMember) =>
+  const siteMembers = (await selectActiveMembers(database, member.orgId)).filter((siteMember) =>
     sites.some((site) => isAssignedToSite(siteMember, site.id)),
   );
   const visibleMembers = siteMembers.filter(

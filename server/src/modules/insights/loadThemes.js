@@ -1,6 +1,7 @@
+import { groupBy } from '../../../../domain/groupBy.js';
 import { classifyHazard } from '../../risk-model/index.js';
 import { selectAtRiskCategories, selectLatestHazardTitles } from './insightQueries.js';
-import { groupByField, sumField } from './rowTotals.js';
+import { sumField } from './rowTotals.js';
 
 const MIN_RECURRENCE_COUNT = 2;
 const MAX_THEMES_PER_KIND = 2;
@@ -11,7 +12,7 @@ const compareByCount = (left, right) =>
 
 /** Groups `rows` by `field` into `{ key, count, rows }`, the most frequent first. */
 const rankGroups = (rows, field) =>
-  [...groupByField(rows, field)]
+  [...groupBy(rows, (row) => row[field])]
     .map(([key, groupRows]) => ({ key, count: sumField(groupRows, 'count'), rows: groupRows }))
     .sort(compareByCount);
 

@@ -8,13 +8,3 @@ export function computeRatio(rows) {
 
 export const filterByPeriod = (rows, isCurrent) =>
   rows.filter((row) => row.isCurrent === isCurrent);
-
-/** @returns {Map<unknown, object[]>} */
-export function groupByField(rows, field) {
-  const groups = new Map();
-  for (const row of rows) {
-    if (!groups.has(row[field])) groups.set(row[field], []);
-    groups.get(row[field]).push(row);
-  }
-  return groups;
-}
