@@ -76,7 +76,14 @@ test('names the encoding of a Windows-1252 roster as the cause, before any write
 });
 
 test('numbers rows as a spreadsheet does', async () => {
-  const report = await importLines(admin, 'equipment', ['Title', '', 'Tag,Name', '1,"Two\nlines"', '', '2,']);
+  const report = await importLines(admin, 'equipment', [
+    'Title',
+    '',
+    'Tag,Name',
+    '1,"Two\nlines"',
+    '',
+    '2,',
+  ]);
 
   assert.deepEqual([report.rows[0].row, report.errors[0].row], [4, 6]);
 });
@@ -96,7 +103,13 @@ test('lists the columns that it does not read', async () => {
 test('reads the sheet that has the columns and lists the others', async () => {
   const workbook = await createWorkbook([
     { sheet: 'Notes', data: [['Updated weekly']] },
-    { sheet: 'Fleet', data: [['Tag', 'Name'], ['1', 'Ladder']] },
+    {
+      sheet: 'Fleet',
+      data: [
+        ['Tag', 'Name'],
+        ['1', 'Ladder'],
+      ],
+    },
   ]);
 
   const { body } = await postImport(admin, 'equipment', workbook);
@@ -106,7 +119,10 @@ test('reads the sheet that has the columns and lists the others', async () => {
 
 test('reads number and date cells of a workbook', async () => {
   const dateCell = { value: new Date('2026-11-05T00:00:00Z'), format: 'dd/mm/yyyy' };
-  const workbook = await createWorkbook([['Tag', 'Name', 'Last inspected'], [123456789012, 'Ladder', dateCell]]);
+  const workbook = await createWorkbook([
+    ['Tag', 'Name', 'Last inspected'],
+    [123456789012, 'Ladder', dateCell],
+  ]);
 
   await postImport(admin, 'equipment', workbook);
 
@@ -115,7 +131,10 @@ test('reads number and date cells of a workbook', async () => {
 });
 
 test('refuses a tag whose leading zeros are only a number format', async () => {
-  const workbook = await createWorkbook([['Tag', 'Name'], [{ value: 417, format: '000000' }, 'Ladder']]);
+  const workbook = await createWorkbook([
+    ['Tag', 'Name'],
+    [{ value: 417, format: '000000' }, 'Ladder'],
+  ]);
 
   const { body } = await postImport(admin, 'equipment', workbook);
 

@@ -14,7 +14,10 @@ const findSite = async (name) =>
   (await admin.listRecords('site')).find((site) => site.name === name);
 
 test('reads a time zone, a headcount and coordinates with decimal commas', async () => {
-  await importSites(['Site name;Timezone;Workers;Lat;Long', 'Quay;america/new york;1.200;40,7;-74,01']);
+  await importSites([
+    'Site name;Timezone;Workers;Lat;Long',
+    'Quay;america/new york;1.200;40,7;-74,01',
+  ]);
 
   const { timeZone, headcount, lat, lng } = await findSite('Quay');
   assert.deepEqual([timeZone, headcount, lat, lng], ['America/New_York', 1200, 40.7, -74.01]);

@@ -176,10 +176,16 @@ test("finds one week's done tasks", async () => {
 
   const { records } = await searchHistory(worker, 'safetyTask', { weekStart: '2027-01-18' });
 
-  assert.deepEqual(records.map(({ dueDate }) => dueDate), ['2027-01-20']);
+  assert.deepEqual(
+    records.map(({ dueDate }) => dueDate),
+    ['2027-01-20'],
+  );
 });
 
-for (const [entity, weekStart] of [['hazard', '2027-01-11'], ['safetyTask', '0000-01-01']]) {
+for (const [entity, weekStart] of [
+  ['hazard', '2027-01-11'],
+  ['safetyTask', '0000-01-01'],
+]) {
   test(`refuses weekStart ${weekStart} for ${entity}`, async () => {
     assert.equal((await searchHistory(worker, entity, { weekStart })).code, 'invalid_request');
   });

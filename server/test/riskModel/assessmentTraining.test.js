@@ -54,7 +54,10 @@ test('states the sum of the rounded outcome shares as the reason', () => {
 
   const { reason } = rateSeverity(type, { wordingMatches: [] });
 
-  assert.equal(reason, 'Saw can cause permanent harm. 16% of similar records were this bad or worse.');
+  assert.equal(
+    reason,
+    'Saw can cause permanent harm. 16% of similar records were this bad or worse.',
+  );
 });
 
 test("never goes below a type's minimum severity", () => {

@@ -19,7 +19,11 @@ for (const [behavior, text, expectedKeys] of [
   ['reads a number with a thousands separator', '3,500 psi', ['fluid_injection']],
   ['reads a foot mark as a unit', "working at 37'", ['fall_from_height']],
   ['reads a minus sign', '-40 c', ['cold_stress']],
-  ["doesn't let the classifier add an excluded type", 'frayed phone charger', ['overloaded_circuit']],
+  [
+    "doesn't let the classifier add an excluded type",
+    'frayed phone charger',
+    ['overloaded_circuit'],
+  ],
   ['keeps equipment that has its own clause', 'noise and the dozer', ['noise', 'heavy_equipment']],
 ]) {
   test(behavior, () => {

@@ -22,7 +22,13 @@ export async function selectIncidentDescriptions(database, member, since) {
   const rows = await database
     .select({ text: sql`left(${incidents.description}, ${EXCERPT_LENGTH})` })
     .from(incidents)
-    .where(and(createSiteCondition(incidents, member), createIncidentAccessCondition(member), gte(incidents.occurredAt, since)))
+    .where(
+      and(
+        createSiteCondition(incidents, member),
+        createIncidentAccessCondition(member),
+        gte(incidents.occurredAt, since),
+      ),
+    )
     .orderBy(desc(incidents.occurredAt))
     .limit(INCIDENT_LIMIT);
   return rows.map(({ text }) => text);

@@ -30,7 +30,10 @@ function assertFilters(entity, { equipmentId, weekStart }) {
     throw new ApiError('invalid_request', `weekStart does not apply to entity "${entity}"`);
   }
   if (weekStart && !isCalendarDate(weekStart)) {
-    throw new ApiError('invalid_request', `weekStart "${weekStart}" is not a date from 1900 to 2199`);
+    throw new ApiError(
+      'invalid_request',
+      `weekStart "${weekStart}" is not a date from 1900 to 2199`,
+    );
   }
 }
 

@@ -3,7 +3,15 @@ import { CellError } from './importErrors.js';
 
 const DAYS_BY_UNIT = { d: 1, day: 1, week: 7, month: 30, year: 365 };
 const DAYS_BY_FREQUENCY = new Map(
-  Object.entries({ daily: 1, weekly: 7, monthly: 30, quarterly: 90, annual: 365, annually: 365, yearly: 365 }),
+  Object.entries({
+    daily: 1,
+    weekly: 7,
+    monthly: 30,
+    quarterly: 90,
+    annual: 365,
+    annually: 365,
+    yearly: 365,
+  }),
 );
 
 /** Returns a parser of the keys of `namesByValue`, each also accepted by its other names. */

@@ -57,7 +57,9 @@ export function createDateParser(columnTexts) {
   function parseDate(text) {
     const dateText = removeTime(text);
     const match = NUMERIC_DATE_PATTERN.exec(dateText);
-    return match ? parseNumericDate(match, columnOrder) : parseStrictly(dateText, UNAMBIGUOUS_FORMATS);
+    return match
+      ? parseNumericDate(match, columnOrder)
+      : parseStrictly(dateText, UNAMBIGUOUS_FORMATS);
   }
 
   return (text) => {

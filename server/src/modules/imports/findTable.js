@@ -73,7 +73,8 @@ export function findTable(sheets, columns) {
   assertNoRepeatedColumn(matches);
 
   // Files that were pasted together repeat their header.
-  const isRepeatedHeader = ({ texts }) => matches.every((match) => texts[match.field] === match.header);
+  const isRepeatedHeader = ({ texts }) =>
+    matches.every((match) => texts[match.field] === match.header);
   const rows = sheet.rows
     .slice(sheet.rows.indexOf(headerRow) + 1)
     .map((row) => readRow(row, header))

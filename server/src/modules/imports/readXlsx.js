@@ -66,7 +66,9 @@ async function readSheets(bytes) {
   return sheets.map(({ sheet: name, data }) => ({
     name,
     hasZeroPaddedNumbers,
-    rows: data.flatMap((cells, index) => (isBlankRow(cells) ? [] : { rowNumber: index + 1, cells })),
+    rows: data.flatMap((cells, index) =>
+      isBlankRow(cells) ? [] : { rowNumber: index + 1, cells },
+    ),
   }));
 }
 

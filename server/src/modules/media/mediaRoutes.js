@@ -8,7 +8,8 @@ export async function mediaRoutes(app) {
   await acceptFileUploads(app, LIMITS.photoBytes);
 
   app.post('/media', { schema: uploadSchema }, async ({ member, body }) => ({
- key: await savePhoto(services, member, getUploadedFile(body), body.key) }));
+    key: await savePhoto(services, member, getUploadedFile(body), body.key),
+  }));
 
   app.get('/media/:key', { schema: downloadSchema }, async ({ member, params, query }, reply) => {
     const content = await readPhoto(services, member, params.key, query.size);
