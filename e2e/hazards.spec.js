@@ -85,7 +85,7 @@ test('a refused form scrolls to its first error', async ({ openPhone }) => {
 test('the hazard screens pass the accessibility check', async ({ openPhone }) => {
   const phone = await openPhone({ member: { email: 'admin@example.com' } });
 
-  for (const buttonName of ['All open hazards', /\d+ (Critical|High|Medium)$/, 'Edit hazard']) {
+  for (const buttonName of ['All open hazards', /\d+ (Critical|High|Medium) /, 'Edit hazard']) {
     await phone.getByRole('button', buttonName).first().click();
     await phone.expectAccessible();
   }
