@@ -1,7 +1,7 @@
 import { useStore } from 'react-redux';
 import { selectRecord } from '../store/slices/recordsSlice';
 import { describeValues } from '../utils/describeValues';
-import { useSiteTimeZone } from './useSites';
+import { useSiteTimeZone } from './useSiteTime';
 
 /** Returns `describeValues` for `entity`, with this phone's records and the site's time zone. */
 export function useDescribeValues(entity) {

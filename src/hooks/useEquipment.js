@@ -3,7 +3,7 @@ import { indexChecklists } from '../../domain/checklists';
 import { getScannedTagKeys } from '../../domain/equipment';
 import { compareEntries, createEquipmentEntry } from '../utils/equipmentEntries';
 import { useRecords, useRecordsById } from './useRecords';
-import { useSiteDate, useSiteDates, useSiteTimeZone } from './useSites';
+import { useSiteDate, useSiteDates, useSiteTimeZone } from './useSiteTime';
 
 // A record keeps its identity until it changes, so a sync prepares only the items that it touched.
 const entriesByRecord = new WeakMap();

@@ -1,5 +1,5 @@
 import { formatRelativeTime } from '../utils/siteTime';
-import { useSiteDate, useSiteTimeZone } from './useSites';
+import { useSiteDate, useSiteTimeZone } from './useSiteTime';
 
 /** Returns a function that formats an instant at the site, such as "Yesterday, 4:55 PM". */
 export function useFormatSiteTime(siteId) {

@@ -5,7 +5,7 @@ import { groupByField } from '../utils/groupByField';
 import { getSiteDate } from '../utils/siteTime';
 import { useKeepsOshaRecords } from './useOsha';
 import { useRecords } from './useRecords';
-import { useSiteDate } from './useSites';
+import { useSiteDate } from './useSiteTime';
 
 const RETAINED_YEAR_COUNT = 5;
 

@@ -2,7 +2,7 @@ import { showToast } from '../components/common';
 import { formatDateTime } from '../utils/siteTime';
 import { useOrganization } from './useMember';
 import { useServices } from './useServices';
-import { useSiteTimeZone } from './useSites';
+import { useSiteTimeZone } from './useSiteTime';
 
 /**
  * Returns `sharePdf(buildDocument)`. `buildDocument(imprint)` returns a result of `createDocument`

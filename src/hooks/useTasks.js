@@ -10,7 +10,7 @@ import { compareNames, compareTimes } from '../utils/compare';
 import { useOlderSearch } from './useOlderSearch';
 import { useRecords } from './useRecords';
 import { useServices } from './useServices';
-import { useSiteDates } from './useSites';
+import { useSiteDates } from './useSiteTime';
 
 const compareTasks = (left, right) =>
   compareTimes(left.dueDate, right.dueDate) || compareNames(left.title, right.title);

@@ -32,7 +32,9 @@ test('an exported privacy case has no name', async () => {
 test('hours are exported by site and month', async () => {
   const { admin, site } = await createOrganization(server);
   const values = { siteId: site.id, month: '2026-12-01', hours: 5712, averageEmployees: 34 };
-  await admin.pushAccepted(buildCreation('siteHours', values, getSiteHoursId(site.id, values.month)));
+  await admin.pushAccepted(
+    buildCreation('siteHours', values, getSiteHoursId(site.id, values.month)),
+  );
 
   assert.deepEqual(await exportRows(admin, 'siteHours'), [
     { Month: '2026-12-01', Site: site.name, 'Hours worked': '5712', 'Average employees': '34' },

@@ -38,7 +38,10 @@ const TEXT_CASES = {
   ],
   equipment: ['Name', (text) => admin.create('equipment', buildEquipment(site, { name: text }))],
   safetyTask: ['Task', (text) => admin.create('safetyTask', buildTask(site, { title: text }))],
-  injuryCase: ['Description', (text) => admin.create('injuryCase', buildInjuryCase(site, { description: text }))],
+  injuryCase: [
+    'Description',
+    (text) => admin.create('injuryCase', buildInjuryCase(site, { description: text })),
+  ],
   member: ['Name', (text) => addMember(admin, { displayName: text })],
   site: ['Site', (text) => admin.create('site', { name: text })],
   inspection: [
@@ -160,11 +163,17 @@ const createTaggedEquipment = (tagCodes) =>
   );
 
 test('a done checklist task has its answers', async () => {
-  const task = await admin.create('safetyTask', buildTask(site, { type: 'checklist', checklistItems: ['Exits', 'Eyewash'] }));
+  const task = await admin.create(
+    'safetyTask',
+    buildTask(site, { type: 'checklist', checklistItems: ['Exits', 'Eyewash'] }),
+  );
   await admin.create('checklist', {
     siteId: site.id,
     title: task.title,
-    items: [{ label: 'Exits', checked: true }, { label: 'Eyewash', checked: false }],
+    items: [
+      { label: 'Exits', checked: true },
+      { label: 'Eyewash', checked: false },
+    ],
     note: 'Bottle is empty',
     taskLink: { id: task.id },
   });

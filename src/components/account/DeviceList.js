@@ -1,4 +1,4 @@
-import { useSiteTimeZone } from '../../hooks/useSites';
+import { useSiteTimeZone } from '../../hooks/useSiteTime';
 import { deleteSession } from '../../services/accountApi';
 import { formatDateTime } from '../../utils/siteTime';
 import { SectionHeader } from '../common';

@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
 import { showErrorToast } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
-import { useSiteTimeZone } from '../../hooks/useSites';
+import { useSiteTimeZone } from '../../hooks/useSiteTime';
 import { useIsOnline } from '../../hooks/useSync';
 import { deletePasskey } from '../../services/accountApi';
 import { addPasskey } from '../../store/accountThunks';

@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import { useForm } from '../../hooks/useForm';
 import { useFormatSiteTime } from '../../hooks/useFormatSiteTime';
 import { useGetMemberName, useIsSoloOrganization } from '../../hooks/useMembers';
-import { useSiteDate } from '../../hooks/useSites';
+import { useSiteDate } from '../../hooks/useSiteTime';
 import { updateRecord } from '../../store/slices/recordsSlice';
 import { spacing } from '../../theme';
 import { formatDueDate } from '../../utils/formatDueDate';

@@ -4,7 +4,7 @@ import { useForm } from '../../hooks/useForm';
 import { useHasPermission } from '../../hooks/useMember';
 import { useGetMemberName, useIsSoloOrganization } from '../../hooks/useMembers';
 import { useRecord } from '../../hooks/useRecords';
-import { useSiteDate } from '../../hooks/useSites';
+import { useSiteDate } from '../../hooks/useSiteTime';
 import { updateRecord } from '../../store/slices/recordsSlice';
 import { formatRelativeDate } from '../../utils/siteTime';
 import { Badge, DatePickerDialog, ListGroup, ListRow, OptionSheet } from '../common';

@@ -2,7 +2,7 @@ import { getRiskBand } from '../../../domain/risk';
 import { HAZARD_STATUS_STYLES } from '../../config/hazards';
 import { useIsSoloOrganization } from '../../hooks/useMembers';
 import { useRecord } from '../../hooks/useRecords';
-import { useSiteDate } from '../../hooks/useSites';
+import { useSiteDate } from '../../hooks/useSiteTime';
 import { formatDueDate } from '../../utils/formatDueDate';
 import { joinDetails } from '../../utils/joinDetails';
 import { Stack, StripeRow } from '../common';

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { FORECAST_DAYS } from '../../../domain/prediction';
 import { useIsLoadingRecords } from '../../hooks/useRecords';
 import { useRiskSnapshots } from '../../hooks/useRiskSnapshots';
-import { useSiteDate } from '../../hooks/useSites';
+import { useSiteDate } from '../../hooks/useSiteTime';
 import { formatProbability } from '../../utils/formatProbability';
 import { formatRelativeTime } from '../../utils/siteTime';
 import { Card, Row, Skeleton, Stack, Text } from '../common';

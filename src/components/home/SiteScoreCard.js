@@ -3,7 +3,7 @@ import { addDays } from '../../../domain/dates';
 import { getSiteScoreBand, hasScoreData } from '../../../domain/risk';
 import { RISK_BAND_STYLES } from '../../config/risk';
 import { useRiskSnapshots } from '../../hooks/useRiskSnapshots';
-import { useSiteDate } from '../../hooks/useSites';
+import { useSiteDate } from '../../hooks/useSiteTime';
 import { useLastSyncedAt } from '../../hooks/useSync';
 import { formatRelativeTime } from '../../utils/siteTime';
 import { Icon, ProgressBar, Row, ScoreCard, Text, TextLink } from '../common';

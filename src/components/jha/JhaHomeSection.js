@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { isSameText } from '../../../domain/jhaSuggestions';
 import { useCanReviewJhas, useGetRepeatValues, useSubmittedJhas } from '../../hooks/useJhas';
 import { useMember } from '../../hooks/useMember';
-import { useSiteDate } from '../../hooks/useSites';
+import { useSiteDate } from '../../hooks/useSiteTime';
 import { formatCount } from '../../utils/formatCount';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatRelativeDate } from '../../utils/siteTime';

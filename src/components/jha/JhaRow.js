@@ -2,7 +2,7 @@ import { getHighestScore } from '../../../domain/jhaSteps';
 import { getRiskBand } from '../../../domain/risk';
 import { JHA_STATUS_STYLES, UNTITLED_JHA } from '../../config/jhas';
 import { useRecord } from '../../hooks/useRecords';
-import { useSiteDate } from '../../hooks/useSites';
+import { useSiteDate } from '../../hooks/useSiteTime';
 import { formatCount } from '../../utils/formatCount';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatRelativeDate } from '../../utils/siteTime';

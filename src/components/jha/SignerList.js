@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { getCrewKey, listSigners } from '../../../domain/jhaCrew';
 import { useGetMemberName } from '../../hooks/useMembers';
 import { useRecords } from '../../hooks/useRecords';
-import { useSiteTimeZone } from '../../hooks/useSites';
+import { useSiteTimeZone } from '../../hooks/useSiteTime';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatDateTime, formatTime, getSiteDate } from '../../utils/siteTime';
 import { Avatar, Badge, Icon, ListGroup, ListRow, SectionHeader, Text, TextLink } from '../common';

@@ -5,7 +5,7 @@ import { useDispatch } from 'react-redux';
 import { useForm } from '../../hooks/useForm';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useServices } from '../../hooks/useServices';
-import { useSiteDate } from '../../hooks/useSites';
+import { useSiteDate } from '../../hooks/useSiteTime';
 import { useIsOnline } from '../../hooks/useSync';
 import { createRecord } from '../../store/slices/recordsSlice';
 import { showToast, StepIndicator } from '../common';

@@ -7,7 +7,8 @@ import { useDraft } from '../../hooks/useDraft';
 import { useMember } from '../../hooks/useMember';
 import { useIsSoloOrganization } from '../../hooks/useMembers';
 import { useRecord } from '../../hooks/useRecords';
-import { useCurrentSite, useSiteDate } from '../../hooks/useSites';
+import { useCurrentSite } from '../../hooks/useSites';
+import { useSiteDate } from '../../hooks/useSiteTime';
 import { queueJhaDraft } from '../../store/jhaThunks';
 
 const pickFormValues = (record) =>

@@ -4,7 +4,7 @@ import { createForm300A } from '../../documents/osha/form300A';
 import { useOrganization } from '../../hooks/useMember';
 import { useRecords } from '../../hooks/useRecords';
 import { useSharePdf } from '../../hooks/useSharePdf';
-import { useSiteDates } from '../../hooks/useSites';
+import { useSiteDates } from '../../hooks/useSiteTime';
 import { Button, ButtonRow, Card } from '../common';
 
 /** `records` is a result of `useYearRecords`. */

@@ -5,7 +5,7 @@ import { useHasPermission, useMember } from '../../hooks/useMember';
 import { useIsOshaEnabled, useKeepsOshaRecords } from '../../hooks/useOsha';
 import { useOshaReminders } from '../../hooks/useOshaReminders';
 import { useRecords } from '../../hooks/useRecords';
-import { useSiteTimeZone } from '../../hooks/useSites';
+import { useSiteTimeZone } from '../../hooks/useSiteTime';
 import { getSiteDate } from '../../utils/siteTime';
 import { Button, SectionHeader } from '../common';
 import { InjuryCaseRow } from './InjuryCaseRow';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useKeepsOshaRecords } from '../../hooks/useOsha';
 import { useOshaReminders } from '../../hooks/useOshaReminders';
-import { useSiteDate, useSiteTimeZone } from '../../hooks/useSites';
+import { useSiteDate, useSiteTimeZone } from '../../hooks/useSiteTime';
 import { formatCount } from '../../utils/formatCount';
 import { formatDueDate } from '../../utils/formatDueDate';
 import { getSiteDate } from '../../utils/siteTime';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Linking } from 'react-native';
 import { OSHA_PHONE_NUMBER, SEVERE_EVENT_STYLES } from '../../config/osha';
 import { useServices } from '../../hooks/useServices';
-import { useSiteTimeZone } from '../../hooks/useSites';
+import { useSiteTimeZone } from '../../hooks/useSiteTime';
 import { formatDateTime } from '../../utils/siteTime';
 import { Button, ButtonRow, Card, showToast, Text } from '../common';
 

@@ -1,7 +1,7 @@
 import { FORECAST_DAYS } from '../../../domain/prediction';
 import { getErrorMessage } from '../../config/messages';
 import { useRiskSnapshots } from '../../hooks/useRiskSnapshots';
-import { useSiteTimeZone } from '../../hooks/useSites';
+import { useSiteTimeZone } from '../../hooks/useSiteTime';
 import { formatPercentDigits } from '../../utils/formatProbability';
 import { formatDateTime } from '../../utils/siteTime';
 import { Banner, ScoreCard, Text } from '../common';

@@ -1,6 +1,6 @@
 import { useGetMemberName, useIsSoloOrganization } from '../../hooks/useMembers';
 import { useRecord } from '../../hooks/useRecords';
-import { useSiteTimeZone } from '../../hooks/useSites';
+import { useSiteTimeZone } from '../../hooks/useSiteTime';
 import { formatDateTime } from '../../utils/siteTime';
 import { ListGroup, ListRow } from '../common';
 

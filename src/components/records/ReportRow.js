@@ -1,5 +1,5 @@
 import { useRecord } from '../../hooks/useRecords';
-import { useSiteDate, useSiteTimeZone } from '../../hooks/useSites';
+import { useSiteDate, useSiteTimeZone } from '../../hooks/useSiteTime';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatRelativeDate, getSiteDate } from '../../utils/siteTime';
 import { Badge, Stack, StripeRow } from '../common';

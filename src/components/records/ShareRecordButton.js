@@ -5,7 +5,7 @@ import { OlderRecordsContext } from '../../hooks/olderRecordsContext';
 import { useControlActions } from '../../hooks/useControlActions';
 import { useGetMemberName } from '../../hooks/useMembers';
 import { useRecord, useRecords } from '../../hooks/useRecords';
-import { useSiteTimeZone } from '../../hooks/useSites';
+import { useSiteTimeZone } from '../../hooks/useSiteTime';
 import { readPhotos } from '../../store/photoThunks';
 import { formatDateTime } from '../../utils/siteTime';
 import { SharePdfButton } from './SharePdfButton';

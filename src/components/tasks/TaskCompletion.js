@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { getEntityDisplay, getRecordTitle } from '../../config/entities';
 import { useGetMemberName } from '../../hooks/useMembers';
 import { useRecord } from '../../hooks/useRecords';
-import { useSiteTimeZone } from '../../hooks/useSites';
+import { useSiteTimeZone } from '../../hooks/useSiteTime';
 import { formatDateTime, getSiteDate } from '../../utils/siteTime';
 import { Badge, Card, Divider, Icon, ListGroup, ListRow, Row, Text } from '../common';
 

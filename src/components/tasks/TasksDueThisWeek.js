@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { getWeekStart } from '../../../domain/dates';
 import { useHasPermission, useMember } from '../../hooks/useMember';
-import { useSiteDate } from '../../hooks/useSites';
+import { useSiteDate } from '../../hooks/useSiteTime';
 import { useOpenTask, useWeekTasks } from '../../hooks/useTasks';
 import { formatCount } from '../../utils/formatCount';
 import { formatWeekday } from '../../utils/siteTime';

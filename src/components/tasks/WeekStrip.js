@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { addDays } from '../../../domain/dates';
 import { addWeeks, getTaskStatus } from '../../../domain/tasks';
 import { TASK_STATUS_STYLES, WEEKDAY_NAMES } from '../../config/tasks';
-import { useSiteDates } from '../../hooks/useSites';
+import { useSiteDates } from '../../hooks/useSiteTime';
 import { radii, spacing, TOUCH_TARGET, useTheme } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
 import { formatDate } from '../../utils/siteTime';

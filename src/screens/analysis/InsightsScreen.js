@@ -15,7 +15,7 @@ import { InjuryRatesSection } from '../../components/osha/InjuryRatesSection';
 import { getErrorMessage } from '../../config/messages';
 import { useCachedRequest } from '../../hooks/useRequest';
 import { useSiteFilter } from '../../hooks/useSiteFilter';
-import { useSiteTimeZone } from '../../hooks/useSites';
+import { useSiteTimeZone } from '../../hooks/useSiteTime';
 import { getInsights } from '../../services/analysisApi';
 import { createSection } from '../../utils/listSections';
 import { formatDateTime } from '../../utils/siteTime';

@@ -17,7 +17,8 @@ import { DiscardDraftButton } from '../../components/records/DiscardDraftButton'
 import { useForm } from '../../hooks/useForm';
 import { useRecordDraft } from '../../hooks/useRecordDraft';
 import { useRecords } from '../../hooks/useRecords';
-import { useCurrentSite, useSiteDate, useSiteTimeZone } from '../../hooks/useSites';
+import { useCurrentSite } from '../../hooks/useSites';
+import { useSiteDate, useSiteTimeZone } from '../../hooks/useSiteTime';
 import { getSiteDate, getSiteDayStart } from '../../utils/siteTime';
 
 const EMPTY_VALUES = {

@@ -23,7 +23,7 @@ import {
 } from '../../config/equipment';
 import { useGetMemberName } from '../../hooks/useMembers';
 import { useRecord } from '../../hooks/useRecords';
-import { useSiteTimeZone } from '../../hooks/useSites';
+import { useSiteTimeZone } from '../../hooks/useSiteTime';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatDateTime } from '../../utils/siteTime';
 

@@ -14,7 +14,8 @@ import { OshaReminders } from '../../components/osha/OshaReminders';
 import { SyncStatusPill } from '../../components/sync/SyncStatusPill';
 import { TasksDueThisWeek } from '../../components/tasks/TasksDueThisWeek';
 import { useIsLoadingRecords } from '../../hooks/useRecords';
-import { useCurrentSite, useSiteDate, useSites } from '../../hooks/useSites';
+import { useCurrentSite, useSites } from '../../hooks/useSites';
+import { useSiteDate } from '../../hooks/useSiteTime';
 import { useLastSyncedAt, useSyncNow } from '../../hooks/useSync';
 import { formatDate } from '../../utils/siteTime';
 

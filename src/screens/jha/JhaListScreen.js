@@ -10,7 +10,7 @@ import { useIsSoloOrganization } from '../../hooks/useMembers';
 import { useOlderSearch } from '../../hooks/useOlderSearch';
 import { useIsLoadingRecords } from '../../hooks/useRecords';
 import { useSiteFilter } from '../../hooks/useSiteFilter';
-import { useSiteDate } from '../../hooks/useSites';
+import { useSiteDate } from '../../hooks/useSiteTime';
 import { useSyncNow } from '../../hooks/useSync';
 
 const isDraft = (jha) => jha.status === 'draft';

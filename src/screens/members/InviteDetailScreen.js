@@ -19,7 +19,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { showErrorToast } from '../../hooks/useForm';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
-import { useSiteTimeZone } from '../../hooks/useSites';
+import { useSiteTimeZone } from '../../hooks/useSiteTime';
 import { useIsOnline } from '../../hooks/useSync';
 import { deleteRecord, updateRecord } from '../../store/slices/recordsSlice';
 import { formatDate, getSiteDate } from '../../utils/siteTime';

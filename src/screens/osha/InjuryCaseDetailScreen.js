@@ -28,7 +28,7 @@ import {
 } from '../../config/osha';
 import { useFormatSiteTime } from '../../hooks/useFormatSiteTime';
 import { useRecord } from '../../hooks/useRecords';
-import { useSiteDate } from '../../hooks/useSites';
+import { useSiteDate } from '../../hooks/useSiteTime';
 import { useSyncNow } from '../../hooks/useSync';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatDate } from '../../utils/siteTime';

@@ -25,7 +25,8 @@ import {
 } from '../../config/osha';
 import { useForm } from '../../hooks/useForm';
 import { useRecordDraft } from '../../hooks/useRecordDraft';
-import { useCurrentSite, useSiteDate } from '../../hooks/useSites';
+import { useCurrentSite } from '../../hooks/useSites';
+import { useSiteDate } from '../../hooks/useSiteTime';
 import { createOptions } from '../../utils/createOptions';
 
 const EMPTY_VALUES = {

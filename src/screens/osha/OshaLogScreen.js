@@ -20,7 +20,7 @@ import { RateTiles } from '../../components/osha/RateTiles';
 import { useIsOshaEnabled } from '../../hooks/useOsha';
 import { useLogSites, useYearOptions, useYearRecords } from '../../hooks/useOshaLog';
 import { useRecords } from '../../hooks/useRecords';
-import { useSiteDate } from '../../hooks/useSites';
+import { useSiteDate } from '../../hooks/useSiteTime';
 import { useSyncNow } from '../../hooks/useSync';
 import { formatCount } from '../../utils/formatCount';
 import { formatNumber } from '../../utils/formatNumber';

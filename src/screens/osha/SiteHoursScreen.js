@@ -13,7 +13,8 @@ import {
 } from '../../components/common';
 import { HoursSheet } from '../../components/osha/HoursSheet';
 import { useLogSites, useYearOptions, useYearRecords } from '../../hooks/useOshaLog';
-import { useCurrentSite, useSiteDate } from '../../hooks/useSites';
+import { useCurrentSite } from '../../hooks/useSites';
+import { useSiteDate } from '../../hooks/useSiteTime';
 import { useSyncNow } from '../../hooks/useSync';
 import { formatCount } from '../../utils/formatCount';
 import { formatNumber } from '../../utils/formatNumber';

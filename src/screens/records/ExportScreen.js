@@ -17,7 +17,7 @@ import { useIsOshaEnabled } from '../../hooks/useOsha';
 import { useRecords } from '../../hooks/useRecords';
 import { useCallApi } from '../../hooks/useRequest';
 import { useServices } from '../../hooks/useServices';
-import { useSiteDate } from '../../hooks/useSites';
+import { useSiteDate } from '../../hooks/useSiteTime';
 import { useIsOnline, useSyncStatus } from '../../hooks/useSync';
 import { createExportSource } from '../../services/historyApi';
 import { createOptions } from '../../utils/createOptions';

@@ -24,7 +24,7 @@ import { TASK_STATUS_STYLES, TASK_TYPE_STYLES } from '../../config/tasks';
 import { useForm } from '../../hooks/useForm';
 import { useHasPermission } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecords';
-import { useSiteDate } from '../../hooks/useSites';
+import { useSiteDate } from '../../hooks/useSiteTime';
 import { useSyncNow } from '../../hooks/useSync';
 import { useStartTask, useTask } from '../../hooks/useTasks';
 import { formatDate } from '../../utils/siteTime';

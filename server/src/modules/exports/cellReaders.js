@@ -1,7 +1,6 @@
 /** The `(row, context) => cell` functions that layouts share. See recordLayouts.js. */
 import { createDateCell, createTimeCell, formatKey } from './csvCells.js';
 
-
 export const readValue = (field) => (row) => row[field];
 
 export const readKey = (field) => (row) => formatKey(row[field]);

@@ -16,7 +16,15 @@ import {
 import { computeRiskScore, getRiskBand } from '../../../../domain/risk.js';
 import { getTaskStatus } from '../../../../domain/tasks.js';
 import { formatSiteTime, getSiteDate } from '../siteTime.js';
-import { readDate, readKey, readLinked, readMember, readSiteName, readTime, readValue } from './cellReaders.js';
+import {
+  readDate,
+  readKey,
+  readLinked,
+  readMember,
+  readSiteName,
+  readTime,
+  readValue,
+} from './cellReaders.js';
 import { formatKey, joinList } from './csvCells.js';
 
 const countPhotos = (row) => row.photoKeys.length;
@@ -57,10 +65,12 @@ function listInspectionItems({ items }, result) {
   return joinList(matchingItems.map(({ label, note }) => (note ? `${label}: ${note}` : label)));
 }
 
-const readChecklist = (getCell) => (task, { getRecord }) => {
-  const checklist = task.type === 'checklist' ? getRecord(task.linkedRecordId) : undefined;
-  return checklist && getCell(checklist);
-};
+const readChecklist =
+  (getCell) =>
+  (task, { getRecord }) => {
+    const checklist = task.type === 'checklist' ? getRecord(task.linkedRecordId) : undefined;
+    return checklist && getCell(checklist);
+  };
 
 const listChecklistItems = ({ items }, isChecked) =>
   joinList(items.filter(({ checked }) => checked === isChecked).map(({ label }) => label));
@@ -195,7 +205,9 @@ export const RECORD_LAYOUTS = {
       'Repeats weekly': readValue('repeatWeekly'),
       ...EQUIPMENT_COLUMNS,
       'Checklist items done': readChecklist((checklist) => listChecklistItems(checklist, true)),
-      'Checklist items not done': readChecklist((checklist) => listChecklistItems(checklist, false)),
+      'Checklist items not done': readChecklist((checklist) =>
+        listChecklistItems(checklist, false),
+      ),
       'Checklist note': readChecklist(({ note }) => note),
     },
   },

@@ -23,7 +23,7 @@ const summarizeType = ({ key, name }) => ({ key, name });
 
 function rateHazard({ id, analysis, types }, context) {
   if (types.length === 0) return { id, ...UNRECOGNIZED };
-  const typesBySeverity = types.toSorted((a, b) => b.severity - a.severity);
+  const typesBySeverity = types.toSorted((left, right) => right.severity - left.severity);
   const [gravestType] = typesBySeverity;
   const { severity, reason: severityReason } = rateSeverity(gravestType, analysis);
   const { likelihood, reason: likelihoodReason } = rateLikelihood(types, analysis, context);

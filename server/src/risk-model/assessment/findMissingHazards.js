@@ -13,7 +13,7 @@ export function findMissingHazards(steps, hazards) {
     const isNamed = (type) => namedTypes.includes(type);
     const missingTypes = [...new Set([...namedTypes, ...activityTypes])]
       .filter((type) => !coveredTypes.has(type))
-      .sort((a, b) => isNamed(b) - isNamed(a) || b.severity - a.severity)
+      .sort((left, right) => isNamed(right) - isNamed(left) || right.severity - left.severity)
       .slice(0, MAXIMUM_SUGGESTIONS_PER_STEP);
     for (const type of missingTypes) coveredTypes.add(type);
     return missingTypes.map((type) => ({ stepId: id, text: type.suggestion }));

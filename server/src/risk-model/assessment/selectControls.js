@@ -24,7 +24,10 @@ function rankControls({ controls }, hazardStems, acceptedControls) {
       isAccepted: acceptedControls.has(control.text),
       sharedWordCount: countSharedWords(control),
     }))
-    .sort((a, b) => b.isAccepted - a.isAccepted || b.sharedWordCount - a.sharedWordCount);
+    .sort(
+      (left, right) =>
+        right.isAccepted - left.isAccepted || right.sharedWordCount - left.sharedWordCount,
+    );
   return [...controls.slice(0, KEY_CONTROL_COUNT), ...otherControls.map(({ control }) => control)];
 }
 
@@ -40,10 +43,13 @@ export function selectControls(types, { tokens }, { industry, acceptedControls }
     .flatMap((type) =>
       rankControls(type, hazardStems, acceptedControls).map((control, rank) => ({ control, rank })),
     )
-    .sort((a, b) => a.rank - b.rank)
+    .sort((left, right) => left.rank - right.rank)
     .slice(0, CONTROL_COUNT)
     .map(({ control }) => control)
-    .sort((a, b) => isAccepted(b) - isAccepted(a) || getLevelIndex(a) - getLevelIndex(b))
+    .sort(
+      (left, right) =>
+        isAccepted(right) - isAccepted(left) || getLevelIndex(left) - getLevelIndex(right),
+    )
     .map(({ text, level, sections }) => ({
       text,
       level,

@@ -27,7 +27,9 @@ const RUNNER_UP_RATIO = 0.8;
 
 /** Words of a message to somebody, as in "we need more paper clips". */
 const CONVERSATION_WORDS = new Set(
-  'how i lets need needs please remember should thank thanks want wants we what who why you'.split(' '),
+  'how i lets need needs please remember should thank thanks want wants we what who why you'.split(
+    ' ',
+  ),
 );
 
 const LOCATION_WORDS = new Set(['in', 'inside', 'into', 'on', 'under', 'up']);
@@ -69,7 +71,7 @@ export function findNamedTypes(analysis) {
   const namingMatches = dropExplainedSources(analysis).filter(({ term }) => term.role !== 'cues');
   return [...new Set(namingMatches.map(({ term }) => term.type))]
     .map((type) => ({ type, score: scoreType(type, analysis) }))
-    .sort((a, b) => b.score - a.score)
+    .sort((left, right) => right.score - left.score)
     .map(({ type }) => type);
 }
 
@@ -106,7 +108,7 @@ function inferTypes(analysis, types, contextTypes) {
       const isInContext = cuedTypes.has(type) && contextTypes.includes(type);
       return { type, score: scoreType(type, analysis) + (isInContext ? CONTEXT_SCORE : 0) };
     })
-    .sort((a, b) => b.score - a.score);
+    .sort((left, right) => right.score - left.score);
   const minimumScore = Math.max(getMinimumScore(analysis), RUNNER_UP_RATIO * ranking[0].score);
   return ranking
     .slice(0, 2)
@@ -117,8 +119,8 @@ function inferTypes(analysis, types, contextTypes) {
 /** Adds the classifier's choice if the terms missed it: a buried cable for "core drilling". */
 function addProbableType(namedTypes, types, { matches, getProbability }) {
   if (namedTypes.every(({ isEmission }) => isEmission)) return namedTypes;
-  const probableType = types.reduce((a, b) =>
-    getProbability(b.key) > getProbability(a.key) ? b : a,
+  const probableType = types.reduce((left, right) =>
+    getProbability(right.key) > getProbability(left.key) ? right : left,
   );
   const hasTerm = matches.some(({ term }) => term.role === 'terms');
   const isSupported =
@@ -128,7 +130,9 @@ function addProbableType(namedTypes, types, { matches, getProbability }) {
 
 /** Keeps the best matches, and always the gravest, so that the limit never lowers the severity. */
 function limitTypes(types) {
-  const gravestType = types.reduce((a, b) => (b.severity > a.severity ? b : a));
+  const gravestType = types.reduce((left, right) =>
+    right.severity > left.severity ? right : left,
+  );
   const otherTypes = types.filter((type) => type !== gravestType).slice(0, MAXIMUM_TYPE_COUNT - 1);
   return types.filter((type) => type === gravestType || otherTypes.includes(type));
 }

@@ -35,7 +35,7 @@ function indexVocabulary(phrases) {
       phrasesByCompound.set(stemWord(phrase.map(({ word }) => word).join('')), phrase);
     }
   }
-  const entries = [...entriesByWord.values()].sort((a, b) => b.useCount - a.useCount);
+  const entries = [...entriesByWord.values()].sort((left, right) => right.useCount - left.useCount);
   return { entries, stemPairs, phrasesByCompound };
 }
 
