@@ -20,14 +20,14 @@ async function runQuery(databaseName, sql, values) {
 const dropDatabase = () =>
   runQuery('postgres', `DROP DATABASE IF EXISTS ${escapeIdentifier(DATABASE_NAME)} WITH (FORCE)`);
 
-/** Dates the last change of an organization's closed records to `instant`, which the API cannot. */
+/** Dates an organization and its closed records to `instant`, which the API cannot. */
 const backdateClosedRecords = (organizationId, instant) =>
   runQuery(
     DATABASE_NAME,
     `UPDATE change_feed
      SET updated_at = $2::text::timestamptz,
-         record = jsonb_set(record::jsonb, '{updatedAt}', to_jsonb($2::text))::text
-     WHERE org_id = $1 AND is_closed`,
+         record = (record::jsonb || jsonb_build_object('createdAt', $2::text, 'updatedAt', $2::text))::text
+     WHERE org_id = $1 AND (is_closed OR entity = 'organization')`,
     [organizationId, instant],
   );
 

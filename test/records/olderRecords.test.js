@@ -37,6 +37,14 @@ function addOldSignedJha() {
   return jha;
 }
 
+test('offers no older search to a new organization', async () => {
+  team = createTeam({ createdAt: getDaysAgo(10) });
+
+  await openRoute('ObservationList');
+
+  expect(screen.queryByText('Search older records')).toBeNull();
+});
+
 test('finds an older JHA and shares it with its late signature', async () => {
   addOldSignedJha();
   const app = await openRoute('JhaList');

@@ -3,7 +3,7 @@ import { createFakeServer } from '../../dev/fakeServer/createFakeServer';
 import { createFakeClock, TIME_ZONE } from './fakeTime';
 
 /** Starts a fake server that holds one organization, with one site and a member of each role. */
-export function createTeam() {
+export function createTeam({ createdAt = '2024-01-08T15:00:00.000Z' } = {}) {
   const clock = createFakeClock();
   const server = createFakeServer({
     getNow: () => clock.now().toISOString(),
@@ -28,6 +28,7 @@ export function createTeam() {
     organization: saveRecord('organization', orgId, {
       name: 'Northline Builders',
       industry: 'construction',
+      createdAt,
     }),
     site: saveRecord('site', randomUUID(), { name: 'North Yard', timeZone: TIME_ZONE }),
     admin: addMember('Maria Santos', 'admin'),

@@ -1,5 +1,8 @@
 import { RETENTION_DAYS } from '../../../domain/limits';
+import { getRetentionStart } from '../../../domain/sync/visibility';
 import { getErrorMessage } from '../../config/messages';
+import { useOrganization } from '../../hooks/useMember';
+import { useServices } from '../../hooks/useServices';
 import { useIsOnline } from '../../hooks/useSync';
 import { formatCount } from '../../utils/formatCount';
 import { joinDetails } from '../../utils/joinDetails';
@@ -16,9 +19,16 @@ function describeSearch({ status, error, foundCount, reachedMonth }) {
   return joinDetails(found, `Searched back to ${formatDate(`${reachedMonth}-01`, 'MMMM YYYY')}`);
 }
 
-/** Ends a list. `search` comes from `useOlderSearch`. */
+/**
+ * Ends a list, once the organization is old enough to have older records. `search` comes from
+ * `useOlderSearch`.
+ */
 export function OlderSearchFooter({ search, onStart = search.start }) {
   const isOnline = useIsOnline();
+  const { clock } = useServices();
+  const organization = useOrganization();
+  if (organization.createdAt >= getRetentionStart(clock.now().toISOString())) return null;
+
   const onlineTitle = search.reachedMonth ? 'Search further back' : 'Search older records';
   return (
     <Stack gap="sm">
