@@ -1,13 +1,15 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import { ROUTES } from './modules/routes.js';
 import { authentication } from './plugins/authentication.js';
 import { errorHandler, sendError } from './plugins/errorHandler.js';
 import { openApi } from './plugins/openApi.js';
 import { rateLimit } from './plugins/rateLimit.js';
+import { securityHeaders } from './plugins/securityHeaders.js';
 
 const REQUEST_TIMEOUT_MS = 120_000;
+// A compressed page of changes fits one chunk, so it takes one trip to the thread pool.
+const GZIP_OPTIONS = { level: 2, chunkSize: 256 * 1024 };
 
 /**
  * Builds the Fastify instance. It does not listen, and it does not own `services`.
@@ -31,10 +33,10 @@ export function buildApp(services, plugins = []) {
   for (const plugin of plugins) app.register(plugin);
   app.register(errorHandler);
   app.register(openApi);
-  app.register(helmet);
+  app.register(securityHeaders);
   app.register(compress, {
     encodings: ['gzip'],
-    zlibOptions: { level: 3 },
+    zlibOptions: GZIP_OPTIONS,
     globalDecompression: false,
   });
   app.register(authentication);

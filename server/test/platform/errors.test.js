@@ -47,3 +47,9 @@ test('logs a failed query without its parameters', async () => {
   assert.match(logLines.at(-1), /missing_table/);
   assert.doesNotMatch(logLines.at(-1), /private-parameter/);
 });
+
+test('tells a browser not to guess the type of a response', async () => {
+  const { headers } = await new TestClient(server).get('/unknown');
+
+  assert.equal(headers['x-content-type-options'], 'nosniff');
+});
