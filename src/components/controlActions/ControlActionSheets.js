@@ -19,7 +19,7 @@ function ControlActionFields({ siteId, bindField }) {
     <>
       <TextField
         label="What needs doing"
-        placeholder="Fit and label a secured cover"
+        placeholder="Fit a secured cover"
         maxLength={LIMITS.sentenceLength}
         {...bindField('text')}
       />

@@ -18,7 +18,7 @@ export function TagField({ onChange, ...fieldProps }) {
     <>
       <TextField
         label="Tag"
-        placeholder="The code on its label"
+        placeholder="Code on label"
         autoCapitalize="characters"
         autoCorrect={false}
         maxLength={LIMITS.titleLength}

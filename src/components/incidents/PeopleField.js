@@ -28,7 +28,7 @@ export function PeopleField({ draft }) {
     <>
       <TextField
         label="People involved"
-        placeholder="Type a name, or pick one below"
+        placeholder="Type or pick a name"
         autoCapitalize="words"
         autoCorrect={false}
         maxLength={LIMITS.nameLength}

@@ -57,7 +57,7 @@ export function CrewSheet({ siteId, crew, onChange, onClose }) {
         isFilled
         icon="search"
         label="Name"
-        placeholder="Search, or type anyone’s name"
+        placeholder="Find or add a name"
         autoCapitalize="words"
         autoCorrect={false}
         submitBehavior="submit"

@@ -13,7 +13,7 @@ export function JobStage({ draft, today, problems, onNext, screenProps }) {
     <Screen {...screenProps} footer={<Button title="Next: steps" onPress={onNext} />}>
       <TextField
         label="Job title"
-        placeholder="What is the crew doing?"
+        placeholder="What is the job?"
         maxLength={LIMITS.titleLength}
         autoFocus={values.jobTitle === ''}
         returnKeyType="next"

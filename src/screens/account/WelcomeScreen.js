@@ -30,7 +30,7 @@ export function WelcomeScreen({ navigation }) {
 
   return (
     <Screen onRefresh={refreshInvites}>
-      <WelcomeHeader title="Welcome" message={`You’re signed in as ${email}.`} />
+      <WelcomeHeader title="Welcome" message={`You’re signed in as ${email}`} />
       <SectionHeader title="Join your team" />
       {invites.length > 0 ? (
         <ListGroup>

@@ -83,7 +83,7 @@ export function EquipmentFormScreen({ navigation, route }) {
       <SiteField {...bindField('siteId')} />
       <TextField
         label="Location on site"
-        placeholder="Optional, such as Loading dock"
+        placeholder="Optional, like Bay 2"
         maxLength={LIMITS.nameLength}
         {...bindField('location')}
       />

@@ -23,7 +23,7 @@ function InspectionList({ equipment, navigation }) {
   return (
     <ListScreen
       title={`Inspections of ${equipment.name}`}
-      search={{ value: query, onChange: setQuery, placeholder: 'Fault, note or inspector' }}
+      search={{ value: query, onChange: setQuery, placeholder: 'Fault, note, name' }}
       items={olderSearch.records.filter(createRecordMatcher('inspection', query, getMemberName))}
       renderItem={(inspection) => (
         <ListGroup>

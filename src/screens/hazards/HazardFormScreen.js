@@ -65,7 +65,7 @@ export function HazardFormScreen({ navigation, route }) {
     >
       <TextField
         label="Title"
-        placeholder="What is it, and where?"
+        placeholder="What and where?"
         maxLength={LIMITS.titleLength}
         {...bindField('title')}
       />

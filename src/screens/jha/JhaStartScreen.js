@@ -69,7 +69,7 @@ export function JhaStartScreen({ navigation, route }) {
     <>
       <ListScreen
         title="New JHA"
-        search={{ value: query, onChange: setQuery, placeholder: 'Search jobs and templates' }}
+        search={{ value: query, onChange: setQuery, placeholder: 'Job or template' }}
         items={items}
         renderItem={renderItem}
         isLoading={isLoading}

@@ -61,7 +61,7 @@ export function MemberListScreen({ navigation }) {
   }));
   const siteOptions = sites.map(({ id, name }) => ({ value: id, label: name }));
   const controls = {
-    search: { value: query, onChange: setQuery, placeholder: 'Search name or e-mail' },
+    search: { value: query, onChange: setQuery, placeholder: 'Name or e-mail' },
     chips: { options: groupOptions, value: group, onChange: setGroup },
     filters: [
       {

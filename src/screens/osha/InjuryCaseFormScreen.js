@@ -84,7 +84,7 @@ function PersonFields({ draft: { values, bindField } }) {
       <DateField label="Date of injury or onset" maximum={today} {...bindField('injuryDate')} />
       <TextField
         label="Where it happened"
-        placeholder="Loading dock, north end"
+        placeholder="North loading dock"
         {...bindField('location')}
       />
       <TextField
