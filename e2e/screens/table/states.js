@@ -7,6 +7,15 @@ const { choose, failRequests, fill, goOffline, holdRequests, openTab, waitForTex
 const RETRY_COUNT = 5;
 const syncNow = Array(RETRY_COUNT).fill('Sync now');
 
+const refuseToken = (phone) =>
+  phone.page.route(/\/sync\?/, (route) =>
+    route.fulfill({
+      status: 401,
+      headers: { 'access-control-allow-origin': '*' },
+      json: { code: 'invalid_token', message: 'The bearer token is not valid' },
+    }),
+  );
+
 const offlineIncident = [
   [goOffline, report(/^Incident\./), choose('Near miss')],
   [fill('What happened', 'A pallet slid off the forks at the dock'), 'Submit report'],
@@ -43,6 +52,13 @@ module.exports = [
       ['incident-pending', 'IncidentDetail', offlineIncident],
       ['home-offline', 'Home', offlineIncident, 'Back', openTab('Home')],
       ['sync-pending', 'Sync', offlineIncident, 'Back', /^Sync status/],
+    ],
+  },
+  {
+    title: 'refused access',
+    persona: PERSONAS.unsharedOrganization,
+    rows: [
+      ['sign-in-expired', 'SignIn', /^Sync status/, refuseToken, 'Sync now', waitForText('Send me a code')],
     ],
   },
   {

@@ -68,7 +68,7 @@ export const StepCard = memo(function StepCard({
                   isLabelHidden
                   autoFocus
                   label={`Step ${number}`}
-                  placeholder="What is done in this step?"
+                  placeholder="What is done?"
                   maxLength={LIMITS.sentenceLength}
                   value={step.description}
                   error={isBlank ? error : undefined}

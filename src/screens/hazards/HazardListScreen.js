@@ -70,7 +70,7 @@ export function HazardListScreen({ navigation, route }) {
     <ListScreen
       title="Hazards"
       right={<IconButton icon="add" label="New hazard" onPress={openForm} />}
-      search={{ value: query, onChange: setQuery, placeholder: 'Search hazards' }}
+      search={{ value: query, onChange: setQuery }}
       chips={{ options: createStatusOptions(matchingHazards), value: status, onChange: setStatus }}
       filters={filters}
       items={matchingHazards.filter((hazard) => hazard.status === status)}

@@ -43,7 +43,7 @@ export function IncidentListScreen({ navigation, route }) {
     <ListScreen
       title="Incidents"
       right={<IconButton icon="add" label="New incident" onPress={openForm} />}
-      search={{ value: query, onChange: setQuery, placeholder: 'Search incidents' }}
+      search={{ value: query, onChange: setQuery }}
       chips={{
         options: createCountOptions(INCIDENT_STATUS_STYLES, matches, 'status'),
         value: status,

@@ -78,7 +78,7 @@ export function JhaListScreen({ navigation, route }) {
     <ListScreen
       title="JHAs"
       right={<IconButton icon="add" label="New JHA" onPress={startJha} />}
-      search={{ value: query, onChange: setQuery, placeholder: 'Job, hazard or person' }}
+      search={{ value: query, onChange: setQuery, placeholder: 'Job or person' }}
       chips={{ options: filterOptions, value: filter, onChange: setFilter }}
       filters={filters}
       items={listJhas(filter)}

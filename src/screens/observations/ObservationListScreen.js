@@ -48,7 +48,7 @@ export function ObservationListScreen({ navigation, route }) {
     <ListScreen
       title="Observations"
       right={<IconButton icon="add" label="New observation" onPress={openForm} />}
-      search={{ value: query, onChange: setQuery, placeholder: 'Search observations' }}
+      search={{ value: query, onChange: setQuery }}
       chips={{
         options: createCountOptions(OBSERVATION_KIND_STYLES, matches, 'kind'),
         value: kind,
