@@ -187,6 +187,8 @@ test('reorders steps by dragging', async ({ openPhone }) => {
   const { mouse } = phone.page;
   const getHandle = (number) => phone.page.getByTestId(`step-handle-${number}`);
   await startLadderJha(phone);
+  // The list ignores touches for a moment after it mounts, until it has measured its items.
+  await phone.page.waitForTimeout(1500);
 
   await getHandle(3).hover();
   const { x, y } = await getHandle(2).boundingBox();
