@@ -18,15 +18,14 @@ const IMPORT_ZONES = [
   { target: ['./index.js', './src', './domain'], from: UNSHIPPED_DIRECTORIES },
   { target: './domain', from: './src' },
   { target: './src/screens', from: './src/navigation' },
-  { target: ['./src/components', './src/hooks', './src/documents'], from: ROUTING_LAYERS },
+  { target: ['./src/components', './src/hooks'], from: ROUTING_LAYERS },
   { target: './src/hooks', from: './src/components', except: ['./common'] },
   { target: './src/components/common', from: './src/components', except: ['./common'] },
   {
     target: ['./src/components/common', './src/documents'],
     from: ['./src/store', './src/sync', './src/services'],
   },
-  { target: './src/documents', from: './src/hooks' },
-  { target: './src/store', from: UI_LAYERS },
+  { target: ['./src/store', './src/documents'], from: UI_LAYERS },
   { target: './src/sync', from: './src', except: ['./sync'] },
   {
     target: ['./src/services', './src/theme', './src/config', './src/utils'],

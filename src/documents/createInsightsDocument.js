@@ -1,12 +1,8 @@
 import { PERIOD_DAY_COUNTS } from '../../domain/insights';
 import { getSiteScoreBand } from '../../domain/risk';
-import { describeMetric } from '../components/insights/describeMetric';
-import { describeTheme, getThemeName } from '../components/insights/describeTheme';
-import {
-  describeRateCoverage,
-  describeRates,
-  RATES_EXPLANATION,
-} from '../components/osha/describeRates';
+import { describeMetric } from '../utils/describeMetric';
+import { describeTheme, getThemeName } from '../utils/describeTheme';
+import { describeRateCoverage, describeRates, RATES_EXPLANATION } from '../utils/describeRates';
 import { RISK_BAND_STYLES } from '../config/risk';
 import { lightTheme } from '../theme/palettes';
 import { formatDate } from '../utils/siteTime';

@@ -1,10 +1,7 @@
 import { useRef } from 'react';
-import { showToast, useFormErrors } from '../components/common';
-import { getErrorMessage, getProblemMessage } from '../config/messages';
+import { showErrorToast, useFormErrors } from '../components/common';
+import { getProblemMessage } from '../config/messages';
 import { useServices } from './useServices';
-
-export const showErrorToast = (error) =>
-  showToast({ tone: 'danger', title: getErrorMessage(error) });
 
 /** Returns the field that `path` names or, for `crew.2.name`, the closest one that contains it. */
 function findFieldName(path, fieldNames) {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { assertNoProblems } from '../../domain/errors';
 import { LIMITS } from '../../domain/limits';
 import { postImport } from '../services/importApi';
-import { showErrorToast } from './useForm';
+import { showErrorToast } from '../components/common';
 import { useCallApi } from './useRequest';
 import { useServices } from './useServices';
 import { useSyncNow } from './useSync';

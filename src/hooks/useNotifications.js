@@ -8,7 +8,7 @@ import {
 } from '../store/slices/notificationsSlice';
 import { selectRecord } from '../store/slices/recordsSlice';
 import { syncNow } from '../store/slices/syncSlice';
-import { showErrorToast } from './useForm';
+import { showErrorToast } from '../components/common';
 import { useMember } from './useMember';
 import { useServices } from './useServices';
 

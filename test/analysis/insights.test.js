@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { describeMetric } from '../../src/components/insights/describeMetric';
+import { describeMetric } from '../../src/utils/describeMetric';
 import { buildInsights } from '../support/builders';
 import { renderApp } from '../support/renderApp';
 import { press } from '../support/userActions';

@@ -1,6 +1,5 @@
-import { showErrorToast } from '../../hooks/useForm';
 import { useThemePreference } from '../../hooks/useThemePreference';
-import { Card, SectionHeader, SegmentedControl } from '../common';
+import { Card, SectionHeader, SegmentedControl, showErrorToast } from '../common';
 
 const OPTIONS = [
   { value: 'system', label: 'System' },

@@ -2,14 +2,13 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { canDeleteAccount } from '../../../domain/entities/member';
 import { ERROR_MESSAGES } from '../../config/messages';
-import { showErrorToast } from '../../hooks/useForm';
 import { useMember } from '../../hooks/useMember';
 import { useIsSoloOrganization } from '../../hooks/useMembers';
 import { useRecords } from '../../hooks/useRecords';
 import { useSyncStatus } from '../../hooks/useSync';
 import { deleteAccount } from '../../store/accountThunks';
 import { formatCount } from '../../utils/formatCount';
-import { ConfirmDialog, showToast, TextLink } from '../common';
+import { ConfirmDialog, showErrorToast, showToast, TextLink } from '../common';
 
 function describeConsequences(member, isSolo) {
   if (!member) return 'Your sign-in and passkeys are deleted. This can’t be undone.';

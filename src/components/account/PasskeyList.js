@@ -1,12 +1,11 @@
 import { useDispatch } from 'react-redux';
-import { showErrorToast } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
 import { useSiteTimeZone } from '../../hooks/useSiteTime';
 import { useIsOnline } from '../../hooks/useSync';
 import { deletePasskey } from '../../services/accountApi';
 import { addPasskey } from '../../store/accountThunks';
 import { formatDate, getSiteDate } from '../../utils/siteTime';
-import { Button, SectionHeader, showToast } from '../common';
+import { Button, SectionHeader, showErrorToast, showToast } from '../common';
 import { RemovableList } from './RemovableList';
 
 function describePasskey({ deviceName, createdAt, lastUsedAt }, timeZone) {

@@ -1,9 +1,16 @@
 import { useState } from 'react';
 import { getErrorMessage } from '../../config/messages';
-import { showErrorToast } from '../../hooks/useForm';
 import { useCallApi } from '../../hooks/useRequest';
 import { useIsOnline } from '../../hooks/useSync';
-import { Banner, ConfirmDialog, IconButton, ListGroup, ListRow, Skeleton } from '../common';
+import {
+  Banner,
+  ConfirmDialog,
+  IconButton,
+  ListGroup,
+  ListRow,
+  showErrorToast,
+  Skeleton,
+} from '../common';
 
 /**
  * Shows what `request`, from `useCachedRequest`, lists. `describeItem(item)` returns `ListRow` props

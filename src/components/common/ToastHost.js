@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { getErrorMessage } from '../../config/messages';
 import { radii, spacing, useTheme } from '../../theme';
 import { Banner } from './Banner';
 
@@ -33,6 +34,9 @@ export function showToast({ tone = 'success', title, message }) {
   presentLatestToast();
   AccessibilityInfo.announceForAccessibility([title, message].filter(Boolean).join('. '));
 }
+
+export const showErrorToast = (error) =>
+  showToast({ tone: 'danger', title: getErrorMessage(error) });
 
 function ToastBanner({ tone, title, message }) {
   const { tones } = useTheme();

@@ -1,9 +1,16 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { canReturnToService } from '../../../domain/equipment';
-import { showErrorToast } from '../../hooks/useForm';
 import { updateRecord } from '../../store/slices/recordsSlice';
-import { Button, ConfirmDialog, ListGroup, ListRow, SectionHeader, showToast } from '../common';
+import {
+  Button,
+  ConfirmDialog,
+  ListGroup,
+  ListRow,
+  SectionHeader,
+  showErrorToast,
+  showToast,
+} from '../common';
 
 function useSetStatus(equipment) {
   const dispatch = useDispatch();

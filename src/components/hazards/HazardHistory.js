@@ -2,7 +2,7 @@ import { useFormatSiteTime } from '../../hooks/useFormatSiteTime';
 import { useGetMemberName, useIsSoloOrganization } from '../../hooks/useMembers';
 import { joinDetails } from '../../utils/joinDetails';
 import { Card, Timeline } from '../common';
-import { listHazardEvents } from './listHazardEvents';
+import { listHazardEvents } from '../../utils/listHazardEvents';
 
 export function HazardHistory({ hazard }) {
   const getMemberName = useGetMemberName();

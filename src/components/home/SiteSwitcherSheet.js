@@ -1,10 +1,9 @@
 import { getSiteScoreBand } from '../../../domain/risk';
 import { RISK_BAND_STYLES } from '../../config/risk';
-import { showErrorToast } from '../../hooks/useForm';
 import { useRecords } from '../../hooks/useRecords';
 import { useSetCurrentSite } from '../../hooks/useSites';
 import { compareTimes } from '../../utils/compare';
-import { OptionSheet } from '../common';
+import { OptionSheet, showErrorToast } from '../common';
 
 function getLatestScoresBySiteId(snapshots) {
   const oldestFirst = [...snapshots].sort((left, right) => compareTimes(left.date, right.date));

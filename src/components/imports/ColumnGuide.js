@@ -1,10 +1,17 @@
 import { getTemplateColumns } from '../../../domain/importColumns';
 import { LIMITS } from '../../../domain/limits';
 import { IMPORT_KINDS, MAX_IMPORT_MEGABYTES } from '../../config/imports';
-import { showErrorToast } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
 import { formatNumber } from '../../utils/formatNumber';
-import { Badge, ListGroup, ListRow, SectionHeader, Text, TextLink } from '../common';
+import {
+  Badge,
+  ListGroup,
+  ListRow,
+  SectionHeader,
+  showErrorToast,
+  Text,
+  TextLink,
+} from '../common';
 
 // With this mark, Excel saves the file as UTF-8 again.
 const BYTE_ORDER_MARK = '\ufeff';

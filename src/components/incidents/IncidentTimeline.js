@@ -10,7 +10,7 @@ import { useServices } from '../../hooks/useServices';
 import { createRecord } from '../../store/slices/recordsSlice';
 import { joinDetails } from '../../utils/joinDetails';
 import { Button, Card, Sheet, TextField, TextLink, Timeline } from '../common';
-import { listIncidentEvents } from './listIncidentEvents';
+import { listIncidentEvents } from '../../utils/listIncidentEvents';
 
 function NoteSheet({ incidentId, onClose }) {
   const dispatch = useDispatch();

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useHasPermission } from '../../hooks/useMember';
 import { Card, Divider, Stack, Text, TextLink } from '../common';
-import { describeTheme, getThemeName } from './describeTheme';
+import { describeTheme, getThemeName } from '../../utils/describeTheme';
 
 function getThemeAction(theme, canManageTasks) {
   const { siteId, kind, key } = theme;

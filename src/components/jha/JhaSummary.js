@@ -8,7 +8,7 @@ import { formatDate } from '../../utils/siteTime';
 import { Badge, Card, Icon, Row, Stack, Text } from '../common';
 import { RiskBadge } from '../risk/RiskBadge';
 import { SyncStateBadge } from '../sync/SyncStateBadge';
-import { describeSteps } from './describeJha';
+import { describeSteps } from '../../utils/describeSteps';
 
 function Detail({ icon, text }) {
   return (

@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar, Card, Divider, Icon, Row, RowContent, Stack, Text } from '../common';
-import { describeRating } from './describeJha';
+import { describeRating } from '../../utils/describeSteps';
 import { HazardScoreBadge } from './HazardScoreBadge';
 
 function HazardSummary({ hazard, children }) {

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { showErrorToast } from '../../hooks/useForm';
 import { useHasPermission } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecords';
 import { deleteRecord } from '../../store/slices/recordsSlice';
-import { Button, ButtonRow, Sheet, showToast, Text } from '../common';
+import { Button, ButtonRow, Sheet, showErrorToast, showToast, Text } from '../common';
 import { StepsSummary } from './StepsSummary';
 
 /** Previews a starter or one of the organization's templates, which a supervisor can delete. */

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { showErrorToast } from '../../hooks/useForm';
 import { deleteJhaDraft } from '../../store/jhaThunks';
-import { ConfirmDialog, TextLink } from '../common';
+import { ConfirmDialog, showErrorToast, TextLink } from '../common';
 
 export function DeleteDraftLink({ id }) {
   const dispatch = useDispatch();

@@ -7,7 +7,7 @@ import { selectHazardIndex } from '../../store/jhaSelectors';
 import { formatCount } from '../../utils/formatCount';
 import { findMatches } from '../../utils/matchIndex';
 import { Button, ButtonRow, Card, Sheet, Text, TextLink } from '../common';
-import { describeRating } from '../jha/describeJha';
+import { describeRating } from '../../utils/describeSteps';
 import { HazardScoreBadge } from '../jha/HazardScoreBadge';
 import { RatingPicker } from '../risk/RatingPicker';
 import { ControlsEditor } from './ControlsEditor';

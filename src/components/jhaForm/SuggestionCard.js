@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import { Button, ButtonRow, Card, CheckboxRow, Field, Stack, Text } from '../common';
 import { HazardScoreBadge } from '../jha/HazardScoreBadge';
-import { describeRating } from '../jha/describeJha';
+import { describeRating } from '../../utils/describeSteps';
 import { describeControl } from './describeControl';
 import { RatingExplanation } from './RatingExplanation';
 

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useServices } from '../../hooks/useServices';
 import { Button, Field, IconButton, ListGroup, ListRow, TextLink } from '../common';
+import { formatCoordinates } from '../../utils/formatCoordinates';
 
 const NO_COORDINATES = { lat: null, lng: null };
-
-export const formatCoordinates = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 
 /** Optional coordinates from the phone's position. `value` is `{ lat, lng }`, both null if empty. */
 export function LocationField({ label = 'Location', value, onChange }) {

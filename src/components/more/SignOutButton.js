@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { showErrorToast } from '../../hooks/useForm';
 import { useSyncStatus } from '../../hooks/useSync';
 import { signOut } from '../../store/sessionThunks';
 import { formatCount } from '../../utils/formatCount';
-import { Button, ConfirmDialog } from '../common';
+import { Button, ConfirmDialog, showErrorToast } from '../common';
 
 function describeUnsentWork(unsentCount) {
   if (unsentCount === 0) return 'You’ll need a connection to sign in again.';

@@ -1,10 +1,9 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { getErrorMessage } from '../../config/messages';
-import { showErrorToast } from '../../hooks/useForm';
 import { useSyncNow } from '../../hooks/useSync';
 import { retryItem, selectOutboxItems, selectPhotoUpload } from '../../store/slices/syncSlice';
 import { isFailed } from '../../sync/outbox';
-import { Card, ProgressBar, Row, Stack, Text, TextLink } from '../common';
+import { Card, ProgressBar, Row, showErrorToast, Stack, Text, TextLink } from '../common';
 import { PhotoThumbnails } from './PhotoThumbnails';
 
 function UploadStatus({ photoKeys }) {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { showErrorToast } from '../../hooks/useForm';
-import { ConfirmDialog, TextLink } from '../common';
+import { ConfirmDialog, showErrorToast, TextLink } from '../common';
 
 /** Deletes `draft`, from `useDraft`, after asking. Hidden until the user has entered something. */
 export function DiscardDraftButton({ draft, title = 'Discard draft' }) {

@@ -3,12 +3,11 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { isLastActiveSite } from '../../../domain/entities/site';
 import { canAccessSite } from '../../../domain/permissions';
-import { showErrorToast } from '../../hooks/useForm';
 import { useRecords } from '../../hooks/useRecords';
 import { useSites } from '../../hooks/useSites';
 import { updateRecord } from '../../store/slices/recordsSlice';
 import { formatCount } from '../../utils/formatCount';
-import { Banner, ConfirmDialog, showToast, TextLink } from '../common';
+import { Banner, ConfirmDialog, showErrorToast, showToast, TextLink } from '../common';
 
 /** Archives or restores `site`. The last active site has no link. */
 export function ArchiveSiteLink({ site }) {

@@ -4,11 +4,18 @@ import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { getEntityDisplay } from '../../config/entities';
 import { getErrorMessage } from '../../config/messages';
-import { showErrorToast } from '../../hooks/useForm';
 import { useRecord } from '../../hooks/useRecords';
 import { discardItem, retryItem } from '../../store/slices/syncSlice';
 import { spacing } from '../../theme';
-import { Badge, ConfirmDialog, Row, StripeRow, TextLink, Touchable } from '../common';
+import {
+  Badge,
+  ConfirmDialog,
+  Row,
+  showErrorToast,
+  StripeRow,
+  TextLink,
+  Touchable,
+} from '../common';
 import { useEntryTitle } from './useEntryTitle';
 import { WrittenValuesSheet } from './WrittenValuesSheet';
 

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { showErrorToast } from '../../hooks/useForm';
 import { useMember } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecords';
 import { dismissNotice } from '../../store/slices/syncSlice';
-import { Row, StripeRow, TextLink } from '../common';
+import { Row, showErrorToast, StripeRow, TextLink } from '../common';
 import { useEntryTitle } from './useEntryTitle';
 import { WrittenValuesSheet } from './WrittenValuesSheet';
 

@@ -1,4 +1,4 @@
-import { listHazardEvents } from '../../components/hazards/listHazardEvents';
+import { listHazardEvents } from '../../utils/listHazardEvents';
 import { HAZARD_STATUS_STYLES } from '../../config/hazards';
 import { RATING_SCALES } from '../../config/risk';
 import { formatDate } from '../../utils/siteTime';

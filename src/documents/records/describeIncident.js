@@ -1,5 +1,5 @@
 import { INCIDENT_CAUSE_LABELS, INCIDENT_TYPE_LABELS } from '../../../domain/labels';
-import { listIncidentEvents } from '../../components/incidents/listIncidentEvents';
+import { listIncidentEvents } from '../../utils/listIncidentEvents';
 import { INCIDENT_STATUS_STYLES, SEVERE_OUTCOME_LABELS } from '../../config/incidents';
 import { renderBadge, renderFacts, renderSection, renderText } from '../blocks';
 import { formatEquipment, renderActions, renderEvents } from './recordBlocks';

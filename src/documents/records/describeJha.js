@@ -1,6 +1,6 @@
 import { listSigners } from '../../../domain/jhaCrew';
 import { getHazardScore, getHighestScore } from '../../../domain/jhaSteps';
-import { describeSteps } from '../../components/jha/describeJha';
+import { describeSteps } from '../../utils/describeSteps';
 import { JHA_STATUS_STYLES } from '../../config/jhas';
 import { formatRating } from '../../config/risk';
 import { joinDetails } from '../../utils/joinDetails';

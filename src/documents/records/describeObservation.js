@@ -1,5 +1,5 @@
 import { OBSERVATION_CATEGORY_LABELS } from '../../../domain/labels';
-import { formatCoordinates } from '../../components/location/LocationField';
+import { formatCoordinates } from '../../utils/formatCoordinates';
 import { OBSERVATION_KIND_STYLES } from '../../config/observations';
 import { renderBadge, renderFacts, renderSection, renderText } from '../blocks';
 

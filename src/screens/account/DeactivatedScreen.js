@@ -1,6 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { Banner, Button, EmptyState, Screen } from '../../components/common';
-import { showErrorToast } from '../../hooks/useForm';
+import { Banner, Button, EmptyState, Screen, showErrorToast } from '../../components/common';
 import { useServices } from '../../hooks/useServices';
 import { signOut } from '../../store/sessionThunks';
 import { selectSession } from '../../store/slices/sessionSlice';

@@ -8,11 +8,11 @@ import {
   ListRow,
   Screen,
   SectionHeader,
+  showErrorToast,
   TextLink,
 } from '../../components/common';
 import { getErrorMessage } from '../../config/messages';
 import { ROLE_LABELS } from '../../config/roles';
-import { showErrorToast } from '../../hooks/useForm';
 import { refreshSession, signOut } from '../../store/sessionThunks';
 import { selectSession } from '../../store/slices/sessionSlice';
 

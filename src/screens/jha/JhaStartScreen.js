@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button, ListScreen, StripeRow } from '../../components/common';
 import { createJhaMatcher } from '../../components/jha/createJhaMatcher';
-import { describeSteps } from '../../components/jha/describeJha';
+import { describeSteps } from '../../utils/describeSteps';
 import { JhaRow } from '../../components/jha/JhaRow';
 import { TemplateSheet } from '../../components/jha/TemplateSheet';
 import { SyncStateBadge } from '../../components/sync/SyncStateBadge';

@@ -8,6 +8,7 @@ import {
   ListRow,
   Screen,
   SectionHeader,
+  showErrorToast,
   showToast,
 } from '../../components/common';
 import { AccessFields } from '../../components/members/AccessFields';
@@ -16,7 +17,6 @@ import { PersonCard } from '../../components/members/PersonCard';
 import { useAccessForm } from '../../components/members/useAccessForm';
 import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { showErrorToast } from '../../hooks/useForm';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useSiteTimeZone } from '../../hooks/useSiteTime';

@@ -7,6 +7,7 @@ import {
   ListRow,
   Screen,
   SectionHeader,
+  showErrorToast,
   showToast,
 } from '../../components/common';
 import { AccessFields } from '../../components/members/AccessFields';
@@ -14,7 +15,6 @@ import { HandoverBanner } from '../../components/members/HandoverBanner';
 import { PersonCard } from '../../components/members/PersonCard';
 import { useAccessForm } from '../../components/members/useAccessForm';
 import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
-import { showErrorToast } from '../../hooks/useForm';
 import { useMember } from '../../hooks/useMember';
 import { useRecord, useRecords } from '../../hooks/useRecords';
 import { updateRecord } from '../../store/slices/recordsSlice';

@@ -1,8 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { EmptyState, IconButton, ListScreen } from '../../components/common';
+import { EmptyState, IconButton, ListScreen, showErrorToast } from '../../components/common';
 import { NotificationRow } from '../../components/notifications/NotificationRow';
 import { PushPermissionBanner } from '../../components/notifications/PushPrompts';
-import { showErrorToast } from '../../hooks/useForm';
 import { useFormatSiteTime } from '../../hooks/useFormatSiteTime';
 import { useHasPermission } from '../../hooks/useMember';
 import { useIsLoadingRecords } from '../../hooks/useRecords';

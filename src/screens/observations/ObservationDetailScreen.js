@@ -1,7 +1,7 @@
 import { LIMITS } from '../../../domain/limits';
 import { truncateText } from '../../../domain/truncateText';
 import { Badge, Button, Card, ListRow, Row, Screen, Text } from '../../components/common';
-import { formatCoordinates } from '../../components/location/LocationField';
+import { formatCoordinates } from '../../utils/formatCoordinates';
 import { PhotoGallery } from '../../components/photos/PhotoGallery';
 import { DeleteRecordButton } from '../../components/records/DeleteRecordButton';
 import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';

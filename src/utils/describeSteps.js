@@ -1,7 +1,7 @@
-import { listHazards } from '../../../domain/jhaSteps';
-import { formatRating } from '../../config/risk';
-import { formatCount } from '../../utils/formatCount';
-import { joinDetails } from '../../utils/joinDetails';
+import { listHazards } from '../../domain/jhaSteps';
+import { formatRating } from '../config/risk';
+import { formatCount } from './formatCount';
+import { joinDetails } from './joinDetails';
 
 /** "3 steps · 5 hazards" */
 export const describeSteps = (steps) =>

@@ -1,9 +1,9 @@
 /** The words for TRIR and DART, on screens and in the Insights PDF. */
-import { INDUSTRY_RATES, INDUSTRY_RATES_YEAR } from '../../../domain/osha/industryRates';
-import { formatCount } from '../../utils/formatCount';
-import { formatNumber } from '../../utils/formatNumber';
-import { joinDetails } from '../../utils/joinDetails';
-import { formatDate } from '../../utils/siteTime';
+import { INDUSTRY_RATES, INDUSTRY_RATES_YEAR } from '../../domain/osha/industryRates';
+import { formatCount } from './formatCount';
+import { formatNumber } from './formatNumber';
+import { joinDetails } from './joinDetails';
+import { formatDate } from './siteTime';
 
 export const RATES_EXPLANATION = `Recordable cases, and those with days away or restricted, per 100 full-time workers. Industry rates: U.S. Bureau of Labor Statistics, ${INDUSTRY_RATES_YEAR}.`;
 

@@ -1,5 +1,5 @@
-import { RATING_SCALES } from '../../config/risk';
-import { formatDate } from '../../utils/siteTime';
+import { RATING_SCALES } from '../config/risk';
+import { formatDate } from './siteTime';
 
 const REPORTED_EVENT = { title: 'Reported', icon: 'flag', tone: 'danger' };
 

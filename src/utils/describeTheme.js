@@ -1,4 +1,4 @@
-import { OBSERVATION_CATEGORY_STYLES } from '../../config/observations';
+import { OBSERVATION_CATEGORY_STYLES } from '../config/observations';
 
 export const getThemeName = ({ kind, key, name }) =>
   kind === 'category' ? OBSERVATION_CATEGORY_STYLES[key].label : name;

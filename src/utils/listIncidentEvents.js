@@ -1,4 +1,4 @@
-import { compareTimes } from '../../utils/compare';
+import { compareTimes } from './compare';
 
 const STATUS_EVENTS = {
   open: { title: 'Reopened', icon: 'refresh', tone: 'warning' },

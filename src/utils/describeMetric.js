@@ -1,4 +1,4 @@
-import { formatCount } from '../../utils/formatCount';
+import { formatCount } from './formatCount';
 
 /** `scale` converts to the displayed unit, and `decimalCount` is the precision shown. */
 const UNITS = {
