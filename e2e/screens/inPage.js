@@ -82,7 +82,7 @@ function measureHiddenHeight() {
   return Math.max(0, ...hiddenHeights);
 }
 
-/** Lists the words that are split across lines or run off the screen, and small touch targets. */
+/** Lists split words, words that run off the screen, clipped placeholders and small targets. */
 function findLayoutProblems() {
   const MIN_TARGET_HEIGHT = 48;
   // Seven days side by side leave less than 48 dp each on a 320 dp screen.
@@ -109,6 +109,15 @@ function findLayoutProblems() {
       if (boxes[0]?.right > window.innerWidth && !isInHorizontalList(node.parentElement)) {
         problems.add(`"${word}" runs off the screen`);
       }
+    }
+  }
+
+  const canvas = document.createElement('canvas').getContext('2d');
+  for (const input of [...document.querySelectorAll('input:placeholder-shown')].filter(isShown)) {
+    const { fontWeight, fontSize, fontFamily } = getComputedStyle(input);
+    canvas.font = `${fontWeight} ${fontSize} ${fontFamily}`;
+    if (canvas.measureText(input.placeholder).width > input.clientWidth) {
+      problems.add(`the placeholder "${input.placeholder}" is clipped`);
     }
   }
 

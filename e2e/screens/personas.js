@@ -153,4 +153,4 @@ const PERSONAS = {
   deactivated: createChangedMemberPersona([], { active: false }),
 };
 
-module.exports = { OLD_TASK_WEEK_COUNT, PERSONAS };
+module.exports = { OLD_TASK_WEEK_COUNT, PERSONAS, createSharedPersona, launchSynced };

@@ -13,6 +13,7 @@ const VARIANTS = {
   'dark-390': { colorScheme: 'dark', width: 390, fontScale: 1, isAudited: true },
   'dark-320': { colorScheme: 'dark', width: 320, fontScale: 1 },
   'light-320': { colorScheme: 'light', width: 320, fontScale: 1 },
+  'medium-text': { colorScheme: 'dark', width: 360, fontScale: 1.3 },
   'large-text': { colorScheme: 'light', width: 390, fontScale: 2 },
 };
 const DEFAULT_VARIANT_NAME = 'light-390';
@@ -29,7 +30,7 @@ async function applyVariant(page, { colorScheme, width, fontScale }) {
 async function revealContent(page, { width, fontScale }) {
   const hiddenHeight = await page.evaluate(measureHiddenHeight);
   if (hiddenHeight === 0) return;
-  const height = Math.min(PHONE_HEIGHT + hiddenHeight, MAX_HEIGHT * fontScale);
+  const height = Math.min(PHONE_HEIGHT + hiddenHeight, Math.round(MAX_HEIGHT * fontScale));
   await page.setViewportSize({ width, height });
   await page.evaluate(waitForLayout);
 }

@@ -1,6 +1,7 @@
 const { test: baseTest, expect } = require('@playwright/test');
 const { PREVIEW_URL } = require('./addresses');
 const api = require('./api');
+const { addPreviewFont } = require('./font');
 const { createPhone } = require('./phone');
 
 // Chromium itself logs a request that fails offline or is refused; the app handles both.
@@ -26,6 +27,7 @@ async function launchPhone(browser, problems, options = {}) {
     timezoneId: timeZone,
     reducedMotion: 'reduce',
   });
+  await addPreviewFont(context);
   const page = await context.newPage();
   collectProblems(page, problems);
   await page.goto(PREVIEW_URL);

@@ -3,10 +3,14 @@
  * steps start at the persona's first screen and end on that route.
  */
 const SCREEN_GROUPS = [
-  ...require('./fieldWork'),
-  ...require('./management'),
-  ...require('./session'),
-  ...require('./states'),
+  ...require('./accounts'),
+  ...require('./analysis'),
+  ...require('./equipment'),
+  ...require('./jhas'),
+  ...require('./recordkeeping'),
+  ...require('./reports'),
+  ...require('./sync'),
+  ...require('./tasks'),
 ];
 
 module.exports = { SCREEN_GROUPS };

@@ -1,4 +1,4 @@
-const { check, choose, fill, openTab, select, waitForText } = require('../steps');
+const { check, choose, fill, goOffline, openTab, select, waitForText } = require('../steps');
 
 // Steps that several rows start with.
 
@@ -28,6 +28,12 @@ const prediction = [
   [choose('Cold'), choose('Night'), 'Predict', waitForText('Top contributing factors')],
 ];
 
+const offlineIncident = [
+  [goOffline, report(/^Incident\./), choose('Near miss')],
+  [fill('What happened', 'A pallet slid off the forks at the dock'), 'Submit report'],
+  waitForText('Not sent yet'),
+];
+
 module.exports = {
   assessedJha,
   blankJha,
@@ -35,6 +41,7 @@ module.exports = {
   investigatedIncident: [report(/^Incidents/), choose(/^All/), /^Tripped on offcuts/],
   jhaWithHazard,
   more,
+  offlineIncident,
   prediction,
   report,
   search,
