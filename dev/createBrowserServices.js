@@ -6,12 +6,13 @@ import { createPhotoUploader } from '../src/services/mediaApi';
 import { createPasskeys } from '../src/services/passkeys';
 import { photoPicker } from '../src/services/photoPicker';
 import { readPhotoDataUrl } from '../src/services/readPhotoDataUrl';
-import { timers } from '../src/services/timers';
+import { DOUBLE_TAP_TIMEOUT_MS, timers } from '../src/services/timers';
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
 import { browserNetwork } from './standIns/browserNetwork';
 import { browserPasskeyLibrary } from './standIns/browserPasskeyLibrary';
 import { browserPhotoFiles } from './standIns/browserPhotoFiles';
 import { browserStorage } from './standIns/browserStorage';
+import { createFakePushNotifications } from './standIns/createFakePushNotifications';
 import { createFakeSecureStore } from './standIns/createFakeSecureStore';
 import { downloadFile } from './standIns/downloadFile';
 import { downloadFromServer } from './standIns/downloadFromServer';
@@ -20,9 +21,11 @@ import { fakeTagScanner } from './standIns/fakeTagScanner';
 import { followBrowserFontSize } from './standIns/followBrowserFontSize';
 import { pickBrowserSpreadsheet } from './standIns/pickBrowserSpreadsheet';
 import { stubHaptics } from './standIns/stubHaptics';
-import { stubPushNotifications } from './standIns/stubPushNotifications';
 
-/** Services for the browser preview. An `apiPort` query parameter overrides `apiPort`. */
+/**
+ * Services for the browser preview. The query parameter `apiPort` overrides `apiPort`, and
+ * `pushPermission` sets the notification permission.
+ */
 export function createBrowserServices({ apiPort }) {
   followBrowserFontSize();
   const { hostname, searchParams } = new URL(window.location.href);
@@ -34,6 +37,7 @@ export function createBrowserServices({ apiPort }) {
     createId: () => window.crypto.randomUUID(),
     DatePicker: BrowserDatePicker,
     deviceName: 'Browser preview',
+    doubleTapTimeoutMs: DOUBLE_TAP_TIMEOUT_MS,
     eraseSharedFiles: async () => {},
     haptics: stubHaptics,
     location,
@@ -43,9 +47,12 @@ export function createBrowserServices({ apiPort }) {
     photoPicker,
     passkeys: createPasskeys(browserPasskeyLibrary),
     pickSpreadsheet: pickBrowserSpreadsheet,
-    pushNotifications: stubPushNotifications,
+    pushNotifications: createFakePushNotifications(
+      searchParams.get('pushPermission') ?? 'unavailable',
+    ),
     readPhotoDataUrl,
     secureStore: createFakeSecureStore(window.localStorage),
+    setColorScheme: () => {},
     shareDownload: downloadFromServer,
     shareFile: downloadFile,
     sharePdf: downloadPrintablePage,

@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
-import { ErrorBoundary, ToastHost } from './components/common';
+import { DoubleTapGuard, ErrorBoundary, ToastHost } from './components/common';
 import { SessionGate } from './components/sync/SessionGate';
 import { ServicesContext } from './hooks/useServices';
 import { ThemePreferenceProvider } from './hooks/useThemePreference';
@@ -30,7 +30,9 @@ export function createApp(services, store = createStore(services)) {
                   <SessionGate>
                     {/* Inside the gate, so that unsent work keeps syncing after a crash. */}
                     <ErrorBoundary>
-                      <AppNavigation />
+                      <DoubleTapGuard>
+                        <AppNavigation />
+                      </DoubleTapGuard>
                     </ErrorBoundary>
                   </SessionGate>
                 </StoreProvider>

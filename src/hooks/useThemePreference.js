@@ -8,7 +8,7 @@ const STORAGE_KEY = 'midrail:themePreference';
 const ThemePreferenceContext = createContext(null);
 
 export function ThemePreferenceProvider({ children }) {
-  const { storage } = useServices();
+  const { setColorScheme, storage } = useServices();
   const [preference, setPreference] = useState('system');
 
   useEffect(() => {
@@ -18,6 +18,11 @@ export function ThemePreferenceProvider({ children }) {
       () => {},
     );
   }, [storage]);
+
+  // The system draws date pickers, share sheets and permission prompts in this scheme.
+  useEffect(() => {
+    setColorScheme(preference === 'system' ? 'unspecified' : preference);
+  }, [preference, setColorScheme]);
 
   function savePreference(nextPreference) {
     setPreference(nextPreference);

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { modelName } from 'expo-device';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import { appState } from './appState';
 import { clock } from './clock';
 import { compressImage } from './compressImage';
@@ -24,7 +24,7 @@ import { sharePdf } from './sharePdf';
 import { shareText } from './shareText';
 import { holdSplashScreen } from './splashScreen';
 import { tagScanner } from './tagScanner';
-import { timers } from './timers';
+import { DOUBLE_TAP_TIMEOUT_MS, timers } from './timers';
 
 /** Builds the phone's real services for the server at `apiUrl`. */
 export function createDeviceServices({ apiUrl, passkeyLibrary }) {
@@ -36,6 +36,7 @@ export function createDeviceServices({ apiUrl, passkeyLibrary }) {
     createId: randomUUID,
     DatePicker: NativeDatePicker,
     deviceName: modelName ?? '',
+    doubleTapTimeoutMs: DOUBLE_TAP_TIMEOUT_MS,
     eraseSharedFiles,
     haptics,
     location,
@@ -48,6 +49,7 @@ export function createDeviceServices({ apiUrl, passkeyLibrary }) {
     pushNotifications,
     readPhotoDataUrl,
     secureStore,
+    setColorScheme: Appearance.setColorScheme,
     shareDownload,
     shareFile,
     sharePdf,

@@ -41,6 +41,18 @@ test.each([
   expect(getStatusBarStyle()).toBe(expectedStyle);
 });
 
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('the %s theme gives native dialogs the %s scheme', async (preference, expectedScheme) => {
+  const storage = createFakeAsyncStorage();
+  await storage.setItem('midrail:themePreference', preference);
+
+  const app = await renderApp({ services: { storage } });
+
+  expect(app.phone.services.setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
+});
+
 test('the photo viewer has light status bar icons in the light theme', async () => {
   const app = await renderApp();
   await app.navigate('ObservationForm');

@@ -2,6 +2,7 @@ import { Children } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { radii, spacing, TOUCH_TARGET, useTheme } from '../../theme';
+import { useReportTap } from './DoubleTapGuard';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -29,12 +30,16 @@ export function Button({
 }) {
   const { fill, border, text } = getButtonColors(useTheme(), isDisabled ? 'disabled' : variant);
   const [runAction, isRunning] = useAsyncAction(onPress);
+  const reportTap = useReportTap();
   const isBusy = isLoading || isRunning;
   return (
     <Touchable
       label={label}
       aria-busy={isBusy}
-      onPress={runAction}
+      onPress={() => {
+        reportTap();
+        return runAction();
+      }}
       isDisabled={isDisabled || isBusy}
       style={[
         styles.button,

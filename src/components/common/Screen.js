@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme } from '../../theme';
 import { FormContext } from './formErrors';
 import { Stack } from './Layout';
+import { ScreenFooter } from './ScreenFooter';
 import { StackHeader, TabHeader } from './ScreenHeader';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -63,18 +64,12 @@ export function Screen({
           <View style={styles.fill}>{children}</View>
         )}
         {Boolean(footer) && (
-          <KeyboardStickyView offset={{ opened: bottomInset }}>
-            <Stack
-              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-              style={[
-                styles.footer,
-                { backgroundColor: colors.surface, borderTopColor: colors.border },
-                { paddingBottom: bottomInset + spacing.md },
-              ]}
-            >
-              {footer}
-            </Stack>
-          </KeyboardStickyView>
+          <ScreenFooter
+            bottomInset={bottomInset}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </ScreenFooter>
         )}
       </View>
     </FormContext>
@@ -86,5 +81,4 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   subheader: { paddingHorizontal: spacing.lg, paddingBottom: spacing.gap },
   content: { flexGrow: 1, paddingHorizontal: spacing.lg },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, borderTopWidth: 1 },
 });

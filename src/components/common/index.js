@@ -44,5 +44,6 @@ export * from './Timeline';
 export * from './ToastHost';
 export * from './Touchable';
 export * from './UnsavedChangesGuard';
+export { DoubleTapGuard } from './DoubleTapGuard';
 export { FilterButton } from './FilterButton';
 export { useField, useFormErrors } from './formErrors';
