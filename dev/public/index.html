@@ -25,6 +25,10 @@
       body select {
         font-family: Inter, system-ui, sans-serif;
       }
+      /* react-native-web ignores a switch's thumbColor while it is on. */
+      body div:has(+ input[role='switch']) {
+        background-color: white !important;
+      }
       /* A phone's multiline input grows with its text. */
       body textarea {
         field-sizing: content;

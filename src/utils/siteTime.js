@@ -51,6 +51,6 @@ export function formatRelativeTime(instant, timeZone, today) {
 
 /** "New York (America)" for "America/New_York". */
 export function formatTimeZone(timeZone) {
-  const [region, ...places] = timeZone.replaceAll('_', ' ').split('/');
-  return places.length > 0 ? `${places.at(-1)} (${region})` : region;
+  const [region, ...locations] = timeZone.replaceAll('_', ' ').split('/');
+  return locations.length > 0 ? `${locations.at(-1)} (${region})` : region;
 }

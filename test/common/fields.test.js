@@ -1,7 +1,15 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Button, PickerField, SelectField, StepperField } from '../../src/components/common';
+import { KeyboardController } from 'react-native-keyboard-controller';
+import {
+  Button,
+  PickerField,
+  SelectField,
+  StepperField,
+  SwitchRow,
+  TextField,
+} from '../../src/components/common';
 import { fill, pickValue, press } from '../support/userActions';
 
 const NAMES = ['Ana', 'Ben', 'Cy', 'Dee', 'Eli', 'Fay', 'Gus', 'Hal', 'José'];
@@ -70,4 +78,20 @@ test('a stepper does not step below its minimum', () => {
   renderField(StepperField, 1, { min: 1, max: 50 });
 
   expect(screen.getByRole('button', { name: 'Decrease Crew' })).toBeDisabled();
+});
+
+test('pressing the text of a switch row toggles it', async () => {
+  const onChange = renderField(SwitchRow, false, { title: 'Repeat weekly' });
+
+  await userEvent.press(screen.getByText('Repeat weekly'));
+
+  expect(onChange).toHaveBeenLastCalledWith(true);
+});
+
+test('the return key moves to the next field when there is one', () => {
+  renderField(TextField, 'Ana', { hasNextField: true });
+
+  fireEvent(screen.getByLabelText('Crew'), 'submitEditing');
+
+  expect(KeyboardController.setFocusTo).toHaveBeenCalledWith('next');
 });

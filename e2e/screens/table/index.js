@@ -5,6 +5,7 @@
 const SCREEN_GROUPS = [
   ...require('./accounts'),
   ...require('./analysis'),
+  ...require('./crash'),
   ...require('./equipment'),
   ...require('./jhas'),
   ...require('./recordkeeping'),

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { spacing, useTheme } from '../../theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { spacing, typography, useTheme } from '../../theme';
 import { Icon } from './Icon';
 import { RowContent } from './RowContent';
 import { Touchable } from './Touchable';
@@ -7,12 +7,14 @@ import { Touchable } from './Touchable';
 function CheckboxMark({ isChecked, tone, size, isTopAligned }) {
   const { colors, tones } = useTheme();
   const { solid, onSolid } = tones[tone];
+  const titleLineHeight = typography.strong.lineHeight * useWindowDimensions().fontScale;
+  const firstLineStyle = { alignSelf: 'flex-start', marginTop: (titleLineHeight - size) / 2 };
   return (
     <View
       style={[
         styles.mark,
         { width: size, height: size, borderColor: colors.textSecondary },
-        isTopAligned && styles.topMark,
+        isTopAligned && firstLineStyle,
         isChecked && { backgroundColor: solid, borderColor: solid },
       ]}
     >
@@ -60,5 +62,4 @@ const styles = StyleSheet.create({
   row: { justifyContent: 'center', paddingVertical: 6 },
   trailingRow: { paddingVertical: spacing.gap },
   mark: { alignItems: 'center', justifyContent: 'center', borderRadius: 5, borderWidth: 2 },
-  topMark: { alignSelf: 'flex-start' },
 });

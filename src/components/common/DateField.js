@@ -21,15 +21,24 @@ function parseDate(value) {
 }
 
 /** Opens the native picker while mounted. Dates are in the format of `DateField`. */
-export function DatePickerDialog({ mode = 'date', value, minimum, maximum, onChange, onClose }) {
+export function DatePickerDialog({
+  mode = 'date',
+  value,
+  minimum,
+  maximum,
+  isPastOnly,
+  onChange,
+  onClose,
+}) {
   const { DatePicker, clock } = useServices();
-  const [initialDate] = useState(() => parseDate(value) ?? clock.now());
+  const [openedAt] = useState(() => clock.now());
+  const [initialDate] = useState(() => parseDate(value) ?? openedAt);
   return (
     <DatePicker
       mode={mode}
       value={initialDate}
       minimumDate={parseDate(minimum)}
-      maximumDate={parseDate(maximum)}
+      maximumDate={isPastOnly ? openedAt : parseDate(maximum)}
       onCancel={onClose}
       onConfirm={(date) => {
         onClose();
@@ -39,12 +48,16 @@ export function DatePickerDialog({ mode = 'date', value, minimum, maximum, onCha
   );
 }
 
-/** `value`, `minimum` and `maximum` are YYYY-MM-DD, or ISO instants when `mode` is "datetime". */
+/**
+ * `value`, `minimum` and `maximum` are YYYY-MM-DD, or ISO instants when `mode` is "datetime".
+ * `isPastOnly` makes the maximum the moment at which the picker opens.
+ */
 export function DateField({
   mode = 'date',
   value,
   minimum,
   maximum,
+  isPastOnly,
   onChange,
   placeholder = 'Choose a date',
   isClearable = false,
@@ -74,6 +87,7 @@ export function DateField({
           value={value}
           minimum={minimum}
           maximum={maximum}
+          isPastOnly={isPastOnly}
           onChange={changeValue}
           onClose={() => setIsOpen(false)}
         />

@@ -58,7 +58,13 @@ function OptionList({ options, selectedValues, isMultiple, onSelect }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.gutter}
         ItemSeparatorComponent={Divider}
-        ListEmptyComponent={<EmptyState isCompact icon="search" title="Nothing to choose" />}
+        ListEmptyComponent={
+          <EmptyState
+            isCompact
+            icon="search"
+            title={query.trim() ? `Nothing matches “${query.trim()}”` : 'Nothing to choose'}
+          />
+        }
         renderItem={({ item }) => (
           <OptionRow
             option={item}

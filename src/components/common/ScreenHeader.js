@@ -48,6 +48,7 @@ export function StackHeader({ title, right, onBack }) {
         align="center"
         numberOfLines={2}
         maxFontSizeMultiplier={1.5}
+        style={styles.stackTitle}
       >
         {title}
       </Text>
@@ -68,7 +69,13 @@ const styles = StyleSheet.create({
   tabHeader: { minHeight: 64, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   tabTitle: { flex: 1, justifyContent: 'center' },
   tabActions: { maxWidth: '62%' },
-  stackHeader: { minHeight: 54, paddingHorizontal: spacing.xs, borderBottomWidth: 1 },
+  stackHeader: {
+    minHeight: 54,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xxs,
+    borderBottomWidth: 1,
+  },
+  stackTitle: { paddingVertical: spacing.xxs },
   side: { minWidth: TOUCH_TARGET + spacing.lg, maxWidth: '40%' },
-  status: { paddingRight: spacing.md },
+  status: { paddingLeft: spacing.sm, paddingRight: spacing.md },
 });

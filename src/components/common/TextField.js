@@ -1,12 +1,22 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { spacing, TOUCH_TARGET, useTheme } from '../../theme';
 import { Field, useInputBoxStyle } from './Field';
 import { useField } from './formErrors';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 
-/** Other props go to the TextInput. `right` sits beside the box and `accessory` inside it. */
+const NEXT_FIELD_PROPS = {
+  returnKeyType: 'next',
+  submitBehavior: 'submit',
+  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+};
+
+/**
+ * Other props go to the TextInput. `right` sits beside the box and `accessory` inside it. With
+ * `hasNextField`, the return key moves to the text field below.
+ */
 export function TextField({
   label,
   isLabelHidden,
@@ -21,6 +31,7 @@ export function TextField({
   right,
   accessory,
   isFilled,
+  hasNextField,
   multiline,
   style,
   ...inputProps
@@ -59,6 +70,7 @@ export function TextField({
               { color: colors.textPrimary },
               style,
             ]}
+            {...(hasNextField && NEXT_FIELD_PROPS)}
             {...inputProps}
           />
           {accessory && <View style={styles.accessory}>{accessory}</View>}

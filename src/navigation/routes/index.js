@@ -5,27 +5,24 @@ import { exportRoutes } from './exportRoutes';
 import { hazardRoutes } from './hazardRoutes';
 import { importRoutes } from './importRoutes';
 import { jhaRoutes } from './jhaRoutes';
+import { notificationRoutes } from './notificationRoutes';
 import { recordkeepingRoutes } from './recordkeepingRoutes';
 import { reportRoutes } from './reportRoutes';
-import { notificationRoutes } from './notificationRoutes';
 import { syncRoutes } from './syncRoutes';
 import { taskRoutes } from './taskRoutes';
 
 /** Every screen above the tabs, by route name. */
 export const memberRoutes = {
   ...accountRoutes,
-  ...importRoutes,
-  ...exportRoutes,
-
   ...analysisRoutes,
   ...equipmentRoutes,
-
+  ...exportRoutes,
   ...hazardRoutes,
+  ...importRoutes,
   ...jhaRoutes,
-  ...reportRoutes,
-  ...recordkeepingRoutes,
-
   ...notificationRoutes,
+  ...recordkeepingRoutes,
+  ...reportRoutes,
   ...syncRoutes,
   ...taskRoutes,
 };
