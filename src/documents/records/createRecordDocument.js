@@ -2,19 +2,19 @@ import { RETENTION_DAYS } from '../../../domain/limits';
 import { renderPhotos } from '../blocks';
 import { createDocument } from '../createDocument';
 import { html } from '../html';
-import { describeHazard } from './describeHazard';
-import { describeIncident } from './describeIncident';
-import { describeInspection } from './describeInspection';
-import { describeJha } from './describeJha';
-import { describeObservation } from './describeObservation';
+import { buildHazardContent } from './buildHazardContent';
+import { buildIncidentContent } from './buildIncidentContent';
+import { buildInspectionContent } from './buildInspectionContent';
+import { buildJhaContent } from './buildJhaContent';
+import { buildObservationContent } from './buildObservationContent';
 
 /** Each returns the options of `createDocument`. `childNoun` names what can be missing offline. */
-const DESCRIBERS = {
-  hazard: describeHazard,
-  incident: describeIncident,
-  inspection: describeInspection,
-  jha: describeJha,
-  observation: describeObservation,
+const CONTENT_BUILDERS = {
+  hazard: buildHazardContent,
+  incident: buildIncidentContent,
+  inspection: buildInspectionContent,
+  jha: buildJhaContent,
+  observation: buildObservationContent,
 };
 
 const renderIncompleteNotice = (childNoun) =>
@@ -26,7 +26,7 @@ const renderIncompleteNotice = (childNoun) =>
 /** `context` holds the related records, and is built by ShareRecordButton. */
 export function createRecordDocument(entity, record, context) {
   const { imprint, photos, hasAllChildren } = context;
-  const { body, childNoun, ...options } = DESCRIBERS[entity](record, context);
+  const { body, childNoun, ...options } = CONTENT_BUILDERS[entity](record, context);
   const notice = childNoun && !hasAllChildren && renderIncompleteNotice(childNoun);
   return createDocument({ ...options, imprint, body: [notice, body, renderPhotos(photos)] });
 }

@@ -1,9 +1,9 @@
 import { OBSERVATION_CATEGORY_LABELS } from '../../../domain/labels';
-import { formatCoordinates } from '../../utils/formatCoordinates';
 import { OBSERVATION_KIND_STYLES } from '../../config/observations';
+import { formatCoordinates } from '../../utils/formatCoordinates';
 import { renderBadge, renderFacts, renderSection, renderText } from '../blocks';
 
-export function describeObservation(observation, { site, getMemberName, formatInstant }) {
+export function buildObservationContent(observation, { site, getMemberName, formatInstant }) {
   const hasLocation = observation.lat !== null && observation.lng !== null;
   return {
     kind: 'Safety observation',

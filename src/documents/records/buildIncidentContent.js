@@ -1,10 +1,10 @@
 import { INCIDENT_CAUSE_LABELS, INCIDENT_TYPE_LABELS } from '../../../domain/labels';
-import { listIncidentEvents } from '../../utils/listIncidentEvents';
 import { INCIDENT_STATUS_STYLES, SEVERE_OUTCOME_LABELS } from '../../config/incidents';
+import { listIncidentEvents } from '../../utils/listIncidentEvents';
 import { renderBadge, renderFacts, renderSection, renderText } from '../blocks';
 import { formatEquipment, renderActions, renderEvents } from './recordBlocks';
 
-export function describeIncident(incident, context) {
+export function buildIncidentContent(incident, context) {
   const { site, equipment, jha, notes, getMemberName, formatInstant } = context;
   const title = INCIDENT_TYPE_LABELS[incident.type];
   return {

@@ -5,7 +5,10 @@ import {
 } from '../../config/equipment';
 import { renderBadge, renderFacts, renderSection, renderTable, renderText } from '../blocks';
 
-export function describeInspection(inspection, { site, equipment, getMemberName, formatInstant }) {
+export function buildInspectionContent(
+  inspection,
+  { site, equipment, getMemberName, formatInstant },
+) {
   const rows = inspection.items.map(({ label, result, note }) => [
     label,
     renderBadge(RESULT_STYLES[result]),

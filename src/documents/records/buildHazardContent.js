@@ -1,6 +1,6 @@
-import { listHazardEvents } from '../../utils/listHazardEvents';
 import { HAZARD_STATUS_STYLES } from '../../config/hazards';
 import { RATING_SCALES } from '../../config/risk';
+import { listHazardEvents } from '../../utils/listHazardEvents';
 import { formatDate } from '../../utils/siteTime';
 import { renderBadge, renderFacts, renderSection, renderTable, renderText } from '../blocks';
 import { formatEquipment, renderActions, renderEvents, renderRiskBadge } from './recordBlocks';
@@ -8,7 +8,7 @@ import { formatEquipment, renderActions, renderEvents, renderRiskBadge } from '.
 const formatRatingValue = (hazard, scaleName) =>
   `${hazard[scaleName]} of 5, ${RATING_SCALES[scaleName].words[hazard[scaleName]]}`;
 
-export function describeHazard(hazard, context) {
+export function buildHazardContent(hazard, context) {
   const { site, equipment, inspection, getMemberName, formatInstant } = context;
   const failures = inspection?.items.filter(({ result }) => result === 'fail') ?? [];
   return {

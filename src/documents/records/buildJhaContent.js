@@ -1,8 +1,8 @@
 import { listSigners } from '../../../domain/jhaCrew';
 import { getHazardScore, getHighestScore } from '../../../domain/jhaSteps';
-import { describeSteps } from '../../utils/describeSteps';
 import { JHA_STATUS_STYLES } from '../../config/jhas';
 import { formatRating } from '../../config/risk';
+import { describeSteps } from '../../utils/describeSteps';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatDate } from '../../utils/siteTime';
 import {
@@ -59,7 +59,7 @@ function renderSignatures(jha, { signatures, getMemberName, formatInstant }) {
   );
 }
 
-export function describeJha(jha, context) {
+export function buildJhaContent(jha, context) {
   const { site, getMemberName, formatInstant } = context;
   return {
     kind: 'Job hazard analysis',
