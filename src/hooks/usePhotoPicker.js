@@ -19,7 +19,7 @@ export function usePhotoPicker(draft) {
   const { createId, photoPicker } = useServices();
   const dispatch = useDispatch();
   const { name, params } = useRoute();
-  const [deniedSource, setDeniedSource] = useState(null);
+  const [denial, setDenial] = useState(null);
   const freeSlotCount = LIMITS.photosPerRecord - (draft.values.photoKeys?.length ?? 0);
 
   async function launchPicker(source) {
@@ -46,9 +46,12 @@ export function usePhotoPicker(draft) {
 
   const [addPhotos] = useAsyncAction(async (source) => {
     try {
-      const isGranted = await photoPicker[source].requestPermission();
-      setDeniedSource(isGranted ? null : source);
-      if (isGranted) await draft.delaySubmitUntil(attachPhotos(await launchPicker(source)));
+      if (await photoPicker[source].requestPermission()) {
+        setDenial(null);
+        await draft.delaySubmitUntil(attachPhotos(await launchPicker(source)));
+      } else {
+        setDenial({ source, canAskAgain: await photoPicker[source].canAskAgain() });
+      }
     } catch {
       showPhotoErrorToast();
     }
@@ -56,8 +59,9 @@ export function usePhotoPicker(draft) {
 
   return {
     canAdd: freeSlotCount > 0,
-    /** `camera` or `library` after its permission was denied, otherwise null. */
-    deniedSource,
+    /** `{ source, canAskAgain }` after the permission of a source was denied, otherwise null. */
+    denial,
+    repeatDeniedRequest: () => addPhotos(denial.source),
     takePhoto: () => addPhotos('camera'),
     choosePhotos: () => addPhotos('library'),
   };

@@ -14,9 +14,14 @@ export function createCachedImage() {
 
 /** The camera takes one photo, and the library returns two. */
 export const createFakePhotoPicker = () => ({
-  camera: { requestPermission: async () => true, launch: async () => [createCachedImage()] },
+  camera: {
+    requestPermission: async () => true,
+    canAskAgain: async () => false,
+    launch: async () => [createCachedImage()],
+  },
   library: {
     requestPermission: async () => true,
+    canAskAgain: async () => false,
     launch: async () => [createCachedImage(), createCachedImage()],
   },
   getInterruptedResult: async () => [],

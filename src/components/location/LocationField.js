@@ -1,33 +1,37 @@
 import { useState } from 'react';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
-import { Button, Field, IconButton, ListGroup, ListRow, TextLink } from '../common';
 import { formatCoordinates } from '../../utils/formatCoordinates';
+import { Banner, Button, Field, IconButton, ListGroup, ListRow } from '../common';
+import { PermissionBanner } from '../records/PermissionBanner';
 
 const NO_COORDINATES = { lat: null, lng: null };
 
 /** Optional coordinates from the phone's position. `value` is `{ lat, lng }`, both null if empty. */
 export function LocationField({ label = 'Location', value, onChange }) {
-  const { location, openSettings } = useServices();
-  const [isUnavailable, setIsUnavailable] = useState(false);
+  const { location } = useServices();
+  const [failure, setFailure] = useState(null);
 
-  async function addLocation() {
-    const coordinates = await location.getCoordinates();
-    setIsUnavailable(coordinates === null);
-    if (coordinates) onChange(coordinates);
-  }
+  const [addLocation, isLocating] = useAsyncAction(async () => {
+    setFailure(null);
+    try {
+      const coordinates = await location.getCoordinates();
+      if (coordinates) onChange(coordinates);
+      else setFailure({ reason: 'denied', canAskAgain: await location.canAskAgain() });
+    } catch {
+      setFailure({ reason: 'unavailable' });
+    }
+  });
 
   return (
-    <Field
-      label={label}
-      hint={isUnavailable ? 'Location isn’t available. You can save without it.' : undefined}
-    >
+    <Field label={label}>
       {Number.isFinite(value.lat) && Number.isFinite(value.lng) ? (
         <ListGroup>
           <ListRow
             icon="navigate"
             tone="info"
             title={formatCoordinates(value)}
-            right={
+            trailing={
               <IconButton
                 icon="close"
                 label="Remove location"
@@ -41,11 +45,24 @@ export function LocationField({ label = 'Location', value, onChange }) {
           variant="secondary"
           icon="navigate-outline"
           title="Add my location"
+          isLoading={isLocating}
           onPress={addLocation}
         />
       )}
-      {isUnavailable && (
-        <TextLink title="Check location access in Settings" onPress={openSettings} />
+      {failure?.reason === 'denied' && (
+        <PermissionBanner
+          title="Location access is off"
+          noun="a location"
+          canAskAgain={failure.canAskAgain}
+          onRetry={addLocation}
+        />
+      )}
+      {failure?.reason === 'unavailable' && (
+        <Banner
+          tone="warning"
+          title="Couldn’t find your location"
+          message="Try again outdoors with location services on, or save without it."
+        />
       )}
     </Field>
   );

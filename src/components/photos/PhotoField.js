@@ -1,8 +1,8 @@
 import { LIMITS } from '../../../domain/limits';
 import { PHOTO_DENIAL_TITLES } from '../../config/photos';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
-import { useServices } from '../../hooks/useServices';
-import { Banner, Button, ButtonRow, Field, Stack } from '../common';
+import { Button, ButtonRow, Field, Stack } from '../common';
+import { PermissionBanner } from '../records/PermissionBanner';
 import { PhotoThumbnails } from './PhotoThumbnails';
 
 function describeCount(photoCount) {
@@ -15,7 +15,6 @@ function describeCount(photoCount) {
  * the `picker` that it got from `usePhotoPicker`.
  */
 export function PhotoField({ draft, picker: sharedPicker }) {
-  const { openSettings } = useServices();
   const ownPicker = usePhotoPicker(draft);
   const picker = sharedPicker ?? ownPicker;
   const { photoKeys = [] } = draft.values;
@@ -44,12 +43,12 @@ export function PhotoField({ draft, picker: sharedPicker }) {
             />
           </ButtonRow>
         )}
-        {picker.deniedSource && (
-          <Banner
-            tone="warning"
-            title={PHOTO_DENIAL_TITLES[picker.deniedSource]}
-            message="Turn it on in Settings, or save without photos."
-            action={{ title: 'Open Settings', onPress: openSettings }}
+        {picker.denial && (
+          <PermissionBanner
+            title={PHOTO_DENIAL_TITLES[picker.denial.source]}
+            noun="photos"
+            canAskAgain={picker.denial.canAskAgain}
+            onRetry={picker.repeatDeniedRequest}
           />
         )}
         {photoKeys.length > 0 && <PhotoThumbnails photoKeys={photoKeys} onRemove={removePhoto} />}
