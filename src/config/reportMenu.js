@@ -1,4 +1,5 @@
 import { countSignatures } from '../../domain/jhaCrew';
+import { INCIDENT_TYPE_LABELS, OBSERVATION_CATEGORY_LABELS } from '../../domain/labels';
 import { formatCount } from '../utils/formatCount';
 import { joinDetails } from '../utils/joinDetails';
 
@@ -91,9 +92,13 @@ export const DRAFT_KINDS = {
   observation: {
     label: 'Observation',
     route: 'ObservationForm',
-    getTitle: (values) => values.note,
+    getTitle: (values) => values.note?.trim() || OBSERVATION_CATEGORY_LABELS[values.category],
   },
-  incident: { label: 'Incident', route: 'IncidentForm', getTitle: (values) => values.description },
+  incident: {
+    label: 'Incident',
+    route: 'IncidentForm',
+    getTitle: (values) => values.description?.trim() || INCIDENT_TYPE_LABELS[values.type],
+  },
   injuryCase: {
     label: 'Injury case',
     route: 'InjuryCaseForm',

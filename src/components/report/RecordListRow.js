@@ -5,8 +5,8 @@ import { useIsSoloOrganization } from '../../hooks/useMembers';
 import { useRecords } from '../../hooks/useRecords';
 import { Badge, ListRow } from '../common';
 
-// Fits "Incidents", and leaves room for its badge on a 320 dp screen.
-const MIN_TITLE_WIDTH = 76;
+// A title is one word, so its badge wraps below it before the word would split.
+const MAX_CHARACTER_WIDTH = 11;
 
 function CountBadge({ entity, isCounted, suffix, tone, permission, isHiddenWhenSolo }) {
   const member = useMember();
@@ -25,7 +25,7 @@ export function RecordListRow({ entity, title, icon, route, badge }) {
     <ListRow
       icon={icon}
       title={title}
-      minTextWidth={MIN_TITLE_WIDTH}
+      minTextWidth={title.length * MAX_CHARACTER_WIDTH}
       right={badge && <CountBadge entity={entity} {...badge} />}
       onPress={() => navigation.navigate(route)}
     />

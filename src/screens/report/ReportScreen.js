@@ -1,19 +1,16 @@
-import { ChooserTile, Grid, ListGroup, Screen, SectionHeader } from '../../components/common';
+import { ListGroup, Screen, SectionHeader } from '../../components/common';
 import { DraftList } from '../../components/report/DraftList';
+import { NewReportTiles } from '../../components/report/NewReportTiles';
 import { RecordListRow } from '../../components/report/RecordListRow';
 import { SyncStatusPill } from '../../components/sync/SyncStatusPill';
-import { NEW_REPORT_TILES, RECORD_LISTS } from '../../config/reportMenu';
+import { RECORD_LISTS } from '../../config/reportMenu';
 import { useSyncNow } from '../../hooks/useSync';
 
-export function ReportScreen({ navigation }) {
+export function ReportScreen() {
   const syncNow = useSyncNow();
   return (
     <Screen isTab title="Report" right={<SyncStatusPill />} onRefresh={syncNow}>
-      <Grid>
-        {NEW_REPORT_TILES.map(({ route, ...tileProps }) => (
-          <ChooserTile key={route} onPress={() => navigation.navigate(route)} {...tileProps} />
-        ))}
-      </Grid>
+      <NewReportTiles />
       <DraftList />
       <SectionHeader title="Records" />
       <ListGroup>
