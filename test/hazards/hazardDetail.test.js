@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { openInspection, renderEquipment, submitInspection } from '../equipment/support';
 import { fill, press, select } from '../support/userActions';
 import { renderHazard } from './support';
 
@@ -36,6 +37,24 @@ test('a supervisor assigns an owner', async () => {
   await press('Lee Chen', 'radio');
 
   expect(await getStoredHazard()).toMatchObject({ ownerId: team.worker.id });
+});
+
+test('a closed hazard offers no change of owner', async () => {
+  await renderHazard({ getValues: () => ({ status: 'closed' }) });
+
+  expect(screen.queryByRole('button', { name: /No owner yet/ })).not.toBeOnTheScreen();
+});
+
+test('the hazard of an unsent inspection offers no change of owner', async () => {
+  const app = await renderEquipment([{}], { role: 'supervisor' });
+  await app.goOffline();
+  await openInspection();
+  await submitInspection('Fail');
+
+  await press(/Failed inspection: Forklift FL-02/);
+
+  expect(screen.getByText('No owner yet')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /No owner yet/ })).not.toBeOnTheScreen();
 });
 
 test('a supervisor reopens a closed hazard', async () => {

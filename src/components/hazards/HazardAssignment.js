@@ -19,7 +19,7 @@ export function HazardAssignment({ hazard, canEdit }) {
   const today = useSiteDate(siteId);
   const getMemberName = useGetMemberName();
   const ownerOptions = useMemberOptions(siteId, ownerId);
-  const canAssign = useHasPermission('manageHazards') && !hazard.isOlder;
+  const canAssign = useHasPermission('manageHazards') && canEdit;
   const isSolo = useIsSoloOrganization();
   const [openPicker, setOpenPicker] = useState(null);
   const isOverdue = hazard.status === 'open' && dueDate !== null && dueDate < today;

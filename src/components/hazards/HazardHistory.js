@@ -1,8 +1,8 @@
 import { useFormatSiteTime } from '../../hooks/useFormatSiteTime';
 import { useGetMemberName, useIsSoloOrganization } from '../../hooks/useMembers';
 import { joinDetails } from '../../utils/joinDetails';
-import { Card, Timeline } from '../common';
 import { listHazardEvents } from '../../utils/listHazardEvents';
+import { Card, Timeline } from '../common';
 
 export function HazardHistory({ hazard }) {
   const getMemberName = useGetMemberName();
