@@ -81,20 +81,29 @@ test('an injury needs an answer about severe outcomes', async () => {
   expect(app.team.getRecords('incident')).toEqual([]);
 });
 
-test.each([
+describe.each([
   ['Someone died', 'fatality'],
   ['Someone was admitted to hospital', 'hospitalization'],
   ['Someone lost a body part', 'amputation'],
   ['Someone lost an eye', 'eye_loss'],
-])('"%s" says offline to call the supervisor now, and is stored', async (label, outcome) => {
-  const app = await renderIncidentForm({ typeLabel: 'Injury' });
-  await app.goOffline();
+])('"%s"', (label, outcome) => {
+  test('says to call the supervisor now, offline too', async () => {
+    const app = await renderIncidentForm({ typeLabel: 'Injury' });
+    await app.goOffline();
 
-  await press(label, 'checkbox');
-  expect(screen.getByText('Call your supervisor now')).toBeOnTheScreen();
-  await submitReport(app);
+    await press(label, 'checkbox');
 
-  expect(app.phone.getRecords('incident')).toMatchObject([{ severeOutcomes: [outcome] }]);
+    expect(screen.getByText('Call your supervisor now')).toBeOnTheScreen();
+  });
+
+  test('is stored', async () => {
+    const app = await renderIncidentForm({ typeLabel: 'Injury' });
+
+    await press(label, 'checkbox');
+    await submitReport(app);
+
+    expect(app.phone.getRecords('incident')).toMatchObject([{ severeOutcomes: [outcome] }]);
+  });
 });
 
 test('"None of these" asks for no call', async () => {
@@ -133,6 +142,15 @@ test('sends the text while the photo is still uploading', async () => {
 
   expect(screen.getByText('Report sent')).toBeOnTheScreen();
   expect(app.team.getRecords('incident')).toMatchObject([{ photoKeys: [] }]);
+});
+
+test('does not call a sent report unsent while its photo uploads', async () => {
+  const app = await renderIncidentForm({ services: { uploadPhoto: () => new Promise(() => {}) } });
+  await takePhoto(app);
+
+  await submitReport(app);
+
+  expect(screen.queryByText('Not sent yet')).not.toBeOnTheScreen();
 });
 
 test('a double tap on Submit makes one incident', async () => {

@@ -32,6 +32,15 @@ test('a supervisor investigates and closes an incident', async () => {
   expect(screen.getByText('Investigation opened')).toBeOnTheScreen();
 });
 
+test('marks a status changed offline as not sent', async () => {
+  const app = await renderDetail();
+  await app.goOffline();
+
+  await pressAndWait(app, 'Investigate');
+
+  expect(screen.getByText('Not sent yet')).toBeOnTheScreen();
+});
+
 test('closing with an open corrective action asks first', async () => {
   team.addRecord('controlAction', { incidentId: incident.id, text: 'Wrap pallets' });
   const app = await renderDetail();
@@ -80,6 +89,16 @@ test('records causes and the JHA', async () => {
 
   expect(getStoredIncident()).toMatchObject({ causes: ['training'], jhaId: jha.id });
   expect(queryButton(/Gutter repair/)).toBeOnTheScreen();
+});
+
+test('the findings form names a linked JHA of another site', async () => {
+  const depot = team.addRecord('site', { name: 'Harbor Depot', timeZone: 'America/Chicago' });
+  team.updateRecord('incident', incident.id, { jhaId: team.addRecord('jha', buildJha(depot)).id });
+  await renderDetail();
+
+  await press('Edit findings');
+
+  expect(queryButton('JHA for the job: Gutter repair')).toBeOnTheScreen();
 });
 
 test('links the equipment involved', async () => {

@@ -1,12 +1,21 @@
+import { useSelector } from 'react-redux';
 import {
   INCIDENT_STATUS_STYLES,
   INCIDENT_TYPE_STYLES,
   SEVERE_OUTCOME_LABELS,
 } from '../../config/incidents';
+import { selectOutboxItems } from '../../store/slices/syncSlice';
+import { isCreation } from '../../sync/outbox';
 import { Badge, Card, IconTile, Row, Text } from '../common';
 import { SyncStateBadge } from '../sync/SyncStateBadge';
 
+// `DeliveryBanner` reports the unsent report, and `PhotoGallery` the unsent photos.
+const isUnsentEdit = (item) => !isCreation(item) && item.pendingPhotoKeys.length === 0;
+
 export function IncidentSummary({ incident }) {
+  const hasUnsentEdit = useSelector((state) =>
+    selectOutboxItems(state).some((item) => item.recordId === incident.id && isUnsentEdit(item)),
+  );
   const { label, icon, tone } = INCIDENT_TYPE_STYLES[incident.type];
   return (
     <Card>
@@ -30,7 +39,7 @@ export function IncidentSummary({ incident }) {
             label={SEVERE_OUTCOME_LABELS[outcome]}
           />
         ))}
-        <SyncStateBadge record={incident} />
+        {hasUnsentEdit && <SyncStateBadge record={incident} />}
       </Row>
       <Text selectable>{incident.description}</Text>
     </Card>

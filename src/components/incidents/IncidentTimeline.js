@@ -9,8 +9,8 @@ import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { createRecord } from '../../store/slices/recordsSlice';
 import { joinDetails } from '../../utils/joinDetails';
-import { Button, Card, Sheet, TextField, TextLink, Timeline } from '../common';
 import { listIncidentEvents } from '../../utils/listIncidentEvents';
+import { Button, Card, Sheet, TextField, TextLink, Timeline } from '../common';
 
 function NoteSheet({ incidentId, onClose }) {
   const dispatch = useDispatch();

@@ -60,7 +60,7 @@ export function PeopleField({ draft }) {
               key={name}
               left={<Avatar name={name} />}
               title={name}
-              right={
+              trailing={
                 <IconButton
                   icon="close"
                   label={`Remove ${name}`}

@@ -12,6 +12,7 @@ export function ReportRow({ record, category, time, badge, isSiteShown, ...rowPr
   const date = formatRelativeDate(getSiteDate(time, timeZone), useSiteDate(record.siteId));
   return (
     <StripeRow
+      titleVariant="strong"
       titleLineCount={3}
       isSubtitleWide
       subtitle={joinDetails(category, date, isSiteShown && site?.name)}

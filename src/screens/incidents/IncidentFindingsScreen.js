@@ -24,9 +24,9 @@ import { formatDate } from '../../utils/siteTime';
 
 const CAUSE_OPTIONS = createOptions(INCIDENT_CAUSE_STYLES);
 
-function JhaField({ siteId, ...selectProps }) {
+function JhaField({ siteId, value, ...selectProps }) {
   const options = useRecords('jha')
-    .filter((jha) => jha.siteId === siteId && jha.status !== 'draft')
+    .filter((jha) => jha.id === value || (jha.siteId === siteId && jha.status !== 'draft'))
     .sort((left, right) => compareTimes(right.date, left.date))
     .map((jha) => ({ value: jha.id, label: jha.jobTitle, description: formatDate(jha.date) }));
   return (
@@ -36,6 +36,7 @@ function JhaField({ siteId, ...selectProps }) {
       placeholder="Choose a JHA"
       isClearable
       options={options}
+      value={value}
       {...selectProps}
     />
   );

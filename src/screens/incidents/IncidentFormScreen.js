@@ -88,7 +88,7 @@ export function IncidentFormScreen({ navigation, route }) {
 
   return (
     <Screen
-      title={isEditing ? 'Edit incident' : 'Report an incident'}
+      title={isEditing ? 'Edit incident' : 'New incident'}
       right={draft.saveLabel}
       form={form}
       footer={

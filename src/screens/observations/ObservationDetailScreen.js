@@ -1,7 +1,6 @@
 import { LIMITS } from '../../../domain/limits';
 import { truncateText } from '../../../domain/truncateText';
 import { Badge, Button, Card, ListRow, Row, Screen, Text } from '../../components/common';
-import { formatCoordinates } from '../../utils/formatCoordinates';
 import { PhotoGallery } from '../../components/photos/PhotoGallery';
 import { DeleteRecordButton } from '../../components/records/DeleteRecordButton';
 import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
@@ -14,6 +13,7 @@ import { useMember } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { useSyncNow } from '../../hooks/useSync';
+import { formatCoordinates } from '../../utils/formatCoordinates';
 
 export function ObservationDetailScreen({ navigation, route }) {
   const { id } = route.params;
