@@ -1,6 +1,7 @@
 import { createSiteAudience } from '../audience.js';
 import { instant, optional, reference, uuid } from '../fields.js';
 import { canWorkAtSite, hasPermission } from '../permissions.js';
+import { subtractPhotoKeys } from '../photos.js';
 
 /** Set by the server on every record. `createdAt` is the device's time, `receivedAt` the server's. */
 const METADATA_FIELDS = {
@@ -71,6 +72,11 @@ export function defineEntity(options) {
 
 export const changesOnly = ({ changedFields }, allowedFields) =>
   changedFields.every((field) => allowedFields.includes(field));
+
+/** Photos can follow a submitted record, but they are evidence, so its author cannot remove one. */
+export const onlyAddsPhotos = (change) =>
+  changesOnly(change, ['photoKeys']) &&
+  subtractPhotoKeys(change.previous, change.next).length === 0;
 
 /** Returns a problem if a change of `field` or of the site assigns a member who cannot work there. */
 export function validateAssignee({ next, changedFields, getRecord }, field, siteId) {

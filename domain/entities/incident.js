@@ -16,8 +16,7 @@ import {
 } from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { canAccessSite, hasPermission } from '../permissions.js';
-import { subtractPhotoKeys } from '../photos.js';
-import { changesOnly, defineEntity } from './defineEntity.js';
+import { defineEntity, onlyAddsPhotos } from './defineEntity.js';
 
 export const INCIDENT_TYPES = ['injury', 'near_miss', 'property', 'environmental'];
 export const INCIDENT_STATUSES = ['open', 'investigating', 'closed'];
@@ -91,10 +90,6 @@ export const incident = defineEntity({
   canWrite(change) {
     const { member, previous, next } = change;
     if (canInvestigateIncident(member, previous ?? next)) return true;
-    if (!previous) return isUninvestigated(next);
-    // Photos can arrive after the investigation has begun, but from then on they are evidence.
-    const removesEvidence =
-      previous.status !== 'open' && subtractPhotoKeys(previous, next).length > 0;
-    return changesOnly(change, ['photoKeys']) && !removesEvidence;
+    return previous ? onlyAddsPhotos(change) : isUninvestigated(next);
   },
 });

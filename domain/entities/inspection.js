@@ -11,7 +11,7 @@ import {
 import { deriveId } from '../ids.js';
 import { LIMITS } from '../limits.js';
 import { getTaskCompletionEffects, getTaskLinkIds, taskLinkField } from '../taskLinks.js';
-import { changesOnly, defineEntity } from './defineEntity.js';
+import { defineEntity, onlyAddsPhotos } from './defineEntity.js';
 
 export const INSPECTION_KINDS = ['periodic', 'pre_use'];
 const ITEM_RESULTS = ['pass', 'fail', 'na'];
@@ -97,7 +97,7 @@ export const inspection = defineEntity({
   derive: ({ next }) => ({ result: getInspectionResult(next.items) }),
   canWrite(change) {
     const { member, previous } = change;
-    return !previous || (previous.inspectorId === member.id && changesOnly(change, ['photoKeys']));
+    return !previous || (previous.inspectorId === member.id && onlyAddsPhotos(change));
   },
   validate: ({ next }) => findAnswerProblems(next.items),
   getRelatedIds: getTaskLinkIds,

@@ -1,7 +1,7 @@
 import { coordinateFields, oneOf, photoKeys, reference, text } from '../fields.js';
 import { LIMITS } from '../limits.js';
 import { getTaskCompletionEffects, getTaskLinkIds, taskLinkField } from '../taskLinks.js';
-import { changesOnly, defineEntity } from './defineEntity.js';
+import { defineEntity, onlyAddsPhotos } from './defineEntity.js';
 
 export const OBSERVATION_KINDS = ['safe', 'at_risk'];
 export const OBSERVATION_CATEGORIES = [
@@ -34,6 +34,5 @@ export const observation = defineEntity({
   getEffects: getTaskCompletionEffects,
   isClosed: () => true,
   canWrite: (change) =>
-    !change.previous ||
-    (change.previous.authorId === change.member.id && changesOnly(change, ['photoKeys'])),
+    !change.previous || (change.previous.authorId === change.member.id && onlyAddsPhotos(change)),
 });

@@ -1,26 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { applyItem } from '../sync/applyItem.js';
-
-const NOW = '2027-01-13T15:00:00.000Z';
-const site = { id: randomUUID() };
-
-const buildMember = (role, siteIds = [site.id]) => ({
-  id: randomUUID(),
-  role,
-  siteIds,
-  formerSiteIds: [],
-});
-const worker = buildMember('worker');
-const supervisor = buildMember('supervisor');
-
-/** Applies an upsert to a store that holds `site` and `records`, and returns the new record. */
-function applyUpsert(member, item, records = []) {
-  const getRecord = (_entity, id) => [site, ...records].find((record) => record.id === id) ?? null;
-  const store = { member, now: NOW, getRecord, isDeleted: () => false };
-  return applyItem({ op: 'upsert', recordId: randomUUID(), ...item }, store)[0].next;
-}
+import { applyUpsert, buildMember, FORBIDDEN, NOW, site, supervisor, worker } from './support.js';
 
 function reportIncident(values) {
   const report = { siteId: site.id, type: 'injury', occurredAt: NOW, description: 'Cut a hand' };
@@ -40,8 +21,6 @@ const addNote = (member, incident) =>
     { entity: 'investigationNote', payload: { incidentId: incident.id, text: 'Met the crew' } },
     [incident],
   );
-
-const FORBIDDEN = { code: 'forbidden' };
 
 test('the injury type implies an injury', () => {
   assert.equal(reportIncident({ type: 'injury', injury: false }).injury, true);
@@ -93,6 +72,12 @@ test('the reporter cannot remove a photo once the investigation has begun', () =
   const incident = updateIncident(supervisor, reported, { status: 'investigating' });
 
   assert.throws(() => updateIncident(worker, incident, { photoKeys: [] }), FORBIDDEN);
+});
+
+test('an investigator can remove a photo', () => {
+  const incident = reportIncident({ photoKeys: [randomUUID()] });
+
+  assert.deepEqual(updateIncident(supervisor, incident, { photoKeys: [] }).photoKeys, []);
 });
 
 test("the reporter's photos are accepted after the incident is closed", () => {

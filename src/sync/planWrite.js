@@ -36,29 +36,12 @@ function createItem(values, { createId, now }) {
   };
 }
 
-/** Returns one new item that does what `items`, all upserts of one record, do in order. */
-function mergeItems(items, context) {
-  const { entity, recordId, sequence, performedAt, baseValues } = items[0];
-  const values = {
-    entity,
-    recordId,
-    sequence,
-    performedAt,
-    isDraft: items.at(-1).isDraft,
-    effects: items.flatMap((item) => item.effects),
-    payload: Object.assign({}, ...items.map((item) => item.payload)),
-    baseValues: baseValues && Object.assign({}, ...items.map((item) => item.baseValues).reverse()),
-  };
-  return createItem(values, context);
-}
-
 const isFailedUpsert = (recordItems) =>
   recordItems.length > 0 &&
   isFailed(recordItems[0]) &&
   recordItems.every((item) => item.op === 'upsert');
 
-function appendItem(recordItems, item, context) {
-  if (isFailedUpsert(recordItems)) return [mergeItems([...recordItems, item], context)];
+function appendItem(recordItems, item) {
   // A draft is sent whole, so it supersedes the versions that are still queued.
   const isSuperseded = (queuedItem) => queuedItem.isDraft && queuedItem.op === 'upsert';
   return [...recordItems.filter((queuedItem) => !isSuperseded(queuedItem)), item];
@@ -86,37 +69,68 @@ export function planCreation(recordItems, write, context) {
   const effects = describeEffects(effectChanges);
   const item = createItem({ ...input, payload, isDraft, effects }, context);
   if (!sendsPhotosSeparately || item.pendingPhotoKeys.length === 0) {
-    return appendItem(recordItems, item, context);
+    return appendItem(recordItems, item);
   }
   const [textItem, photoItem] = splitPhotos(item, context);
-  return [...appendItem(recordItems, textItem, context), photoItem];
+  return [...appendItem(recordItems, textItem), photoItem];
 }
 
+function pickEditedValues({ values, initialValues = {} }) {
+  const editedFields = Object.keys(values).filter(
+    (name) => !(name in initialValues) || !isEqual(values[name], initialValues[name]),
+  );
+  return pickFields(values, editedFields);
+}
+
+/** Returns a context in which the record `id` is `record`. */
+const replaceRecord = (context, id, record) => ({
+  ...context,
+  getRecord: (entity, otherId) => (otherId === id ? record : context.getRecord(entity, otherId)),
+});
+
 /** The record does not exist on the server, so the edit is checked as a creation. */
-function planFailedCreationEdit(recordItems, { entity, id, values }, context) {
-  const getRecord = (otherEntity, otherId) =>
-    otherId === id ? null : context.getRecord(otherEntity, otherId);
-  const write = { entity, id, values: { ...context.getRecord(entity, id), ...values } };
-  const [item] = planCreation([], write, { ...context, getRecord });
-  const { sequence, performedAt, effects } = recordItems[0];
-  return [{ ...item, sequence, performedAt, effects: [...effects, ...item.effects] }];
+function planFailedCreationEdit(record, { entity, id, values }, context) {
+  const write = { entity, id, values: { ...record, ...values } };
+  return planCreation([], write, replaceRecord(context, id, null));
+}
+
+/** The server has none of the queued changes, so they and the edit are checked as one update. */
+function planFailedUpdateEdit(recordItems, record, write, context) {
+  const queuedValues = Object.assign({}, ...recordItems.map((item) => item.payload));
+  const baseValues = Object.assign({}, ...recordItems.map((item) => item.baseValues).reverse());
+  const mergedWrite = {
+    ...write,
+    values: { ...queuedValues, ...pickEditedValues(write) },
+    initialValues: { ...write.initialValues, ...baseValues },
+  };
+  const storedRecord = { ...record, ...baseValues };
+  return planUpdate([], mergedWrite, replaceRecord(context, write.id, storedRecord));
+}
+
+/** Returns one item in place of a failed item and those behind it, or none if the edit undoes them. */
+function planFailedItemEdit(recordItems, record, write, context) {
+  const [failedItem] = recordItems;
+  const plannedItems = isCreation(failedItem)
+    ? planFailedCreationEdit(record, write, context)
+    : planFailedUpdateEdit(recordItems, record, write, context);
+  return plannedItems.map((item) => ({
+    ...item,
+    sequence: failedItem.sequence,
+    performedAt: failedItem.performedAt,
+    effects: [...recordItems, item].flatMap(({ effects }) => effects),
+  }));
 }
 
 export function planUpdate(recordItems, write, context) {
   const { entity, id: recordId, values, initialValues = {} } = write;
   const record = context.getRecord(entity, recordId);
   if (!record) throw new ApiError('record_not_found', `${entity} ${recordId} does not exist`);
-  if (isFailedUpsert(recordItems) && isCreation(recordItems[0])) {
-    return planFailedCreationEdit(recordItems, write, context);
-  }
-  if (ENTITIES[entity].isDraft(record) && !isFailedUpsert(recordItems)) {
+  if (isFailedUpsert(recordItems)) return planFailedItemEdit(recordItems, record, write, context);
+  if (ENTITIES[entity].isDraft(record)) {
     return planCreation(recordItems, { ...write, values: { ...record, ...values } }, context);
   }
 
-  const editedFields = Object.keys(values).filter(
-    (name) => !(name in initialValues) || !isEqual(values[name], initialValues[name]),
-  );
-  const payload = pickFields(values, editedFields);
+  const payload = pickEditedValues(write);
   const input = { entity, recordId, op: 'upsert', payload, baseValues: record };
   const [change, ...effectChanges] = checkItem(input, context);
   if (!change) return recordItems;
@@ -134,7 +148,7 @@ export function planUpdate(recordItems, write, context) {
     baseValues,
     effects: describeEffects(effectChanges),
   };
-  return appendItem(recordItems, createItem(itemValues, context), context);
+  return appendItem(recordItems, createItem(itemValues, context));
 }
 
 export function planDeletion(recordItems, { entity, id: recordId, reason }, context) {

@@ -110,6 +110,31 @@ test('editing a failed update keeps its other changes', async () => {
   expect(team.getRecord('hazard', id)).toMatchObject({ title: 'Missing handrail', severity: 5 });
 });
 
+test('an edit that undoes a failed update leaves nothing to send', async () => {
+  const { id } = team.addRecord('hazard', buildHazard(team.site));
+  await phone.sync();
+  await phone.dispatch(updateRecord('hazard', id, { title: REFUSED_TITLE }));
+  await exhaustRetries(phone);
+  await phone.setOnline(false);
+
+  await phone.dispatch(updateRecord('hazard', id, { title: 'Loose handrail' }));
+
+  expect(phone.select(selectOutboxItems)).toEqual([]);
+});
+
+test("an edit of a failed update still conflicts with a colleague's change", async () => {
+  const { id } = team.addRecord('hazard', buildHazard(team.site));
+  await phone.sync();
+  await phone.dispatch(updateRecord('hazard', id, { title: REFUSED_TITLE }));
+  await exhaustRetries(phone);
+  team.updateRecord('hazard', id, { title: 'Theirs' });
+  await phone.sync();
+
+  await phone.dispatch(updateRecord('hazard', id, { title: 'Mine' }));
+
+  expect(team.getRecord('hazard', id).title).toBe('Theirs');
+});
+
 test('a failed JHA submission can be corrected although submitted JHAs are fixed', async () => {
   refuseItems(team, (item) => item.payload.jobTitle === 'Gutter repair');
   const id = createId();

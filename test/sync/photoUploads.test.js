@@ -1,10 +1,10 @@
 import { getInspectionHazardId } from '../../domain/entities/inspection';
-import { createRecord } from '../../src/store/slices/recordsSlice';
+import { createRecord, updateRecord } from '../../src/store/slices/recordsSlice';
 import { selectNotices, selectOutboxItems } from '../../src/store/slices/syncSlice';
 import { buildHazard, buildIncident } from '../support/builders';
 import { startPhone } from '../support/createPhone';
 import { createTeam } from '../support/createTeam';
-import { createId, getPushedItems, getTitles, holdNextResponse } from './support';
+import { createId, exhaustRetries, getPushedItems, getTitles, holdNextResponse } from './support';
 
 const PHOTO_KEYS = [createId(), createId()];
 
@@ -21,8 +21,17 @@ async function storeUpload(_api, key) {
   return 'uploaded';
 }
 
+const uploadWithFirstMissing = async (api, key) =>
+  key === PHOTO_KEYS[0] ? 'missing' : storeUpload(api, key);
+
 const saveHazard = (phone, values) =>
   phone.dispatch(createRecord('hazard', createId(), buildHazard(team.site, values)));
+
+function reportIncidentWithPhotos(phone) {
+  const values = buildIncident(team.site, { photoKeys: PHOTO_KEYS });
+  const options = { sendsPhotosSeparately: true };
+  return phone.dispatch(createRecord('incident', createId(), values, options));
+}
 
 test('a slow upload holds back its own record and no other', async () => {
   const phone = await startPhone(team, team.worker, { uploadPhoto: uploadForever });
@@ -35,11 +44,8 @@ test('a slow upload holds back its own record and no other', async () => {
 
 test("an incident's text is sent while its photos are still uploading", async () => {
   const phone = await startPhone(team, team.worker, { uploadPhoto: uploadForever });
-  const values = buildIncident(team.site, { photoKeys: PHOTO_KEYS });
 
-  await phone.dispatch(
-    createRecord('incident', createId(), values, { sendsPhotosSeparately: true }),
-  );
+  await reportIncidentWithPhotos(phone);
 
   expect(team.getRecords('incident')).toMatchObject([{ photoKeys: [] }]);
   expect(phone.getRecords('incident')).toMatchObject([{ photoKeys: PHOTO_KEYS }]);
@@ -58,14 +64,33 @@ test('an upload without a connection uses no attempt and is tried at the next sy
 });
 
 test('a record is sent without a missing photo, and the user is told', async () => {
-  const uploadPhoto = async (api, key) =>
-    key === PHOTO_KEYS[0] ? 'missing' : storeUpload(api, key);
-  const phone = await startPhone(team, team.worker, { uploadPhoto });
+  const phone = await startPhone(team, team.worker, { uploadPhoto: uploadWithFirstMissing });
 
   await saveHazard(phone, { photoKeys: PHOTO_KEYS });
 
   expect(team.getRecords('hazard')).toMatchObject([{ photoKeys: [PHOTO_KEYS[1]] }]);
   expect(phone.select(selectNotices)).toMatchObject([{ kind: 'photo_missing' }]);
+});
+
+test('a submitted incident gains its other photo when one is missing', async () => {
+  const phone = await startPhone(team, team.worker, { uploadPhoto: uploadWithFirstMissing });
+
+  await reportIncidentWithPhotos(phone);
+
+  expect(team.getRecords('incident')).toMatchObject([{ photoKeys: [PHOTO_KEYS[1]] }]);
+});
+
+test('the reporter can remove a photo that the server refused, and send the other', async () => {
+  const refusal = { status: 415, code: 'unsupported_media_type' };
+  const uploadPhoto = (api, key) =>
+    key === PHOTO_KEYS[0] ? Promise.reject(refusal) : storeUpload(api, key);
+  const phone = await startPhone(team, team.worker, { uploadPhoto });
+  const { id } = await reportIncidentWithPhotos(phone);
+  await exhaustRetries(phone);
+
+  await phone.dispatch(updateRecord('incident', id, { photoKeys: [PHOTO_KEYS[1]] }));
+
+  expect(team.getRecord('incident', id).photoKeys).toEqual([PHOTO_KEYS[1]]);
 });
 
 describe('a failed inspection that waits for its photos', () => {
