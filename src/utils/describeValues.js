@@ -1,6 +1,7 @@
 /** Turns a record's values into text for the user, from the entity's field declarations. */
 import { ENTITIES } from '../../domain/entities';
 import { getRecordTitle } from '../config/entities';
+import { WEEKDAY_NAMES } from '../config/tasks';
 import { formatDate, formatDateTime } from './siteTime';
 
 const EMPTY_TEXT = 'None';
@@ -11,13 +12,16 @@ const FIELD_LABELS = {
   isNewCase: 'New case',
   isOshaEnabled: 'Keep OSHA records',
   isWorkRelated: 'Work-related',
+  jhaId: 'JHA',
   lat: 'Latitude',
   lng: 'Longitude',
   naicsCode: 'NAICS code',
   photoKeys: 'Photos',
 };
-// Bookkeeping inside a step or a crew entry.
-const HIDDEN_PROPERTIES = ['id', 'order', 'aiSuggested', 'memberId', 'signedInMemberId'];
+// Enumeration values that `toWords` would misspell.
+const VALUE_LABELS = { at_risk: 'At-risk', jha: 'JHA', na: 'N/A', ppe: 'PPE', pre_use: 'Pre-use' };
+// Bookkeeping that the user did not enter.
+const HIDDEN_FIELDS = ['id', 'order', 'aiSuggested', 'memberId', 'signedInMemberId', 'taskLink'];
 
 const isBareId = (field) => field.format === 'uuid' && !field['x-entity'];
 
@@ -36,7 +40,7 @@ const getLabel = (name) => FIELD_LABELS[name] ?? toWords(name);
 
 function formatObject({ properties }, value, context) {
   return Object.entries(properties)
-    .filter(([name]) => !HIDDEN_PROPERTIES.includes(name) && !isEmptyValue(value[name]))
+    .filter(([name]) => !HIDDEN_FIELDS.includes(name) && !isEmptyValue(value[name]))
     .map(([name, field]) => {
       const text = formatValue(field, value[name], context);
       return field.items?.type === 'object' ? text : `${getLabel(name)}: ${text}`;
@@ -59,7 +63,14 @@ function formatValue(field, value, context) {
   if (field.type === 'boolean') return value ? 'Yes' : 'No';
   if (field.format === 'date') return formatDate(value);
   if (field.format === 'date-time') return formatDateTime(value, context.timeZone);
-  return field.enum ? toWords(String(value)) : String(value);
+  return field.enum ? (VALUE_LABELS[value] ?? toWords(value)) : String(value);
+}
+
+function describeField(name, field, value, context) {
+  if (name === 'siteIds' && value === null) return { text: 'All sites', isEmpty: false };
+  const isEmpty = isEmptyValue(value);
+  if (name === 'weekday' && !isEmpty) return { text: WEEKDAY_NAMES[value - 1], isEmpty };
+  return { text: formatValue(field, value, context), isEmpty };
 }
 
 /**
@@ -69,10 +80,9 @@ function formatValue(field, value, context) {
  */
 export const describeValues = (entity, values, context) =>
   Object.entries(ENTITIES[entity].fields)
-    .filter(([name, field]) => name in values && !isBareId(field))
+    .filter(([name, field]) => name in values && !HIDDEN_FIELDS.includes(name) && !isBareId(field))
     .map(([name, field]) => ({
       name,
       label: getLabel(name),
-      text: formatValue(field, values[name], context),
-      isEmpty: isEmptyValue(values[name]),
+      ...describeField(name, field, values[name], context),
     }));
