@@ -6,6 +6,7 @@ import { getEntityDisplay } from '../../config/entities';
 import { getErrorMessage } from '../../config/messages';
 import { useRecord } from '../../hooks/useRecords';
 import { discardItem, retryItem } from '../../store/slices/syncSlice';
+import { isCreation } from '../../sync/outbox';
 import { spacing } from '../../theme';
 import {
   Badge,
@@ -20,6 +21,11 @@ import { useEntryTitle } from './useEntryTitle';
 import { WrittenValuesSheet } from './WrittenValuesSheet';
 
 const RETRY_LABEL = 'Failed, tap to retry';
+
+const describeDiscard = (item, title) =>
+  isCreation(item)
+    ? `“${title}” was never sent, and you can’t get it back.`
+    : `“${title}” stays as your team sees it, and you can’t get your change back.`;
 
 export function FailedItemRow({ entry: item }) {
   const dispatch = useDispatch();
@@ -65,7 +71,7 @@ export function FailedItemRow({ entry: item }) {
         <ConfirmDialog
           isDestructive
           title="Discard this change?"
-          message={`“${title}” was never sent, and you can’t get it back.`}
+          message={describeDiscard(item, title)}
           confirmTitle="Discard change"
           cancelTitle="Keep"
           onConfirm={discardChange}
