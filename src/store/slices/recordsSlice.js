@@ -75,6 +75,10 @@ export const selectRecordsById = createSelector([selectRecords], (records) =>
   Object.fromEntries(records.map((record) => [record.id, record])),
 );
 
+/** Returns the server's records of every entity, without unsent work. It is not memoized. */
+export const selectConfirmedRecords = (state) =>
+  Object.values(selectTables(state)).flatMap(Object.values);
+
 export function selectMember(state) {
   const { member } = state.sync;
   return member && (selectRecord(state, 'member', member.id) ?? member);

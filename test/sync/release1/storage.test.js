@@ -1,4 +1,5 @@
 import { selectDrafts } from '../../../src/store/slices/draftsSlice';
+import { selectConfirmedRecords } from '../../../src/store/slices/recordsSlice';
 import { selectSessionStatus } from '../../../src/store/slices/sessionSlice';
 import { retryItem, selectFailedItems, selectNotices } from '../../../src/store/slices/syncSlice';
 import { createPhone } from '../../support/createPhone';
@@ -25,7 +26,7 @@ describe('storage of release 1.0.0, opened offline,', () => {
       entries.map(({ record }) => record),
     );
 
-    const records = Object.values(phone.store.getState().sync.tables).flatMap(Object.values);
+    const records = phone.select(selectConfirmedRecords);
 
     expect(records).toHaveLength(25);
     expect(records).toEqual(expect.arrayContaining(storedRecords));
