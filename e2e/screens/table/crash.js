@@ -1,23 +1,21 @@
 const { PERSONAS } = require('../personas');
-const { goOffline, waitForText } = require('../steps');
+const { fill, waitForText } = require('../steps');
+const { report } = require('./paths');
 
-/** Makes Home throw when it next formats a date. React logs what a boundary catches. */
-const breakRendering = ({ page }) =>
+/** Makes the next search throw while it renders. React logs what a boundary catches. */
+const breakSearch = ({ page }) =>
   page.evaluate(() => {
     console.error = () => {};
-    // eslint-disable-next-line no-extend-native
-    Date.prototype.getUTCDate = () => {
-      throw new Error('getUTCDate is unavailable');
-    };
+    delete String.prototype.normalize;
   });
 
 // prettier-ignore
 module.exports = [
   {
     title: 'crash',
-    persona: PERSONAS.unsharedOrganization,
+    persona: { ...PERSONAS.supervisor, isShared: false },
     rows: [
-      ['crash', 'Home', breakRendering, goOffline, waitForText('Something went wrong')],
+      ['crash', 'HazardList', report(/^Hazards/), breakSearch, fill('Search', 'é'), waitForText('Something went wrong')],
     ],
   },
 ];
