@@ -1,16 +1,16 @@
 import { appState } from '../src/services/appState';
 import { clock } from '../src/services/clock';
 import { compressImage } from '../src/services/compressImage';
-import { location } from '../src/services/location';
 import { createPhotoUploader } from '../src/services/mediaApi';
 import { createPasskeys } from '../src/services/passkeys';
-import { photoPicker } from '../src/services/photoPicker';
 import { readPhotoDataUrl } from '../src/services/readPhotoDataUrl';
 import { DOUBLE_TAP_TIMEOUT_MS, timers } from '../src/services/timers';
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
+import { browserLocation } from './standIns/browserLocation';
 import { browserNetwork } from './standIns/browserNetwork';
 import { browserPasskeyLibrary } from './standIns/browserPasskeyLibrary';
 import { browserPhotoFiles } from './standIns/browserPhotoFiles';
+import { browserPhotoPicker } from './standIns/browserPhotoPicker';
 import { browserStorage } from './standIns/browserStorage';
 import { createFakePushNotifications } from './standIns/createFakePushNotifications';
 import { createFakeSecureStore } from './standIns/createFakeSecureStore';
@@ -40,11 +40,11 @@ export function createBrowserServices({ apiPort }) {
     doubleTapTimeoutMs: DOUBLE_TAP_TIMEOUT_MS,
     eraseSharedFiles: async () => {},
     haptics: stubHaptics,
-    location,
+    location: browserLocation,
     network: browserNetwork,
     openSettings: () => {},
     photoFiles: browserPhotoFiles,
-    photoPicker,
+    photoPicker: browserPhotoPicker,
     passkeys: createPasskeys(browserPasskeyLibrary),
     pickSpreadsheet: pickBrowserSpreadsheet,
     pushNotifications: createFakePushNotifications(

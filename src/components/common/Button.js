@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { radii, spacing, TOUCH_TARGET, useTheme } from '../../theme';
 import { useReportTap } from './DoubleTapGuard';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -48,7 +48,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={text} />}
-      {!isBusy && icon && <Icon name={icon} style={{ color: text }} />}
+      {!isBusy && icon && <InlineIcon name={icon} size={20} style={{ color: text }} />}
       <Text variant="heading" align="center" style={{ color: text }}>
         {title}
       </Text>

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { radii, spacing, useTheme } from '../../theme';
 import { Field } from './Field';
 import { useField } from './formErrors';
-import { Icon } from './Icon';
+import { InlineIcon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -25,7 +25,7 @@ function Segment({ option, isSelected, isDisabled, onPress }) {
           : { backgroundColor: colors.inputBackground, borderColor: colors.border },
       ]}
     >
-      {option.icon && <Icon name={option.icon} size={18} style={textStyle} />}
+      {option.icon && <InlineIcon name={option.icon} size={18} style={textStyle} />}
       <Text variant="heading" align="center" style={textStyle}>
         {option.label}
       </Text>

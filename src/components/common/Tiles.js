@@ -3,8 +3,7 @@ import { radii, spacing, useTheme } from '../../theme';
 import { Badge } from './Badge';
 import { Card } from './Card';
 import { Icon } from './Icon';
-import { IconTile } from './IconTile';
-import { Row, Stack } from './Layout';
+import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -44,18 +43,6 @@ export function CountTile({ tone, icon, count, label, accessibilityLabel, onPres
   );
 }
 
-export function ChooserTile({ icon, tone, title, description, onPress }) {
-  return (
-    <Card onPress={onPress} label={`${title}. ${description}`} style={styles.chooser}>
-      <IconTile icon={icon} tone={tone} size={42} />
-      <Stack gap="xxs">
-        <Text variant="heading">{title}</Text>
-        <Text variant="secondary">{description}</Text>
-      </Stack>
-    </Card>
-  );
-}
-
 const styles = StyleSheet.create({
   metric: { flexGrow: 1, gap: spacing.xs, padding: 14 },
   // Aligns the figures of tiles whose labels wrap differently.
@@ -67,5 +54,4 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.gap,
     borderRadius: radii.card,
   },
-  chooser: { flexGrow: 1, paddingVertical: 14 },
 });
