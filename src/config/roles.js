@@ -3,7 +3,7 @@ import { ROLES } from '../../domain/permissions';
 export const ROLE_LABELS = { worker: 'Worker', supervisor: 'Supervisor', admin: 'Admin' };
 
 export const ROLE_DESCRIPTIONS = {
-  worker: 'Writes JHAs, reports, inspects and does tasks.',
+  worker: 'Does JHAs, reports, inspections and tasks.',
   supervisor: 'Also schedules tasks, reviews JHAs and investigates incidents.',
   admin: 'Sees every site, and manages members, sites and equipment.',
 };

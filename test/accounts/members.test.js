@@ -18,6 +18,14 @@ async function fillInvite(email) {
   fill('E-mail', email);
 }
 
+async function chooseOwnRole(roleLabel) {
+  const team = createTeam();
+  team.addMember('Noor Aziz', 'admin');
+  await openMembers(team);
+  await press(/Maria Santos/);
+  await press(roleLabel, 'radio');
+}
+
 test('finds a member by address', async () => {
   await openMembers();
   fill('Search', 'sam@');
@@ -70,6 +78,24 @@ test('renews an expired invite by resending it', async () => {
   expect(screen.getByText('Valid until Jan 27, 2027')).toBeOnTheScreen();
 });
 
+test('says when an invite expired', async () => {
+  const team = createTeam();
+  team.addRecord('invite', INVITE, { now: '2026-12-01T15:00:00.000Z' });
+  await openMembers(team);
+  await press(/Expired/);
+  expect(screen.getByText('Expired on Dec 15, 2026')).toBeOnTheScreen();
+});
+
+test("asks before discarding a change to an invite's role", async () => {
+  const team = createTeam();
+  team.addRecord('invite', INVITE);
+  await openMembers(team);
+  await press(/noor@example.com/);
+  await press('Supervisor', 'radio');
+  await press('Back');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('revokes an invite', async () => {
   const team = createTeam();
   team.addRecord('invite', INVITE);
@@ -81,6 +107,17 @@ test('revokes an invite', async () => {
   expect(team.getRecords('invite')).toEqual([]);
 });
 
+test('returns to the list after revoking an invite with an unsaved role', async () => {
+  const team = createTeam();
+  team.addRecord('invite', INVITE);
+  await openMembers(team);
+  await press(/noor@example.com/);
+  await press('Supervisor', 'radio');
+  await press('Revoke invite');
+  await press('Revoke');
+  expect(await screen.findByRole('radio', { name: 'Invited 0' })).toBeOnTheScreen();
+});
+
 test("changes a member's role", async () => {
   const app = await openMembers();
   await press(/Lee Chen/);
@@ -90,6 +127,32 @@ test("changes a member's role", async () => {
   expect(app.team.getRecord('member', app.team.worker.id).role).toBe('supervisor');
 });
 
+test("asks before discarding a change to a member's role", async () => {
+  await openMembers();
+  await press(/Lee Chen/);
+  await press('Supervisor', 'radio');
+  await press('Back');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('offers no deactivation while a change of role is unsaved', async () => {
+  await openMembers();
+  await press(/Lee Chen/);
+  await press('Supervisor', 'radio');
+  expect(screen.queryByRole('button', { name: 'Deactivate member' })).toBeNull();
+});
+
+test('warns an admin who is about to step down', async () => {
+  await chooseOwnRole('Supervisor');
+  expect(screen.getByText('You’ll no longer be an admin')).toBeOnTheScreen();
+});
+
+test('returns an admin who steps down to More', async () => {
+  await chooseOwnRole('Supervisor');
+  await press('Save changes');
+  expect(await screen.findByText('Supervisor · Northline Builders')).toBeOnTheScreen();
+});
+
 test('offers the last admin no change of role', async () => {
   await openMembers();
   await press(/Admin · All sites/);
@@ -97,15 +160,24 @@ test('offers the last admin no change of role', async () => {
   expect(screen.queryByRole('radio', { name: 'Worker' })).toBeNull();
 });
 
-test('asks who takes over the open work of a member who is deactivated', async () => {
+test('counts the open work of a member who is about to be deactivated', async () => {
   const team = createTeam();
   const ownerId = team.worker.id;
   team.addRecord('hazard', buildHazard(team.site, { ownerId }));
   team.addRecord('hazard', buildHazard(team.site, { ownerId, status: 'closed' }));
-  const app = await openMembers(team);
+  await openMembers(team);
   await press(/Lee Chen/);
   await press('Deactivate member');
   expect(screen.getByText('1 hazard')).toBeOnTheScreen();
+});
+
+test('deactivates a member with the chosen successor', async () => {
+  const team = createTeam();
+  const ownerId = team.worker.id;
+  team.addRecord('hazard', buildHazard(team.site, { ownerId }));
+  const app = await openMembers(team);
+  await press(/Lee Chen/);
+  await press('Deactivate member');
 
   await select('Who takes over', 'Sam Okafor');
   await press('Deactivate');

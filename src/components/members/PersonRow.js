@@ -9,6 +9,10 @@ import { Avatar, Badge, ListGroup, ListRow } from '../common';
 import { SyncStateBadge } from '../sync/SyncStateBadge';
 import { InviteBadge } from './InviteBadge';
 
+// With less room than this, the badge moves below the text and does not split a word.
+const MIN_NAME_WIDTH = 140;
+const MIN_ADDRESS_WIDTH = 220;
+
 function describeSites(person, sitesById) {
   const siteIds = getAccessibleSiteIds(person);
   if (siteIds === null) return 'All sites';
@@ -16,22 +20,26 @@ function describeSites(person, sitesById) {
 }
 
 function PersonBadge({ entity, person }) {
-  const member = useMember();
   if (person.syncState) return <SyncStateBadge record={person} />;
   if (entity === 'invite') return <InviteBadge invite={person} />;
-  if (!person.active) return <Badge tone="neutral" label="Deactivated" />;
-  return person.id === member.id ? <Badge tone="neutral" label="You" /> : null;
+  return person.active ? null : <Badge tone="neutral" label="Deactivated" />;
 }
 
 /** A row of the members list, for a member or an invite. */
 export function PersonRow({ entity, person, name, sitesById }) {
   const navigation = useNavigation();
+  const isViewer = useMember().id === person.id;
   return (
     <ListGroup>
       <ListRow
         left={<Avatar name={name} size={40} />}
         title={name}
-        subtitle={joinDetails(ROLE_LABELS[person.role], describeSites(person, sitesById))}
+        minTextWidth={person.displayName ? MIN_NAME_WIDTH : MIN_ADDRESS_WIDTH}
+        subtitle={joinDetails(
+          isViewer && 'You',
+          ROLE_LABELS[person.role],
+          describeSites(person, sitesById),
+        )}
         right={<PersonBadge entity={entity} person={person} />}
         onPress={() => navigation.navigate(getEntityDisplay(entity).detailRoute, { id: person.id })}
       />

@@ -2,7 +2,7 @@ import { useDispatch } from 'react-redux';
 import { ACCEPT_INVITE_FIELDS } from '../../../domain/onboarding';
 import { parseValidFields } from '../../../domain/parseFields';
 import { DisplayNameField } from '../../components/account/DisplayNameField';
-import { Button, ListGroup, ListRow, Screen } from '../../components/common';
+import { Button, ListGroup, ListRow, Screen, UnsavedChangesGuard } from '../../components/common';
 import { ROLE_DESCRIPTIONS, ROLE_LABELS } from '../../config/roles';
 import { useForm } from '../../hooks/useForm';
 import { useFormValues } from '../../hooks/useFormValues';
@@ -12,7 +12,7 @@ export function AcceptInviteScreen({ route }) {
   const { invite } = route.params;
   const dispatch = useDispatch();
   const form = useForm({ displayName: 'Enter your name' });
-  const { values, bindField } = useFormValues({
+  const { values, hasChanges, bindField } = useFormValues({
     inviteId: invite.id,
     displayName: invite.displayName,
   });
@@ -40,6 +40,7 @@ export function AcceptInviteScreen({ route }) {
         />
       </ListGroup>
       <DisplayNameField {...bindField('displayName')} onSubmitEditing={submitAcceptance} />
+      <UnsavedChangesGuard hasChanges={hasChanges} form={form} />
     </Screen>
   );
 }

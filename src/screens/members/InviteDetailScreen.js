@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { INVITE_VALIDITY_DAYS } from '../../../domain/entities/invite';
+import { INVITE_VALIDITY_DAYS, isInviteExpired } from '../../../domain/entities/invite';
 import {
   Button,
   ConfirmDialog,
@@ -10,6 +10,7 @@ import {
   SectionHeader,
   showErrorToast,
   showToast,
+  UnsavedChangesGuard,
 } from '../../components/common';
 import { AccessFields } from '../../components/members/AccessFields';
 import { InviteBadge } from '../../components/members/InviteBadge';
@@ -31,6 +32,8 @@ function InviteDetail({ invite, navigation }) {
   const timeZone = useSiteTimeZone();
   const { form, formValues, hasChanges, saveAccess } = useAccessForm('invite', invite);
   const [isRevoking, setIsRevoking] = useState(false);
+  const isExpired = isInviteExpired(invite, clock.now().toISOString());
+  const expiryDate = formatDate(getSiteDate(invite.expiresAt, timeZone));
 
   const [resendInvite] = useAsyncAction(async () => {
     const values = { resentAt: clock.now().toISOString() };
@@ -41,11 +44,11 @@ function InviteDetail({ invite, navigation }) {
     );
   });
 
-  const revokeInvite = () =>
-    dispatch(deleteRecord('invite', invite.id)).then(() => {
-      navigation.goBack();
-      showToast({ title: 'Invite revoked' });
-    }, showErrorToast);
+  async function revokeInvite() {
+    if (!(await form.submit(() => dispatch(deleteRecord('invite', invite.id))))) return;
+    navigation.goBack();
+    showToast({ title: 'Invite revoked' });
+  }
 
   return (
     <Screen
@@ -57,7 +60,7 @@ function InviteDetail({ invite, navigation }) {
         <InviteBadge invite={invite} />
       </PersonCard>
       <AccessFields formValues={formValues} />
-      <SectionHeader title={`Valid until ${formatDate(getSiteDate(invite.expiresAt, timeZone))}`} />
+      <SectionHeader title={`${isExpired ? 'Expired on' : 'Valid until'} ${expiryDate}`} />
       <ListGroup>
         <ListRow
           icon="paper-plane"
@@ -85,6 +88,7 @@ function InviteDetail({ invite, navigation }) {
         onConfirm={revokeInvite}
         onCancel={() => setIsRevoking(false)}
       />
+      <UnsavedChangesGuard hasChanges={hasChanges} form={form} />
     </Screen>
   );
 }

@@ -51,7 +51,8 @@ export function InviteFormScreen({ navigation }) {
     >
       <EmailField
         label="E-mail"
-        placeholder="name@company.com"
+        placeholder="name@work.com"
+        autoComplete="off"
         hint={`They join by signing in with this address within ${INVITE_VALIDITY_DAYS} days.`}
         {...draft.bindField('email')}
       />

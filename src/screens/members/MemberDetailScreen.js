@@ -9,6 +9,7 @@ import {
   SectionHeader,
   showErrorToast,
   showToast,
+  UnsavedChangesGuard,
 } from '../../components/common';
 import { AccessFields } from '../../components/members/AccessFields';
 import { HandoverBanner } from '../../components/members/HandoverBanner';
@@ -22,7 +23,10 @@ import { updateRecord } from '../../store/slices/recordsSlice';
 function ActiveMember({ member, navigation }) {
   const viewer = useMember();
   const members = useRecords('member');
-  const { form, formValues, hasChanges, saveAccess } = useAccessForm('member', member);
+  const { form, formValues, hasChanges, isSteppingDown, saveAccess } = useAccessForm(
+    'member',
+    member,
+  );
 
   return (
     <Screen
@@ -40,13 +44,20 @@ function ActiveMember({ member, navigation }) {
       ) : (
         <AccessFields formValues={formValues} />
       )}
+      {isSteppingDown && (
+        <Banner
+          tone="warning"
+          title="You’ll no longer be an admin"
+          message="Only another admin can change your role back."
+        />
+      )}
       {hasChanges && (
         <HandoverBanner
           changedMember={{ ...member, ...formValues.values }}
           isViewer={member.id === viewer.id}
         />
       )}
-      {member.id !== viewer.id && (
+      {member.id !== viewer.id && !hasChanges && (
         <>
           <SectionHeader title="Leaving" />
           <ListGroup>
@@ -61,6 +72,7 @@ function ActiveMember({ member, navigation }) {
           </ListGroup>
         </>
       )}
+      <UnsavedChangesGuard hasChanges={hasChanges} form={form} />
     </Screen>
   );
 }

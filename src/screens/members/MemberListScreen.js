@@ -16,7 +16,7 @@ const GROUPS = {
   deactivated: { label: 'Deactivated', includes: ({ person }) => person.active === false },
 };
 
-const toEntry = (entity, person) => ({
+const createEntry = (entity, person) => ({
   id: person.id,
   entity,
   person,
@@ -29,8 +29,8 @@ function usePeople() {
   return useMemo(
     () =>
       [
-        ...members.map((member) => toEntry('member', member)),
-        ...invites.map((invite) => toEntry('invite', invite)),
+        ...members.map((member) => createEntry('member', member)),
+        ...invites.map((invite) => createEntry('invite', invite)),
       ].sort((left, right) => compareNames(left.name, right.name)),
     [members, invites],
   );
