@@ -6,6 +6,7 @@ import { JOB_TYPE_STYLES } from '../../src/config/prediction';
 import { postPrediction } from '../../src/services/analysisApi';
 import { renderApp } from '../support/renderApp';
 import { fill, openTab, press, select } from '../support/userActions';
+import { holdNextResponse } from '../sync/support';
 
 const PREDICTION = {
   probability: 0.05,
@@ -67,11 +68,50 @@ test('replaces the failure with the answer of a second try', async () => {
   expect(screen.queryByText('Prediction unavailable')).toBeNull();
 });
 
+test('keeps the form open when a second try is answered after "Edit"', async () => {
+  const app = await openPredictor(failWith(createTimeoutError()));
+  await press('Predict');
+  app.team.server.setRoute('POST /ai/predict', () => PREDICTION);
+  const deliverResponse = holdNextResponse(app.phone, '/ai/predict');
+  await press('Try again');
+  await press('Edit');
+
+  deliverResponse();
+  await app.waitUntilIdle();
+
+  expect(screen.getByLabelText('Crew size')).toBeOnTheScreen();
+});
+
+test('keeps the job after a restart', async () => {
+  const app = await openPredictor();
+  fill('Crew size', '8');
+  await app.waitUntilIdle();
+
+  await app.restart();
+  await app.navigate('Predictor');
+
+  expect(screen.getByLabelText('Crew size')).toHaveDisplayValue('8');
+});
+
+test('opens a kept job at the site shown on Home', async () => {
+  const app = await openPredictor();
+  app.team.addRecord('site', { name: 'Workshop' });
+  await app.sync();
+  fill('Crew size', '8');
+  await press('Back');
+  await press('Switch site: North Yard');
+  await press('Workshop', 'radio');
+
+  await app.navigate('Predictor');
+
+  expect(screen.getByRole('button', { name: 'Site: Workshop' })).toBeOnTheScreen();
+});
+
 test('sends the job and its conditions', async () => {
   const answer = jest.fn(() => PREDICTION);
   const app = await openPredictor(answer);
   await select('Job type', 'Cleaning');
-  await fill('Crew size', '8');
+  fill('Crew size', '8');
   await press('Cold', 'radio');
   await press('Night', 'radio');
 
@@ -88,15 +128,29 @@ test('sends the job and its conditions', async () => {
   });
 });
 
-test('shows the band, the factors and the change that would help most', async () => {
+test('compares the job with a typical crew', async () => {
   await openPredictor();
 
   await press('Predict');
 
   expect(await screen.findByText('High')).toBeOnTheScreen();
   expect(screen.getByText(/About 2.3 times a typical crew of 4/)).toBeOnTheScreen();
-  expect(screen.getByText('−12%')).toBeOnTheScreen();
-  expect(screen.getByText(/day shift lowers the chance by up to 23%/)).toBeOnTheScreen();
+});
+
+test('shows a factor that lowers the chance with a minus sign', async () => {
+  await openPredictor();
+
+  await press('Predict');
+
+  expect(await screen.findByText('−12%')).toBeOnTheScreen();
+});
+
+test('names the change that would help most', async () => {
+  await openPredictor();
+
+  await press('Predict');
+
+  expect(await screen.findByText(/day shift lowers the chance by up to 23%/)).toBeOnTheScreen();
 });
 
 test('shows an answer that has only a probability and factors', async () => {

@@ -4,8 +4,8 @@ import { JobSummary } from '../../components/prediction/JobSummary';
 import { PredictionResult } from '../../components/prediction/PredictionResult';
 import { PredictionUnavailable } from '../../components/prediction/PredictionUnavailable';
 import { PredictorFields } from '../../components/prediction/PredictorFields';
+import { useJobValues } from '../../components/prediction/useJobValues';
 import { JOB_TYPE_STYLES } from '../../config/prediction';
-import { useFormValues } from '../../hooks/useFormValues';
 import { useCallApi } from '../../hooks/useRequest';
 import { useCurrentSite } from '../../hooks/useSites';
 import { useIsOnline } from '../../hooks/useSync';
@@ -13,30 +13,23 @@ import { postPrediction } from '../../services/analysisApi';
 
 const TITLE = 'Risk predictor';
 
-const DEFAULT_JOB = {
-  jobType: 'general',
-  crewSize: 4,
-  weather: 'clear',
-  shift: 'day',
-  hasNewWorkers: false,
-};
-
 const getJhaValues = ({ siteId, jobType }) =>
   jobType === 'general' ? { siteId } : { siteId, jobTitle: JOB_TYPE_STYLES[jobType].label };
 
 function Predictor({ navigation, site }) {
   const callApi = useCallApi();
   const isOnline = useIsOnline();
-  const { values, bindField } = useFormValues({ ...DEFAULT_JOB, siteId: site.id });
+  const { values, bindField } = useJobValues(site.id);
   // `{ job, prediction }` or `{ job, error }`; null while the form is shown.
   const [outcome, setOutcome] = useState(null);
 
   async function requestPrediction(job) {
-    try {
-      setOutcome({ job, prediction: await callApi(postPrediction, job) });
-    } catch (error) {
-      setOutcome({ job, error });
-    }
+    const nextOutcome = await callApi(postPrediction, job).then(
+      (prediction) => ({ job, prediction }),
+      (error) => ({ job, error }),
+    );
+    // The answer to a retry is dropped if the user has gone back to the form meanwhile.
+    setOutcome((currentOutcome) => (currentOutcome === outcome ? nextOutcome : currentOutcome));
   }
 
   if (!outcome) {
