@@ -8,7 +8,7 @@ const FOREGROUND_BEHAVIOR = {
   shouldSetBadge: false,
 };
 
-function toPermission({ granted, canAskAgain }) {
+function parsePermission({ granted, canAskAgain }) {
   if (granted) return 'granted';
   return canAskAgain ? 'undetermined' : 'denied';
 }
@@ -23,11 +23,11 @@ const createChannel = () =>
 
 export const pushNotifications = {
   /** Resolves with `granted`, `undetermined` or `denied`. A stand-in may answer `unavailable`. */
-  getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+  getPermission: async () => parsePermission(await Notifications.getPermissionsAsync()),
 
   async requestPermission() {
     await createChannel();
-    return toPermission(await Notifications.requestPermissionsAsync());
+    return parsePermission(await Notifications.requestPermissionsAsync());
   },
 
   /** Resolves with the platform and its own FCM or APNs token. */

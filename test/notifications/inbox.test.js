@@ -20,7 +20,17 @@ async function openInbox(team) {
   return app;
 }
 
-test('opening a notification shows its record and marks it read', async () => {
+test('opening a notification shows its record', async () => {
+  const team = createTeam();
+  notifyWorker(team, 'Task assigned to you', 'safetyTask', (await planTask(team)).id);
+  await openInbox(team);
+
+  await press(/^Unread, Task assigned to you, First aid kits/);
+
+  expect(await screen.findByRole('button', { name: 'Start checklist' })).toBeOnTheScreen();
+});
+
+test('opening a notification marks it read', async () => {
   const team = createTeam();
   notifyWorker(team, 'Task assigned to you', 'safetyTask', (await planTask(team)).id);
   const app = await openInbox(team);
@@ -28,7 +38,6 @@ test('opening a notification shows its record and marks it read', async () => {
   await press(/^Unread, Task assigned to you, First aid kits/);
   await app.waitUntilIdle();
 
-  expect(screen.getByRole('button', { name: 'Start checklist' })).toBeOnTheScreen();
   expect(team.getRecords('notification')).toMatchObject([{ read: true }]);
 });
 

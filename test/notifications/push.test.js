@@ -19,8 +19,8 @@ const renderWithPush = (options) =>
   renderApp({ ...options, services: { pushNotifications, ...options?.services } });
 
 /** Stores an incident and the supervisor's notification, and returns the push messages for it. */
-function reportIncident(team) {
-  const values = buildIncident(team.site, { description: DESCRIPTION });
+function reportIncident(team, description = DESCRIPTION) {
+  const values = buildIncident(team.site, { description });
   const incident = team.addRecord('incident', values, { member: team.worker });
   const recipientId = team.supervisor.id;
   const notification = team.addRecord('notification', {
@@ -71,6 +71,19 @@ test('a tap while offline opens the incident once the phone reconnects', async (
   expect(await screen.findByText(DESCRIPTION)).toBeOnTheScreen();
 });
 
+test('two taps while offline each open their incident once the phone reconnects', async () => {
+  const app = await renderWithPush();
+  await app.goOffline();
+  await tapNotification(app, reportIncident(app.team));
+  await tapNotification(app, reportIncident(app.team, 'Oil leaked at the dock'));
+  await app.goOnline();
+  await screen.findByText('Oil leaked at the dock');
+
+  await press('Back');
+
+  expect(await screen.findByText(DESCRIPTION)).toBeOnTheScreen();
+});
+
 test('a message that stands for several assignments opens the inbox', async () => {
   const app = await renderWithPush();
   const data = { recipientId: app.member.id };
@@ -100,7 +113,7 @@ test('a message that arrives in the foreground updates the bell', async () => {
   expect(await screen.findByRole('button', { name: 'Notifications, 1 unread' })).toBeOnTheScreen();
 });
 
-test('a supervisor who turns notifications on registers the phone on its channel', async () => {
+test('a supervisor who turns notifications on registers the phone', async () => {
   resetDevice({ granted: false });
   const app = await renderWithPush();
 
@@ -111,7 +124,22 @@ test('a supervisor who turns notifications on registers the phone on its channel
     method: 'PUT',
     body: { platform: 'android', token: 'device-token' },
   });
+});
+
+test("the phone has the channel that the server's message names", async () => {
+  const app = await renderWithPush();
+
   expect(device.channelIds).toContain(reportIncident(app.team).fcmData.channelId);
+});
+
+test('says when the permission request fails', async () => {
+  resetDevice({ granted: false });
+  const requestPermission = () => Promise.reject(new Error('No current activity'));
+  await renderApp({ services: { pushNotifications: { ...pushNotifications, requestPermission } } });
+
+  await press('Turn on');
+
+  expect(await screen.findByText('Something went wrong. Try again.')).toBeOnTheScreen();
 });
 
 test('a worker with nothing assigned is not asked for permission', async () => {

@@ -5,7 +5,7 @@ import { useRecords } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { saveCachedValue, selectCachedValue } from '../../store/slices/cacheSlice';
 import { requestPushPermission, selectPushPermission } from '../../store/slices/notificationsSlice';
-import { Banner, Button, ButtonRow, Card, IconTile, RowContent } from '../common';
+import { Banner, Button, ButtonRow, Card, IconTile, RowContent, showErrorToast } from '../common';
 
 const DISMISSAL_CACHE_KEY = 'isPushPromptDismissed';
 
@@ -22,10 +22,8 @@ export function PushPermissionCard() {
 
   const dismissPrompt = () => dispatch(saveCachedValue(DISMISSAL_CACHE_KEY, true));
 
-  async function requestPermission() {
-    await dispatch(requestPushPermission());
-    await dismissPrompt();
-  }
+  const requestPermission = () =>
+    dispatch(requestPushPermission()).then(dismissPrompt, showErrorToast);
 
   return (
     <Card>
@@ -46,8 +44,9 @@ export function PushPermissionBanner() {
   const dispatch = useDispatch();
   const { openSettings } = useServices();
   const permission = useSelector(selectPushPermission);
+  const requestPermission = () => dispatch(requestPushPermission()).catch(showErrorToast);
   const action = {
-    undetermined: { title: 'Turn on', onPress: () => dispatch(requestPushPermission()) },
+    undetermined: { title: 'Turn on', onPress: requestPermission },
     denied: { title: 'Open Settings', onPress: openSettings },
   }[permission];
   if (!action) return null;

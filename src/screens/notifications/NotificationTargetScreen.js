@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Screen, SkeletonList } from '../../components/common';
 import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
@@ -10,6 +11,7 @@ export function NotificationTargetScreen({ navigation, route }) {
   const { entity, id } = route.params;
   const { label, detailRoute } = getEntityDisplay(entity);
   const isOnPhone = useRecord(entity, id) !== null;
+  const isFocused = useIsFocused();
   const syncNow = useSyncNow();
   const [hasSynced, setHasSynced] = useState(false);
 
@@ -18,8 +20,9 @@ export function NotificationTargetScreen({ navigation, route }) {
   }, [syncNow]);
 
   useEffect(() => {
-    if (isOnPhone) navigation.replace(detailRoute, { id });
-  }, [detailRoute, id, isOnPhone, navigation]);
+    // `replace` acts on the focused screen, whichever screen calls it.
+    if (isOnPhone && isFocused) navigation.replace(detailRoute, { id });
+  }, [detailRoute, id, isFocused, isOnPhone, navigation]);
 
   if (hasSynced && !isOnPhone) {
     return <MissingRecordScreen title={label} noun={label.toLowerCase()} />;
