@@ -13,7 +13,7 @@ function describeChange(change, { unit, isLowerBetter = false }) {
   const amount = changeNoun ? formatCount(Math.abs(change), changeNoun) : Math.abs(change);
   const isImprovement = isLowerBetter ? change < 0 : change > 0;
   return {
-    label: `${change > 0 ? 'Up' : 'Down'} ${amount}`,
+    label: `${change > 0 ? '+' : '−'}${amount}`,
     tone: isImprovement ? 'success' : 'danger',
   };
 }

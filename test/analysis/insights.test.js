@@ -19,10 +19,15 @@ async function openInsights(role) {
   return app;
 }
 
-test('shows each figure with its change', async () => {
+test('shows a figure with its change', async () => {
   await openInsights();
 
-  expect(screen.getByText('Up 6 points')).toBeOnTheScreen();
+  expect(screen.getByText('+6 points')).toBeOnTheScreen();
+});
+
+test('shows a site with its band and change', async () => {
+  await openInsights();
+
   expect(screen.getByText('High · Up 8')).toBeOnTheScreen();
 });
 
@@ -43,6 +48,19 @@ test('keeps the last result readable offline, with its time', async () => {
 
   expect(await screen.findByText('As of Jan 13, 2027, 9:00 AM')).toBeOnTheScreen();
   expect(screen.getByText('86%')).toBeOnTheScreen();
+});
+
+test('offers no filter by a site that the member has lost since the last result', async () => {
+  const app = await startApp();
+  const insights = buildInsights(app.team, 0.86);
+  const formerSite = { id: 'former-site', name: 'Harbor Depot', score: 20, previousScore: 20 };
+  const sites = [...insights.sites, formerSite];
+  app.team.server.setRoute('GET /insights', () => ({ ...insights, sites }));
+
+  await press(/^Insights/);
+
+  expect(await screen.findByText('Harbor Depot')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Harbor Depot/ })).toBeNull();
 });
 
 test('shows an error, not zeros, when nothing has been loaded', async () => {
@@ -75,5 +93,5 @@ test('marks a rise as bad where lower is better', () => {
 
   const { badge } = describeMetric(metric, { value: 4.2, previousValue: 3.1 });
 
-  expect(badge).toEqual({ label: 'Up 1.1 days', tone: 'danger' });
+  expect(badge).toEqual({ label: '+1.1 days', tone: 'danger' });
 });

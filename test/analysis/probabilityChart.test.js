@@ -20,6 +20,11 @@ test('draws one point for a site with one day of history', async () => {
   fireEvent(screen.getByTestId('probability-chart', HIDDEN), 'layout', { nativeEvent: { layout } });
 
   expect(screen.UNSAFE_getAllByType(Circle)).toHaveLength(1);
+});
+
+test('explains the short line of a new site', async () => {
+  await renderApp();
+
   expect(screen.getByText(/The line grows each day/)).toBeOnTheScreen();
 });
 

@@ -4,11 +4,30 @@ import { formatCount } from '../../utils/formatCount';
 import { CountTile, Grid, PromptCard, SectionHeader, TextLink } from '../common';
 import { useOpenHazardsByBand } from './useOpenHazardsByBand';
 
+// The tiles wrap in pairs, so that larger text never leaves one alone on a line.
+const BAND_PAIRS = [
+  ['critical', 'high'],
+  ['medium', 'low'],
+];
+
 export function OpenHazardTiles({ site }) {
   const navigation = useNavigation();
   const hazardsByBand = useOpenHazardsByBand(site.id);
   const openCount = Object.values(hazardsByBand).flat().length;
   const openList = (band) => navigation.navigate('HazardList', { siteId: site.id, band });
+
+  function renderTile(band) {
+    const count = hazardsByBand[band].length;
+    return (
+      <CountTile
+        key={band}
+        count={count}
+        accessibilityLabel={formatCount(count, `${RISK_BAND_STYLES[band].label} hazard`)}
+        onPress={() => openList(band)}
+        {...RISK_BAND_STYLES[band]}
+      />
+    );
+  }
 
   if (openCount === 0) {
     return (
@@ -37,15 +56,11 @@ export function OpenHazardTiles({ site }) {
           />
         }
       />
-      <Grid minItemWidth={64} gap="sm">
-        {Object.entries(RISK_BAND_STYLES).map(([band, style]) => (
-          <CountTile
-            key={band}
-            count={hazardsByBand[band].length}
-            accessibilityLabel={formatCount(hazardsByBand[band].length, `${style.label} hazard`)}
-            onPress={() => openList(band)}
-            {...style}
-          />
+      <Grid minItemWidth={136} gap="sm">
+        {BAND_PAIRS.map((bands) => (
+          <Grid key={bands[0]} minItemWidth={56} gap="sm">
+            {bands.map(renderTile)}
+          </Grid>
         ))}
       </Grid>
     </>

@@ -7,7 +7,7 @@ export function InsightFilters({ period, onPeriodChange, siteFilter }) {
   const [isChoosingSite, setIsChoosingSite] = useState(false);
   return (
     <>
-      <ChipRow options={PERIOD_OPTIONS} value={period} onChange={onPeriodChange}>
+      <ChipRow wrap options={PERIOD_OPTIONS} value={period} onChange={onPeriodChange}>
         {siteFilter && (
           <Chip
             label={siteFilter.options.find(({ value }) => value === siteFilter.value)?.label}

@@ -25,6 +25,7 @@ function ScoreBar({ score }) {
   );
 }
 
+/** `onSelect` is undefined for a member with one site. */
 export function SiteRanking({ sites, onSelect }) {
   const isRanking = sites.length > 1;
   return (
@@ -37,7 +38,7 @@ export function SiteRanking({ sites, onSelect }) {
             title={site.name}
             subtitle={site.score === null ? 'No score yet' : describeScore(site)}
             right={site.score !== null && <ScoreBar score={site.score} />}
-            onPress={isRanking ? () => onSelect(site.id) : undefined}
+            onPress={isRanking && onSelect ? () => onSelect(site.id) : undefined}
           />
         ))}
       </ListGroup>
@@ -45,4 +46,4 @@ export function SiteRanking({ sites, onSelect }) {
   );
 }
 
-const styles = StyleSheet.create({ bar: { width: 72 }, score: { minWidth: 30 } });
+const styles = StyleSheet.create({ bar: { width: 56 }, score: { minWidth: 30 } });
