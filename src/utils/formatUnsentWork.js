@@ -13,7 +13,8 @@ const ENTITY_BY_DRAFT_KIND = {
 export function listUnsentRecords({ items, drafts }) {
   const writes = [
     ...items
-      .filter(({ op }) => op === 'upsert')
+      // A notification's only write is its read mark, which is nobody's work.
+      .filter(({ op, entity }) => op === 'upsert' && entity !== 'notification')
       .map(({ recordId, entity, payload }) => ({ id: recordId, entity, values: payload })),
     ...drafts.map(({ id, kind, values }) => ({
       id,

@@ -22,3 +22,8 @@ test('includes the draft of an action', () => {
   const drafts = [{ kind: 'newControlAction', id: 'hazard-1', values: { text: 'Fit a cover' } }];
   expect(formatWork({ drafts })).toBe('ACTION\nText: Fit a cover');
 });
+
+test('leaves out the read mark of a notification', () => {
+  const items = [{ ...buildItem({ read: true }), entity: 'notification' }];
+  expect(listUnsentRecords({ items, drafts: [] })).toEqual([]);
+});

@@ -27,6 +27,14 @@ async function pressPasskeySignIn(error) {
   return app;
 }
 
+async function deleteAccount() {
+  const app = await openProfile();
+  await press('Delete account');
+  await press('Delete for good');
+  await screen.findByLabelText('Work e-mail');
+  return app;
+}
+
 test("changes the member's name", async () => {
   const app = await openProfile();
   await press('Change name');
@@ -95,13 +103,14 @@ test('signs out another device', async () => {
   expect(screen.queryByRole('button', { name: 'Sign out Unknown device' })).toBeNull();
 });
 
-test('deletes the account and erases its data from the phone', async () => {
-  const app = await openProfile();
-  await press('Delete account');
-  await press('Delete for good');
-  await screen.findByLabelText('Work e-mail');
-  const keys = await app.phone.services.storage.getAllKeys();
+test('deletes the account on the server', async () => {
+  const app = await deleteAccount();
   expect(app.team.getRecord('member', app.member.id).userId).toBeNull();
+});
+
+test("erases a deleted account's data from the phone", async () => {
+  const app = await deleteAccount();
+  const keys = await app.phone.services.storage.getAllKeys();
   expect(keys.filter((key) => key.includes(app.member.id))).toEqual([]);
 });
 

@@ -52,13 +52,20 @@ test("changes a site's time zone", async () => {
   expect(app.team.getRecord('site', app.team.site.id).timeZone).toBe('America/Los_Angeles');
 });
 
-test('archives a site after warning about members who work only there', async () => {
+test('warns of members who work only at a site that is about to be archived', async () => {
   const { team, depot } = createTeamWithDepot();
   team.updateRecord('member', team.worker.id, { siteIds: [depot.id] });
-  const app = await openFromMore('Sites', { team });
+  await openFromMore('Sites', { team });
   await press(/Harbor Depot/);
   await press('Archive site');
   expect(screen.getByText(/^1 member works only here/)).toBeOnTheScreen();
+});
+
+test('archives a site', async () => {
+  const { team, depot } = createTeamWithDepot();
+  const app = await openFromMore('Sites', { team });
+  await press(/Harbor Depot/);
+  await press('Archive site');
   await press('Archive');
   await app.waitUntilIdle();
   expect(team.getRecord('site', depot.id).archived).toBe(true);

@@ -6,6 +6,7 @@ export function IndustryField(fieldProps) {
     <PickerField
       label="Industry"
       placeholder="Choose an industry"
+      hint="Predictions start from its injury rate."
       options={INDUSTRY_OPTIONS}
       {...fieldProps}
     />

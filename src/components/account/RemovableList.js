@@ -10,6 +10,7 @@ import {
   ListRow,
   showErrorToast,
   Skeleton,
+  Text,
 } from '../common';
 
 /**
@@ -40,6 +41,9 @@ export function RemovableList({ request, describeItem, deleteItem, removalIcon, 
   }
 
   if (request.isLoading) return <Skeleton height={72} />;
+  if (!request.data && !isOnline) {
+    return <Text variant="secondary">Listed when you’re back online.</Text>;
+  }
   if (!request.data) {
     return (
       <Banner

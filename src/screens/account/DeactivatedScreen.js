@@ -1,5 +1,13 @@
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { Banner, Button, EmptyState, Screen, showErrorToast } from '../../components/common';
+import {
+  Banner,
+  Button,
+  ConfirmDialog,
+  EmptyState,
+  Screen,
+  showErrorToast,
+} from '../../components/common';
 import { useServices } from '../../hooks/useServices';
 import { signOut } from '../../store/sessionThunks';
 import { selectSession } from '../../store/slices/sessionSlice';
@@ -11,6 +19,9 @@ export function DeactivatedScreen() {
   const { clock, shareText } = useServices();
   const { email, unsentWork } = useSelector(selectSession);
   const records = unsentWork ? listUnsentRecords(unsentWork) : [];
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const confirmSignOut = () => dispatch(signOut()).catch(showErrorToast);
 
   const shareRecords = () =>
     shareText({
@@ -28,7 +39,7 @@ export function DeactivatedScreen() {
           <Button
             variant="secondary"
             title="Sign out"
-            onPress={() => dispatch(signOut()).catch(showErrorToast)}
+            onPress={records.length > 0 ? () => setIsConfirming(true) : confirmSignOut}
           />
         </>
       }
@@ -45,6 +56,15 @@ export function DeactivatedScreen() {
           message="Share the text with your supervisor so that it isn’t lost. Photos are not included."
         />
       )}
+      <ConfirmDialog
+        isVisible={isConfirming}
+        isDestructive
+        title={`Sign out and leave ${formatCount(records.length, 'unsent record')}?`}
+        message="You can’t share unsent records after signing out. They are sent only if your admin reactivates you."
+        confirmTitle="Yes, sign out"
+        onConfirm={confirmSignOut}
+        onCancel={() => setIsConfirming(false)}
+      />
     </Screen>
   );
 }

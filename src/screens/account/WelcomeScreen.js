@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { DeleteAccountLink } from '../../components/account/DeleteAccountLink';
 import { WelcomeHeader } from '../../components/account/WelcomeHeader';
 import {
@@ -9,6 +9,7 @@ import {
   Screen,
   SectionHeader,
   showErrorToast,
+  showToast,
   TextLink,
 } from '../../components/common';
 import { getErrorMessage } from '../../config/messages';
@@ -19,6 +20,7 @@ import { selectSession } from '../../store/slices/sessionSlice';
 /** The first screen of someone who is signed in but belongs to no organization. */
 export function WelcomeScreen({ navigation }) {
   const dispatch = useDispatch();
+  const store = useStore();
   const { email, invites } = useSelector(selectSession);
   const [error, setError] = useState(null);
 
@@ -27,6 +29,20 @@ export function WelcomeScreen({ navigation }) {
     [dispatch],
   );
   useEffect(() => navigation.addListener('focus', refreshInvites), [navigation, refreshInvites]);
+
+  async function checkAgain() {
+    try {
+      await dispatch(refreshSession());
+    } catch (refreshError) {
+      showErrorToast(refreshError);
+      return;
+    }
+    setError(null);
+    const session = selectSession(store.getState());
+    if (session.status === 'needsOrganization' && session.invites.length === 0) {
+      showToast({ tone: 'info', title: 'Still no invite' });
+    }
+  }
 
   return (
     <Screen onRefresh={refreshInvites}>
@@ -55,7 +71,7 @@ export function WelcomeScreen({ navigation }) {
               ? getErrorMessage(error)
               : 'If your company already uses Midrail, ask your admin to invite you.'
           }
-          action={{ title: 'Check again', onPress: refreshInvites }}
+          action={{ title: 'Check again', onPress: checkAgain }}
         />
       )}
       <SectionHeader title="Or start your own" />
