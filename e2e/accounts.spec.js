@@ -1,4 +1,3 @@
-const { PREVIEW_URL } = require('./support/addresses');
 const {
   addMember,
   createEmail,
@@ -7,6 +6,7 @@ const {
   expect,
   test,
 } = require('./support/fixtures');
+const { addVirtualAuthenticator } = require('./support/virtualAuthenticator');
 
 async function openFromMore(phone, name) {
   await phone.openTab('More');
@@ -16,24 +16,6 @@ async function openFromMore(phone, name) {
 async function signOut(phone) {
   await openFromMore(phone, 'Sign out');
   await phone.press('Yes, sign out');
-}
-
-/** WebAuthn refuses an IP address as its domain, so the preview is reopened at localhost. */
-async function addVirtualAuthenticator({ page }) {
-  const url = new URL(PREVIEW_URL);
-  url.hostname = 'localhost';
-  await page.goto(url.href);
-  const session = await page.context().newCDPSession(page);
-  await session.send('WebAuthn.enable');
-  await session.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
 }
 
 test('a wrong code is refused', async ({ openPhone }) => {

@@ -1,9 +1,22 @@
 const { createEmail } = require('../../support/api');
 const { PERSONAS } = require('../personas');
-const { choose, failRequests, fill, openTab, waitForText } = require('../steps');
-const { more } = require('./paths');
+const {
+  check,
+  choose,
+  failRequests,
+  fill,
+  goOffline,
+  holdRequests,
+  openTab,
+  waitForText,
+} = require('../steps');
+const { ACCOUNT_PERSONAS } = require('./accountPersonas');
+const { more, offlineIncident } = require('./paths');
 
 const members = more(/^Members and invites/);
+const sites = more(/^Sites/);
+const profile = more(/Alex Morgan/);
+const stepDown = [members, /Alex Morgan/, choose('Supervisor')];
 const signIn = (email) => (phone) => phone.signIn(email);
 const signInAsNewUser = (phone) => phone.signIn(createEmail());
 const signInAsInvitee = signIn('invited@example.com');
@@ -23,6 +36,7 @@ module.exports = [
     persona: PERSONAS.worker,
     rows: [
       ['worker-more', 'More', openTab('More')],
+      ['worker-site-list', 'SiteList', sites],
       ['sign-out-dialog', 'More', more('Sign out')],
     ],
   },
@@ -39,14 +53,66 @@ module.exports = [
     rows: [
       ['more', 'More', openTab('More')],
       ['profile', 'Profile', more(/Maria Santos/), waitForText('No passkeys yet')],
+      ['profile-name-sheet', 'Profile', more(/Maria Santos/), 'Change name'],
       ['organization', 'Organization', more(/^Organization settings/)],
       ['member-list', 'MemberList', members],
+      ['member-list-filter-sheet', 'MemberList', members, /^Filter/],
+      ['member-list-no-match', 'MemberList', members, choose(/^Deactivated/)],
+      ['member-last-admin', 'MemberDetail', members, /Maria Santos/],
       ['member-detail', 'MemberDetail', members, /Dana Ruiz/],
       ['member-deactivation', 'MemberDeactivation', members, /Dana Ruiz/, 'Deactivate member'],
       ['invite-form-validation', 'InviteForm', members, 'Invite someone', 'Send invite'],
       ['invite-detail', 'InviteDetail', members, choose(/^Invited/), /Noor Aziz/],
-      ['site-list', 'SiteList', more(/^Sites/)],
-      ['site-form', 'SiteForm', more(/^Sites/), /^North Yard/],
+      ['invite-revoke-dialog', 'InviteDetail', members, /Noor Aziz/, 'Revoke invite'],
+      ['site-list', 'SiteList', sites],
+      ['site-form', 'SiteForm', sites, /^North Yard/],
+      ['site-form-validation', 'SiteForm', sites, 'Add site', 'Save site'],
+      ['site-time-zone-sheet', 'SiteForm', sites, 'Add site', /^Time zone: /],
+    ],
+  },
+  {
+    title: 'accounts: team admin',
+    persona: ACCOUNT_PERSONAS.teamAdmin,
+    rows: [
+      ['profile-loading', 'Profile', holdRequests(/\/account\//), profile],
+      ['profile-error', 'Profile', failRequests(/\/account\//), profile, waitForText('Try again')],
+      ['profile-offline', 'Profile', goOffline, profile, waitForText(/needs a connection/)],
+      ['inbox-empty', 'Inbox', /^Notifications/],
+      ['member-list-invited', 'MemberList', members, choose(/^Invited/)],
+      ['member-former', 'MemberDetail', members, choose(/^Deactivated/), /Dana Ruiz/],
+      ['member-deactivation-offline', 'MemberDeactivation', goOffline, members, /Lee Chen/, 'Deactivate member'],
+      ['member-sites-sheet', 'MemberDetail', members, /Lee Chen/, /^Sites: /],
+      ['site-list-archived', 'SiteList', sites],
+      ['site-archive-dialog', 'SiteForm', sites, /^Depot/, 'Archive site'],
+      ['site-form-archived', 'SiteForm', sites, /^Old quarry/],
+    ],
+  },
+  {
+    title: 'accounts: unshared team admin',
+    persona: ACCOUNT_PERSONAS.unsharedTeamAdmin,
+    rows: [
+      ['member-step-down', 'MemberDetail', stepDown, choose('Only some'), /^Sites: /, check('Depot'), 'Done'],
+      ['member-discard-dialog', 'MemberDetail', stepDown, 'Back'],
+      ['member-list-pending', 'MemberList', goOffline, members, /Lee Chen/, choose('Supervisor'), 'Save changes'],
+      ['sign-out-unsent-dialog', 'More', offlineIncident, 'Back', more('Sign out')],
+    ],
+  },
+  {
+    title: 'accounts: passkey',
+    persona: ACCOUNT_PERSONAS.withPasskey,
+    rows: [
+      ['profile-passkey', 'Profile', profile, waitForText(/^Added /)],
+      ['passkey-removal-dialog', 'Profile', profile, /^Remove passkey/],
+      ['account-deletion-dialog', 'Profile', profile, 'Delete account'],
+    ],
+  },
+  {
+    title: 'accounts: no push permission',
+    persona: ACCOUNT_PERSONAS.withoutPushPermission,
+    rows: [
+      ['push-permission-card', 'Home', waitForText('Not now')],
+      ['push-permission-banner', 'Inbox', /^Notifications/, waitForText('Turn on')],
+      ['push-permission-denied', 'Inbox', /^Notifications/, 'Turn on', waitForText('Open Settings')],
     ],
   },
   {
@@ -57,6 +123,7 @@ module.exports = [
       ['sign-in-unreachable', 'SignIn', failRequests('**/auth/**'), requestCode, waitForText(/reach|connection/)],
       ['sign-in-wrong-code', 'SignInCode', signIn('noor@example.org'), waitForText(/code is wrong/)],
       ['welcome', 'Welcome', signInAsNewUser],
+      ['welcome-error', 'Welcome', failRequests('**/auth/session'), signInAsNewUser, waitForText(/^Couldn’t check/)],
       ['welcome-invited', 'Welcome', signInAsInvitee],
       ['accept-invite', 'AcceptInvite', signInAsInvitee, /^Join /],
       ['create-organization', 'CreateOrganization', signInAsNewUser, 'Create an organization'],
@@ -67,6 +134,14 @@ module.exports = [
     persona: PERSONAS.deactivated,
     rows: [
       ['deactivated', 'Deactivated'],
+    ],
+  },
+  {
+    title: 'accounts: deactivated with unsent work',
+    persona: ACCOUNT_PERSONAS.deactivatedWithUnsentWork,
+    rows: [
+      ['deactivated-unsent', 'Deactivated'],
+      ['deactivated-sign-out-dialog', 'Deactivated', 'Sign out'],
     ],
   },
   {
@@ -84,17 +159,11 @@ module.exports = [
     ],
   },
   {
-    title: 'accounts: conflict',
-    persona: PERSONAS.conflict,
-    rows: [
-      ['inbox-empty', 'Inbox', /^Notifications/],
-    ],
-  },
-  {
     title: 'accounts: long names',
     persona: PERSONAS.longNames,
     rows: [
-      ['long-member-list', 'MemberList', more(/^Members and invites/)],
+      ['long-member-list', 'MemberList', members],
+      ['long-profile', 'Profile', more(/Bartholomew/), waitForText('No passkeys yet')],
       ['long-more', 'More', openTab('More')],
     ],
   },

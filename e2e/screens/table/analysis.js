@@ -1,7 +1,9 @@
 const { PERSONAS } = require('../personas');
 const { failRequests, goOffline, holdRequests, openTab, waitForText } = require('../steps');
+const { ACCOUNT_PERSONAS } = require('./accountPersonas');
 const { more, offlineIncident, prediction } = require('./paths');
 
+const insights = [more(/^Insights/), waitForText('Worth a look')];
 const signInAsWorker = (phone) => phone.signIn('worker@example.com');
 
 // prettier-ignore
@@ -16,7 +18,9 @@ module.exports = [
       ['predictor-form', 'Predictor', /^Incident probability/],
       ['predictor-result', 'Predictor', prediction],
       ['predictor-method-sheet', 'Predictor', prediction, 'How this is calculated'],
-      ['insights', 'Insights', more(/^Insights/), waitForText('Worth a look')],
+      ['insights', 'Insights', insights],
+      ['insights-site-sheet', 'Insights', insights, 'All sites'],
+      ['insights-offline', 'Insights', insights, goOffline, waitForText(/^Can’t reach/)],
     ],
   },
   {
@@ -24,6 +28,16 @@ module.exports = [
     persona: PERSONAS.worker,
     rows: [
       ['worker-home', 'Home'],
+      ['worker-insights', 'Insights', insights],
+    ],
+  },
+  {
+    title: 'analysis: no site',
+    persona: ACCOUNT_PERSONAS.withoutSite,
+    rows: [
+      ['home-no-site', 'Home', waitForText('You have no active site')],
+      ['predictor-no-site', 'Predictor', more(/^Risk predictor/)],
+      ['insights-no-site', 'Insights', more(/^Insights/), waitForText('Insights need a site')],
     ],
   },
   {
