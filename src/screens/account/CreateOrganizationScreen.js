@@ -33,7 +33,7 @@ export function CreateOrganizationScreen() {
       form={form}
       footer={<Button title="Create organization" onPress={submitOrganization} />}
     >
-      <DisplayNameField {...bindField('displayName')} />
+      <DisplayNameField hasNextField {...bindField('displayName')} />
       <TextField
         label="Organization name"
         hint="Working alone? Your own name will do."

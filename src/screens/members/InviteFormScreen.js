@@ -53,6 +53,7 @@ export function InviteFormScreen({ navigation }) {
         label="E-mail"
         placeholder="name@work.com"
         autoComplete="off"
+        hasNextField
         hint={`They join by signing in with this address within ${INVITE_VALIDITY_DAYS} days.`}
         {...draft.bindField('email')}
       />

@@ -47,7 +47,12 @@ export function SiteFormScreen({ navigation, route }) {
       form={form}
       footer={<Button title="Save site" onPress={saveSite} />}
     >
-      <TextField label="Site name" autoCapitalize="words" {...bindField('name')} />
+      <TextField
+        label="Site name"
+        hasNextField={isOshaEnabled}
+        autoCapitalize="words"
+        {...bindField('name')}
+      />
       {isOshaEnabled && (
         <TextField
           label="Address"
