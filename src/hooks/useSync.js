@@ -12,6 +12,9 @@ export const useIsOnline = () => useSelector(selectIsOnline);
 /** Returns the server's time at the last complete sync, or null before the first one. */
 export const useLastSyncedAt = () => useSelector(selectLastSyncedAt);
 
+/** Unlike `useLastSyncedAt`, it does not render its component again after each sync. */
+export const useHasSynced = () => useSelector((state) => selectLastSyncedAt(state) !== null);
+
 export const useSyncStatus = () => useSelector(selectSyncStatus, shallowEqual);
 
 /** Returns an async function for `onRefresh` and "Sync now". It never rejects. */
