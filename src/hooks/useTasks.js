@@ -5,7 +5,7 @@ import { getRetentionStart } from '../../domain/sync/visibility';
 import { createTaskLink } from '../../domain/taskLinks';
 import { listTasksThrough } from '../../domain/tasks';
 import { TASK_TYPE_STYLES } from '../config/tasks';
-import { selectTask, selectTaskDraftId } from '../store/slices/tasksSlice';
+import { selectTask, selectTaskDraftId } from '../store/taskSelectors';
 import { compareNames, compareTimes } from '../utils/compare';
 import { useOlderSearch } from './useOlderSearch';
 import { useRecords } from './useRecords';

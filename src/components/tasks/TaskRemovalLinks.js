@@ -4,9 +4,7 @@ import { useDispatch } from 'react-redux';
 import { isUpcomingWeek } from '../../../domain/tasks';
 import { useForm } from '../../hooks/useForm';
 import { useRecord } from '../../hooks/useRecords';
-import { deleteDraft } from '../../store/slices/draftsSlice';
-import { deleteRecord } from '../../store/slices/recordsSlice';
-import { stopRepeatingAfter } from '../../store/slices/tasksSlice';
+import { deleteTask, stopRepeatingAfter } from '../../store/taskThunks';
 import { formatDate } from '../../utils/siteTime';
 import { ConfirmDialog, showToast, TextLink } from '../common';
 import { useRepeatsAfter } from './useRepeatsAfter';
@@ -53,11 +51,6 @@ export function TaskRemovalLinks({ task }) {
   // The recurrence would produce an upcoming week's task again.
   const isUpcoming = recurrence !== null && isUpcomingWeek(recurrence, task.weekStart);
 
-  async function removeTask() {
-    await dispatch(deleteDraft('safetyTask', task.id));
-    await dispatch(deleteRecord('safetyTask', task.id));
-  }
-
   return (
     <>
       {isRepeating && (
@@ -79,7 +72,7 @@ export function TaskRemovalLinks({ task }) {
           message={isRepeating ? 'It still repeats in later weeks.' : 'It is removed for everyone.'}
           confirmTitle="Remove"
           resultTitle="Task removed"
-          onConfirm={removeTask}
+          onConfirm={() => dispatch(deleteTask(task.id))}
         />
       )}
     </>

@@ -24,7 +24,7 @@ import { useCurrentSite } from '../../hooks/useSites';
 import { useSiteDate } from '../../hooks/useSiteTime';
 import { useTask } from '../../hooks/useTasks';
 import { createRecord } from '../../store/slices/recordsSlice';
-import { updateTask } from '../../store/slices/tasksSlice';
+import { updateTask } from '../../store/taskThunks';
 import { formatDate } from '../../utils/siteTime';
 
 const EMPTY_VALUES = {
