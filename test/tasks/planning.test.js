@@ -54,13 +54,20 @@ test('a repeating task planned offline after its weekday starts next week', asyn
   expect(await findTaskRow(/Loading dock walk.*Pending/)).toBeOnTheScreen();
 });
 
-test('the form starts from initialValues and asks for the items of a checklist', async () => {
+test('the form starts from initialValues', async () => {
+  const app = await renderApp({ role: 'supervisor' });
+
+  await app.navigate('TaskForm', { initialValues: { title: 'Ladder sweep' } });
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Ladder sweep');
+});
+
+test('the form asks for the items of a checklist', async () => {
   const app = await renderApp({ role: 'supervisor' });
   await app.navigate('TaskForm', { initialValues: { title: 'Ladder sweep', type: 'checklist' } });
 
   await press('Save task');
 
-  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Ladder sweep');
   expect(screen.getByText('Add at least one item')).toBeOnTheScreen();
 });
 
@@ -138,6 +145,23 @@ test("Mine shows a task's status by the date at its own site", async () => {
   await press('Mine', 'radio');
 
   expect(await findTaskRow(/First aid kits.*Wharf.*Overdue/)).toBeOnTheScreen();
+});
+
+test('selecting a day hides the tasks of other days', async () => {
+  await renderTasks('worker');
+
+  await press('Friday, Jan 15, 0 tasks', 'checkbox');
+
+  expect(screen.getByText('No tasks on this day')).toBeOnTheScreen();
+});
+
+test('an empty past week does not offer to plan a task in it', async () => {
+  await renderTasks('supervisor');
+
+  await press('Previous week');
+
+  expect(screen.getByText('No tasks that week')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Plan a task' })).toBeNull();
 });
 
 test('a task of a past week cannot start repeating', async () => {

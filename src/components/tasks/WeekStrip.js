@@ -10,8 +10,14 @@ import { Card, IconButton, Row, Stack, Text, Touchable } from '../common';
 
 // Seven columns share the phone's width, whatever the text size.
 const MAX_FONT_SCALE = 1.3;
-// Below this width, seven touch targets fit only if the strip reaches the screen's edges.
-const MIN_INSET_WINDOW_WIDTH = 7 * TOUCH_TARGET + 2 * (spacing.lg + spacing.sm);
+const MIN_ROW_WIDTH = 7 * TOUCH_TARGET;
+const MIN_INSET_ROW_WIDTH = MIN_ROW_WIDTH + 2 * (spacing.lg + spacing.sm);
+
+/** Seven touch targets fit in a card, or only from edge to edge of the screen, or not in one row. */
+function getLayout(windowWidth) {
+  if (windowWidth >= MIN_INSET_ROW_WIDTH) return 'inset';
+  return windowWidth >= MIN_ROW_WIDTH ? 'edgeToEdge' : 'twoRows';
+}
 
 function formatWeek(weekStart) {
   const weekEnd = addDays(weekStart, 6);
@@ -26,7 +32,7 @@ function getDayTone(statuses, date, today) {
   return status === 'pending' && date > today ? 'neutral' : TASK_STATUS_STYLES[status].tone;
 }
 
-function Day({ date, statuses, today, isSelected, onPress }) {
+function Day({ date, statuses, today, isSelected, isWide, onPress }) {
   const { colors, tones } = useTheme();
   const isToday = date === today;
   const tone = getDayTone(statuses, date, today);
@@ -39,16 +45,19 @@ function Day({ date, statuses, today, isSelected, onPress }) {
       onPress={onPress}
       style={[
         styles.day,
+        isWide ? styles.wideDay : styles.narrowDay,
         isToday && { backgroundColor: colors.textPrimary },
         { borderColor: isSelected ? colors.primary : colors.surface },
       ]}
     >
-      <Text variant="secondary" {...textProps}>
-        {formatDate(date, 'dd')[0]}
-      </Text>
-      <Text variant="heading" {...textProps}>
-        {formatDate(date, 'D')}
-      </Text>
+      <View style={isWide ? styles.wideDate : styles.narrowDate}>
+        <Text variant="secondary" {...textProps}>
+          {isWide ? formatDate(date, 'ddd') : formatDate(date, 'dd')[0]}
+        </Text>
+        <Text variant="heading" {...textProps}>
+          {formatDate(date, 'D')}
+        </Text>
+      </View>
       <View style={[styles.dot, tone && { backgroundColor: tones[tone].indicator }]} />
     </Touchable>
   );
@@ -58,10 +67,10 @@ function Day({ date, statuses, today, isSelected, onPress }) {
 export function WeekStrip({ weekStart, tasks, today, selectedDate, onChangeWeek, onSelectDate }) {
   const dates = WEEKDAY_NAMES.map((_name, index) => addDays(weekStart, index));
   const datesBySiteId = useSiteDates();
-  const isNarrow = useWindowDimensions().width < MIN_INSET_WINDOW_WIDTH;
+  const layout = getLayout(useWindowDimensions().width);
   const doneCount = tasks.filter((task) => task.status === 'done').length;
   return (
-    <Card style={[styles.card, isNarrow && styles.edgeToEdgeCard]}>
+    <Card style={[styles.card, layout === 'edgeToEdge' && styles.edgeToEdgeCard]}>
       <Row>
         <IconButton
           icon="chevron-back"
@@ -82,7 +91,7 @@ export function WeekStrip({ weekStart, tasks, today, selectedDate, onChangeWeek,
           onPress={() => onChangeWeek(addWeeks(weekStart, 1))}
         />
       </Row>
-      <Row gap="none">
+      <Row wrap={layout === 'twoRows'} gap="none" align="stretch" justify="center">
         {dates.map((date) => (
           <Day
             key={date}
@@ -91,6 +100,7 @@ export function WeekStrip({ weekStart, tasks, today, selectedDate, onChangeWeek,
             statuses={tasks
               .filter((task) => task.dueDate === date)
               .map((task) => getTaskStatus(task, datesBySiteId[task.siteId]))}
+            isWide={layout === 'twoRows'}
             isSelected={date === selectedDate}
             onPress={() => onSelectDate(date === selectedDate ? null : date)}
           />
@@ -110,12 +120,21 @@ const styles = StyleSheet.create({
     borderRightWidth: 0,
   },
   day: {
-    flex: 1,
-    minWidth: 0,
     alignItems: 'center',
+    justifyContent: 'center',
     paddingVertical: spacing.xs,
     borderRadius: radii.button,
     borderWidth: 2,
+  },
+  narrowDay: { flex: 1 },
+  wideDay: { width: '25%' },
+  narrowDate: { alignItems: 'center' },
+  wideDate: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    alignItems: 'baseline',
+    columnGap: spacing.xs,
   },
   dot: { width: 6, height: 6, marginVertical: spacing.xxs, borderRadius: radii.pill },
 });

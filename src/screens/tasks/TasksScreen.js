@@ -17,10 +17,14 @@ import { useOpenTask, useWeekTasks } from '../../hooks/useTasks';
 import { addSectionHeaders, createSection } from '../../utils/listSections';
 import { formatDate, formatWeekday } from '../../utils/siteTime';
 
-function NoTasksState({ period, isMineOnly, onAddTask }) {
+function NoTasksState({ weekStart, selectedDate, today, isMineOnly, onAddTask }) {
+  const isPast = selectedDate ? selectedDate < today : weekStart < getWeekStart(today);
+  const weekName = isPast ? 'that week' : 'this week';
+  const period = selectedDate ? 'on this day' : weekName;
   if (isMineOnly) {
     return <EmptyState icon="checkbox-outline" title={`Nothing is assigned to you ${period}`} />;
   }
+  if (isPast) return <EmptyState icon="checkbox-outline" title={`No tasks ${period}`} />;
   return (
     <EmptyState
       icon="checkbox-outline"
@@ -145,7 +149,9 @@ export function TasksScreen({ navigation, route }) {
         empty={
           !week.olderSearch && (
             <NoTasksState
-              period={selectedDate ? 'on this day' : 'this week'}
+              weekStart={weekStart}
+              selectedDate={selectedDate}
+              today={today}
               isMineOnly={isMineOnly}
               onAddTask={canManage ? addTask : undefined}
             />
