@@ -58,6 +58,30 @@ test('needs the tick of a late arrival', async () => {
   expect(app.phone.getRecords('jhaSignature')).toEqual([]);
 });
 
+test.each([
+  ['a late signature', 'Late arrival', 'Your name'],
+  ['a review', 'Review', 'Comment'],
+  ['a template', 'Save as template', 'Template name'],
+])('asks before discarding the text of %s', async (_description, buttonName, fieldLabel) => {
+  await openDetail({ role: 'supervisor' });
+  await press(buttonName);
+  fill(fieldLabel, 'Ben');
+
+  await press('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('closes an unchanged late signature without asking', async () => {
+  await openDetail();
+  await press('Late arrival');
+
+  await press('Close');
+
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+  expect(screen.queryByLabelText('Your name')).toBeNull();
+});
+
 test('refuses a second signature by the same person', async () => {
   await openDetail();
 
@@ -111,4 +135,10 @@ test('shows a submitted JHA instead of its form', async () => {
 
   expect(screen.getByText('Submitted')).toBeOnTheScreen();
   expect(screen.queryByRole('tab', { name: 'Steps' })).toBeNull();
+});
+
+test('names a draft that has no title', async () => {
+  await openDetail({ role: 'worker', values: { status: 'draft', jobTitle: '' } });
+
+  expect(screen.getByRole('heading', { name: 'Untitled JHA' })).toBeOnTheScreen();
 });

@@ -5,7 +5,6 @@ import { renderApp } from '../support/renderApp';
 import { fill, press } from '../support/userActions';
 import { buildCrew, CREW_NAMES, getStepLabels } from './support';
 
-const MAX_REPEAT_TAP_COUNT = 14;
 const YESTERDAY_SIGNED_AT = '2027-01-12T13:00:00.000Z';
 
 function addYesterdayJha(team, crew) {
@@ -21,7 +20,7 @@ async function openStartScreen(role) {
   return app;
 }
 
-test('repeats yesterday’s JHA for a crew of 8 from Home in at most 14 taps and no typing', async () => {
+test('repeats yesterday’s JHA for a crew of 8 from Home in 12 taps and no typing', async () => {
   const team = createTeam();
   const yesterdayJha = addYesterdayJha(team, buildCrew(CREW_NAMES, YESTERDAY_SIGNED_AT));
   const app = await renderApp({ team });
@@ -36,7 +35,7 @@ test('repeats yesterday’s JHA for a crew of 8 from Home in at most 14 taps and
   for (const tap of taps) await press(...tap);
   await app.waitUntilIdle();
 
-  expect(taps.length).toBeLessThanOrEqual(MAX_REPEAT_TAP_COUNT);
+  expect(taps).toHaveLength(12);
   expect(team.getRecords('jha').find(({ id }) => id !== yesterdayJha.id)).toMatchObject({
     status: 'submitted',
     date: '2027-01-13',
@@ -73,6 +72,15 @@ test('finds a starter by one of its hazards', async () => {
 
   expect(screen.getByText('Drain and clean a deep fryer')).toBeOnTheScreen();
   expect(screen.queryByText('Roof work')).toBeNull();
+});
+
+test('cuts a long search to the length of a title when starting blank', async () => {
+  await openStartScreen();
+  fill('Search', 'x'.repeat(300));
+
+  await press('Start blank');
+
+  expect(screen.getByLabelText('Job title').props.value).toHaveLength(200);
 });
 
 test('lets a supervisor delete a template', async () => {

@@ -1,19 +1,19 @@
 import { getHighestScore } from '../../../domain/jhaSteps';
-import { JHA_STATUS_STYLES } from '../../config/jhas';
+import { JHA_STATUS_STYLES, UNTITLED_JHA } from '../../config/jhas';
 import { useFormatSiteTime } from '../../hooks/useFormatSiteTime';
 import { useGetMemberName, useIsSoloOrganization } from '../../hooks/useMembers';
 import { useRecord } from '../../hooks/useRecords';
+import { describeSteps } from '../../utils/describeSteps';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatDate } from '../../utils/siteTime';
-import { Badge, Card, Icon, Row, Stack, Text } from '../common';
+import { Badge, Card, InlineIcon, Row, Stack, Text } from '../common';
 import { RiskBadge } from '../risk/RiskBadge';
 import { SyncStateBadge } from '../sync/SyncStateBadge';
-import { describeSteps } from '../../utils/describeSteps';
 
 function Detail({ icon, text }) {
   return (
     <Row>
-      <Icon name={icon} size={16} />
+      <InlineIcon name={icon} size={16} />
       <Text color="textSecondary">{text}</Text>
     </Row>
   );
@@ -34,7 +34,7 @@ export function JhaSummary({ jha }) {
           <SyncStateBadge record={jha} />
         </Row>
         <Text variant="title" role="heading">
-          {jha.jobTitle}
+          {jha.jobTitle.trim() || UNTITLED_JHA}
         </Text>
         <Stack gap={6}>
           <Detail icon="calendar-outline" text={formatDate(jha.date, 'dddd, MMM D, YYYY')} />

@@ -4,6 +4,7 @@ import { createGuestEntry, isOnCrew } from '../../../domain/jhaCrew';
 import { isSameText } from '../../../domain/jhaSuggestions';
 import { LIMITS } from '../../../domain/limits';
 import { useForm } from '../../hooks/useForm';
+import { useFormValues } from '../../hooks/useFormValues';
 import { useMember } from '../../hooks/useMember';
 import { useServices } from '../../hooks/useServices';
 import { createRecord } from '../../store/slices/recordsSlice';
@@ -23,10 +24,11 @@ export function LateSignatureSheet({ jha, signers, onClose }) {
     (entry) => !isOnCrew(signers, entry) && !isOnCrew(signers, createGuestEntry(entry.name)),
   );
   const [id] = useState(createId);
-  const [name, setName] = useState(
-    unsignedEntries.find((entry) => entry.memberId === member.id)?.name ?? '',
-  );
-  const [isConfirmed, setIsConfirmed] = useState(false);
+  const { values, hasChanges, setValues, bindField } = useFormValues({
+    name: unsignedEntries.find((entry) => entry.memberId === member.id)?.name ?? '',
+    isConfirmed: false,
+  });
+  const { name, isConfirmed } = values;
   const memberEntry = unsignedEntries.find((entry) => isSameText(entry.name, name));
   const offeredEntries = memberEntry
     ? []
@@ -41,8 +43,8 @@ export function LateSignatureSheet({ jha, signers, onClose }) {
     ];
     if (form.showProblems(problems.filter(Boolean))) return;
     const entry = memberEntry ?? createGuestEntry(name);
-    const values = { ...entry, jhaId: jha.id, signedAt: clock.now().toISOString() };
-    if (!(await form.submit(() => dispatch(createRecord('jhaSignature', id, values))))) return;
+    const signature = { ...entry, jhaId: jha.id, signedAt: clock.now().toISOString() };
+    if (!(await form.submit(() => dispatch(createRecord('jhaSignature', id, signature))))) return;
     onClose();
     showToast({ title: `${entry.name} signed` });
   }
@@ -51,17 +53,16 @@ export function LateSignatureSheet({ jha, signers, onClose }) {
     <Sheet
       title="Sign as a late arrival"
       form={form}
+      hasChanges={hasChanges}
       onClose={onClose}
       footer={<Button title="Sign" onPress={addSignature} />}
     >
       <TextField
-        name="name"
         label="Your name"
         autoCapitalize="words"
         autoCorrect={false}
         maxLength={LIMITS.nameLength}
-        value={name}
-        onChange={setName}
+        {...bindField('name')}
       />
       {offeredEntries.length > 0 && (
         <ChipRow wrap>
@@ -71,7 +72,7 @@ export function LateSignatureSheet({ jha, signers, onClose }) {
               label={entry.name}
               onPress={() => {
                 form.clearError('name');
-                setName(entry.name);
+                setValues({ name: entry.name });
               }}
             />
           ))}
@@ -85,7 +86,7 @@ export function LateSignatureSheet({ jha, signers, onClose }) {
           isChecked={isConfirmed}
           onChange={(isChecked) => {
             form.clearError('isConfirmed');
-            setIsConfirmed(isChecked);
+            setValues({ isConfirmed: isChecked });
           }}
         />
       </Field>

@@ -5,10 +5,9 @@ import { useForm } from '../../hooks/useForm';
 import { updateRecord } from '../../store/slices/recordsSlice';
 import { Button, Sheet, showToast, TextField } from '../common';
 
-export function ReviewButton({ jha }) {
+function ReviewSheet({ jha, onClose }) {
   const dispatch = useDispatch();
   const form = useForm();
-  const [isOpen, setIsOpen] = useState(false);
   const [reviewComment, setReviewComment] = useState('');
 
   async function markReviewed() {
@@ -19,25 +18,32 @@ export function ReviewButton({ jha }) {
   }
 
   return (
+    <Sheet
+      title="Review this JHA"
+      form={form}
+      hasChanges={reviewComment.trim() !== ''}
+      onClose={onClose}
+      footer={<Button title="Mark as reviewed" onPress={markReviewed} />}
+    >
+      <TextField
+        multiline
+        name="reviewComment"
+        label="Comment"
+        hint="Optional. Everyone at the site can read it."
+        maxLength={LIMITS.paragraphLength}
+        value={reviewComment}
+        onChange={setReviewComment}
+      />
+    </Sheet>
+  );
+}
+
+export function ReviewButton({ jha }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
     <>
       <Button icon="checkmark-done" title="Review" onPress={() => setIsOpen(true)} />
-      <Sheet
-        isVisible={isOpen}
-        title="Review this JHA"
-        form={form}
-        onClose={() => setIsOpen(false)}
-        footer={<Button title="Mark as reviewed" onPress={markReviewed} />}
-      >
-        <TextField
-          multiline
-          name="reviewComment"
-          label="Comment"
-          hint="Optional. Everyone at the site can read it."
-          maxLength={LIMITS.paragraphLength}
-          value={reviewComment}
-          onChange={setReviewComment}
-        />
-      </Sheet>
+      {isOpen && <ReviewSheet jha={jha} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

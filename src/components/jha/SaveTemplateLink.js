@@ -7,23 +7,44 @@ import { useServices } from '../../hooks/useServices';
 import { createRecord } from '../../store/slices/recordsSlice';
 import { Button, Sheet, showToast, TextField, TextLink } from '../common';
 
-export function SaveTemplateLink({ jha }) {
+function SaveTemplateSheet({ jha, onClose }) {
   const dispatch = useDispatch();
   const { createId } = useServices();
-  const canManage = useHasPermission('manageJhaTemplates');
   const form = useForm({ name: 'Name the template' });
-  const [isOpen, setIsOpen] = useState(false);
   const [name, setName] = useState(jha.jobTitle);
-  if (!canManage) return null;
 
   async function saveTemplate() {
-    const values = { name, steps: jha.steps };
-    if (!(await form.submit(() => dispatch(createRecord('jhaTemplate', createId(), values)))))
-      return;
-    setIsOpen(false);
+    const queueTemplate = () =>
+      dispatch(createRecord('jhaTemplate', createId(), { name, steps: jha.steps }));
+    if (!(await form.submit(queueTemplate))) return;
+    onClose();
     showToast({ title: 'Template saved' });
   }
 
+  return (
+    <Sheet
+      title="Save as template"
+      form={form}
+      hasChanges={name !== jha.jobTitle}
+      onClose={onClose}
+      footer={<Button title="Save template" onPress={saveTemplate} />}
+    >
+      <TextField
+        name="name"
+        label="Template name"
+        hint="Everyone in your organization can start from its steps, hazards and controls."
+        maxLength={LIMITS.titleLength}
+        value={name}
+        onChange={setName}
+      />
+    </Sheet>
+  );
+}
+
+export function SaveTemplateLink({ jha }) {
+  const canManage = useHasPermission('manageJhaTemplates');
+  const [isOpen, setIsOpen] = useState(false);
+  if (!canManage) return null;
   return (
     <>
       <TextLink
@@ -32,22 +53,7 @@ export function SaveTemplateLink({ jha }) {
         title="Save as template"
         onPress={() => setIsOpen(true)}
       />
-      <Sheet
-        isVisible={isOpen}
-        title="Save as template"
-        form={form}
-        onClose={() => setIsOpen(false)}
-        footer={<Button title="Save template" onPress={saveTemplate} />}
-      >
-        <TextField
-          name="name"
-          label="Template name"
-          hint="Everyone in your organization can start from its steps, hazards and controls."
-          maxLength={LIMITS.titleLength}
-          value={name}
-          onChange={setName}
-        />
-      </Sheet>
+      {isOpen && <SaveTemplateSheet jha={jha} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

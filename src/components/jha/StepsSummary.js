@@ -1,10 +1,12 @@
 import { Fragment } from 'react';
-import { StyleSheet } from 'react-native';
-import { Avatar, Card, Divider, Icon, Row, RowContent, Stack, Text } from '../common';
+import { useWindowDimensions } from 'react-native';
 import { describeRating } from '../../utils/describeSteps';
+import { Avatar, Card, Divider, InlineIcon, Row, RowContent, Stack, Text } from '../common';
 import { HazardScoreBadge } from './HazardScoreBadge';
 
 function HazardSummary({ hazard, children }) {
+  // Centers the icon on the first line of a control.
+  const iconStyle = { marginTop: 3 * useWindowDimensions().fontScale };
   return (
     <Stack gap={6}>
       <RowContent
@@ -15,7 +17,7 @@ function HazardSummary({ hazard, children }) {
       <Text variant="secondary">{describeRating(hazard)}</Text>
       {hazard.controls.map((control, index) => (
         <Row key={index} align="flex-start">
-          <Icon name="shield-checkmark" size={15} tone="success" style={styles.controlIcon} />
+          <InlineIcon name="shield-checkmark" size={15} tone="success" style={iconStyle} />
           <Text flex>{control}</Text>
         </Row>
       ))}
@@ -38,5 +40,3 @@ export function StepsSummary({ steps, renderHazardAction }) {
     </Card>
   ));
 }
-
-const styles = StyleSheet.create({ controlIcon: { marginTop: 3 } });

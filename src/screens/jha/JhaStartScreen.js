@@ -1,13 +1,15 @@
 import { useState } from 'react';
+import { LIMITS } from '../../../domain/limits';
+import { truncateText } from '../../../domain/truncateText';
 import { Button, ListScreen, StripeRow } from '../../components/common';
 import { createJhaMatcher } from '../../components/jha/createJhaMatcher';
-import { describeSteps } from '../../utils/describeSteps';
 import { JhaRow } from '../../components/jha/JhaRow';
 import { TemplateSheet } from '../../components/jha/TemplateSheet';
 import { SyncStateBadge } from '../../components/sync/SyncStateBadge';
 import { useGetRepeatValues, useJhaTemplates, useSubmittedJhas } from '../../hooks/useJhas';
 import { useIsLoadingRecords } from '../../hooks/useRecords';
 import { useCurrentSite } from '../../hooks/useSites';
+import { describeSteps } from '../../utils/describeSteps';
 import { createSection } from '../../utils/listSections';
 
 const MAX_REPEAT_COUNT = 3;
@@ -77,7 +79,7 @@ export function JhaStartScreen({ navigation, route }) {
           <Button
             icon="add"
             title="Start blank"
-            onPress={() => openForm({ jobTitle: query.trim() })}
+            onPress={() => openForm({ jobTitle: truncateText(query.trim(), LIMITS.titleLength) })}
           />
         }
       />
