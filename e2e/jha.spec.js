@@ -186,15 +186,17 @@ test('reorders steps by dragging', async ({ openPhone }) => {
   const phone = await openPhone({ member: (await createTeam()).worker });
   const { mouse } = phone.page;
   const getHandle = (number) => phone.page.getByTestId(`step-handle-${number}`);
+  const findAncestorWithStyle = (style) =>
+    phone.page.locator(`[style*="${style}"]`).filter({ has: getHandle(3) });
   await startLadderJha(phone);
-  // The list ignores touches for a moment after it mounts, until it has measured its items.
-  await phone.page.waitForTimeout(1500);
+  // The list ignores touches until it has measured its items and positioned each one.
+  await expect(findAncestorWithStyle('position: absolute')).toBeAttached();
 
   await getHandle(3).hover();
   const { x, y } = await getHandle(2).boundingBox();
   await mouse.down();
-  // The drag starts with an animation, during which the list is not reordered.
-  await phone.page.waitForTimeout(500);
+  // The list is not reordered until the dragged item has grown to its `activeItemScale`.
+  await expect(findAncestorWithStyle('scale(1.02)')).toBeAttached();
   await mouse.move(x, y, { steps: 20 });
   await mouse.up();
 

@@ -117,13 +117,17 @@ test('removes the flag from a suggestion that is edited', async () => {
   expect(getHazards(app)).toMatchObject([{ aiSuggested: false, likelihood: 4 }]);
 });
 
-test('lets the crew sign only after the suggestions are accepted', async () => {
-  const app = await openUnratedSteps(['Overhead lines', 'Soft ground']);
-  await runAssessment(app);
-  await press('Crew', 'tab');
-  expect(screen.getByRole('checkbox', { name: 'Dana Ruiz' })).toBeDisabled();
+test('does not let the crew sign while a suggestion is unchecked', async () => {
+  await runAssessment(await openUnratedSteps(['Overhead lines']));
 
-  await press('Steps', 'tab');
+  await press('Crew', 'tab');
+
+  expect(screen.getByRole('checkbox', { name: 'Dana Ruiz' })).toBeDisabled();
+});
+
+test('lets the crew sign after Accept all', async () => {
+  await runAssessment(await openUnratedSteps(['Overhead lines', 'Soft ground']));
+
   await press('Accept all');
   await press('Next: crew');
 
@@ -197,4 +201,15 @@ test('ignores an answer that arrives after the form was closed', async () => {
   await releaseRequests();
 
   expect(app.phone.store.getState().drafts).toEqual({});
+});
+
+test('stays on the page that the user moved to when the answer arrives', async () => {
+  const app = await openUnratedSteps(['Overhead lines']);
+  const releaseRequests = delayRequests(app);
+  await press('Run AI assessment');
+  await press('Job', 'tab');
+
+  await releaseRequests();
+
+  expect(screen.getByRole('tab', { name: 'Job' })).toBeSelected();
 });

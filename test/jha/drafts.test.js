@@ -4,7 +4,15 @@ import { buildJha, buildStep } from '../support/builders';
 import { createTeam } from '../support/createTeam';
 import { renderApp } from '../support/renderApp';
 import { fill, openTab, press } from '../support/userActions';
-import { addStep, buildCrew, CREW_NAMES, getStepLabels, openForm, sign } from './support';
+import {
+  addStep,
+  buildCrew,
+  CREW_NAMES,
+  getDraftValues,
+  getStepLabels,
+  openForm,
+  sign,
+} from './support';
 
 const STEPS = ['Set up', 'Climb', 'Pack up'].map((description) => buildStep(description));
 const STEP_LABELS = ['Step 1: Set up', 'Step 2: Climb', 'Step 3: Pack up'];
@@ -33,6 +41,17 @@ test('restores one complete draft, focused text included, after the app is kille
   expect(screen.getByText('Crew · 5 of 8 signed')).toBeOnTheScreen();
   await press('Steps', 'tab');
   expect(getStepLabels()).toEqual(STEP_LABELS);
+});
+
+test('restores the text of an open hazard sheet after the app is killed', async () => {
+  const app = await openForm('Steps', { steps: STEPS });
+  await press('Edit hazard: Soft ground');
+  fill('Hazard', 'Icy gro');
+  await app.waitUntilIdle();
+
+  await app.restart();
+
+  expect(getDraftValues(app).steps[0].hazards).toMatchObject([{ text: 'Icy gro' }]);
 });
 
 test('keeps every step when the session expires in the middle of a JHA', async () => {
@@ -113,6 +132,17 @@ test('deletes a draft from the phone and the server', async () => {
   await app.waitUntilIdle();
 
   expect(app.team.getRecords('jha')).toEqual([]);
+  expect(app.phone.store.getState().drafts).toEqual({});
+});
+
+test('deletes a draft that was never synced', async () => {
+  const app = await openForm('Job');
+  fill('Job title', 'Not needed');
+
+  await press('Delete draft');
+  await press('Delete');
+  await app.waitUntilIdle();
+
   expect(app.phone.store.getState().drafts).toEqual({});
 });
 

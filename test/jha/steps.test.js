@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { buildJha, buildStep } from '../support/builders';
 import { createTeam } from '../support/createTeam';
 import { START_TIME } from '../support/fakeTime';
@@ -45,6 +46,62 @@ test('deletes a step after asking', async () => {
   await press('Delete');
 
   expect(getStepLabels()).toEqual(['Step 1: Climb', 'Step 2: Pack up']);
+});
+
+test('wraps the description of a step while it is edited', async () => {
+  await openForm('Steps', { steps: STEPS });
+
+  await press('Reword step 1');
+
+  expect(screen.getByLabelText('Step 1')).toHaveProp('multiline', true);
+});
+
+test('ends the rewording of a step with the return key', async () => {
+  await openForm('Steps', { steps: STEPS });
+  await press('Reword step 1');
+
+  await userEvent.type(screen.getByLabelText('Step 1'), ' the ladder', { submitEditing: true });
+
+  expect(screen.getByText('Set up the ladder')).toBeOnTheScreen();
+});
+
+test('asks before removing a hazard', async () => {
+  await openForm('Steps', { steps: STEPS });
+  await press('Edit hazard: Soft ground');
+
+  await press('Remove hazard');
+
+  expect(screen.getByText('Remove this hazard?')).toBeOnTheScreen();
+});
+
+test('removes a hazard from its step', async () => {
+  const app = await openForm('Steps', { steps: STEPS });
+  await press('Edit hazard: Soft ground');
+
+  await press('Remove hazard');
+  await press('Remove');
+
+  expect(getDraftValues(app).steps[0].hazards).toEqual([]);
+});
+
+test('shows an edited hazard in its step once the sheet closes', async () => {
+  await openForm('Steps', { steps: STEPS });
+  await press('Edit hazard: Soft ground');
+  fill('Hazard', 'Icy ground');
+
+  await press('Done');
+
+  expect(screen.getByRole('button', { name: 'Edit hazard: Icy ground' })).toBeOnTheScreen();
+});
+
+test('hides the assessment button while the keyboard is open', async () => {
+  await useKeyboardState.withImplementation(
+    (selector) => selector({ isVisible: true }),
+    () => openForm('Steps', { steps: STEPS }),
+  );
+
+  expect(screen.getByRole('button', { name: 'Next: crew' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Run AI assessment' })).toBeNull();
 });
 
 test('clears the signatures when a control changes', async () => {

@@ -1,4 +1,4 @@
-import { Fragment, useState } from 'react';
+import { Fragment, memo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { isSameText, listUnusedControls } from '../../../domain/jhaSuggestions';
 import { LIMITS } from '../../../domain/limits';
@@ -9,24 +9,28 @@ import { describeControl } from './describeControl';
 import { MatchList } from './MatchList';
 import { SentenceField } from './SentenceField';
 
-export function ControlsEditor({ hazard, result, onChange }) {
-  const { controls } = hazard;
+/** `onChange` receives `{ controls }`. */
+export const ControlsEditor = memo(function ControlsEditor({ controls, result, onChange }) {
   const controlIndex = useSelector(selectControlIndex);
   const [typedIndex, setTypedIndex] = useState(null);
   const canAddControl = controls.length < LIMITS.controlsPerHazard;
   const suggestions =
-    result?.isRecognized && canAddControl ? listUnusedControls(hazard, result) : [];
+    result?.isRecognized && canAddControl ? listUnusedControls({ controls }, result) : [];
 
   const isUnused = ({ text }) => !controls.some((control) => isSameText(control, text));
 
+  const addControl = (text) => onChange({ controls: [...controls, text] });
+
   function setControl(index, text) {
     setTypedIndex(index);
-    onChange(controls.map((control, otherIndex) => (otherIndex === index ? text : control)));
+    onChange({
+      controls: controls.map((control, otherIndex) => (otherIndex === index ? text : control)),
+    });
   }
 
   function removeControl(index) {
     setTypedIndex(null);
-    onChange(controls.filter((_control, otherIndex) => otherIndex !== index));
+    onChange({ controls: controls.filter((_control, otherIndex) => otherIndex !== index) });
   }
 
   return (
@@ -67,14 +71,14 @@ export function ControlsEditor({ hazard, result, onChange }) {
         icon="add"
         title={canAddControl ? 'Add control' : `${LIMITS.controlsPerHazard} controls is the limit`}
         isDisabled={!canAddControl}
-        onPress={() => onChange([...controls, ''])}
+        onPress={() => addControl('')}
       />
       <MatchList
         title="More from the AI"
         icon="sparkles"
         matches={suggestions.map((control) => ({ ...control, subtitle: describeControl(control) }))}
-        onSelect={({ text }) => onChange([...controls, text])}
+        onSelect={({ text }) => addControl(text)}
       />
     </Field>
   );
-}
+});

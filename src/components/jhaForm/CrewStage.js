@@ -50,7 +50,9 @@ function SignatureList({ draft, isDisabled, showsProblems }) {
     const signedAt = isSigned ? clock.now().toISOString() : null;
     haptics.notifySelection();
     draft.setValues((values) => ({
-      crew: values.crew.map((entry, other) => (other === index ? { ...entry, signedAt } : entry)),
+      crew: values.crew.map((entry, otherIndex) =>
+        otherIndex === index ? { ...entry, signedAt } : entry,
+      ),
     }));
   }
 

@@ -45,6 +45,9 @@ export function JhaForm({ id, initialValues }) {
     setView({ stage: nextStage, showsProblems: false });
   }
 
+  // An assessment calls this when it ends, by which time another stage may be open.
+  const hideProblems = () => setView((current) => ({ stage: current.stage, showsProblems: false }));
+
   useHardwareBack(stage !== STAGES[0], () => openStage(STAGES[STAGES.indexOf(stage) - 1]));
 
   /** Opens `checkedStage` at its first problem and returns true, if it has one. */
@@ -105,7 +108,7 @@ export function JhaForm({ id, initialValues }) {
       stepActions={stepActions}
       assessor={assessor}
       problemStep={problemStep}
-      onHideProblems={() => setView({ stage, showsProblems: false })}
+      onHideProblems={hideProblems}
       onNext={openNextStage}
     />
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useJhaTemplates } from '../../hooks/useJhas';
-import { Banner, EmptyState, OptionSheet } from '../common';
 import { describeSteps } from '../../utils/describeSteps';
+import { Banner, EmptyState, OptionSheet } from '../common';
 
 export function NoStepsPrompt({ error, onAddStep, onUseSteps }) {
   const { ownTemplates, starters } = useJhaTemplates();

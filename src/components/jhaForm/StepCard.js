@@ -1,11 +1,11 @@
-import { memo, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { countSuggestions } from '../../../domain/jhaSuggestions';
-import { LIMITS } from '../../../domain/limits';
 import { spacing, TOUCH_TARGET } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
-import { Avatar, Card, Icon, Row, RowContent, TextField, Touchable } from '../common';
+import { Avatar, Card, Icon, Row, RowContent, Touchable } from '../common';
+import { SentenceField } from './SentenceField';
 import { StepHazards } from './StepHazards';
 import { StepToolbar } from './StepToolbar';
 
@@ -20,7 +20,7 @@ function summarizeStep(step, error) {
   };
 }
 
-function StepHeading({ step, number, isExpanded, error, onPress }) {
+function StepHeading({ step, number, isExpanded, isDescribing, error, onPress }) {
   const title = step.description.trim() || 'Untitled step';
   const summary = isExpanded ? {} : summarizeStep(step, error);
   return (
@@ -33,14 +33,14 @@ function StepHeading({ step, number, isExpanded, error, onPress }) {
     >
       <RowContent
         left={<Avatar label={number} size={28} isFilled={isExpanded} />}
-        title={title}
+        title={isExpanded && isDescribing ? 'Describe this step' : title}
         {...summary}
       />
     </Touchable>
   );
 }
 
-/** Memoized, so that typing in one step renders no other. */
+/** Memoized, as are its hazards and toolbar, so that typing in a step renders little else. */
 export const StepCard = memo(function StepCard({
   step,
   index,
@@ -55,37 +55,23 @@ export const StepCard = memo(function StepCard({
   const isBlank = step.description.trim() === '';
   const [isDescribing, setIsDescribing] = useState(isBlank);
   if (isDescribing && !isExpanded && !isBlank) setIsDescribing(false);
+  const toggleDescribing = useCallback(
+    () => setIsDescribing((wasDescribing) => !wasDescribing || isBlank),
+    [isBlank],
+  );
 
   return (
     <View onLayout={(event) => onHeightChange(step.id, event.nativeEvent.layout.height)}>
       <Card style={styles.card}>
         <Row gap="none" style={styles.header}>
-          {isExpanded && isDescribing ? (
-            <Row flex gap="md" style={styles.editor}>
-              <Avatar label={number} size={28} isFilled />
-              <View style={styles.field}>
-                <TextField
-                  isLabelHidden
-                  autoFocus
-                  label={`Step ${number}`}
-                  placeholder="What is done?"
-                  maxLength={LIMITS.sentenceLength}
-                  value={step.description}
-                  error={isBlank ? error : undefined}
-                  onChange={(description) => actions.describeStep(step.id, description)}
-                  onSubmitEditing={() => setIsDescribing(isBlank)}
-                />
-              </View>
-            </Row>
-          ) : (
-            <StepHeading
-              step={step}
-              number={number}
-              isExpanded={isExpanded}
-              error={error}
-              onPress={() => actions.toggleStep(step.id)}
-            />
-          )}
+          <StepHeading
+            step={step}
+            number={number}
+            isExpanded={isExpanded}
+            isDescribing={isDescribing}
+            error={error}
+            onPress={() => actions.toggleStep(step.id)}
+          />
           <Sortable.Handle>
             <View testID={`step-handle-${number}`} style={styles.handle}>
               <Icon name="reorder-three" size={26} />
@@ -94,18 +80,33 @@ export const StepCard = memo(function StepCard({
         </Row>
         {isExpanded && (
           <>
+            {isDescribing && (
+              <SentenceField
+                isLabelHidden
+                autoFocus
+                label={`Step ${number}`}
+                placeholder="What is done?"
+                value={step.description}
+                error={isBlank ? error : undefined}
+                onChange={(description) => actions.describeStep(step.id, description)}
+                onSubmitEditing={() => setIsDescribing(isBlank)}
+              />
+            )}
             <StepHazards
-              step={step}
+              stepId={step.id}
+              hazards={step.hazards}
               showsProblems={Boolean(error)}
               assessment={assessment}
               actions={actions}
             />
             <StepToolbar
-              step={step}
+              stepId={step.id}
+              hazardCount={step.hazards.length}
+              hasDescription={!isBlank}
               index={index}
               isLast={isLast}
               actions={actions}
-              onDescribe={() => setIsDescribing(!isDescribing || isBlank)}
+              onDescribe={toggleDescribing}
             />
           </>
         )}
@@ -118,8 +119,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingHorizontal: 14, paddingVertical: spacing.xs },
   header: { marginRight: -spacing.gap },
   heading: { flex: 1, justifyContent: 'center', paddingVertical: spacing.sm },
-  editor: { paddingVertical: spacing.sm },
-  field: { flex: 1 },
   handle: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,

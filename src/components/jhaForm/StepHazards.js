@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { findHazardProblems } from '../../../domain/jhaProblems';
 import { isRated } from '../../../domain/jhaSteps';
@@ -47,12 +48,20 @@ function HazardLine({ hazard, result, error, onPress }) {
   );
 }
 
-export function StepHazards({ step, showsProblems, assessment, actions }) {
-  const canAddHazard = step.hazards.length < LIMITS.hazardsPerStep;
-  const missingHazards = canAddHazard ? listMissingHazards(assessment, step) : [];
+export const StepHazards = memo(function StepHazards({
+  stepId,
+  hazards,
+  showsProblems,
+  assessment,
+  actions,
+}) {
+  const canAddHazard = hazards.length < LIMITS.hazardsPerStep;
+  const missingHazards = canAddHazard
+    ? listMissingHazards(assessment, { id: stepId, hazards })
+    : [];
   return (
     <Stack gap="sm">
-      {step.hazards.map((hazard) => {
+      {hazards.map((hazard) => {
         const hazardProps = {
           hazard,
           result: getHazardResult(assessment, hazard),
@@ -68,18 +77,18 @@ export function StepHazards({ step, showsProblems, assessment, actions }) {
           />
         );
       })}
-      {showsProblems && step.hazards.length === 0 && (
+      {showsProblems && hazards.length === 0 && (
         <Field error={getProblemMessage({ code: 'step_needs_hazard' })} />
       )}
       <MatchList
         title="Also possible here"
         icon="sparkles"
         matches={missingHazards.map((text) => ({ text }))}
-        onSelect={({ text }) => actions.addMissingHazard(step.id, text)}
+        onSelect={({ text }) => actions.addMissingHazard(stepId, text)}
       />
     </Stack>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { justifyContent: 'center', gap: spacing.xxs, paddingVertical: spacing.xs },

@@ -1,33 +1,40 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { LIMITS } from '../../../domain/limits';
 import { spacing } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
 import { ConfirmDialog, IconButton, Row, TextLink } from '../common';
 
-export function StepToolbar({ step, index, isLast, actions, onDescribe }) {
+export const StepToolbar = memo(function StepToolbar({
+  stepId,
+  hazardCount,
+  hasDescription,
+  index,
+  isLast,
+  actions,
+  onDescribe,
+}) {
   const [isConfirming, setIsConfirming] = useState(false);
   const number = index + 1;
-  const hazardCount = step.hazards.length;
-  const removeStep = () => actions.removeStep(step.id);
+  const removeStep = () => actions.removeStep(stepId);
 
-  function moveTo(toIndex) {
+  function moveToIndex(toIndex) {
     actions.moveStep(index, toIndex);
     AccessibilityInfo.announceForAccessibility(`Moved to step ${toIndex + 1}`);
   }
 
   return (
-    <Row wrap gap="none" justify="space-between" style={styles.toolbar}>
+    <Row wrap gap="none" style={styles.toolbar}>
       <Row style={styles.link}>
         <TextLink
           icon="add"
           title={hazardCount < LIMITS.hazardsPerStep ? 'Add hazard' : 'Step is full'}
           label={`Add hazard to step ${number}`}
           isDisabled={hazardCount >= LIMITS.hazardsPerStep}
-          onPress={() => actions.openHazard(actions.addHazard(step.id))}
+          onPress={() => actions.openHazard(actions.addHazard(stepId))}
         />
       </Row>
-      <Row gap="none">
+      <Row gap="none" justify="flex-end" style={styles.buttons}>
         <IconButton
           tone="neutral"
           icon="create-outline"
@@ -39,20 +46,20 @@ export function StepToolbar({ step, index, isLast, actions, onDescribe }) {
           icon="arrow-up"
           label={`Move step ${number} up`}
           isDisabled={index === 0}
-          onPress={() => moveTo(index - 1)}
+          onPress={() => moveToIndex(index - 1)}
         />
         <IconButton
           tone="neutral"
           icon="arrow-down"
           label={`Move step ${number} down`}
           isDisabled={isLast}
-          onPress={() => moveTo(index + 1)}
+          onPress={() => moveToIndex(index + 1)}
         />
         <IconButton
           tone="neutral"
           icon="trash-outline"
           label={`Delete step ${number}`}
-          onPress={hazardCount > 0 || step.description ? () => setIsConfirming(true) : removeStep}
+          onPress={hazardCount > 0 || hasDescription ? () => setIsConfirming(true) : removeStep}
         />
       </Row>
       <ConfirmDialog
@@ -67,9 +74,10 @@ export function StepToolbar({ step, index, isLast, actions, onDescribe }) {
       />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   toolbar: { marginRight: -spacing.gap },
+  buttons: { flexGrow: 1 },
   link: { paddingVertical: spacing.gap },
 });

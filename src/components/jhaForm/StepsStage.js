@@ -5,12 +5,14 @@ import { countSuggestions } from '../../../domain/jhaSuggestions';
 import { LIMITS } from '../../../domain/limits';
 import { useIsOnline } from '../../hooks/useSync';
 import { formatCount } from '../../utils/formatCount';
-import { Banner, Button, ButtonRow, Screen, Text } from '../common';
-import { AssessmentButton, showAssessmentError } from './AssessmentButton';
+import { Banner, Button, Screen } from '../common';
+import { showAssessmentError } from './AssessmentButton';
 import { HazardSheet } from './HazardSheet';
 import { NoStepsPrompt } from './NoStepsPrompt';
+import { RenderGate } from './RenderGate';
 import { findProblemMessage } from './stages';
 import { StepList } from './StepList';
+import { StepsFooter } from './StepsFooter';
 import { useStepDisclosure } from './useStepDisclosure';
 
 function StepsNotice({ steps, crew, onAcceptAll }) {
@@ -31,6 +33,15 @@ function StepsNotice({ steps, crew, onAcceptAll }) {
   return <Banner tone="warning" message={message} />;
 }
 
+function AddStepButton({ stepCount, onPress }) {
+  if (stepCount >= LIMITS.stepsPerJha) {
+    return (
+      <Banner message={`A JHA holds ${LIMITS.stepsPerJha} steps. Split a longer job in two.`} />
+    );
+  }
+  return <Button variant="secondary" icon="add" title="Add step" onPress={onPress} />;
+}
+
 export function StepsStage({
   draft,
   stepActions,
@@ -46,14 +57,19 @@ export function StepsStage({
   const scrollRef = useAnimatedRef();
   const disclosure = useStepDisclosure(steps, problemStep);
   const [editedHazardId, setEditedHazardId] = useState(null);
+  const editedStep = steps.find(({ hazards }) => hazards.some(({ id }) => id === editedHazardId));
 
   const { toggleStep } = disclosure;
-  const { runAssessment } = assessor;
+  const { assessment, runAssessment } = assessor;
   const cardActions = useMemo(
     () => ({
       ...stepActions,
       toggleStep,
       openHazard: setEditedHazardId,
+      closeHazard() {
+        stepActions.removeBlankEntries();
+        setEditedHazardId(null);
+      },
       addMissingHazard(stepId, text) {
         stepActions.addHazard(stepId, text);
         if (isOnline) runAssessment().catch(showAssessmentError);
@@ -69,52 +85,53 @@ export function StepsStage({
 
   const addStep = () => revealSteps([stepActions.addStep()]);
 
+  function copySteps(templateSteps) {
+    stepActions.changeSteps(() => templateSteps);
+    revealSteps(templateSteps.slice(0, 1).map(({ id }) => id));
+  }
+
   return (
-    <Screen
-      {...screenProps}
-      scrollRef={scrollRef}
-      footer={
-        <>
-          {!isOnline && <Text variant="secondary">Needs connection</Text>}
-          <ButtonRow>
-            <AssessmentButton draft={draft} assessor={assessor} onReveal={revealSteps} />
-            <Button title="Next: crew" onPress={onNext} />
-          </ButtonRow>
-        </>
-      }
-    >
-      <StepsNotice steps={steps} crew={crew} onAcceptAll={stepActions.acceptAllSuggestions} />
-      {steps.length === 0 ? (
-        <NoStepsPrompt
-          error={findProblemMessage(problems, 'steps')}
-          onAddStep={addStep}
-          onUseSteps={(templateSteps) => stepActions.changeSteps(() => templateSteps)}
-        />
-      ) : (
-        <>
-          <StepList
-            steps={steps}
-            problems={problems}
-            assessment={assessor.assessment}
-            disclosure={disclosure}
-            actions={cardActions}
-            scrollRef={scrollRef}
-          />
-          {steps.length < LIMITS.stepsPerJha ? (
-            <Button variant="secondary" icon="add" title="Add step" onPress={addStep} />
-          ) : (
-            <Banner
-              message={`A JHA holds ${LIMITS.stepsPerJha} steps. Split a longer job in two.`}
+    <>
+      {/* The sheet covers the screen, so typing in it need not render the screen. */}
+      <RenderGate isPaused={Boolean(editedStep)}>
+        <Screen
+          {...screenProps}
+          scrollRef={scrollRef}
+          footer={
+            <StepsFooter draft={draft} assessor={assessor} onReveal={revealSteps} onNext={onNext} />
+          }
+        >
+          <StepsNotice steps={steps} crew={crew} onAcceptAll={stepActions.acceptAllSuggestions} />
+          {steps.length === 0 ? (
+            <NoStepsPrompt
+              error={findProblemMessage(problems, 'steps')}
+              onAddStep={addStep}
+              onUseSteps={copySteps}
             />
+          ) : (
+            <>
+              <StepList
+                steps={steps}
+                problems={problems}
+                assessment={assessment}
+                disclosure={disclosure}
+                actions={cardActions}
+                scrollRef={scrollRef}
+              />
+              <AddStepButton stepCount={steps.length} onPress={addStep} />
+            </>
           )}
-        </>
+        </Screen>
+      </RenderGate>
+      {editedStep && (
+        <HazardSheet
+          step={editedStep}
+          stepNumber={steps.indexOf(editedStep) + 1}
+          hazardId={editedHazardId}
+          assessment={assessment}
+          actions={cardActions}
+        />
       )}
-      <HazardSheet
-        steps={steps}
-        hazardId={editedHazardId}
-        assessment={assessor.assessment}
-        actions={cardActions}
-      />
-    </Screen>
+    </>
   );
 }

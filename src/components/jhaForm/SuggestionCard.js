@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
+import { describeRating } from '../../utils/describeSteps';
 import { Button, ButtonRow, Card, CheckboxRow, Field, Stack, Text } from '../common';
 import { HazardScoreBadge } from '../jha/HazardScoreBadge';
-import { describeRating } from '../../utils/describeSteps';
 import { describeControl } from './describeControl';
 import { RatingExplanation } from './RatingExplanation';
 
