@@ -84,9 +84,7 @@ function measureHiddenHeight() {
 
 /** Lists split words, words that run off the screen, clipped placeholders and small targets. */
 function findLayoutProblems() {
-  const MIN_TARGET_HEIGHT = 48;
-  // Seven days side by side leave less than 48 dp each on a 320 dp screen.
-  const MIN_TARGET_WIDTH = 45;
+  const MIN_TARGET_SIZE = 48;
   // Longer words, and addresses, may have to break.
   const WORD_PATTERN = /(?<!\S)[\p{L}\d]{2,13}(?=[.,:]?(\s|$))/gu;
   const problems = new Set();
@@ -124,7 +122,7 @@ function findLayoutProblems() {
   const targets = document.querySelectorAll('button, [role=radio], [role=checkbox], [role=tab]');
   for (const target of [...targets].filter(isShown)) {
     const { width, height } = target.getBoundingClientRect();
-    if (width < MIN_TARGET_WIDTH || Math.round(height) < MIN_TARGET_HEIGHT) {
+    if (Math.round(Math.min(width, height)) < MIN_TARGET_SIZE) {
       problems.add(`"${target.ariaLabel ?? target.textContent}" is ${width} by ${height} dp`);
     }
   }

@@ -5,14 +5,21 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** With `isSelected` the chip is one of a set of choices; without it, a button. */
-export function Chip({ label, isSelected, onPress, icon, trailingIcon }) {
+export function Chip({
+  label,
+  accessibilityLabel = label,
+  isSelected,
+  onPress,
+  icon,
+  trailingIcon,
+}) {
   const { colors } = useTheme();
   const color = isSelected ? 'onPrimary' : 'textPrimary';
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
-      label={label}
+      label={accessibilityLabel}
       onPress={onPress}
       style={styles.target}
     >
@@ -40,6 +47,7 @@ export function ChipRow({ options = [], value, onChange, wrap = false, children 
     <Chip
       key={String(option.value)}
       label={option.label}
+      accessibilityLabel={option.accessibilityLabel}
       icon={option.icon}
       isSelected={option.value === value}
       onPress={() => onChange(option.value)}
