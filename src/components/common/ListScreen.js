@@ -68,7 +68,9 @@ export function ListScreen({
 }) {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
-  const hasControls = Boolean(search || chips || filters.length > 0);
+  // Chips carry counts, which would read as zero until the records have loaded.
+  const shownChips = isLoading ? undefined : chips;
+  const hasControls = Boolean(search || shownChips || filters.length > 0);
   const contentStyle = {
     paddingHorizontal: spacing.lg,
     paddingTop: hasControls || screenProps.isTab ? 0 : 14,
@@ -89,7 +91,9 @@ export function ListScreen({
   return (
     <Screen
       isScrollable={false}
-      subheader={hasControls && <ListControls search={search} chips={chips} filters={filters} />}
+      subheader={
+        hasControls && <ListControls search={search} chips={shownChips} filters={filters} />
+      }
       {...screenProps}
     >
       {isLoading || items.length === 0 ? (
