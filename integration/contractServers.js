@@ -1,6 +1,9 @@
+/** Runs tests of what the app relies on against both the real server and its in-memory stand-in. */
 import { randomUUID } from 'node:crypto';
+import { after, before, beforeEach, describe } from 'node:test';
 import { SIGN_IN_CODE } from '../dev/fakeServer/accountRoutes.js';
 import { createFakeServer } from '../dev/fakeServer/createFakeServer.js';
+import { PASSKEY_DOMAIN } from '../dev/fakeServer/profileRoutes.js';
 import { TestClient } from '../server/test/support/TestClient.js';
 import { START_TIME, startTestServer } from '../server/test/support/testServer.js';
 import { injectRequest } from './injectRequest.js';
@@ -16,7 +19,7 @@ class ContractClient extends TestClient {
   }
 }
 
-function createContractServer({ handleRequest, getCode, stop }) {
+function createContractServer({ handleRequest, getCode, setTime, stop }) {
   const createClient = (session) => new ContractClient({ handleRequest }, session);
 
   async function signIn(email) {
@@ -38,24 +41,45 @@ function createContractServer({ handleRequest, getCode, stop }) {
     return { admin, worker, site };
   }
 
-  return { createClient, signIn, createTeam, stop };
+  return { createClient, signIn, createTeam, setTime, stop };
 }
 
-export const SERVER_STARTERS = {
-  'the fake server': async () =>
-    createContractServer({
-      handleRequest: createFakeServer({ getNow: () => START_TIME, createId: randomUUID })
-        .handleRequest,
-      getCode: () => SIGN_IN_CODE,
-      stop: () => {},
-    }),
+function startFakeServer() {
+  let currentTime = START_TIME;
+  const { handleRequest } = createFakeServer({ getNow: () => currentTime, createId: randomUUID });
+  return createContractServer({
+    handleRequest,
+    getCode: () => SIGN_IN_CODE,
+    setTime(instant) {
+      currentTime = instant;
+    },
+    stop: () => {},
+  });
+}
 
-  async 'the real server'() {
-    const { app, sentMails, stop } = await startTestServer();
-    return createContractServer({
-      handleRequest: (request) => injectRequest(app, request),
-      getCode: () => /\d{6}/.exec(sentMails.at(-1).subject)[0],
-      stop,
+async function startRealServer() {
+  const { app, clock, sentMails, stop } = await startTestServer({
+    environment: { PASSKEY_DOMAIN },
+  });
+  return createContractServer({
+    handleRequest: (request) => injectRequest(app, request),
+    getCode: () => /\d{6}/.exec(sentMails.at(-1).subject)[0],
+    setTime: clock.set,
+    stop,
+  });
+}
+
+const SERVER_STARTERS = { 'the fake server': startFakeServer, 'the real server': startRealServer };
+
+/** Calls `defineTests(server)` in one suite for each server. `server` is filled in before its tests. */
+export function describeEachServer(defineTests) {
+  for (const [serverName, startServer] of Object.entries(SERVER_STARTERS)) {
+    describe(serverName, () => {
+      const server = {};
+      before(async () => Object.assign(server, await startServer()));
+      beforeEach(() => server.setTime(START_TIME));
+      after(() => server.stop());
+      defineTests(server);
     });
-  },
-};
+  }
+}

@@ -25,7 +25,7 @@ function authenticate(server, token, access = 'member') {
   return { email, member };
 }
 
-/** An in-memory stand-in for the server, with the same routes and the same domain rules. */
+/** An in-memory stand-in for the server, with its domain rules. docs/sync.md lists what it lacks. */
 export function createFakeServer({ getNow, createId }) {
   const routes = { ...ROUTES };
 

@@ -1,5 +1,8 @@
+import { canDeleteAccount } from '../../domain/entities/member.js';
 import { ApiError } from '../../domain/errors.js';
 import { describeAccount } from './accountRoutes.js';
+
+export const PASSKEY_DOMAIN = 'safety.example.com';
 
 const listTokens = (server, email) =>
   [...server.emailByToken.keys()].filter((token) => server.emailByToken.get(token) === email);
@@ -13,7 +16,15 @@ const listSessions = ({ email, token }, server) => ({
   })),
 });
 
-const createOptions = (_request, server) => ({ challenge: server.createId() });
+const createRegistrationOptions = (_request, { createId }) => ({
+  challenge: createId(),
+  rp: { id: PASSKEY_DOMAIN },
+});
+
+const createAssertionOptions = (_request, { createId }) => ({
+  challenge: createId(),
+  rpId: PASSKEY_DOMAIN,
+});
 
 // Signatures are not checked: a credential is known by its ID alone.
 function registerPasskey({ email, body }, server) {
@@ -35,11 +46,18 @@ const listPasskeys = ({ email }, server) => ({
     .map(({ passkey }) => passkey),
 });
 
-function deleteAccount({ email, member }, server) {
-  for (const token of listTokens(server, email)) server.emailByToken.delete(token);
-  if (!member) return;
+function endMembership(member, store) {
+  const members = store.getRecords('member').filter(({ orgId }) => orgId === member.orgId);
+  if (!canDeleteAccount(member, members)) {
+    throw new ApiError('last_admin', `Member ${member.id} is the organization's last admin`);
+  }
   const values = { active: false, userId: null, email: `${member.id}@deleted.invalid` };
-  server.store.saveRecord('member', member.id, values, { member });
+  store.saveRecord('member', member.id, values, { member });
+}
+
+function deleteAccount({ email, member }, server) {
+  if (member) endMembership(member, server.store);
+  for (const token of listTokens(server, email)) server.emailByToken.delete(token);
 }
 
 const createDeletionRoute = (deleteResource) => ({
@@ -51,9 +69,9 @@ const createDeletionRoute = (deleteResource) => ({
 });
 
 export const profileRoutes = {
-  'POST /auth/passkey/register/options': { access: 'user', handle: createOptions },
+  'POST /auth/passkey/register/options': { access: 'user', handle: createRegistrationOptions },
   'POST /auth/passkey/register': { access: 'user', handle: registerPasskey },
-  'POST /auth/passkey/assert/options': { access: 'public', handle: createOptions },
+  'POST /auth/passkey/assert/options': { access: 'public', handle: createAssertionOptions },
   'POST /auth/passkey/assert': { access: 'public', handle: assertPasskey },
   'GET /account/passkeys': { access: 'user', handle: listPasskeys },
   'DELETE /account/passkeys/:id': createDeletionRoute(({ params }, server) =>
