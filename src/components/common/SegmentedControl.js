@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { radii, spacing, useTheme } from '../../theme';
 import { Field } from './Field';
 import { useField } from './formErrors';
@@ -7,7 +7,7 @@ import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-function Segment({ option, isSelected, isDisabled, onPress }) {
+function Segment({ option, isSelected, isDisabled, flexBasis, onPress }) {
   const { colors, tones } = useTheme();
   const tone = tones[option.tone ?? 'info'];
   const textStyle = { color: isSelected ? tone.onSolid : colors.textSecondary };
@@ -20,6 +20,7 @@ function Segment({ option, isSelected, isDisabled, onPress }) {
       isDisabled={isDisabled}
       style={[
         styles.segment,
+        { flexBasis },
         isSelected
           ? { backgroundColor: tone.solid, borderColor: tone.solid }
           : { backgroundColor: colors.inputBackground, borderColor: colors.border },
@@ -33,8 +34,18 @@ function Segment({ option, isSelected, isDisabled, onPress }) {
   );
 }
 
-export function SegmentedControl({ options, value, onChange, isDisabled, ...fieldProps }) {
+/** Segments share a row by their text, or equally, wrapping below `minSegmentWidth`. */
+export function SegmentedControl({
+  options,
+  value,
+  onChange,
+  isDisabled,
+  minSegmentWidth,
+  ...fieldProps
+}) {
   const { clearError } = useField(fieldProps);
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = minSegmentWidth && minSegmentWidth * Math.max(1, fontScale);
   return (
     <Field {...fieldProps}>
       <Row wrap role="radiogroup" aria-label={fieldProps.label} gap={6} align="stretch">
@@ -44,6 +55,7 @@ export function SegmentedControl({ options, value, onChange, isDisabled, ...fiel
             option={option}
             isSelected={option.value === value}
             isDisabled={isDisabled}
+            flexBasis={flexBasis}
             onPress={() => {
               clearError();
               onChange(option.value);
