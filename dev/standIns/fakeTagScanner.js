@@ -10,7 +10,7 @@ function Viewfinder({ isTorchOn, onScan }) {
       <TextField
         isLabelHidden
         label="Code in front of the camera"
-        placeholder={isTorchOn ? 'Simulated camera, torch on' : 'Simulated camera'}
+        placeholder={isTorchOn ? 'Torch on' : 'Fake scan'}
         value={code}
         onChange={setCode}
         onSubmitEditing={() => onScan(code)}

@@ -18,4 +18,7 @@ export const INSPECTION_RESULT_STYLES = {
   fail: { label: 'Failed', icon: 'close-circle', tone: 'danger' },
 };
 
+export const OVERLONG_CODE_MESSAGE =
+  'This code is too long to be a tag. Look for another one on the label.';
+
 export { INSPECTION_KIND_LABELS } from '../../domain/labels';

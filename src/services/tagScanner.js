@@ -25,13 +25,14 @@ function toPermissionState({ granted, canAskAgain }) {
   return canAskAgain ? 'denied' : 'blocked';
 }
 
-function Viewfinder({ isTorchOn, onScan }) {
+function Viewfinder({ isTorchOn, onScan, onError }) {
   return (
     <CameraView
       style={StyleSheet.absoluteFill}
       enableTorch={isTorchOn}
       barcodeScannerSettings={{ barcodeTypes: BARCODE_TYPES }}
       onBarcodeScanned={(result) => onScan(getCode(result))}
+      onMountError={onError}
     />
   );
 }

@@ -1,9 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fakeTagScanner } from '../../dev/standIns/fakeTagScanner';
+import { Button } from '../../src/components/common';
+import { createFakePhotoPicker } from '../support/fakePhotos';
 import { fill, press } from '../support/userActions';
 import { renderEquipment } from './support';
 
 const CAMERA_LABEL = 'Code in front of the camera';
+
+const OVERLONG_CODE = 'x'.repeat(201);
 
 const FLEET = [
   { name: 'Forklift', tagCode: '000417' },
@@ -64,12 +68,27 @@ test('says so when a photo has no code', async () => {
   expect(await screen.findByText('No code found in that photo')).toBeOnTheScreen();
 });
 
+test.each([
+  ['asks again', true, 'Allow access'],
+  ['leads to Settings', false, 'Open Settings'],
+])('a denied photo library %s when canAskAgain is %s', async (_outcome, canAskAgain, remedy) => {
+  const photoPicker = createFakePhotoPicker();
+  photoPicker.library.requestPermission = async () => false;
+  photoPicker.library.canAskAgain = async () => canAskAgain;
+  await renderEquipment(FLEET, { services: { photoPicker } });
+  await press('Scan tag');
+
+  await press('Choose photo');
+
+  expect(await screen.findByRole('button', { name: remedy })).toBeOnTheScreen();
+});
+
 test('turns the torch on', async () => {
   await openScanner();
 
   await press('Turn torch on');
 
-  expect(screen.getByPlaceholderText('Simulated camera, torch on')).toBeOnTheScreen();
+  expect(screen.getByPlaceholderText('Torch on')).toBeOnTheScreen();
 });
 
 test('a dismissed unknown code does not stop the camera from reading the tag beside it', async () => {
@@ -83,14 +102,33 @@ test('a dismissed unknown code does not stop the camera from reading the tag bes
   expect(await findOpenedItem('Harness')).toBeOnTheScreen();
 });
 
-test('an unknown tag offers a worker to search for it, but not to add it', async () => {
+test('an unknown tag can be searched for', async () => {
   await openScanner();
   await scanCode('HAR');
-  expect(screen.queryByRole('button', { name: 'Add as new equipment' })).not.toBeOnTheScreen();
 
   await press('Search equipment');
 
   expect(await screen.findByRole('radio', { name: 'All 1' })).toBeOnTheScreen();
+});
+
+test('the search for an unknown tag ignores the chip that was chosen before', async () => {
+  await renderEquipment([...FLEET, { name: 'Saw', tagCode: 'PWR-1', status: 'retired' }]);
+  await press('Retired 1', 'radio');
+  await press('Scan tag');
+  await scanCode('HAR');
+
+  await press('Search equipment');
+
+  expect(await screen.findByText('Harness')).toBeOnTheScreen();
+});
+
+test('a worker is not offered to add an unknown tag', async () => {
+  await openScanner();
+
+  await scanCode('HAR');
+
+  expect(screen.getByText('No item has this tag')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add as new equipment' })).not.toBeOnTheScreen();
 });
 
 test('an unknown tag offers an admin a form with that tag', async () => {
@@ -100,6 +138,58 @@ test('an unknown tag offers an admin a form with that tag', async () => {
   await press('Add as new equipment');
 
   expect(screen.getByLabelText('Tag')).toHaveDisplayValue('0099');
+});
+
+test('an admin is not offered to add a code that is too long for a tag', async () => {
+  await openScanner({ role: 'admin' });
+
+  await scanCode(OVERLONG_CODE);
+
+  expect(screen.getByText(/^This code is too long to be a tag/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add as new equipment' })).not.toBeOnTheScreen();
+});
+
+describe('the scanner of the equipment form', () => {
+  async function scanIntoForm(code) {
+    await renderEquipment([], { role: 'admin' });
+    await press('Add equipment');
+    await press('Scan tag');
+    await scanCode(code);
+  }
+
+  test('fills in the tag', async () => {
+    await scanIntoForm('0099');
+
+    expect(screen.getByLabelText('Tag')).toHaveDisplayValue('0099');
+  });
+
+  test('refuses a code that is too long for a tag', async () => {
+    await scanIntoForm(OVERLONG_CODE);
+
+    expect(screen.getByText(/^This code is too long to be a tag/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Tag', { includeHiddenElements: true })).toHaveDisplayValue('');
+  });
+});
+
+describe('a camera that fails to start', () => {
+  const FailingViewfinder = ({ onError }) => <Button title="Fail to start" onPress={onError} />;
+
+  test('is reported', async () => {
+    await openScanner({ Viewfinder: FailingViewfinder });
+
+    await press('Fail to start');
+
+    expect(screen.getByText('The camera didn’t start')).toBeOnTheScreen();
+  });
+
+  test('can be started again', async () => {
+    await openScanner({ Viewfinder: FailingViewfinder });
+    await press('Fail to start');
+
+    await press('Try again');
+
+    expect(screen.getByRole('button', { name: 'Turn torch on' })).toBeOnTheScreen();
+  });
 });
 
 test('asks for the camera again after it was denied', async () => {

@@ -6,12 +6,21 @@ import { BRAND_COLORS } from '../../theme/palettes';
 import { Card, EmptyState, IconButton } from '../common';
 import { useCameraPermission } from './useCameraPermission';
 
+function NoCameraCard(stateProps) {
+  return (
+    <Card>
+      <EmptyState isCompact icon="videocam-off-outline" {...stateProps} />
+    </Card>
+  );
+}
+
 /** The camera with a torch, or the way to turn the camera on. `onScan` can fire on every frame. */
 export function LiveScanner({ onScan }) {
   const { colors } = useTheme();
   const { openSettings, tagScanner } = useServices();
   const [permission, requestPermission] = useCameraPermission();
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const [hasCameraError, setHasCameraError] = useState(false);
 
   if (permission === 'denied' || permission === 'blocked') {
     const action =
@@ -19,15 +28,21 @@ export function LiveScanner({ onScan }) {
         ? { title: 'Allow camera', onPress: requestPermission }
         : { title: 'Open Settings', onPress: openSettings };
     return (
-      <Card>
-        <EmptyState
-          isCompact
-          icon="videocam-off-outline"
-          title="Camera access is off"
-          message="Turn it on to scan. You can still choose a photo or type the tag."
-          action={action}
-        />
-      </Card>
+      <NoCameraCard
+        title="Camera access is off"
+        message="Turn it on to scan, or type the tag."
+        action={action}
+      />
+    );
+  }
+
+  if (hasCameraError) {
+    return (
+      <NoCameraCard
+        title="The camera didn’t start"
+        message="Close any other app that uses it, or type the tag."
+        action={{ title: 'Try again', onPress: () => setHasCameraError(false) }}
+      />
     );
   }
 
@@ -35,7 +50,11 @@ export function LiveScanner({ onScan }) {
     <View style={[styles.frame, { backgroundColor: colors.scoreBackground }]}>
       {permission === 'granted' && (
         <>
-          <tagScanner.Viewfinder isTorchOn={isTorchOn} onScan={onScan} />
+          <tagScanner.Viewfinder
+            isTorchOn={isTorchOn}
+            onScan={onScan}
+            onError={() => setHasCameraError(true)}
+          />
           <View style={styles.target} />
           <View style={styles.torch}>
             <IconButton
@@ -53,10 +72,10 @@ export function LiveScanner({ onScan }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { aspectRatio: 1.15, borderRadius: radii.card, overflow: 'hidden' },
+  frame: { aspectRatio: 1, borderRadius: radii.card, overflow: 'hidden' },
   target: {
     position: 'absolute',
-    inset: '18%',
+    inset: '19%',
     borderRadius: radii.card,
     borderWidth: 3,
     borderColor: BRAND_COLORS.midrail,

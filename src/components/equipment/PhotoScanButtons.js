@@ -15,7 +15,9 @@ export function PhotoScanButtons({ onRead }) {
 
   async function readPhoto(source) {
     if (!(await photoPicker[source].requestPermission())) {
-      const action = { title: 'Open Settings', onPress: openSettings };
+      const action = (await photoPicker[source].canAskAgain())
+        ? { title: 'Allow access', onPress: () => scanPhoto(source) }
+        : { title: 'Open Settings', onPress: openSettings };
       setNotice({
         title: PHOTO_DENIAL_TITLES[source],
         message: 'Turn it on, or type the tag.',
@@ -31,7 +33,9 @@ export function PhotoScanButtons({ onRead }) {
     else setNotice(NO_CODE_NOTICE);
   }
 
-  const scanPhoto = (source) => readPhoto(source).catch(() => setNotice(NO_CODE_NOTICE));
+  function scanPhoto(source) {
+    return readPhoto(source).catch(() => setNotice(NO_CODE_NOTICE));
+  }
 
   return (
     <>

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { createSearchMatcher } from '../../../domain/search';
 import { Button, EmptyState, FilterButton, IconButton, ListScreen } from '../../components/common';
 import { EquipmentRow } from '../../components/equipment/EquipmentRow';
@@ -15,12 +16,16 @@ import { useIsLoadingRecords } from '../../hooks/useRecords';
 import { useSyncNow } from '../../hooks/useSync';
 import { addSectionHeaders } from '../../utils/listSections';
 
+// In dp at the default text size. Below it, the search box and the scan button use shorter words.
+const MIN_WIDTH_FOR_FULL_LABELS = 320;
+
 /** The optional route parameter `query` fills in the search box. */
 export function EquipmentScreen({ navigation, route }) {
   const entries = useEquipmentEntries();
   const canManage = useHasPermission('manageEquipment');
   const isLoading = useIsLoadingRecords();
   const syncNow = useSyncNow();
+  const { width, fontScale } = useWindowDimensions();
   const { filters, filteredEntries, isSiteShown } = useEquipmentFilters(entries);
   const [query, setQuery] = useState('');
   const [view, setView] = useState('all');
@@ -28,6 +33,7 @@ export function EquipmentScreen({ navigation, route }) {
   if (route.params !== appliedParams) {
     setAppliedParams(route.params);
     setQuery(route.params?.query ?? '');
+    setView('all');
   }
 
   const { items, viewOptions } = useMemo(() => {
@@ -46,8 +52,14 @@ export function EquipmentScreen({ navigation, route }) {
     );
   }
 
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_FULL_LABELS;
   const scanButton = (
-    <Button icon="scan" title="Scan tag" onPress={() => navigation.navigate('ScanTag')} />
+    <Button
+      icon="scan"
+      title={isNarrow ? 'Scan' : 'Scan tag'}
+      label="Scan tag"
+      onPress={() => navigation.navigate('ScanTag')}
+    />
   );
   return (
     <ListScreen
@@ -65,7 +77,12 @@ export function EquipmentScreen({ navigation, route }) {
           )}
         </>
       }
-      search={{ value: query, onChange: setQuery, placeholder: 'Name or tag', right: scanButton }}
+      search={{
+        value: query,
+        onChange: setQuery,
+        placeholder: isNarrow ? 'Search' : 'Name or tag',
+        right: scanButton,
+      }}
       chips={{ options: viewOptions, value: view, onChange: setView }}
       filters={filters}
       items={items}

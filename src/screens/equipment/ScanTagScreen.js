@@ -1,14 +1,11 @@
 import { useRef, useState } from 'react';
 import { LIMITS } from '../../../domain/limits';
-import { truncateText } from '../../../domain/truncateText';
 import { Button, Screen, Text, TextField } from '../../components/common';
 import { LiveScanner } from '../../components/equipment/LiveScanner';
 import { PhotoScanButtons } from '../../components/equipment/PhotoScanButtons';
 import { UnknownTagSheet } from '../../components/equipment/UnknownTagSheet';
 import { useFindEquipment } from '../../hooks/useEquipment';
 import { useServices } from '../../hooks/useServices';
-
-const toUnknownTag = (code) => truncateText(code.trim(), LIMITS.titleLength);
 
 export function ScanTagScreen({ navigation }) {
   const { haptics } = useServices();
@@ -19,8 +16,6 @@ export function ScanTagScreen({ navigation }) {
   const hasResultRef = useRef(false);
   const dismissedCodesRef = useRef(new Set());
 
-  const openItem = (id) => navigation.replace('EquipmentDetail', { id });
-
   /** A label often has several codes, such as the maker's beside the tag. */
   function lookUpCodes(codes) {
     if (hasResultRef.current) return;
@@ -28,16 +23,16 @@ export function ScanTagScreen({ navigation }) {
     const item = codes.map(findEquipment).find(Boolean);
     if (item) {
       haptics.notifySuccess();
-      openItem(item.id);
+      navigation.replace('EquipmentDetail', { id: item.id });
     } else {
       haptics.notifyError();
-      setUnknownTag(toUnknownTag(codes[0]));
+      setUnknownTag(codes[0].trim());
     }
   }
 
   /** An unknown code that was dismissed is still in view, and must not hide the tag beside it. */
   function lookUpLiveCode(code) {
-    if (!dismissedCodesRef.current.has(toUnknownTag(code))) lookUpCodes([code]);
+    if (!dismissedCodesRef.current.has(code.trim())) lookUpCodes([code]);
   }
 
   function resumeScanning() {
