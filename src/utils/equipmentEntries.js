@@ -6,6 +6,7 @@ import { formatCount } from './formatCount';
 import { getSiteDate } from './siteTime';
 
 const CONDITION_ORDER = Object.keys(CONDITION_STYLES);
+const NEAR_DAY_NAMES = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 const ATTENTION_STATES = ['overdue', 'never_inspected'];
 
 export const needsInspection = ({ schedule }) => ATTENTION_STATES.includes(schedule.state);
@@ -40,11 +41,9 @@ export const compareEntries = (left, right) => (left.sortKey < right.sortKey ? -
 
 export const compareEntryNames = (left, right) => (left.nameKey < right.nameKey ? -1 : 1);
 
-/** "Due 3 days ago", "Due today" or "Next in 6 days". */
-export function describeSchedule({ state, daysUntilDue }) {
-  if (state === 'not_required') return null;
-  if (state === 'never_inspected') return 'Never inspected';
-  if (daysUntilDue < -1) return `Due ${formatCount(-daysUntilDue, 'day')} ago`;
-  if (daysUntilDue > 1) return `Next in ${formatCount(daysUntilDue, 'day')}`;
-  return `Due ${['yesterday', 'today', 'tomorrow'][daysUntilDue + 1]}`;
+/** "3 days ago", "today" or "in 6 days", for a `dayOffset` from today of -3, 0 or 6. */
+export function formatDayOffset(dayOffset) {
+  if (dayOffset < -1) return `${formatCount(-dayOffset, 'day')} ago`;
+  if (dayOffset > 1) return `in ${formatCount(dayOffset, 'day')}`;
+  return NEAR_DAY_NAMES[dayOffset];
 }

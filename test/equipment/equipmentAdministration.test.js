@@ -59,13 +59,39 @@ test('a retired item is no longer overdue', async () => {
   expect(screen.queryByText('Overdue')).not.toBeOnTheScreen();
 });
 
-test('a failed item can return to service only after a passing inspection', async () => {
+test('an admin takes an item out of service', async () => {
+  const app = await renderAsAdmin();
+  await press(/Forklift FL-02/);
+
+  await press('Take out of service');
+
+  expect(await app.getStoredRecords('equipment')).toMatchObject([{ status: 'out_of_service' }]);
+});
+
+test('an item that was retired after a failure is restored as out of service', async () => {
+  const app = await renderAsAdmin([{ ...FAILED_ITEM, status: 'retired' }]);
+  await press(/Forklift FL-02/);
+
+  await press('Restore');
+
+  expect(await app.getStoredRecords('equipment')).toMatchObject([{ status: 'out_of_service' }]);
+});
+
+test('a failed item cannot return to service without a passing inspection', async () => {
+  await renderAsAdmin([FAILED_ITEM]);
+
+  await press(/Forklift FL-02/);
+
+  expect(screen.getByText('Do not use')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Return to service' })).not.toBeOnTheScreen();
+});
+
+test('a failed item returns to service after a passing inspection', async () => {
   const app = await renderAsAdmin([FAILED_ITEM]);
   await press(/Forklift FL-02/);
-  expect(screen.queryByRole('button', { name: 'Return to service' })).not.toBeOnTheScreen();
-
   await press('Inspect');
   await submitInspection('Pass');
+
   await press('Return to service');
 
   expect(await app.getStoredRecords('equipment')).toMatchObject([{ status: 'in_service' }]);
@@ -105,6 +131,17 @@ test('an edited starter checklist is used by the next inspection', async () => {
   await app.navigate('InspectionForm', { initialValues: { equipmentId: app.items[0].id } });
 
   expect(screen.getByText('Rope and pulley')).toBeOnTheScreen();
+});
+
+test('removing a custom checklist brings back the starter', async () => {
+  const app = await renderAsAdmin();
+  await app.navigate('ChecklistTemplateForm', { category: 'Forklift' });
+  await press('Remove custom checklist');
+  await press('Remove');
+
+  await app.navigate('InspectionForm', { initialValues: { equipmentId: app.items[0].id } });
+
+  expect(screen.getByText('Forks, mast and chains')).toBeOnTheScreen();
 });
 
 test('a new checklist cannot replace an existing category', async () => {

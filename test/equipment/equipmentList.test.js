@@ -91,10 +91,15 @@ test('filters by category', async () => {
   expect(getListedNames()).toEqual(['Item sling']);
 });
 
-test('the empty tab offers an admin to add or import', async () => {
+test('the empty tab prompts an admin to add the first item', async () => {
   await renderEquipment([], { role: 'admin' });
 
   expect(screen.getByText('No equipment yet — add your first item')).toBeOnTheScreen();
+});
+
+test('the empty tab opens the import of equipment', async () => {
+  await renderEquipment([], { role: 'admin' });
+
   await press('Import a spreadsheet');
 
   expect(screen.getByRole('radio', { name: 'Equipment', checked: true })).toBeOnTheScreen();

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createTeam } from '../support/createTeam';
+import { createFakePhotoPicker } from '../support/fakePhotos';
 import { START_TIME } from '../support/fakeTime';
-import { openTab, press } from '../support/userActions';
+import { fill, openTab, press } from '../support/userActions';
 import {
   answerChecklist,
   getDaysAgo,
@@ -135,6 +136,49 @@ test('attaches a photo taken beside a failed item', async () => {
   ]);
 });
 
+test('confirms a photo beside the failed item', async () => {
+  await renderEquipment();
+  await openInspection();
+  await answerChecklist('Fail');
+
+  await press('Take a photo of Brakes');
+
+  expect(await screen.findByText('1 photo at the end of this form')).toBeOnTheScreen();
+});
+
+test('says beside the failed item that the camera is denied', async () => {
+  const photoPicker = createFakePhotoPicker();
+  photoPicker.camera.requestPermission = async () => false;
+  await renderEquipment([{}], { services: { photoPicker } });
+  await openInspection();
+  await answerChecklist('Fail');
+
+  await press('Take a photo of Brakes');
+
+  expect(await screen.findByText(/or save without a photo\.$/)).toBeOnTheScreen();
+});
+
+test('keeps the note of a passed item open while its text is erased', async () => {
+  await renderEquipment();
+  await openInspection();
+  await answerChecklist('Fail');
+  await press('Brakes: Pass', 'radio');
+
+  fill('Note on Brakes', '');
+
+  expect(await screen.findByLabelText('Note on Brakes')).toBeOnTheScreen();
+});
+
+test('a submitted inspection counts its answers', async () => {
+  await renderEquipment();
+  await openInspection();
+  await submitInspection('Fail');
+
+  await press(/^Failed periodic inspection/);
+
+  expect(await screen.findByText('1 passed · 1 failed')).toBeOnTheScreen();
+});
+
 test('continues an inspection after the app is restarted', async () => {
   const app = await renderEquipment();
   await openInspection();
@@ -182,16 +226,29 @@ test('a link among the initial values reaches the record', async () => {
   expect(await app.getStoredRecords('inspection')).toMatchObject([{ taskLink }]);
 });
 
-test('a clock that is a year ahead gets a warning and does not move the next inspection', async () => {
-  const team = createTeam();
-  const clock = { ...team.clock, now: () => new Date(getDaysAgo(-365)) };
-  const app = await renderEquipment([{}], { team, services: { clock } });
-  await openInspection();
+describe('an inspection on a phone whose clock is a year ahead', () => {
+  async function inspectWithWrongClock() {
+    const team = createTeam();
+    const clock = { ...team.clock, now: () => new Date(getDaysAgo(-365)) };
+    const app = await renderEquipment([{}], { team, services: { clock } });
+    await openInspection();
+    await submitInspection('Pass');
+    await app.waitUntilIdle();
+    return app;
+  }
 
-  await submitInspection('Pass');
+  test('sets the next inspection from the server’s time', async () => {
+    const app = await inspectWithWrongClock();
 
-  expect(await app.getStoredRecords('equipment')).toMatchObject([{ lastInspectedAt: START_TIME }]);
-  expect(screen.getByText('Feb 12, 2027')).toBeOnTheScreen();
-  await app.navigate('Sync');
-  expect(screen.getByText(/clock is wrong/)).toBeOnTheScreen();
+    expect(app.team.getRecords('equipment')).toMatchObject([{ lastInspectedAt: START_TIME }]);
+    expect(screen.getByText('Feb 12, 2027')).toBeOnTheScreen();
+  });
+
+  test('leaves a warning on the Sync screen', async () => {
+    const app = await inspectWithWrongClock();
+
+    await app.navigate('Sync');
+
+    expect(screen.getByText(/clock is wrong/)).toBeOnTheScreen();
+  });
 });

@@ -16,7 +16,9 @@ export function ChecklistItemFields({ name, value: labels, onChange }) {
             key={index}
             isLabelHidden
             multiline
+            autoFocus={index > 0 && label === ''}
             submitBehavior="blurAndSubmit"
+            returnKeyType="done"
             style={styles.input}
             label={`Item ${index + 1}`}
             placeholder="What to check"

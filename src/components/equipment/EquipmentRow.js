@@ -1,20 +1,20 @@
+import { countDaysBetween } from '../../../domain/dates';
+import { canReturnToService } from '../../../domain/equipment';
 import { CONDITION_STYLES } from '../../config/equipment';
 import { useRecord } from '../../hooks/useRecords';
-import { describeSchedule } from '../../utils/equipmentEntries';
+import { formatDayOffset } from '../../utils/equipmentEntries';
 import { joinDetails } from '../../utils/joinDetails';
-import { formatRelativeDate, getSiteDate } from '../../utils/siteTime';
-import { canReturnToService } from '../../../domain/equipment';
+import { getSiteDate } from '../../utils/siteTime';
 import { Badge, Stack, StripeRow } from '../common';
 import { SyncStateBadge } from '../sync/SyncStateBadge';
 
-function describeProgress({ equipment, condition, schedule, timeZone, today }) {
-  // The badge already says it.
-  if (condition === 'never_inspected') return null;
-  if (equipment.status !== 'out_of_service' || canReturnToService(equipment)) {
-    return describeSchedule(schedule);
+function describeInspectionState({ equipment, schedule, timeZone, today }) {
+  if (equipment.status === 'out_of_service' && !canReturnToService(equipment)) {
+    const failureDate = getSiteDate(equipment.lastFailedAt, timeZone);
+    return `Failed ${formatDayOffset(countDaysBetween(today, failureDate))}`;
   }
-  const dateText = formatRelativeDate(getSiteDate(equipment.lastFailedAt, timeZone), today);
-  return `Failed ${/\d/.test(dateText) ? dateText : dateText.toLowerCase()}`;
+  if (!schedule.dueDate) return null;
+  return `${schedule.daysUntilDue > 1 ? 'Next' : 'Due'} ${formatDayOffset(schedule.daysUntilDue)}`;
 }
 
 export function EquipmentRow({ entry, isSiteShown, onPress }) {
@@ -26,7 +26,11 @@ export function EquipmentRow({ entry, isSiteShown, onPress }) {
       tone={CONDITION_STYLES[condition].tone}
       title={equipment.name}
       isSubtitleWide
-      subtitle={joinDetails(equipment.tagCode, describeProgress(entry), isSiteShown && site?.name)}
+      subtitle={joinDetails(
+        equipment.tagCode,
+        describeInspectionState(entry),
+        isSiteShown && site?.name,
+      )}
       right={
         Boolean(isFlagged || equipment.syncState) && (
           <Stack gap="xs" align="flex-start">

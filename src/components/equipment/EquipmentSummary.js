@@ -1,7 +1,6 @@
 import { CONDITION_STYLES } from '../../config/equipment';
 import { useRecord } from '../../hooks/useRecords';
-import { describeSchedule, needsInspection } from '../../utils/equipmentEntries';
-import { formatCount } from '../../utils/formatCount';
+import { formatDayOffset, needsInspection } from '../../utils/equipmentEntries';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatDate, formatRelativeDate } from '../../utils/siteTime';
 import { Badge, Card, ListGroup, ListRow, Row, Stack, Text } from '../common';
@@ -31,7 +30,6 @@ export function EquipmentSummary({ entry }) {
 export function EquipmentFacts({ entry }) {
   const { equipment, schedule, lastInspectedDate, today } = entry;
   const site = useRecord('site', equipment.siteId);
-  const interval = `Every ${formatCount(equipment.inspectionIntervalDays, 'day')}`;
   return (
     <ListGroup>
       <ListRow
@@ -42,17 +40,14 @@ export function EquipmentFacts({ entry }) {
       <ListRow
         icon="shield-checkmark-outline"
         title={lastInspectedDate ? formatRelativeDate(lastInspectedDate, today) : 'Never'}
-        subtitle={joinDetails('Last inspection', interval)}
+        subtitle={`Last ${equipment.inspectionIntervalDays}-day inspection`}
       />
       {schedule.dueDate && (
         <ListRow
           icon="calendar-outline"
           tone={schedule.state === 'overdue' ? 'high' : undefined}
           title={formatDate(schedule.dueDate)}
-          subtitle={joinDetails(
-            'Next inspection',
-            describeSchedule(schedule).replace('Next in', 'In'),
-          )}
+          subtitle={`Next inspection, due ${formatDayOffset(schedule.daysUntilDue)}`}
         />
       )}
     </ListGroup>

@@ -13,9 +13,12 @@ import {
   Banner,
   Button,
   ProgressBar,
+  Row,
   Screen,
   SegmentedControl,
   showToast,
+  Stack,
+  Text,
   TextField,
 } from '../common';
 import { PhotoField } from '../photos/PhotoField';
@@ -60,7 +63,7 @@ export function InspectionForm({ equipment, draftId, initialValues }) {
     ...initialValues,
   });
   const photoPicker = usePhotoPicker(draft);
-  const { items, kind } = draft.values;
+  const { items, kind, photoKeys } = draft.values;
   const answeredCount = items.filter((item) => item.result).length;
   const result = getInspectionResult(items);
 
@@ -87,8 +90,15 @@ export function InspectionForm({ equipment, draftId, initialValues }) {
   return (
     <Screen
       title={`Inspect ${equipment.name}`}
-      right={draft.saveState === 'failed' ? draft.saveLabel : `${answeredCount} of ${items.length}`}
-      subheader={<ProgressBar value={answeredCount / items.length} label="Items answered" />}
+      right={draft.saveState === 'failed' ? draft.saveLabel : undefined}
+      subheader={
+        <Row gap="md">
+          <Stack flex>
+            <ProgressBar value={answeredCount / items.length} label="Items answered" />
+          </Stack>
+          <Text variant="secondary">{`${answeredCount} of ${items.length}`}</Text>
+        </Row>
+      }
       form={form}
       footer={
         <>
@@ -112,6 +122,7 @@ export function InspectionForm({ equipment, draftId, initialValues }) {
           name={`items.${index}`}
           item={item}
           photoPicker={photoPicker}
+          photoCount={photoKeys.length}
           onChange={(changes) => changeItem(index, changes)}
         />
       ))}

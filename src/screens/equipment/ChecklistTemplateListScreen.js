@@ -10,8 +10,9 @@ import { joinDetails } from '../../utils/joinDetails';
 /** Returns each category that has a checklist or an item, by name, with its number of items. */
 function listCategories(checklists, equipment) {
   const categories = new Map();
-  for (const [key, { category }] of checklists)
+  for (const [key, { category }] of checklists) {
     categories.set(key, { key, category, itemCount: 0 });
+  }
   for (const { category } of equipment) {
     const key = getCategoryKey(category);
     if (!categories.has(key)) categories.set(key, { key, category, itemCount: 0 });
@@ -49,7 +50,7 @@ export function ChecklistTemplateListScreen({ navigation }) {
             title={category}
             subtitle={joinDetails(
               describeChecks(key, category),
-              `Used by ${formatCount(itemCount, 'item')}`,
+              itemCount > 0 && `Used by ${formatCount(itemCount, 'item')}`,
             )}
             right={Boolean(checklists.get(key)?.id) && <Badge label="Custom" tone="info" />}
             onPress={() => openForm(category)}

@@ -53,8 +53,9 @@ export function EquipmentFormScreen({ navigation, route }) {
   function queueItem(itemValues) {
     const tagKey = getTagKey(itemValues.tagCode);
     const holder = allItems.find((other) => other.tagKey === tagKey && other.id !== draft.id);
-    if (holder)
+    if (holder) {
       assertNoProblems([{ path: 'tagCode', code: 'tag_in_use', holderName: holder.name }]);
+    }
     return draft.queueRecord(itemValues);
   }
 
@@ -74,6 +75,7 @@ export function EquipmentFormScreen({ navigation, route }) {
     >
       <TextField
         label="Name"
+        hasNextField
         placeholder="Forklift FL-02"
         maxLength={LIMITS.nameLength}
         {...bindField('name')}

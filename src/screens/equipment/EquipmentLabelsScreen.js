@@ -4,6 +4,7 @@ import {
   Button,
   CheckboxRow,
   EmptyState,
+  ListGroup,
   ListScreen,
   SectionHeader,
   Text,
@@ -95,12 +96,15 @@ export function EquipmentLabelsScreen() {
       }
       items={matches}
       renderItem={(entry) => (
-        <CheckboxRow
-          title={entry.equipment.name}
-          subtitle={joinDetails(entry.equipment.tagCode, entry.equipment.location)}
-          isChecked={selectedIds.has(entry.id)}
-          onChange={(isSelected) => setSelected([entry], isSelected)}
-        />
+        <ListGroup>
+          <CheckboxRow
+            isTrailing
+            title={entry.equipment.name}
+            subtitle={joinDetails(entry.equipment.tagCode, entry.equipment.location)}
+            isChecked={selectedIds.has(entry.id)}
+            onChange={(isSelected) => setSelected([entry], isSelected)}
+          />
+        </ListGroup>
       )}
       empty={
         <EmptyState

@@ -27,6 +27,19 @@ import { useSiteTimeZone } from '../../hooks/useSiteTime';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatDateTime } from '../../utils/siteTime';
 
+/** "7 passed · 1 failed" */
+function describeAnswers(items) {
+  const describeCount = (result, label) => {
+    const count = items.filter((item) => item.result === result).length;
+    return count > 0 && `${count} ${label}`;
+  };
+  return joinDetails(
+    describeCount('pass', 'passed'),
+    describeCount('fail', 'failed'),
+    describeCount('na', 'N/A'),
+  );
+}
+
 export function InspectionDetailScreen({ navigation, route }) {
   const { id } = route.params;
   const inspection = useRecord('inspection', id);
@@ -66,7 +79,7 @@ export function InspectionDetailScreen({ navigation, route }) {
         <ListGroup>
           <ListRow
             icon="construct-outline"
-            title="Open equipment"
+            title="See the item"
             subtitle={`Tag ${equipment.tagCode}`}
             onPress={() =>
               navigation.navigate('EquipmentDetail', { id: equipment.id }, { pop: true })
@@ -75,14 +88,17 @@ export function InspectionDetailScreen({ navigation, route }) {
           {hazard && (
             <ListRow
               icon="warning-outline"
-              title="Open hazard"
+              title="See the hazard"
               subtitle={hazard.title}
               onPress={() => navigation.navigate('HazardDetail', { id: hazard.id })}
             />
           )}
         </ListGroup>
       )}
-      <SectionHeader title="Checklist" />
+      <SectionHeader
+        title="Checklist"
+        right={<Text variant="secondary">{describeAnswers(inspection.items)}</Text>}
+      />
       <ListGroup>
         {inspection.items.map(({ label, result, note }, index) => (
           <ListRow
@@ -90,6 +106,7 @@ export function InspectionDetailScreen({ navigation, route }) {
             title={label}
             titleVariant="strong"
             subtitle={note}
+            subtitleTone={result === 'fail' ? 'danger' : undefined}
             trailing={<Badge {...RESULT_STYLES[result]} />}
           />
         ))}
