@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { assertNoProblems } from '../../domain/errors';
 import { LIMITS } from '../../domain/limits';
-import { postImport } from '../services/importApi';
 import { showErrorToast } from '../components/common';
+import { postImport } from '../services/importApi';
 import { useCallApi } from './useRequest';
 import { useServices } from './useServices';
 import { useSyncNow } from './useSync';
@@ -23,8 +23,9 @@ export function useImport(entity) {
     setError(null);
     setProgress(0);
     try {
-      if (file.size > LIMITS.importBytes)
+      if (file.size > LIMITS.importBytes) {
         assertNoProblems([{ path: 'file', code: 'file_too_large' }]);
+      }
       // A progress event can arrive after the response.
       const onProgress = (fraction) =>
         setProgress((current) => (current === null ? null : fraction));

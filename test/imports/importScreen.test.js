@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { ApiError } from '../../domain/errors';
 import { LIMITS } from '../../domain/limits';
+import { pressHardwareBack } from '../phone/support';
 import { renderApp } from '../support/renderApp';
 import { press } from '../support/userActions';
 
@@ -48,11 +50,18 @@ test('the preview names the columns that are not used', async () => {
   expect(await screen.findByText('Columns not used: Price.')).toBeOnTheScreen();
 });
 
-test('imports only after the preview is confirmed', async () => {
+test('choosing a file only previews it', async () => {
+  const { dryRunValues } = await renderImport();
+
+  await press('Choose a file');
+
+  expect(await screen.findByText('1 row ready to import')).toBeOnTheScreen();
+  expect(dryRunValues).toEqual(['true']);
+});
+
+test('confirming the preview imports the file', async () => {
   const { dryRunValues } = await renderImport();
   await press('Choose a file');
-  await screen.findByText('1 row ready to import');
-  expect(dryRunValues).toEqual(['true']);
 
   await press('Import 1 row');
 
@@ -75,6 +84,32 @@ test('keeps the preview when the import fails, so that it can be tried again', a
   expect(await screen.findByText(/The server has a problem/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Import 1 row' })).toBeEnabled();
 });
+
+test('no third file can be chosen while a second one is being checked', async () => {
+  const respond = jest
+    .fn()
+    .mockReturnValueOnce(REPORT)
+    .mockReturnValue(new Promise(() => {}));
+  await renderImport({ respond });
+  await press('Choose a file');
+
+  await press('Another file');
+
+  expect(await screen.findByRole('button', { name: 'Choose a file' })).toBeDisabled();
+});
+
+// BackHandler never fires on iOS.
+if (Platform.OS === 'android') {
+  test('Android back leaves the preview for the choice of a file', async () => {
+    await renderImport();
+    await press('Choose a file');
+    await screen.findByText('1 row ready to import');
+
+    await pressHardwareBack();
+
+    expect(screen.getByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
+  });
+}
 
 test('says how to fix a file that the server cannot read', async () => {
   const problems = [{ path: 'file', code: 'unsupported_encoding' }];

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { IMPORT_KINDS, ROW_OUTCOMES } from '../../config/imports';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useIsOnline } from '../../hooks/useSync';
 import { formatCount } from '../../utils/formatCount';
 import { Banner, Button, ButtonRow, Card, ChipRow, ListScreen, Stack, Text } from '../common';
@@ -52,6 +53,8 @@ export function ImportReport({ entity, importState }) {
   const isOnline = useIsOnline();
   const groups = useMemo(() => groupByOutcome(report), [report]);
   const [chosenOutcome, setChosenOutcome] = useState(null);
+  const canClosePreview = !isDone && progress === null;
+  useHardwareBack(canClosePreview, reset);
 
   const outcomes = Object.keys(ROW_OUTCOMES).filter((name) => groups[name].length > 0);
   const outcome = outcomes.includes(chosenOutcome) ? chosenOutcome : outcomes[0];
@@ -92,7 +95,7 @@ export function ImportReport({ entity, importState }) {
   return (
     <ListScreen
       title={`Import ${IMPORT_KINDS[entity].label.toLowerCase()}`}
-      onBack={isDone || progress !== null ? undefined : reset}
+      onBack={canClosePreview ? reset : undefined}
       header={
         <>
           <Card

@@ -16,6 +16,8 @@ export function ImportScreen({ route }) {
   const isOnline = useIsOnline();
   if (importState.result) return <ImportReport entity={entity} importState={importState} />;
 
+  const isSending = importState.progress !== null;
+
   function changeEntity(nextEntity) {
     importState.reset();
     setEntity(nextEntity);
@@ -30,7 +32,7 @@ export function ImportScreen({ route }) {
           <Button
             icon="document-attach-outline"
             title="Choose a file"
-            isDisabled={!isOnline}
+            isDisabled={!isOnline || isSending}
             onPress={importState.chooseFile}
           />
         </>
@@ -41,7 +43,7 @@ export function ImportScreen({ route }) {
         label="What to import"
         options={ENTITY_OPTIONS}
         value={entity}
-        isDisabled={importState.progress !== null}
+        isDisabled={isSending}
         onChange={changeEntity}
       />
       <Text color="textSecondary">

@@ -130,8 +130,8 @@ export function ExportScreen() {
         </>
       )}
       <Text variant="secondary">
-        The file opens in any spreadsheet. It has what you may see, including records too old for
-        this phone, with times as they were at each site. Admins see each export in the audit log.
+        Includes older records that are no longer on this phone, in each site’s local time. Admins
+        see each export in the audit log.
       </Text>
     </Screen>
   );
