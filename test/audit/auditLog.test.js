@@ -72,6 +72,19 @@ test('a changed case opens with its earlier value', async () => {
   expect(await screen.findByText('Before: Mason')).toBeOnTheScreen();
 });
 
+test('a deletion opens with who made it and what the record held', async () => {
+  const details = {
+    reason: 'Sold',
+    record: { name: 'Forklift FL-02', tagCode: '000417' },
+  };
+  await openAuditLog([{ id: 1, action: 'record_deleted', entity: 'equipment', details }]);
+
+  await press(/^Equipment deleted: Forklift FL-02/);
+
+  expect(await screen.findByText('By Maria Santos · 9:00 AM')).toBeOnTheScreen();
+  expect(screen.getByText('000417')).toBeOnTheScreen();
+});
+
 test('a log that could not load offline loads on reconnect', async () => {
   const app = await openAuditLog([ROLE_CHANGE], { isOffline: true });
   await screen.findByText('Couldn’t load the audit log');

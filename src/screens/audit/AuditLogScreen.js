@@ -21,9 +21,7 @@ const ACTION_OPTIONS = [
   ...Object.entries(AUDIT_ACTION_STYLES).map(([value, { label }]) => ({ value, label })),
 ];
 
-function AuditEntryRow({ entry, onOpen }) {
-  const getMemberName = useGetMemberName();
-  const formatSiteTime = useFormatSiteTime();
+function AuditEntryRow({ entry, byline, onOpen }) {
   const { icon, tone, describe } = AUDIT_ACTION_STYLES[entry.action];
   const { title, summary, values } = describe(entry);
   return (
@@ -35,9 +33,7 @@ function AuditEntryRow({ entry, onOpen }) {
       subtitleIcon={icon}
       onPress={values && onOpen}
     >
-      <Text variant="secondary">
-        {joinDetails(getMemberName(entry.actorId), formatSiteTime(entry.at))}
-      </Text>
+      <Text variant="secondary">{byline}</Text>
     </StripeRow>
   );
 }
@@ -46,6 +42,9 @@ export function AuditLogScreen() {
   const [action, setAction] = useState(null);
   const [openedEntry, setOpenedEntry] = useState(null);
   const { entries, hasMore, error, refresh, loadMore } = useAuditEntries(action);
+  const getMemberName = useGetMemberName();
+  const formatSiteTime = useFormatSiteTime();
+  const formatByline = ({ actorId, at }) => joinDetails(getMemberName(actorId), formatSiteTime(at));
 
   const empty = entries ? (
     <EmptyState
@@ -73,7 +72,13 @@ export function AuditLogScreen() {
         chips={{ options: ACTION_OPTIONS, value: action, onChange: setAction }}
         items={entries ?? []}
         getKey={({ id }) => String(id)}
-        renderItem={(entry) => <AuditEntryRow entry={entry} onOpen={() => setOpenedEntry(entry)} />}
+        renderItem={(entry) => (
+          <AuditEntryRow
+            entry={entry}
+            byline={formatByline(entry)}
+            onOpen={() => setOpenedEntry(entry)}
+          />
+        )}
         header={errorBanner}
         listFooter={
           hasMore && (
@@ -87,7 +92,13 @@ export function AuditLogScreen() {
         isLoading={!entries && !error}
         onRefresh={refresh}
       />
-      {openedEntry && <AuditEntrySheet entry={openedEntry} onClose={() => setOpenedEntry(null)} />}
+      {openedEntry && (
+        <AuditEntrySheet
+          entry={openedEntry}
+          byline={formatByline(openedEntry)}
+          onClose={() => setOpenedEntry(null)}
+        />
+      )}
     </>
   );
 }
