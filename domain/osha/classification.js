@@ -92,11 +92,13 @@ export function classifyCase(injuryCase) {
   return includesAny(treatments, FIRST_AID_TREATMENTS) ? 'first_aid' : 'not_recordable';
 }
 
-/** 1904.10 and 1904.11 fix the column of hearing loss and of tuberculosis. */
-export function getCaseType({ findings, caseType }) {
+/** 1904.10 and 1904.11 fix the column of hearing loss and of tuberculosis. Otherwise null. */
+export function getRequiredCaseType(findings) {
   if (findings.includes('hearing_loss')) return 'hearing_loss';
-  return findings.includes('tuberculosis') ? 'respiratory' : caseType;
+  return findings.includes('tuberculosis') ? 'respiratory' : null;
 }
+
+export const getCaseType = ({ findings, caseType }) => getRequiredCaseType(findings) ?? caseType;
 
 export const isRecordable = ({ classification }) => RECORDABLE_CLASSES.includes(classification);
 

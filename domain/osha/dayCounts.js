@@ -23,4 +23,9 @@ export function countCaseDays({ absences }, today) {
   return { daysAway, daysRestricted: countDates(absences) - daysAway };
 }
 
-export const hasOpenAbsence = ({ absences }) => absences.some(({ returnDate }) => !returnDate);
+/** Whether the counts will still grow: an absence has no return date, and the cap is not reached. */
+export function isCountingDays(injuryCase, today) {
+  const { daysAway, daysRestricted } = countCaseDays(injuryCase, today);
+  const hasOpenAbsence = injuryCase.absences.some(({ returnDate }) => !returnDate);
+  return hasOpenAbsence && daysAway + daysRestricted < MAX_COUNTED_DAYS;
+}

@@ -89,7 +89,7 @@ export const FINDING_STYLES = {
   },
   medical_removal: {
     label: 'Medical removal',
-    description: 'Under an OSHA standard, such as the one for lead',
+    description: 'Required by an OSHA standard, such as the one for lead',
   },
   hearing_loss: {
     label: 'Hearing loss',
@@ -101,7 +101,10 @@ export const FINDING_STYLES = {
 export const PRIVACY_REASON_STYLES = {
   intimate_body_part: { label: 'Intimate body part or reproductive system' },
   sexual_assault: { label: 'Sexual assault' },
-  mental_illness: { label: 'Mental illness' },
+  mental_illness: {
+    label: 'Mental illness',
+    description: 'Work-related only if the worker volunteers a clinician’s opinion that it is',
+  },
   infection: { label: 'HIV, hepatitis or tuberculosis' },
   contaminated_sharps: { label: 'Contaminated needle or sharp' },
   worker_request: { label: 'Another illness, at the worker’s request' },
@@ -126,9 +129,9 @@ export const SEVERE_EVENT_STYLES = {
   fatality: { label: 'Death' },
   hospitalization: {
     label: 'Hospital admission',
-    description: 'As an in-patient, for care or treatment',
+    description: 'As an in-patient for treatment, not only for observation or tests',
   },
-  amputation: { label: 'Amputation' },
+  amputation: { label: 'Amputation', description: 'Even partial, reattached or a fingertip' },
   eye_loss: { label: 'Loss of an eye' },
 };
 

@@ -43,21 +43,19 @@ function countMissingMonths(site, siteEntries, year, today) {
   ).length;
 }
 
-/** Returns the cases and hours of `year` at `sites`. */
+/** Returns the cases and hours of `year` at `sites`, and which of those sites lack hours. */
 export function useYearRecords(year, sites) {
   const injuryCases = useRecords('injuryCase');
   const listSiteEntries = groupByField(useRecords('siteHours'), 'siteId');
   const today = useSiteDate();
   const siteIds = sites.map(({ id }) => id);
+  const countSiteMissingMonths = (site) =>
+    site.archived ? 0 : countMissingMonths(site, listSiteEntries(site.id), year, today);
   return {
     injuryCases: selectYearCases(injuryCases, { year, siteIds }),
     hoursEntries: siteIds.flatMap(listSiteEntries).filter(({ month }) => getYear(month) === year),
-    missingMonthCount: sites
-      .filter((site) => !site.archived)
-      .reduce(
-        (sum, site) => sum + countMissingMonths(site, listSiteEntries(site.id), year, today),
-        0,
-      ),
+    missingMonthCount: sites.reduce((sum, site) => sum + countSiteMissingMonths(site), 0),
+    incompleteSites: sites.filter((site) => countSiteMissingMonths(site) > 0),
   };
 }
 

@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { addDays } from '../../domain/dates';
 import { CASE_TYPES, classifyCase, TREATMENTS } from '../../domain/osha/classification';
@@ -139,4 +140,16 @@ test('a form for one site leaves out the cases and hours of the others', async (
 
   expect(text).toContain('(J) Other recordable cases 1');
   expect(text).toContain('Total hours worked by all employees 7,000 Covers 1 of 12 months');
+});
+
+test('the log warns that an absence without a return date is still counting', async () => {
+  const team = createOshaTeam();
+  addCase(team, { absences: [{ kind: 'away', startDate: '2027-01-12', returnDate: null }] });
+  addCase(team, {
+    absences: [{ kind: 'away', startDate: '2027-01-12', returnDate: '2027-01-13' }],
+  });
+
+  await openRoute(team, 'OshaLog');
+
+  expect(await screen.findByText('1 case is still counting days')).toBeOnTheScreen();
 });

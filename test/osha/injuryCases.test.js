@@ -1,8 +1,9 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { getDaysAgo } from '../equipment/support';
+import { FakeDatePicker } from '../support/FakeDatePicker';
 import { createTeam } from '../support/createTeam';
 import { renderApp } from '../support/renderApp';
-import { fill, openTab, press, selectDate } from '../support/userActions';
+import { fill, openTab, press, select, selectDate } from '../support/userActions';
 import { addCase, addInjury, createOshaTeam, ESTABLISHMENT, openRoute } from './support';
 
 const REPORT_PROMPT = /^Report to OSHA within/;
@@ -30,6 +31,12 @@ async function chooseTreatment(label) {
   await press('Done');
 }
 
+async function chooseFinding(label) {
+  await press(/^Diagnoses and events: /);
+  await press(new RegExp(`^${label}`), 'checkbox');
+  await press('Done');
+}
+
 test('an admin turns recordkeeping on with the establishment’s details', async () => {
   await renderApp({ role: 'admin' });
   await openTab('More');
@@ -52,19 +59,75 @@ test('closure strips show first aid before the case is saved', async () => {
   expect(screen.getByText(/^First aid alone is not recordable/)).toBeOnTheScreen();
 });
 
-test('a case with days away, saved offline, shows its count and syncs later', async () => {
-  const app = await openCaseForm({ occurredAt: '2027-01-08T15:00:00.000Z' });
-  await app.goOffline();
+describe('a case with days away, saved offline', () => {
+  async function saveCaseOffline() {
+    const app = await openCaseForm({ occurredAt: '2027-01-08T15:00:00.000Z' });
+    await app.goOffline();
+    await press('Add days away');
+    await selectDate('Cleared to return on', '2027-01-12T09:00');
+    await press('Save case');
+    return app;
+  }
 
-  await press('Add days away');
-  await selectDate('Cleared to return on', '2027-01-12T09:00');
-  await press('Save case');
+  test('shows its day count', async () => {
+    await saveCaseOffline();
 
-  expect(await screen.findByText('3')).toBeOnTheScreen();
-  await app.goOnline();
-  expect(app.team.getRecords('injuryCase')).toMatchObject([
-    { employeeName: 'Lee Chen', classification: 'days_away' },
-  ]);
+    expect(await screen.findByText('3')).toBeOnTheScreen();
+  });
+
+  test('is marked on the log as not sent', async () => {
+    const app = await saveCaseOffline();
+
+    await app.navigate('OshaLog');
+
+    expect(await screen.findByText('Not sent yet')).toBeOnTheScreen();
+  });
+
+  test('is sent on reconnect', async () => {
+    const app = await saveCaseOffline();
+
+    await app.goOnline();
+
+    expect(app.team.getRecords('injuryCase')).toMatchObject([
+      { employeeName: 'Lee Chen', classification: 'days_away' },
+    ]);
+  });
+});
+
+test('a case starts with as much of its incident’s description as it can hold', async () => {
+  await openCaseForm({ description: 'x'.repeat(501) });
+
+  expect(await screen.findByLabelText('Injury or illness')).toHaveDisplayValue('x'.repeat(500));
+});
+
+test.each([
+  ['Medical removal', 'Poisoning'],
+  ['Hearing loss', 'Hearing loss'],
+  ['Tuberculosis', 'Respiratory condition'],
+])('choosing %s sets the type to %s', async (finding, expectedType) => {
+  await openCaseForm();
+
+  await chooseFinding(finding);
+
+  expect(screen.getByRole('button', { name: `Type: ${expectedType}` })).toBeOnTheScreen();
+});
+
+test('a type chosen after a medical removal survives another diagnosis', async () => {
+  await openCaseForm();
+  await chooseFinding('Medical removal');
+  await select('Type', 'Other illness');
+
+  await chooseFinding('Lost consciousness');
+
+  expect(screen.getByRole('button', { name: 'Type: Other illness' })).toBeOnTheScreen();
+});
+
+test('a recordable case says that form 301 is needed too', async () => {
+  const team = createOshaTeam();
+
+  await openRoute(team, 'InjuryCaseDetail', { id: addCase(team).id });
+
+  expect(await screen.findByText(/^OSHA also requires form 301/)).toBeOnTheScreen();
 });
 
 test('an injury at 23:30 site time on December 31 is on that year’s log', async () => {
@@ -115,6 +178,16 @@ test('the prompt ends once an admin notes the call', async () => {
 
   expect(await screen.findByText(/An admin noted telling OSHA/)).toBeOnTheScreen();
   expect(screen.queryByText(REPORT_PROMPT, { includeHiddenElements: true })).toBeNull();
+});
+
+test('the call can be noted at a time after the form was opened', async () => {
+  const app = await openCaseForm({ severeOutcomes: ['amputation'] });
+  app.team.clock.set('2027-01-13T15:20:00.000Z');
+
+  await press(/^When you told OSHA: /);
+
+  const { maximumDate } = screen.UNSAFE_getByType(FakeDatePicker).props;
+  expect(maximumDate).toEqual(new Date('2027-01-13T15:20:00.000Z'));
 });
 
 test('Home reminds an admin of an injury without a case, 7 days from its report', async () => {
@@ -180,9 +253,7 @@ describe('an incident that has left the phone', () => {
 
 test('a medical removal is not saved without days away or restricted', async () => {
   await openCaseForm();
-  await press(/^Diagnoses and events: /);
-  await press(/^Medical removal/, 'checkbox');
-  await press('Done');
+  await chooseFinding('Medical removal');
 
   await press('Save case');
 

@@ -37,6 +37,18 @@ test('hours that are not a number are refused beside the field', async () => {
   expect(await screen.findByText('This isn’t a valid value')).toBeOnTheScreen();
 });
 
+test('missing hours open at the site that lacks them', async () => {
+  const team = createOshaTeam();
+  team.addRecord('site', { name: 'Wharf' });
+  addHours(team, 20_000);
+  team.clock.set('2027-02-03T15:00:00.000Z');
+  await openRoute(team, 'OshaLog');
+
+  await press(/1 monthly total missing/);
+
+  expect(await screen.findByRole('button', { name: 'Site: Wharf' })).toBeOnTheScreen();
+});
+
 test('Insights sums cases and hours across sites, beside the industry’s rates', async () => {
   await openRoute(createTeamWithTwoSites(), 'Insights');
 

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { canInvestigateIncident } from '../../../domain/entities/incident';
+import { LIMITS } from '../../../domain/limits';
 import { createSevereEvents } from '../../../domain/osha/deadlines';
+import { truncateText } from '../../../domain/truncateText';
 import { useHasPermission, useMember } from '../../hooks/useMember';
 import { useIsOshaEnabled, useKeepsOshaRecords } from '../../hooks/useOsha';
 import { useOshaReminders } from '../../hooks/useOshaReminders';
@@ -19,7 +21,8 @@ function createCaseValues(incident, incidentCases, timeZone) {
     siteId: incident.siteId,
     employeeName: incident.peopleInvolved.find((name) => !recordedNames.includes(name)) ?? '',
     injuryDate: getSiteDate(incident.occurredAt, timeZone),
-    description: incident.description,
+    // iOS ignores every key, backspace included, in a field whose text exceeds its `maxLength`.
+    description: truncateText(incident.description, LIMITS.sentenceLength),
     incidentAt: incident.occurredAt,
     severeEvents: incidentCases.length === 0 ? createSevereEvents(incident) : [],
   };

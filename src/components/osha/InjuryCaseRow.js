@@ -4,7 +4,8 @@ import { getCaseNumber } from '../../../domain/osha/log';
 import { CLASSIFICATION_STYLES } from '../../config/osha';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatDate } from '../../utils/siteTime';
-import { Badge, StripeRow } from '../common';
+import { Badge, Stack, StripeRow } from '../common';
+import { SyncStateBadge } from '../sync/SyncStateBadge';
 
 export function InjuryCaseRow({ injuryCase }) {
   const navigation = useNavigation();
@@ -14,12 +15,18 @@ export function InjuryCaseRow({ injuryCase }) {
     <StripeRow
       tone={tone}
       title={employeeName}
+      isSubtitleWide
       subtitle={joinDetails(
         formatDate(injuryDate, 'MMM D'),
         `No.\u00a0${getCaseNumber(injuryCase)}`,
         isPrivacyCase(injuryCase) && 'Privacy case',
       )}
-      right={<Badge label={label} tone={tone} />}
+      right={
+        <Stack gap="xs" align="flex-start">
+          <Badge label={label} tone={tone} />
+          <SyncStateBadge record={injuryCase} />
+        </Stack>
+      }
       onPress={() => navigation.navigate('InjuryCaseDetail', { id })}
     />
   );

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useKeepsOshaRecords } from '../../hooks/useOsha';
 import { useRecentRates } from '../../hooks/useOshaLog';
-import { Banner, SectionHeader, Text, TextLink } from '../common';
 import { describeRateCoverage } from '../../utils/describeRates';
+import { Banner, SectionHeader, Text, TextLink } from '../common';
 import { RateTiles } from './RateTiles';
 
 /** TRIR and DART at `siteId`, or at all sites. Small counts identify people, so only admins see them. */

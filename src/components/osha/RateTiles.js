@@ -1,6 +1,6 @@
 import { useOrganization } from '../../hooks/useMember';
-import { Grid, MetricTile, Text } from '../common';
 import { describeRates, RATES_EXPLANATION } from '../../utils/describeRates';
+import { Grid, MetricTile, Text } from '../common';
 
 /** `rates` is a result of `computeRates`. */
 export function RateTiles({ rates }) {

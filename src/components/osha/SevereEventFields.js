@@ -1,17 +1,15 @@
 import { SEVERE_EVENT_STYLES } from '../../config/osha';
-import { useServices } from '../../hooks/useServices';
 import { createOptions } from '../../utils/createOptions';
 import { Card, DateField, SelectField } from '../common';
 import { bindListField } from './bindListField';
 
 const OUTCOME_OPTIONS = createOptions(SEVERE_EVENT_STYLES);
+const TIME_PROPS = { mode: 'datetime', isPastOnly: true };
 
 export function SevereEventFields({ draft }) {
-  const now = useServices().clock.now().toISOString();
   const { severeEvents, incidentAt } = draft.values;
-  const timeProps = { mode: 'datetime', maximum: now };
   const bindTime = (index, field) => ({
-    ...timeProps,
+    ...TIME_PROPS,
     ...bindListField(draft, 'severeEvents', index, field),
   });
 
@@ -38,7 +36,11 @@ export function SevereEventFields({ draft }) {
         onChange={setOutcomes}
       />
       {severeEvents.length > 0 && (
-        <DateField label="Time of the incident" {...timeProps} {...draft.bindField('incidentAt')} />
+        <DateField
+          label="Time of the incident"
+          {...TIME_PROPS}
+          {...draft.bindField('incidentAt')}
+        />
       )}
       {severeEvents.map(({ outcome }, index) => (
         <Card key={outcome} title={SEVERE_EVENT_STYLES[outcome].label}>

@@ -1,5 +1,5 @@
 import { isPrivacyCase, isRecordable } from '../../../domain/osha/classification';
-import { countCaseDays, hasOpenAbsence, MAX_COUNTED_DAYS } from '../../../domain/osha/dayCounts';
+import { countCaseDays, isCountingDays, MAX_COUNTED_DAYS } from '../../../domain/osha/dayCounts';
 import { listCaseReports } from '../../../domain/osha/deadlines';
 import { getCaseNumber } from '../../../domain/osha/log';
 import {
@@ -34,7 +34,8 @@ import { joinDetails } from '../../utils/joinDetails';
 import { formatDate } from '../../utils/siteTime';
 
 function DayCounts({ injuryCase }) {
-  const { daysAway, daysRestricted } = countCaseDays(injuryCase, useSiteDate(injuryCase.siteId));
+  const today = useSiteDate(injuryCase.siteId);
+  const { daysAway, daysRestricted } = countCaseDays(injuryCase, today);
   const isCapped = daysAway + daysRestricted === MAX_COUNTED_DAYS;
   return (
     <>
@@ -45,7 +46,7 @@ function DayCounts({ injuryCase }) {
       {isCapped && (
         <Text variant="secondary">{`The count stops at ${MAX_COUNTED_DAYS} days in all.`}</Text>
       )}
-      {!isCapped && hasOpenAbsence(injuryCase) && (
+      {isCountingDays(injuryCase, today) && (
         <Text variant="secondary">Still counting. Edit the case to add the return date.</Text>
       )}
     </>
@@ -67,13 +68,13 @@ function CaseFacts({ injuryCase, navigation }) {
       <ListRow icon="location-outline" title={location} subtitle={site?.name} />
       <ListRow
         icon="bandage-outline"
-        title={treatments.map((key) => TREATMENT_LABELS[key]).join('; ') || 'None'}
+        title={treatments.map((key) => TREATMENT_LABELS[key]).join('\n') || 'None'}
         subtitle="Care given or advised"
       />
       {findings.length > 0 && (
         <ListRow
           icon="pulse"
-          title={findings.map((key) => FINDING_STYLES[key].label).join('; ')}
+          title={findings.map((key) => FINDING_STYLES[key].label).join('\n')}
           subtitle="Diagnoses and events"
         />
       )}
@@ -127,14 +128,22 @@ export function InjuryCaseDetailScreen({ navigation, route }) {
           <SyncStateBadge record={injuryCase} />
         </Row>
         <Stack gap="xxs">
-          <Text variant="subtitle">{employeeName}</Text>
-          <Text variant="secondary">{jobTitle}</Text>
+          <Text variant="title" role="heading">
+            {employeeName}
+          </Text>
+          <Text color="textSecondary">{jobTitle}</Text>
         </Stack>
         <Text>{description}</Text>
       </Card>
       <ClassificationBanner classification={injuryCase.classification} />
       {isRecordable(injuryCase) && absences.length > 0 && <DayCounts injuryCase={injuryCase} />}
       <CaseFacts injuryCase={injuryCase} navigation={navigation} />
+      {isRecordable(injuryCase) && (
+        <Text variant="secondary">
+          OSHA also requires form 301, or an equivalent, within 7 days. Midrail doesn’t make that
+          form.
+        </Text>
+      )}
       <DeleteRecordButton entity="injuryCase" id={id} noun="case" />
     </Screen>
   );

@@ -14,15 +14,11 @@ import {
 } from '../../components/common';
 import { AbsenceFields } from '../../components/osha/AbsenceFields';
 import { ClassificationBanner } from '../../components/osha/ClassificationBanner';
+import { FindingFields } from '../../components/osha/FindingFields';
 import { SevereEventFields } from '../../components/osha/SevereEventFields';
 import { SiteField } from '../../components/pickers/SiteField';
 import { DiscardDraftButton } from '../../components/records/DiscardDraftButton';
-import {
-  CASE_TYPE_STYLES,
-  FINDING_STYLES,
-  PRIVACY_REASON_STYLES,
-  TREATMENT_OPTIONS,
-} from '../../config/osha';
+import { PRIVACY_REASON_STYLES, TREATMENT_OPTIONS } from '../../config/osha';
 import { useForm } from '../../hooks/useForm';
 import { useRecordDraft } from '../../hooks/useRecordDraft';
 import { useCurrentSite } from '../../hooks/useSites';
@@ -53,11 +49,11 @@ const QUESTIONS = {
   },
   isWorkRelated: {
     label: 'Did work cause it, or make it worse?',
-    hint: 'Not an ordinary commute, their own food or a cold.',
+    hint: 'OSHA presumes so if it happened at work, with exceptions such as a cold, their own food or the commute.',
   },
   isNewCase: {
     label: 'Is it a new case?',
-    hint: 'No, if they hadn’t recovered from the same one.',
+    hint: 'No, if the same one is already on a log and never fully healed.',
   },
 };
 
@@ -78,12 +74,13 @@ function PersonFields({ draft: { values, bindField } }) {
   const today = useSiteDate(values.siteId);
   return (
     <>
-      <TextField label="Name" autoCapitalize="words" {...bindField('employeeName')} />
+      <TextField label="Name" hasNextField autoCapitalize="words" {...bindField('employeeName')} />
       <TextField label="Job title" placeholder="Welder" {...bindField('jobTitle')} />
       <SiteField {...bindField('siteId')} />
       <DateField label="Date of injury or onset" maximum={today} {...bindField('injuryDate')} />
       <TextField
         label="Where it happened"
+        hasNextField
         placeholder="North loading dock"
         {...bindField('location')}
       />
@@ -93,11 +90,6 @@ function PersonFields({ draft: { values, bindField } }) {
         hint="The harm, the body part and what caused it. This prints on the log, so name nobody."
         maxLength={LIMITS.sentenceLength}
         {...bindField('description')}
-      />
-      <SelectField
-        label="Type"
-        options={createOptions(CASE_TYPE_STYLES)}
-        {...bindField('caseType')}
       />
     </>
   );
@@ -165,14 +157,7 @@ export function InjuryCaseFormScreen({ navigation, route }) {
         options={TREATMENT_OPTIONS}
         {...bindField('treatments')}
       />
-      <SelectField
-        isMultiple
-        label="Diagnoses and events"
-        placeholder="None"
-        hint="Such as fainting, a cracked bone or a needlestick."
-        options={createOptions(FINDING_STYLES)}
-        {...bindField('findings')}
-      />
+      <FindingFields draft={draft} />
       <AbsenceFields draft={draft} />
       <SevereEventFields draft={draft} />
       <PrivacyField draft={draft} />

@@ -11,9 +11,8 @@ import {
   Screen,
   SectionHeader,
   SelectField,
-  TextLink,
 } from '../../components/common';
-import { FormButtons } from '../../components/osha/FormButtons';
+import { FormList } from '../../components/osha/FormList';
 import { InjuryCaseRow } from '../../components/osha/InjuryCaseRow';
 import { OshaReminders } from '../../components/osha/OshaReminders';
 import { RateTiles } from '../../components/osha/RateTiles';
@@ -49,7 +48,7 @@ function YearLog({ navigation, onOpenSettings }) {
   const year = chosenYear ?? defaultYear;
   const sites = allSites.filter(({ id }) => siteIds.length === 0 || siteIds.includes(id));
   const records = useYearRecords(year, sites);
-  const { injuryCases, hoursEntries, missingMonthCount } = records;
+  const { injuryCases, hoursEntries, missingMonthCount, incompleteSites } = records;
   const { hours } = sumSiteHours(hoursEntries);
 
   const header = (
@@ -70,7 +69,7 @@ function YearLog({ navigation, onOpenSettings }) {
       <RateTiles rates={computeRates(injuryCases, hours)} />
       <ListGroup>
         <ListRow
-          icon="time"
+          icon="time-outline"
           title={
             hoursEntries.length > 0 ? `${formatNumber(hours)} hours worked` : 'Enter hours worked'
           }
@@ -78,20 +77,13 @@ function YearLog({ navigation, onOpenSettings }) {
             missingMonthCount > 0 && `${formatCount(missingMonthCount, 'monthly total')} missing`
           }
           subtitleTone="warning"
-          onPress={() => navigation.navigate('SiteHours', { year, siteId: siteIds[0] })}
+          onPress={() =>
+            navigation.navigate('SiteHours', { year, siteId: incompleteSites[0]?.id ?? siteIds[0] })
+          }
         />
       </ListGroup>
-      <FormButtons year={year} sites={sites} records={records} />
-      <SectionHeader
-        title="Cases"
-        right={
-          <TextLink
-            icon="add"
-            title="Add a case"
-            onPress={() => navigation.navigate('InjuryCaseForm')}
-          />
-        }
-      />
+      <FormList year={year} sites={sites} records={records} />
+      <SectionHeader title="Cases" />
     </>
   );
 
@@ -109,6 +101,13 @@ function YearLog({ navigation, onOpenSettings }) {
           icon="reader-outline"
           title={`No cases in ${year}`}
           message="When someone is hurt, add their case from the incident."
+        />
+      }
+      footer={
+        <Button
+          icon="add"
+          title="Add a case"
+          onPress={() => navigation.navigate('InjuryCaseForm')}
         />
       }
       onRefresh={syncNow}

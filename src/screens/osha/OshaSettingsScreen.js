@@ -56,20 +56,24 @@ export function OshaSettingsScreen({ navigation }) {
         Printed on form 300A
       </Text>
       <TextField
+        multiline
+        submitBehavior="blurAndSubmit"
+        returnKeyType="done"
         label="Address"
         placeholder="Street, city, state and ZIP code"
-        hint="A site with its own address uses that one. Add it under Sites."
+        hint="Used for every site that has no address of its own."
         autoCapitalize="words"
         {...bindField('address')}
       />
       <TextField
         label="Industry description"
-        placeholder="Commercial building construction"
+        hasNextField
+        placeholder="Roofing contractor"
         {...bindField('industryDescription')}
       />
       <TextField
         label="NAICS code"
-        hint="It is on your federal tax return, as the business activity code."
+        hint="The business activity code on your tax return."
         keyboardType="number-pad"
         maxLength={6}
         {...bindField('naicsCode')}

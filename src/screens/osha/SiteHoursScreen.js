@@ -12,6 +12,7 @@ import {
   Text,
 } from '../../components/common';
 import { HoursSheet } from '../../components/osha/HoursSheet';
+import { SyncStateBadge } from '../../components/sync/SyncStateBadge';
 import { useLogSites, useYearOptions, useYearRecords } from '../../hooks/useOshaLog';
 import { useCurrentSite } from '../../hooks/useSites';
 import { useSiteDate } from '../../hooks/useSiteTime';
@@ -46,7 +47,7 @@ export function SiteHoursScreen({ route }) {
         key={month}
         title={formatDate(month, 'MMMM')}
         subtitle={entry && describeEntry(entry)}
-        right={!entry && <Text variant="link">Enter</Text>}
+        right={entry ? <SyncStateBadge record={entry} /> : <Text variant="link">Enter</Text>}
         onPress={() => setEditedMonth(month)}
       />
     );
