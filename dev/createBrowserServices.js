@@ -12,12 +12,12 @@ import { browserPasskeyLibrary } from './standIns/browserPasskeyLibrary';
 import { browserPhotoFiles } from './standIns/browserPhotoFiles';
 import { browserPhotoPicker } from './standIns/browserPhotoPicker';
 import { browserStorage } from './standIns/browserStorage';
+import { browserTagScanner } from './standIns/browserTagScanner';
 import { createFakePushNotifications } from './standIns/createFakePushNotifications';
 import { createFakeSecureStore } from './standIns/createFakeSecureStore';
 import { downloadFile } from './standIns/downloadFile';
 import { downloadFromServer } from './standIns/downloadFromServer';
 import { downloadPrintablePage } from './standIns/downloadPrintablePage';
-import { fakeTagScanner } from './standIns/fakeTagScanner';
 import { followBrowserFontSize } from './standIns/followBrowserFontSize';
 import { pickBrowserSpreadsheet } from './standIns/pickBrowserSpreadsheet';
 import { stubHaptics } from './standIns/stubHaptics';
@@ -59,7 +59,7 @@ export function createBrowserServices({ apiPort }) {
     shareText: ({ message }) => navigator.clipboard.writeText(message),
     splashScreen: { hide: () => {} },
     storage: browserStorage,
-    tagScanner: fakeTagScanner,
+    tagScanner: browserTagScanner,
     timers,
     uploadPhoto: createPhotoUploader(browserPhotoFiles),
   };
