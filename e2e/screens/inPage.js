@@ -5,7 +5,7 @@
  * `maxFontSizeMultiplier`, so they are read from the React element that rendered each node.
  */
 function setFontScale(fontScale) {
-  const TEXT_SELECTOR = '[dir="auto"], input, textarea, select';
+  const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] > span, input, textarea, select';
 
   function getScale(element) {
     const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber$'));

@@ -14,7 +14,11 @@ export function MetricTile({ label, value, caption, badge, onPress }) {
         {label}
       </Text>
       <Text variant="number">{value}</Text>
-      {Boolean(caption) && <Text variant="secondary">{caption}</Text>}
+      {Boolean(caption) && (
+        <Text variant="secondary" style={styles.caption}>
+          {caption}
+        </Text>
+      )}
       {badge && (
         <Row>
           <Badge {...badge} />
@@ -47,6 +51,8 @@ const styles = StyleSheet.create({
   metric: { flexGrow: 1, gap: spacing.xs, padding: 14 },
   // Aligns the figures of tiles whose labels wrap differently.
   metricLabel: { flexGrow: 1, letterSpacing: 0 },
+  // As tall as a badge, for the same reason.
+  caption: { paddingVertical: 3 },
   count: {
     flexGrow: 1,
     gap: spacing.xxs,
