@@ -4,7 +4,7 @@ import { createRemotePhotoSource } from '../services/mediaApi';
 import { readUnsentWork } from '../sync/memberStorage';
 import { saveCachedValue, selectCachedValue } from './slices/cacheSlice';
 import { saveDraft, selectDraft } from './slices/draftsSlice';
-import { selectMember } from './slices/recordsSlice';
+import { selectConfirmedRecords, selectMember } from './slices/recordsSlice';
 
 const OPEN_PICKER_CACHE_KEY = 'openPhotoPicker';
 
@@ -67,7 +67,7 @@ export const deleteUnusedPhotos =
   async (_dispatch, getState, { photoFiles }) => {
     const { drafts, sync } = getState();
     const unsentWorkJson = JSON.stringify([drafts, sync.items, sync.notices]);
-    const records = Object.values(sync.tables).flatMap(Object.values);
+    const records = selectConfirmedRecords(getState());
     const recordKeys = new Set(records.flatMap((record) => record.photoKeys ?? []));
     photoFiles.deleteUnless(
       sync.member.id,
