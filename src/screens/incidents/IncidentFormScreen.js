@@ -115,7 +115,7 @@ export function IncidentFormScreen({ navigation, route }) {
       <DateField
         label="When"
         mode="datetime"
-        maximum={now}
+        isPastOnly
         hint={siteTimeHint}
         {...bindField('occurredAt')}
       />
