@@ -73,7 +73,7 @@ async function openInsights(team, role) {
 test('the Insights PDF has its figures', async () => {
   const { text } = await shareDocument(await openInsights(createTeam(), 'supervisor'));
 
-  expect(text).toContain('Tasks on time 50% Up 25 points');
+  expect(text).toContain('Tasks on time 50% +25 points');
 });
 
 test('the Insights PDF keeps a site name literal', async () => {
