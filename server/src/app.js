@@ -9,7 +9,7 @@ import { securityHeaders } from './plugins/securityHeaders.js';
 
 const REQUEST_TIMEOUT_MS = 120_000;
 // A compressed page of changes fits one chunk, so it takes one trip to the thread pool.
-const GZIP_OPTIONS = { level: 2, chunkSize: 256 * 1024 };
+const GZIP_OPTIONS = { level: 1, chunkSize: 256 * 1024 };
 
 /**
  * Builds the Fastify instance. It does not listen, and it does not own `services`.

@@ -13,6 +13,8 @@ export function createDatabase(config, logger) {
     connectionString: config.DATABASE_URL,
     max: config.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Queries that are started together share a round trip, and still run in order.
+    pipeline: true,
     // On large tables PostgreSQL would spend 500 ms compiling index scans that take 2 ms.
     // In some time zones an old timestamp has an offset with seconds, which Date cannot parse.
     options: '-c jit=off -c timezone=UTC',
@@ -24,12 +26,20 @@ export function createDatabase(config, logger) {
   return drizzle(pool, DRIZZLE_OPTIONS);
 }
 
-/** Runs `work` in a transaction, passing a Drizzle database on which prepared statements work. */
+/**
+ * Runs `work` in a transaction, passing a Drizzle database on which prepared statements work.
+ * Drizzle's own `transaction` never returns a connection to the pool if `begin` fails on it.
+ */
 export async function runTransaction(database, work) {
   const client = await database.$client.connect();
   try {
-    const transactionDatabase = drizzle(client, DRIZZLE_OPTIONS);
-    return await transactionDatabase.transaction(() => work(transactionDatabase));
+    await client.query('begin');
+    const result = await work(drizzle(client, DRIZZLE_OPTIONS));
+    await client.query('commit');
+    return result;
+  } catch (error) {
+    await client.query('rollback');
+    throw error;
   } finally {
     client.release();
   }

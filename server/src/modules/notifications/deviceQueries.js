@@ -1,10 +1,11 @@
 import { and, eq, isNull, ne } from 'drizzle-orm';
+import { runTransaction } from '../../db/database.js';
 import { sessions } from '../../db/schema/accounts.js';
 import { devices } from '../../db/schema/notifications.js';
 
 /** Gives `token` to the session, taking it from any other session and replacing the previous one. */
 export const saveDevice = (database, { sessionId, token, platform }) =>
-  database.transaction(async (transaction) => {
+  runTransaction(database, async (transaction) => {
     await transaction
       .delete(devices)
       .where(and(eq(devices.token, token), ne(devices.sessionId, sessionId)));

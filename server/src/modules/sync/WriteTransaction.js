@@ -4,9 +4,10 @@ import { buildChange } from '../../../../domain/sync/buildChange.js';
 import { getScope } from '../../../../domain/sync/visibility.js';
 import { runTransaction } from '../../db/database.js';
 import { resyncMembersWhoLostAccess } from '../members/memberAccess.js';
+import { markStaleScores } from '../scores/scoreListener.js';
 import { splitIntoBatches } from './bulkStatements.js';
 import { lockCounter, updateCounter } from './counterQueries.js';
-import { selectChildren, upsertFeedRows } from './feedQueries.js';
+import { selectChildren } from './feedQueries.js';
 import { CHANGE_LISTENERS, HANDLERS } from './handlers.js';
 import { RecordCache, toFeedRow } from './RecordCache.js';
 import { deleteRecords, upsertRecords } from './recordQueries.js';
@@ -17,6 +18,7 @@ import { deleteRecords, upsertRecords } from './recordQueries.js';
  */
 class WriteTransaction {
   #cache;
+  #storedCounter;
   #stagedEntries = new Map();
   #stagedChanges = [];
   #scopeChanges = [];
@@ -26,7 +28,8 @@ class WriteTransaction {
     /** A Drizzle database inside the transaction. Call `flush` before querying staged records. */
     this.database = database;
     this.orgId = orgId;
-    this.counter = counter;
+    this.counter = { ...counter };
+    this.#storedCounter = counter;
     this.now = services.clock.now();
     this.#cache = new RecordCache(database, orgId);
   }
@@ -70,10 +73,13 @@ class WriteTransaction {
       const scopeChanges = this.#scopeChanges.splice(0);
       this.#stagedEntries.clear();
 
-      await this.#writeEntries(entries);
+      markStaleScores(changes, this);
+      // The counter goes first: after a failed statement, no later one is left to be sent.
+      await Promise.all([this.#writeCounter(), this.#writeEntries(entries)]);
       await this.#propagateScopeChanges(scopeChanges);
       await this.#runSideEffects(changes);
     }
+    await this.#writeCounter();
   }
 
   #stageRecord(entity, id, record) {
@@ -95,20 +101,23 @@ class WriteTransaction {
     return { parentId: parent?.id ?? null, audience, isClosed };
   }
 
+  async #writeCounter() {
+    if (isEqual(this.#storedCounter, this.counter)) return;
+    this.#storedCounter = { ...this.counter };
+    await updateCounter(this.database, { orgId: this.orgId, ...this.counter });
+  }
+
   async #writeEntries(entries) {
-    const { database, orgId } = this;
+    const { database, orgId, now } = this;
     for (const entity of ENTITY_NAMES) {
       const { table } = HANDLERS[entity];
       const ownEntries = entries.filter((entry) => entry.entity === entity);
       const deletedIds = ownEntries.filter(({ record }) => !record).map(({ id }) => id);
-      const records = ownEntries.flatMap(({ record }) => record ?? []);
       if (deletedIds.length > 0) await deleteRecords(database, table, orgId, deletedIds);
-      for (const batch of splitIntoBatches(records))
-        await upsertRecords(database, entity, table, batch);
-    }
-    for (const batch of splitIntoBatches(entries)) {
-      const feedRows = batch.map((entry) => toFeedRow(entry, orgId, this.now));
-      await upsertFeedRows(database, feedRows);
+      for (const batch of splitIntoBatches(ownEntries)) {
+        const feedRows = batch.map((entry) => toFeedRow(entry, orgId, now));
+        await upsertRecords(database, entity, table, feedRows);
+      }
     }
   }
 
@@ -139,12 +148,9 @@ class WriteTransaction {
 /** Runs `work(transaction)` inside the open transaction `database`, holding the counter's lock. */
 export async function writeRecords(services, database, orgId, work) {
   const counter = await lockCounter(database, orgId);
-  const transaction = new WriteTransaction(services, database, orgId, { ...counter });
+  const transaction = new WriteTransaction(services, database, orgId, counter);
   const result = await work(transaction);
   await transaction.flush();
-  if (!isEqual(counter, transaction.counter)) {
-    await updateCounter(database, { orgId, ...transaction.counter });
-  }
   return result;
 }
 

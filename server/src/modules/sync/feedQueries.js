@@ -1,8 +1,7 @@
-import { getTableColumns, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { getAccessibleSiteIds } from '../../../../domain/permissions.js';
 import { prepareStatement } from '../../db/database.js';
 import { changeFeed } from '../../db/schema/sync.js';
-import { prepareBulkUpsert } from './bulkStatements.js';
 
 const { placeholder } = sql;
 
@@ -20,12 +19,6 @@ export function createVisibilityCondition(member) {
   return sql`${changeFeed.orgId} = ${member.orgId} and ${changeFeed.record} is not null
     and ${createAudienceCondition({ memberId: member.id, role: member.role, siteIds })}`;
 }
-
-export const upsertFeedRows = prepareBulkUpsert(
-  changeFeed,
-  Object.keys(getTableColumns(changeFeed)),
-  ['orgId', 'recordId', 'entity'],
-);
 
 export const selectFeedRows = prepareStatement(
   'select_feed_rows',

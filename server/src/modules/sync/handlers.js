@@ -14,7 +14,6 @@ import { updatePhotoAttachments } from '../media/photoAttachments.js';
 import { inviteHandler } from '../members/inviteHandler.js';
 import { memberHandler } from '../members/memberHandler.js';
 import { createNotifications } from '../notifications/notificationListener.js';
-import { markStaleScores } from '../scores/scoreListener.js';
 import { siteHandler } from '../sites/siteHandler.js';
 
 /**
@@ -57,9 +56,4 @@ export const HANDLERS = {
 };
 
 /** Like `onChanges`, for side effects that concern several entities. */
-export const CHANGE_LISTENERS = [
-  markStaleScores,
-  auditChanges,
-  updatePhotoAttachments,
-  createNotifications,
-];
+export const CHANGE_LISTENERS = [auditChanges, updatePhotoAttachments, createNotifications];

@@ -52,13 +52,14 @@ async function stageItem(transaction, memberId, item, rejectedRecordIds) {
 
 async function applyItems(transaction, memberId, items) {
   const { database, orgId } = transaction;
-  await transaction.loadRecords([memberId, ...items.flatMap(getItemRecordIds)]);
+  const [newReceipts] = await Promise.all([
+    insertReceipts(database, { orgId, memberId, itemIds: items.map(({ id }) => id) }),
+    transaction.loadRecords([memberId, ...items.flatMap(getItemRecordIds)]),
+  ]);
   if (!transaction.getRecord('member', memberId).active) {
     throw new ApiError('member_deactivated', `Member ${memberId} is deactivated`);
   }
 
-  const itemIds = items.map(({ id }) => id);
-  const newReceipts = await insertReceipts(database, { orgId, memberId, itemIds });
   const unappliedItemIds = new Set(newReceipts.map(({ itemId }) => itemId));
   const rejectedRecordIds = new Set();
   const results = [];
