@@ -1,17 +1,73 @@
-const { PERSONAS } = require('../personas');
-const { waitForText } = require('../steps');
-const { offlineIncident } = require('./paths');
+const { createOrganization, createRecord, deleteRecord } = require('../../support/api');
+const { launchSynced, PERSONAS } = require('../personas');
+const { choose, fill, goOffline, openTab, runSteps, waitForText } = require('../steps');
+const { offlineIncident, report } = require('./paths');
 
 const RETRY_COUNT = 5;
-const syncNow = Array(RETRY_COUNT).fill('Sync now');
-const refuseToken = (phone) =>
-  phone.page.route(/\/sync\?/, (route) =>
+const HOUR_MS = 3_600_000;
+const PULL_URL = /\/sync\?/;
+
+const openSync = /^Sync status/;
+const exhaustRetries = [Array(RETRY_COUNT).fill('Sync now'), waitForText('Failed, tap to retry')];
+
+const refusePulls = (status, code) => (phone) =>
+  phone.page.route(PULL_URL, (route) =>
     route.fulfill({
-      status: 401,
+      status,
       headers: { 'access-control-allow-origin': '*' },
-      json: { code: 'invalid_token', message: 'The bearer token is not valid' },
+      json: { code, message: 'Refused by the test' },
     }),
   );
+const expireSession = [openSync, refusePulls(401, 'invalid_token'), 'Sync now'];
+
+const delayServerClock = (phone) =>
+  phone.page.route(PULL_URL, async (route) => {
+    const response = await route.fetch();
+    const serverTime = new Date(Date.now() - HOUR_MS).toISOString();
+    await route.fulfill({ response, json: { ...(await response.json()), serverTime } });
+  });
+
+/** Makes each call of one method of the preview's storage, IndexedDB, throw. */
+const failStorage = (methodName) => (phone) =>
+  phone.page.evaluate((name) => {
+    globalThis.IDBObjectStore.prototype[name] = () => {
+      throw new Error(`${name} is refused by the test`);
+    };
+  }, methodName);
+
+/** The admin of an organization of one, on a phone that no other row uses. */
+const soloAdmin = {
+  async open(launchPhone) {
+    const { admin } = await createOrganization();
+    return Object.assign(await launchSynced(launchPhone, admin), { email: admin.email });
+  },
+};
+const signInAgain = (phone) => phone.signIn(phone.email);
+
+/** Offline, an admin edits a hazard that is then deleted, and adds a tag that is then taken. */
+const mixedOutbox = {
+  isShared: true,
+  async open(launchPhone) {
+    const { admin, site } = await createOrganization();
+    const siteId = site.id;
+    const hazardValues = { siteId, title: 'Open floor hole', likelihood: 4, severity: 5 };
+    const hazard = await createRecord(admin, 'hazard', hazardValues);
+    const phone = await launchSynced(launchPhone, admin);
+    await runSteps(phone, [
+      [goOffline, /^Critical: /, 'Edit hazard', fill('Control plan', 'Fit a secured cover')],
+      ['Save changes', 'Back', openTab('Equipment'), 'Add equipment'],
+      [fill('Name', 'Harness H-09'), fill('Tag', 'HAR-007'), 'Save equipment', 'Back'],
+    ]);
+    await deleteRecord(admin, 'hazard', hazard, 'Reported twice');
+    await createRecord(admin, 'equipment', { siteId, name: 'Harness H-07', tagCode: 'HAR-007' });
+    await phone.goOnline();
+    await runSteps(phone, [openTab('Home'), openSync, waitForText(/^Trying again/)]);
+    await runSteps(phone, [exhaustRetries, 'Back']);
+    return phone;
+  },
+};
+
+const safeObservation = [report(/^Observation\./), choose('Safe'), choose('PPE'), 'Save observation'];
 
 // prettier-ignore
 module.exports = [
@@ -19,30 +75,44 @@ module.exports = [
     title: 'sync: supervisor',
     persona: PERSONAS.supervisor,
     rows: [
-      ['sync', 'Sync', /^Sync status/],
+      ['sync', 'Sync', openSync],
+      ['sync-offline', 'Sync', openSync, goOffline, 'Sync now', waitForText(/^Can’t reach/)],
     ],
   },
   {
-    title: 'sync: unshared organization',
-    persona: PERSONAS.unsharedOrganization,
+    title: 'sync: solo admin',
+    persona: soloAdmin,
     rows: [
-      ['sync-pending', 'Sync', offlineIncident, 'Back', /^Sync status/],
-      ['sign-in-expired', 'SignIn', /^Sync status/, refuseToken, 'Sync now', waitForText('Send me a code')],
+      ['sync-server-error', 'Sync', openSync, refusePulls(429, 'rate_limited'), 'Sync now', waitForText('Not synced')],
+      ['sync-warnings', 'Sync', openSync, delayServerClock, failStorage('put'), 'Sync now', waitForText('This phone is out of space'), waitForText('This phone’s clock is wrong')],
+      ['sign-in-expired', 'SignIn', expireSession, waitForText('Send me a code')],
+      // The error replaces the navigator, so the page keeps the title of the last route.
+      ['storage-unreadable', 'SignInCode', expireSession, failStorage('getAllKeys'), signInAgain, waitForText('Couldn’t open your saved work')],
+    ],
+  },
+  {
+    title: 'sync: mixed outbox',
+    persona: mixedOutbox,
+    rows: [
+      ['sync-failed-sheet', 'Sync', openSync, /^Equipment: Harness/],
+      ['sync-failed-discard', 'Sync', openSync, 'Discard'],
+      ['sync-pending', 'Sync', offlineIncident, 'Back', safeObservation, openSync],
     ],
   },
   {
     title: 'sync: conflict',
     persona: PERSONAS.conflict,
     rows: [
-      ['sync-conflict', 'Sync', /^Sync status/, waitForText(/changed this/)],
-      ['sync-conflict-sheet', 'Sync', /^Sync status/, 'See what you wrote'],
+      ['sync-conflict', 'Sync', openSync, waitForText(/changed this/)],
+      ['sync-conflict-sheet', 'Sync', openSync, 'See what you wrote'],
     ],
   },
   {
     title: 'sync: refused',
     persona: PERSONAS.refused,
     rows: [
-      ['sync-failed', 'Sync', /^Sync status/, waitForText(/^Trying again/), syncNow, waitForText('Failed, tap to retry')],
+      ['sync-retrying', 'Sync', openSync, waitForText(/^Trying again/)],
+      ['sync-failed', 'Sync', openSync, exhaustRetries],
     ],
   },
 ];
