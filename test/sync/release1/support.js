@@ -21,7 +21,7 @@ const listEntries = (prefix) =>
 export const getStoredValues = (prefix) => listEntries(prefix).map(([, value]) => value);
 
 /** Returns the `{ version, record }` entries of `entity`. */
-export const getStoredEntries = (entity) =>
+const getStoredEntries = (entity) =>
   ['current', 'history'].flatMap((tier) => getStoredValues(`records/${tier}/${entity}/`).flat());
 
 export const getStoredPhotoKeys = () =>
