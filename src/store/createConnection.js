@@ -1,3 +1,4 @@
+import { getRecordTitle } from '../config/entities';
 import { createApiClient } from '../services/apiClient';
 import { createSyncApi } from '../services/syncApi';
 import { createCredentialStore } from '../sync/credentialStore';
@@ -42,6 +43,7 @@ export function createConnection(services) {
         clock: services.clock,
         timers: services.timers,
         createId: services.createId,
+        getRecordTitle,
         member,
         onChange,
       });

@@ -23,6 +23,7 @@ import { createSyncLoop } from './syncLoop.js';
  * @param {object} options.api `{ pushItems(items), pullChanges(cursor) }`, bound to the member's token.
  * @param {object} options.member Used until the first pull delivers the member's record.
  * @param {(key: string) => Promise<string>} options.uploadPhoto See uploadPhotos.js.
+ * @param {(entity: string, record: object | null) => string} options.getRecordTitle For notices.
  * @param {(state: object) => void} options.onChange Receives `getState()` after each change.
  */
 export async function openSyncEngine(options) {

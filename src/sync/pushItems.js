@@ -6,8 +6,9 @@ import { selectBatch, toWireItem } from './selectBatch.js';
 // The server refused the request's content as a whole, so sending it again cannot succeed.
 const REFUSED_REQUEST_CODES = ['invalid_request', 'payload_too_large'];
 
-function createConflictNotice(item, { record, error }) {
+function createConflictNotice({ records, getRecordTitle }, item, { record, error }) {
   const { id, entity, recordId, op, payload, performedAt } = item;
+  const lastKnownRecord = record ?? records.getRecord(entity, recordId);
   return {
     id,
     kind: 'conflict',
@@ -18,6 +19,8 @@ function createConflictNotice(item, { record, error }) {
     performedAt,
     conflictingFields: error.details?.fields ?? [],
     serverRecord: record,
+    // Names the record once it is no longer on the phone, as when the conflict is its deletion.
+    recordTitle: getRecordTitle(entity, lastKnownRecord ?? payload),
   };
 }
 
@@ -54,7 +57,7 @@ async function applyResults(context, batch, results) {
   for (const { item, result } of settled) {
     const isQueued = () => outbox.getItems().some(({ id }) => id === item.id);
     if (result.status === 200) effects.push(...getEffects(context, item));
-    else if (isQueued()) await notices.add(createConflictNotice(item, result));
+    else if (isQueued()) await notices.add(createConflictNotice(context, item, result));
     const { version, record } = result;
     changeByRecordId.set(item.recordId, {
       entity: item.entity,

@@ -7,16 +7,21 @@ import { formatDate, formatDateTime } from './siteTime';
 const EMPTY_TEXT = 'None';
 const FIELD_LABELS = {
   aiAssessedAt: 'AI assessment',
+  displayName: 'Name',
+  email: 'E-mail',
   incidentAt: 'Time of the incident',
+  inspectionIntervalDays: 'Days between inspections',
   isEmployee: 'Works for you',
   isNewCase: 'New case',
   isOshaEnabled: 'Keep OSHA records',
   isWorkRelated: 'Work-related',
   jhaId: 'JHA',
+  lastInspectedAt: 'Last inspected',
   lat: 'Latitude',
   lng: 'Longitude',
   naicsCode: 'NAICS code',
   photoKeys: 'Photos',
+  tagCode: 'Tag',
 };
 // Enumeration values that `toWords` would misspell.
 const VALUE_LABELS = { at_risk: 'At-risk', jha: 'JHA', na: 'N/A', ppe: 'PPE', pre_use: 'Pre-use' };

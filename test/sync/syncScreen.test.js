@@ -40,13 +40,16 @@ async function saveForm(app) {
   await app.waitUntilIdle();
 }
 
-async function renderConflict() {
+const changeControlPlan = (team, id) =>
+  team.updateRecord('hazard', id, { controlPlan: 'Replace the rail' });
+
+async function renderConflict(changeOnServer = changeControlPlan) {
   const team = createTeam();
   const hazard = team.addRecord('hazard', buildHazard(team.site));
   const app = await renderApp({ team });
   await app.goOffline();
   await app.dispatch(updateRecord('hazard', hazard.id, { controlPlan: 'Weld the bracket' }));
-  team.updateRecord('hazard', hazard.id, { controlPlan: 'Replace the rail' });
+  changeOnServer(team, hazard.id);
   await app.goOnline();
   await app.navigate('Sync');
   return app;
@@ -74,6 +77,16 @@ test('"Sync now" sends pending work while the phone reports no connection', asyn
 
   expect(await screen.findByText('Nothing waiting to send')).toBeOnTheScreen();
   expect(app.team.getRecords('hazard')).toHaveLength(1);
+});
+
+test('says that it keeps trying after a server error', async () => {
+  const app = await renderApp();
+  app.phone.interceptRequest = () => ({ status: 500, body: { code: 'internal_error' } });
+  await app.navigate('Sync');
+
+  await press('Sync now');
+
+  expect(await screen.findByText(/^The server is busy .* keeps trying/)).toBeOnTheScreen();
 });
 
 test('shows why an item failed', async () => {
@@ -212,10 +225,26 @@ test('shows what the user wrote beside what was kept', async () => {
   expect(screen.getByText('Kept instead: Replace the rail')).toBeOnTheScreen();
 });
 
+test('names a record that was deleted before the change arrived', async () => {
+  await renderConflict((team, id) => team.deleteRecord('hazard', id));
+
+  expect(screen.getByText('Hazard: Loose handrail')).toBeOnTheScreen();
+});
+
+test('keeps what the user wrote when they decline to dismiss it', async () => {
+  await renderConflict();
+
+  await press('Dismiss');
+  await press('Keep');
+
+  expect(screen.getByRole('button', { name: 'See what you wrote' })).toBeOnTheScreen();
+});
+
 test('a dismissed conflict stays dismissed after a restart', async () => {
   const app = await renderConflict();
 
   await press('Dismiss');
+  await press('Dismiss note');
   await app.restart();
   await app.navigate('Sync');
 

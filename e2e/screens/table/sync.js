@@ -1,3 +1,4 @@
+const { expect } = require('@playwright/test');
 const { createOrganization, createRecord, deleteRecord } = require('../../support/api');
 const { launchSynced, PERSONAS } = require('../personas');
 const { choose, fill, goOffline, openTab, runSteps, waitForText } = require('../steps');
@@ -9,6 +10,8 @@ const PULL_URL = /\/sync\?/;
 
 const openSync = /^Sync status/;
 const exhaustRetries = [Array(RETRY_COUNT).fill('Sync now'), waitForText('Failed, tap to retry')];
+
+const waitForToastToClose = (phone) => expect(phone.getByText(/^\w+ saved$/)).toBeHidden();
 
 const refusePulls = (status, code) => (phone) =>
   phone.page.route(PULL_URL, (route) =>
@@ -62,12 +65,17 @@ const mixedOutbox = {
     await createRecord(admin, 'equipment', { siteId, name: 'Harness H-07', tagCode: 'HAR-007' });
     await phone.goOnline();
     await runSteps(phone, [openTab('Home'), openSync, waitForText(/^Trying again/)]);
-    await runSteps(phone, [exhaustRetries, 'Back']);
+    await runSteps(phone, [exhaustRetries, 'Back', waitForToastToClose]);
     return phone;
   },
 };
 
-const safeObservation = [report(/^Observation\./), choose('Safe'), choose('PPE'), 'Save observation'];
+const safeObservation = [
+  report(/^Observation\./),
+  choose('Safe'),
+  choose('PPE'),
+  'Save observation',
+];
 
 // prettier-ignore
 module.exports = [
@@ -96,22 +104,23 @@ module.exports = [
     rows: [
       ['sync-failed-sheet', 'Sync', openSync, /^Equipment: Harness/],
       ['sync-failed-discard', 'Sync', openSync, 'Discard'],
-      ['sync-pending', 'Sync', offlineIncident, 'Back', safeObservation, openSync],
+      ['sync-pending', 'Sync', offlineIncident, 'Back', safeObservation, openSync, waitForToastToClose],
     ],
   },
   {
     title: 'sync: conflict',
     persona: PERSONAS.conflict,
     rows: [
-      ['sync-conflict', 'Sync', openSync, waitForText(/changed this/)],
+      ['sync-conflict', 'Sync', openSync, waitForText(/changed this/), waitForToastToClose],
       ['sync-conflict-sheet', 'Sync', openSync, 'See what you wrote'],
+      ['sync-conflict-dismiss', 'Sync', openSync, 'Dismiss'],
     ],
   },
   {
     title: 'sync: refused',
     persona: PERSONAS.refused,
     rows: [
-      ['sync-retrying', 'Sync', openSync, waitForText(/^Trying again/)],
+      ['sync-retrying', 'Sync', openSync, waitForText(/^Trying again/), waitForToastToClose],
       ['sync-failed', 'Sync', openSync, exhaustRetries],
     ],
   },

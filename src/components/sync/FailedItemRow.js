@@ -48,7 +48,7 @@ export function FailedItemRow({ entry: item }) {
       subtitle={getErrorMessage(item.lastError)}
       onPress={item.op === 'upsert' ? () => setOpenDialog('values') : undefined}
     >
-      <Row justify="space-between" wrap>
+      <Row justify="space-between" wrap style={styles.actions}>
         <Touchable
           label={RETRY_LABEL}
           onPress={() => dispatch(retryItem(item)).catch(showErrorToast)}
@@ -83,6 +83,8 @@ export function FailedItemRow({ entry: item }) {
 }
 
 const styles = StyleSheet.create({
+  // When the row wraps, this keeps the touch targets of its two lines from overlapping.
+  actions: { rowGap: 2 * spacing.gap },
   retry: {
     flexDirection: 'row',
     alignItems: 'center',

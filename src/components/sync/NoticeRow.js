@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import { useMember } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecords';
 import { dismissNotice } from '../../store/slices/syncSlice';
-import { Row, showErrorToast, StripeRow, TextLink } from '../common';
+import { ConfirmDialog, Row, showErrorToast, StripeRow, TextLink } from '../common';
 import { useEntryTitle } from './useEntryTitle';
 import { WrittenValuesSheet } from './WrittenValuesSheet';
 
@@ -12,8 +12,9 @@ function describeNotice({ kind, serverRecord }, editor, member) {
     return 'A photo was no longer on this phone, so the record was sent without it.';
   }
   if (!serverRecord) return 'This was removed before your change arrived, so it wasn’t saved.';
-  if (editor?.id === member.id)
+  if (editor?.id === member.id) {
     return 'You changed this on another phone, and that version was kept.';
+  }
   const name = editor?.displayName ?? 'Someone';
   return `${name} changed this before your change arrived, so their version was kept.`;
 }
@@ -23,19 +24,38 @@ export function NoticeRow({ entry: notice }) {
   const member = useMember();
   const title = useEntryTitle(notice);
   const editor = useRecord('member', notice.serverRecord?.updatedBy);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [openDialog, setOpenDialog] = useState(null);
+  const hasWrittenValues = notice.op === 'upsert';
+  const closeDialog = () => setOpenDialog(null);
+
+  function removeNotice() {
+    closeDialog();
+    return dispatch(dismissNotice(notice.id)).catch(showErrorToast);
+  }
+
   return (
     <StripeRow tone="warning" title={title} subtitle={describeNotice(notice, editor, member)}>
       <Row justify="space-between" wrap>
-        {notice.op === 'upsert' && (
-          <TextLink title="See what you wrote" onPress={() => setIsSheetOpen(true)} />
+        {hasWrittenValues && (
+          <TextLink title="See what you wrote" onPress={() => setOpenDialog('values')} />
         )}
         <TextLink
           title="Dismiss"
-          onPress={() => dispatch(dismissNotice(notice.id)).catch(showErrorToast)}
+          onPress={hasWrittenValues ? () => setOpenDialog('dismiss') : removeNotice}
         />
       </Row>
-      {isSheetOpen && <WrittenValuesSheet entry={notice} onClose={() => setIsSheetOpen(false)} />}
+      {openDialog === 'values' && <WrittenValuesSheet entry={notice} onClose={closeDialog} />}
+      {openDialog === 'dismiss' && (
+        <ConfirmDialog
+          isDestructive
+          title="Dismiss this note?"
+          message="It holds the only copy of what you wrote."
+          confirmTitle="Dismiss note"
+          cancelTitle="Keep"
+          onConfirm={removeNotice}
+          onCancel={closeDialog}
+        />
+      )}
     </StripeRow>
   );
 }

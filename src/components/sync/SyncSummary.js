@@ -4,10 +4,18 @@ import { Banner, Button, Card, IconTile, Row, Stack, Text } from '../common';
 import { describeSyncStatus } from './describeSyncStatus';
 import { useLastSyncText } from './useLastSyncText';
 
+// A sync repeats by itself, so these messages do not ask the user to try again.
+function describeSyncError({ errorCode, isOnline }) {
+  if (errorCode === 'storage_failed') return getErrorMessage({ code: errorCode });
+  return isOnline
+    ? 'The server is busy or has a problem. Midrail keeps trying.'
+    : 'Can’t reach the server. Midrail keeps trying.';
+}
+
 export function SyncSummary() {
   const status = useSyncStatus();
   const syncNow = useSyncNow();
-  const lastSyncText = `${useLastSyncText()}.`;
+  const lastSyncText = useLastSyncText();
   const { label, icon, tone } = describeSyncStatus(status);
   const hasUnsentWork = status.pendingCount + status.failedCount > 0;
 
@@ -18,15 +26,14 @@ export function SyncSummary() {
           <IconTile icon={icon} tone={tone} />
           <Stack flex gap="xxs" aria-live="polite">
             <Text variant="heading">{label}</Text>
-            <Text variant="secondary">
-              {hasUnsentWork ? `Saved on this phone. ${lastSyncText}` : lastSyncText}
-            </Text>
+            {hasUnsentWork && <Text variant="secondary">Saved on this phone</Text>}
+            <Text variant="secondary">{lastSyncText}</Text>
           </Stack>
         </Row>
         <Button variant="secondary" icon="sync" title="Sync now" onPress={syncNow} />
         {status.errorCode !== null && (
           <Text variant="secondary" align="center">
-            {getErrorMessage({ code: status.errorCode })}
+            {describeSyncError(status)}
           </Text>
         )}
       </Card>

@@ -11,9 +11,11 @@ function truncateTitle(title) {
 }
 
 /** Returns a title such as "Hazard: Loose handrail" for an outbox item or a notice. */
-export function useEntryTitle({ entity, recordId, payload }) {
+export function useEntryTitle({ entity, recordId, payload, recordTitle }) {
   const record = useSelector((state) => selectLastKnownRecord(state, entity, recordId));
   const { label } = getEntityDisplay(entity);
-  const title = truncateTitle(getRecordTitle(entity, record ?? payload));
+  const title = truncateTitle(
+    record ? getRecordTitle(entity, record) : (recordTitle ?? getRecordTitle(entity, payload)),
+  );
   return title.toLowerCase().includes(label.toLowerCase()) ? title : `${label}: ${title}`;
 }
