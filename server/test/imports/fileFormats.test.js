@@ -3,7 +3,7 @@ import { beforeEach, test } from 'node:test';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import writeWorkbook from 'write-excel-file/node';
 import { LIMITS } from '../../../domain/limits.js';
-import { importLines, listProblems, postImport } from '../support/imports.js';
+import { importLines, listActions, listProblems, postImport } from '../support/imports.js';
 import { createOrganization } from '../support/team.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -92,6 +92,22 @@ test('refuses a row that an unquoted comma has shifted', async () => {
   const report = await importLines(admin, 'equipment', ['Name,Tag', 'Ladder, 24 ft,LAD-1']);
 
   assert.deepEqual(listProblems(report), [[2, 'extra_cells']]);
+});
+
+test('refuses a shifted row whose last cell is blank', async () => {
+  const report = await importLines(admin, 'equipment', [
+    'Tag,Name,Location',
+    'LAD-1,Ladder, 24 ft,',
+    'LAD-2,Stepladder,',
+  ]);
+
+  assert.deepEqual(listProblems(report), [[2, 'extra_cells']]);
+});
+
+test('accepts a delimiter at the end of every row below the header', async () => {
+  const report = await importLines(admin, 'equipment', ['Tag,Name', '1,Ladder,', '2,Sling,']);
+
+  assert.deepEqual(listActions(report), ['create', 'create']);
 });
 
 test('lists the columns that it does not read', async () => {

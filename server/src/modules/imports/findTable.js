@@ -43,13 +43,19 @@ function assertNoRepeatedColumn(matches) {
   throw createFileError({ code: 'repeated_column', column }, `file has two columns "${column}"`);
 }
 
-function readRow({ rowNumber, cells }, { headerRow, matches }) {
+/** Returns the cell count of a complete row. Some programs end every data row with a delimiter. */
+function getRowLength(rows, headerLength) {
+  const lengths = rows.map(({ cells }) => cells.length).filter((length) => length >= headerLength);
+  return lengths.reduce((left, right) => Math.min(left, right), Infinity);
+}
+
+function readRow({ rowNumber, cells }, { headerRow, matches }, rowLength) {
   const row = {
     rowNumber,
     rawCells: {},
     texts: {},
-    // An unquoted delimiter in a value shifts the cells after it.
-    hasExtraCells: !isBlankRow(cells.slice(headerRow.cells.length)),
+    // An unquoted delimiter in a value shifts the cells after it, of which the last can be blank.
+    hasExtraCells: cells.length > rowLength || !isBlankRow(cells.slice(headerRow.cells.length)),
   };
   for (const { field, index } of matches) {
     const text = toCellText(cells[index]);
@@ -73,12 +79,13 @@ export function findTable(sheets, columns) {
   assertNoRepeatedColumn(matches);
 
   // Files that were pasted together repeat their header.
-  const isRepeatedHeader = ({ texts }) =>
-    matches.every((match) => texts[match.field] === match.header);
-  const rows = sheet.rows
+  const isRepeatedHeader = ({ cells }) =>
+    matches.every((match) => toCellText(cells[match.index]) === match.header);
+  const dataRows = sheet.rows
     .slice(sheet.rows.indexOf(headerRow) + 1)
-    .map((row) => readRow(row, header))
     .filter((row) => !isRepeatedHeader(row));
+  const rowLength = getRowLength(dataRows, headerRow.cells.length);
+  const rows = dataRows.map((row) => readRow(row, header, rowLength));
   if (rows.length > LIMITS.importRows) throw createRowLimitError();
   if (rows.length === 0) {
     throw createFileError({ code: 'no_rows' }, 'file has no rows below its header');
