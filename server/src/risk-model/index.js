@@ -16,5 +16,5 @@ export function createRiskModel() {
   return { assessHazards, predictIncident };
 }
 
-/** @returns {{key: string, name: string}[]} Up to three hazard types of `text`, best match first. */
-export const classifyHazard = (text) => getHazardAssessor().classifyHazard(text);
+/** @returns {{key: string, name: string} | null} The one hazard type that a title is about. */
+export const findMainHazardType = (title) => getHazardAssessor().findMainHazardType(title);

@@ -1,13 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { classifyHazard, createRiskModel } from '../../src/risk-model/index.js';
+import { createRiskModel, getHazardAssessor } from '../../src/risk-model/index.js';
 import { checkCase, countPasses, readCases } from '../../training/assessment/checkCases.js';
+
+const { classifyHazard } = getHazardAssessor();
 
 const getTypeKeys = (text) => classifyHazard(text).map(({ key }) => key);
 
 for (const [behavior, text, expectedKeys] of [
   ['corrects a missing letter', 'scafold', ['scaffold']],
   ['corrects two swapped letters', 'asbetsos', ['asbestos']],
+  ['tells a flue from the flu', 'soot in the flue', ['engine_exhaust']],
   ['joins a compound typed as two words', 'fork lift', ['forklift_pedestrian']],
   ['separates a compound typed as one word', 'powerlines', ['overhead_power_line']],
   ['tells an excavator from an excavation', 'excavator', ['heavy_equipment']],

@@ -5,9 +5,10 @@ import {
   CONTROL_LEVELS,
   loadTaxonomy,
 } from '../../src/risk-model/assessment/taxonomy/loadTaxonomy.js';
-import { classifyHazard } from '../../src/risk-model/index.js';
+import { getHazardAssessor } from '../../src/risk-model/index.js';
 
 const { types, typeTerms } = loadTaxonomy();
+const { classifyHazard } = getHazardAssessor();
 
 const findTypeKeys = (predicate) => types.filter(predicate).map(({ key }) => key);
 

@@ -22,7 +22,7 @@ function createMatchersByEvent({ types, typeTerms }) {
  * Gives a record each type that both its event code and its words support. "Fell from a ladder" with
  * event 43 is a ladder fall; "strained his back carrying a ladder" with event 71 is not.
  *
- * @returns {{tokens: object[], types: object[]}[]} The records that have an event, with their types.
+ * @yields {{event: string, tokens: object[], types: object[]}} Each record; `types` can be empty.
  */
 export function* labelRecords(records, taxonomy, predictEvent) {
   const matchersByEvent = createMatchersByEvent(taxonomy);

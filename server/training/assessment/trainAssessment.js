@@ -38,7 +38,7 @@ function formatWeightTable({ labels, features, getWeights }) {
   const lines = features.flatMap((feature, featureIndex) => {
     const entries = Array.from(getWeights(featureIndex), (weight, index) => [labels[index], weight])
       .filter(([, weight]) => Math.abs(weight) >= MINIMUM_WEIGHT)
-      .sort(([, a], [, b]) => Math.abs(b) - Math.abs(a))
+      .sort(([, left], [, right]) => Math.abs(right) - Math.abs(left))
       .slice(0, WEIGHTS_PER_FEATURE)
       .map(([label, weight]) => `${label}:${weight.toFixed(1)}`);
     return entries.length > 0 ? [`${feature}\t${entries.join(' ')}\n`] : [];

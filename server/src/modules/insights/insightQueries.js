@@ -27,11 +27,13 @@ export const selectAtRiskCategories = (scope) =>
       group by 1`,
   );
 
+/** Leaves out failed inspections, whose titles name only the equipment. */
 export async function selectLatestHazardTitles(scope) {
   const rows = await selectByPeriod(
     scope,
     sql`select title, extract(epoch from created_at)::float8 as "createdSeconds" from ${hazards}
       where "isCurrent" and ${isAtSite(hazards, scope)} and ${isInPeriod(hazards.createdAt)}
+        and inspection_id is null
       order by created_at desc limit ${MAX_CLASSIFIED_HAZARD_COUNT}`,
   );
   return rows

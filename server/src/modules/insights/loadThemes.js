@@ -1,5 +1,5 @@
 import { groupBy } from '../../../../domain/groupBy.js';
-import { classifyHazard } from '../../risk-model/index.js';
+import { findMainHazardType } from '../../risk-model/index.js';
 import { selectAtRiskCategories, selectLatestHazardTitles } from './insightQueries.js';
 import { sumField } from './rowTotals.js';
 
@@ -38,9 +38,10 @@ function findThemes(kind, allRows, total) {
 export async function loadThemes(scope) {
   const categoryRows = await selectAtRiskCategories(scope);
   const hazards = await selectLatestHazardTitles(scope);
-  const typeRows = hazards.flatMap(({ siteId, title }) =>
-    classifyHazard(title).map((type) => ({ ...type, siteId, count: 1 })),
-  );
+  const typeRows = hazards.flatMap(({ siteId, title }) => {
+    const type = findMainHazardType(title);
+    return type ? { ...type, siteId, count: 1 } : [];
+  });
   return [
     ...findThemes('category', categoryRows, sumField(categoryRows, 'count')),
     ...findThemes('hazard', typeRows, hazards.length),

@@ -5,6 +5,7 @@ import { memoize } from './memoize.js';
 import { rateLikelihood } from './rateLikelihood.js';
 import { getTypeSeverity, rateSeverity, summarizeOutcomes } from './rateSeverity.js';
 import { selectControls } from './selectControls.js';
+import { selectMainType } from './selectMainType.js';
 import { findNamedTypes, selectTypes } from './selectTypes.js';
 import { loadTaxonomy } from './taxonomy/loadTaxonomy.js';
 
@@ -109,5 +110,12 @@ export function createHazardAssessor() {
     };
   }
 
-  return { assessHazards, classifyHazard: (text) => classifyText(text).map(summarizeType) };
+  const classifyHazard = (text) => classifyText(text).map(summarizeType);
+
+  function findMainHazardType(title) {
+    const type = selectMainType(analyzeText(title), classifyText(title));
+    return type && summarizeType(type);
+  }
+
+  return { assessHazards, classifyHazard, findMainHazardType };
 }

@@ -1,5 +1,5 @@
 /** The outcomes of severity 1 to 5. */
-export const OUTCOME_LABELS = [
+const OUTCOME_LABELS = [
   'First aid',
   'Medical treatment',
   'Time off work',
@@ -27,7 +27,7 @@ const getTailShare = (outcomeCounts, severity) =>
   sumCounts(outcomeCounts.slice(severity - 1)) / sumCounts(outcomeCounts);
 
 /** @returns {number|null} The credible worst outcome in the records, or null if they are too few. */
-export function getRecordedSeverity(outcomeCounts) {
+function getRecordedSeverity(outcomeCounts) {
   if (sumCounts(outcomeCounts) < MINIMUM_RECORD_COUNT) return null;
   return [5, 4, 3, 2, 1].find((level) => getTailShare(outcomeCounts, level) >= CREDIBLE_SHARE);
 }

@@ -1,5 +1,5 @@
 /** Injury rates are quoted per 200,000 hours: 100 full-time workers for a year. */
-export const RATE_BASE_HOURS = 200_000;
+const RATE_BASE_HOURS = 200_000;
 
 /** The standard normal's 90th percentile, which gives a central 80% interval. */
 const INTERVAL_Z_SCORE = 1.2816;

@@ -42,7 +42,7 @@ function indexVocabulary(phrases) {
 /**
  * @param {object[][]} phrases The taxonomy's phrases, which are the targets of corrections.
  * @param {(token: object) => boolean} isKnownWord True for other words that are spelled correctly.
- * @returns {(tokens: object[]) => object[]} Corrects typing errors and the spacing of compounds.
+ * @returns {object} `correctSpelling(tokens)`, and its first step alone, `separateCompounds(tokens)`.
  */
 export function createSpellingCorrector(phrases, isKnownWord) {
   const { entries, stemPairs, phrasesByCompound } = indexVocabulary(phrases);

@@ -24,6 +24,9 @@ const STEM_EXCEPTIONS = new Map([
     .map((word) => [word, word]),
 ]);
 
+/** Without the final "e", each would be another word: sever, flu, lath. */
+const WORDS_WITH_FINAL_E = new Set(['flue', 'grille', 'lathe', 'paste', 'severe', 'suite']);
+
 const SHORT_SYLLABLE = /^(qu|[^aeiou])*[aeiouy][^aeiouwxy]$/;
 
 function removePlural(word) {
@@ -45,6 +48,7 @@ function removeParticiple(word) {
 export function stemWord(word) {
   if (STEM_EXCEPTIONS.has(word)) return STEM_EXCEPTIONS.get(word);
   const stem = removeParticiple(removePlural(word));
+  if (WORDS_WITH_FINAL_E.has(stem)) return stem;
   const hasSilentE = /..[^e]e$/.test(stem) && !SHORT_SYLLABLE.test(stem.slice(0, -1));
   return hasSilentE ? stem.slice(0, -1) : stem;
 }

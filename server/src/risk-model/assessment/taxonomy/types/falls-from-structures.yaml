@@ -159,10 +159,11 @@
   events: [41, 42, 43]
   minimumSeverity: 3
   maximumSeverity: 3
-  terms: stair, staircase, stairway, stairwell, hand rail, banister, stair tread,
+  terms: banister, stair tread,
     step + $damaged|icy|wet|slippery|steep|uneven|trip|miss|down, escalator,
     step + rail|no rail|narrow|carrying|basement|cellar|porch|front|back door|entrance|worn|lighting,
     tread + loose|worn|broken, nosing, step down/up + unmarked|unexpected|trip
+  sources: stair, staircase, stairway, stairwell, hand rail
   cues: step, fall, landing, tread, riser, flight, downstairs, upstairs, basement, rail, porch
   suggestion: Slipping or tripping on the stairs
   controls:

@@ -175,7 +175,7 @@
     way out + only one|no|blocked, where to go + fire|emergency|alarm,
     what to do + fire|emergency|alarm, assembly point,
     alarm + cant hear|not working|disabled|broken|silenced + fire|smoke|emergency,
-    exit sign/light/route/door,
+    exit sign/light/route/door, stair/stairwell door,
     hydrant|hose reel|pull station|fire lane|riser|standpipe + blocked|obstructed,
     stacked + sprinkler, eye wash + $missing|expired|dirty|untested,
     first aid + $missing|empty|expired, emergency access, rescue plan + $missing, panic bar,
