@@ -136,7 +136,7 @@ test('rejects an inspection in which every item is N/A', async () => {
   ]);
 });
 
-test('an admin returns equipment to service after a later passing inspection', async () => {
+test('only an admin returns equipment to service after a later passing inspection', async () => {
   await inspectLift('fail', { createdAt: EARLIER_TIME });
   await inspectLift('pass');
 

@@ -87,23 +87,17 @@ test('does not invite a deactivated member again', async () => {
   assert.deepEqual(listProblems(report), [[2, 'deactivated_member']]);
 });
 
-test('refuses an unknown role, an unknown site and a malformed address', async () => {
-  const report = await importMembers([
-    'E-mail,Role,Sites',
-    'a@example.com,Foreman,',
-    'b@example.com,,Harbor Depot; Nowhere',
-    'c at example.com,,',
-  ]);
+for (const [description, line, problem] of [
+  ['an unknown role', 'a@example.com,Foreman,', { code: 'unknown_role', column: 'Role', value: 'Foreman' }],
+  ['an unknown site', 'b@example.com,,Harbor Depot; Nowhere', { code: 'unknown_site', column: 'Sites', value: 'Nowhere' }],
+  ['a malformed address', 'c at example.com,,', { code: 'invalid_email', column: 'E-mail', value: 'c at example.com' }],
+]) {
+  test(`refuses ${description}, with its column and value`, async () => {
+    const { errors } = await importMembers(['E-mail,Role,Sites', line]);
 
-  assert.deepEqual(
-    report.errors.map(({ problems }) => problems),
-    [
-      [{ code: 'unknown_role', column: 'Role', value: 'Foreman' }],
-      [{ code: 'unknown_site', column: 'Sites', value: 'Nowhere' }],
-      [{ code: 'invalid_email', column: 'E-mail', value: 'c at example.com' }],
-    ],
-  );
-});
+    assert.deepEqual(errors[0].problems, [problem]);
+  });
+}
 
 test('notifies of an incident before it sends the invites that were queued earlier', async () => {
   await importMembers(['E-mail', ...Array.from({ length: 20 }, createEmail)]);

@@ -101,14 +101,16 @@ test('a new phone receives a case that last changed six years ago', async () => 
   assert.equal((await admin.listRecords('injuryCase')).length, 1);
 });
 
-test('refuses an absence that starts on the day of the injury or ends before it starts', async () => {
-  const { admin, site } = await createOrganization(server);
-  const absences = [{ kind: 'away', startDate: '2027-01-11', returnDate: '2027-01-10' }];
+for (const [description, dates, problem] of [
+  ['starts on the day of the injury', { startDate: '2027-01-11', returnDate: null }, ['absences.0.startDate', 'absence_too_early']],
+  ['ends before it starts', { startDate: '2027-01-12', returnDate: '2027-01-10' }, ['absences.0.returnDate', 'return_too_early']],
+]) {
+  test(`refuses an absence that ${description}`, async () => {
+    const { admin, site } = await createOrganization(server);
+    const payload = buildInjuryCase(site, { absences: [{ kind: 'away', ...dates }] });
 
-  const result = await admin.push(buildCreation('injuryCase', buildInjuryCase(site, { absences })));
+    const result = await admin.push(buildCreation('injuryCase', payload));
 
-  assert.deepEqual(listProblems(result), [
-    ['absences.0.startDate', 'absence_too_early'],
-    ['absences.0.returnDate', 'return_too_early'],
-  ]);
-});
+    assert.deepEqual(listProblems(result), [problem]);
+  });
+}

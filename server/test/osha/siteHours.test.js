@@ -43,13 +43,17 @@ async function countModelCases(treatmentsOfEachCase) {
   return history.reduce((sum, { recordableCount }) => sum + recordableCount, 0);
 }
 
-test('a supervisor can neither enter hours nor receive them', async () => {
+test('a supervisor cannot enter hours', async () => {
+  const { supervisor, site } = await createTeam(server);
+
+  assert.equal((await supervisor.push(buildHoursCreation(site))).status, 403);
+});
+
+test('a supervisor does not receive hours', async () => {
   const { admin, supervisor, site } = await createTeam(server);
+
   await admin.pushAccepted(buildHoursCreation(site));
 
-  const result = await supervisor.push(buildHoursCreation(site, { month: '2026-11-01' }));
-
-  assert.equal(result.status, 403);
   assert.deepEqual(await supervisor.listRecords('siteHours'), []);
 });
 

@@ -118,7 +118,7 @@ test('an observation has names, site time and unescaped numbers', async () => {
   ]);
 });
 
-test('a JHA has a row for each hazard, with late signatures', async () => {
+test('a JHA has a row for each hazard', async () => {
   const [step] = buildJha(site).steps;
   const secondStep = {
     ...step,
@@ -126,8 +126,7 @@ test('a JHA has a row for each hazard, with late signatures', async () => {
     description: 'Climb',
     hazards: [{ ...step.hazards[0], id: 'hazard-2', severity: 5 }],
   };
-  const jha = await worker.create('jha', buildJha(site, { steps: [step, secondStep] }));
-  await worker.create('jhaSignature', { jhaId: jha.id, name: 'Ana Ruiz', signedAt: START_TIME });
+  await worker.create('jha', buildJha(site, { steps: [step, secondStep] }));
 
   const rows = await exportRows(admin, 'jha');
 
@@ -138,7 +137,15 @@ test('a JHA has a row for each hazard, with late signatures', async () => {
       ['Climb', '15', 'High'],
     ],
   );
-  assert.equal(rows[0]['Signed by'], 'Lee Chen (2027-01-13 09:00); Ana Ruiz (2027-01-13 09:00)');
+});
+
+test("a JHA's signatures include the late ones", async () => {
+  const jha = await worker.create('jha', buildJha(site));
+  await worker.create('jhaSignature', { jhaId: jha.id, name: 'Ana Ruiz', signedAt: START_TIME });
+
+  assert.deepEqual(await exportColumn(admin, 'jha', 'Signed by'), [
+    'Lee Chen (2027-01-13 09:00); Ana Ruiz (2027-01-13 09:00)',
+  ]);
 });
 
 test('an incident has its investigation notes', async () => {

@@ -71,8 +71,8 @@ export async function searchOlderRecords({ database, clock }, member, entity, fi
   for (let scannedCount = 0; scannedCount < MAX_SCANNED_ROW_COUNT; scannedCount += BATCH_SIZE) {
     const rows = await selectHistoryBatch(database, member, { ...options, after });
     for (const row of rows) {
-      if (row.record && isOlder(row, retentionStart) && isMatch(row.record))
-        records.push(row.record);
+      const isResult = row.record && isOlder(row, retentionStart) && isMatch(row.record);
+      if (isResult) records.push(row.record);
       if (records.length === PAGE_SIZE) return createPage(records, row);
     }
     if (rows.length < BATCH_SIZE) return createPage(records, null);
