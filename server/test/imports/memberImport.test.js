@@ -88,9 +88,21 @@ test('does not invite a deactivated member again', async () => {
 });
 
 for (const [description, line, problem] of [
-  ['an unknown role', 'a@example.com,Foreman,', { code: 'unknown_role', column: 'Role', value: 'Foreman' }],
-  ['an unknown site', 'b@example.com,,Harbor Depot; Nowhere', { code: 'unknown_site', column: 'Sites', value: 'Nowhere' }],
-  ['a malformed address', 'c at example.com,,', { code: 'invalid_email', column: 'E-mail', value: 'c at example.com' }],
+  [
+    'an unknown role',
+    'a@example.com,Foreman,',
+    { code: 'unknown_role', column: 'Role', value: 'Foreman' },
+  ],
+  [
+    'an unknown site',
+    'b@example.com,,Harbor Depot; Nowhere',
+    { code: 'unknown_site', column: 'Sites', value: 'Nowhere' },
+  ],
+  [
+    'a malformed address',
+    'c at example.com,,',
+    { code: 'invalid_email', column: 'E-mail', value: 'c at example.com' },
+  ],
 ]) {
   test(`refuses ${description}, with its column and value`, async () => {
     const { errors } = await importMembers(['E-mail,Role,Sites', line]);

@@ -173,7 +173,10 @@ test('gives a worker only their own figures', async () => {
 
   const { members } = await getInsights(worker);
 
-  assert.deepEqual(members.map(({ id }) => id), [worker.member.id]);
+  assert.deepEqual(
+    members.map(({ id }) => id),
+    [worker.member.id],
+  );
 });
 
 test('gives a worker only their own sites', async () => {
@@ -181,7 +184,10 @@ test('gives a worker only their own sites', async () => {
 
   const { sites } = await getInsights(worker);
 
-  assert.deepEqual(sites.map(({ id }) => id), [site.id]);
+  assert.deepEqual(
+    sites.map(({ id }) => id),
+    [site.id],
+  );
 });
 
 test('refuses a site that the member does not belong to', async () => {

@@ -102,8 +102,16 @@ test('a new phone receives a case that last changed six years ago', async () => 
 });
 
 for (const [description, dates, problem] of [
-  ['starts on the day of the injury', { startDate: '2027-01-11', returnDate: null }, ['absences.0.startDate', 'absence_too_early']],
-  ['ends before it starts', { startDate: '2027-01-12', returnDate: '2027-01-10' }, ['absences.0.returnDate', 'return_too_early']],
+  [
+    'starts on the day of the injury',
+    { startDate: '2027-01-11', returnDate: null },
+    ['absences.0.startDate', 'absence_too_early'],
+  ],
+  [
+    'ends before it starts',
+    { startDate: '2027-01-12', returnDate: '2027-01-10' },
+    ['absences.0.returnDate', 'return_too_early'],
+  ],
 ]) {
   test(`refuses an absence that ${description}`, async () => {
     const { admin, site } = await createOrganization(server);

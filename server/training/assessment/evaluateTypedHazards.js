@@ -1,7 +1,14 @@
 import { createRiskModel } from '../../src/risk-model/index.js';
 import { checkCase, countPasses, readCases } from './checkCases.js';
 
-const CASE_SETS = ['many-trades', 'held-out', 'indirect', 'plain-wording', 'reference', 'development'];
+const CASE_SETS = [
+  'many-trades',
+  'held-out',
+  'indirect',
+  'plain-wording',
+  'reference',
+  'development',
+];
 const CHECK_TITLES = {
   isSeverityInRange: 'Severity in range (target 90%)',
   hasKeyControl: 'Key control in first five (target 90%)',
