@@ -21,6 +21,8 @@ import { useEntryTitle } from './useEntryTitle';
 import { WrittenValuesSheet } from './WrittenValuesSheet';
 
 const RETRY_LABEL = 'Failed, tap to retry';
+// When the actions wrap, this keeps the touch targets of their two lines from overlapping.
+const ACTIONS_GAP = 2 * spacing.gap;
 
 const describeDiscard = (item, title) =>
   isCreation(item)
@@ -48,7 +50,7 @@ export function FailedItemRow({ entry: item }) {
       subtitle={getErrorMessage(item.lastError)}
       onPress={item.op === 'upsert' ? () => setOpenDialog('values') : undefined}
     >
-      <Row justify="space-between" wrap style={styles.actions}>
+      <Row justify="space-between" wrap gap={ACTIONS_GAP}>
         <Touchable
           label={RETRY_LABEL}
           onPress={() => dispatch(retryItem(item)).catch(showErrorToast)}
@@ -83,8 +85,6 @@ export function FailedItemRow({ entry: item }) {
 }
 
 const styles = StyleSheet.create({
-  // When the row wraps, this keeps the touch targets of its two lines from overlapping.
-  actions: { rowGap: 2 * spacing.gap },
   retry: {
     flexDirection: 'row',
     alignItems: 'center',
