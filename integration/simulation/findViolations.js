@@ -17,14 +17,14 @@ const findRepeatedKeys = (keys) =>
 
 /** Each phone holds exactly the server's records that its member may see. */
 function findDivergence(phone, serverEntries) {
-  const { tables } = phone.getState();
+  const tables = Object.values(phone.getState().tables);
+  const phoneRecords = new Map(tables.flatMap((table) => [...table]));
   const getRecord = (_entity, id) => serverEntries.get(id)?.record ?? null;
   const member = getRecord('member', phone.client.member.id);
-  const phoneIds = Object.values(tables).flatMap(Object.keys);
-  return [...new Set([...serverEntries.keys(), ...phoneIds])].flatMap((id) => {
+  return [...new Set([...serverEntries.keys(), ...phoneRecords.keys()])].flatMap((id) => {
     const { entity, record } = serverEntries.get(id) ?? {};
     const isVisible = record && canSeeRecord(member, entity, record, getRecord);
-    const phoneRecord = Object.values(tables).find((table) => id in table)?.[id] ?? null;
+    const phoneRecord = phoneRecords.get(id) ?? null;
     if (isEqual(phoneRecord, isVisible ? record : null)) return [];
     return [
       `Diverged: ${phone.name} has ${phoneRecord ? 'a wrong' : 'no'} copy of ${entity} ${id}`,

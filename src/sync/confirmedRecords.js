@@ -12,8 +12,9 @@ const HOME_ENTITIES = ['riskSnapshot'];
 const EMPTY_CHECKPOINT = { cursor: null, lastSyncedAt: null };
 
 /**
- * The phone's copy of the server's records, as `{ [entity]: { [id]: record } }`, and its cursor.
- * A change replaces only the tables that it touches. It applies in memory and `flush` stores it.
+ * The phone's copy of the server's records, as `{ [entity]: Map<id, record> }`, and its cursor.
+ * A change copies only the tables that it touches, and a large Map is several times faster to copy
+ * than an object. It applies in memory and `flush` stores it.
  */
 export function createConfirmedRecords(storage, keys) {
   const bucketKeys = filterKeys(keys, PREFIXES.records);
@@ -22,15 +23,15 @@ export function createConfirmedRecords(storage, keys) {
   let checkpoint = EMPTY_CHECKPOINT;
   let isStoredCheckpointObsolete = false;
 
-  const getRecord = (entity, id) => tables[entity]?.[id] ?? null;
+  const getRecord = (entity, id) => tables[entity]?.get(id) ?? null;
 
   function updateTables(changes) {
     if (changes.length === 0) return;
     const changedTables = {};
     for (const { entity, id, record } of changes) {
-      changedTables[entity] ??= { ...tables[entity] };
-      if (record) changedTables[entity][id] = record;
-      else delete changedTables[entity][id];
+      changedTables[entity] ??= new Map(tables[entity]);
+      if (record) changedTables[entity].set(id, record);
+      else changedTables[entity].delete(id);
     }
     tables = { ...tables, ...changedTables };
   }

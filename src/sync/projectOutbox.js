@@ -25,5 +25,5 @@ export function projectOutbox({ tables, items, member, expectedEffects }) {
 
 export function getProjectedRecord(tables, overlay, entity, id) {
   const projectedRecord = overlay[entity]?.[id];
-  return projectedRecord === undefined ? (tables[entity]?.[id] ?? null) : projectedRecord;
+  return projectedRecord === undefined ? (tables[entity]?.get(id) ?? null) : projectedRecord;
 }

@@ -30,7 +30,7 @@ export function pruneRecords({ records, outbox }, serverTime) {
   const retentionStart = getRetentionStart(serverTime);
   const queuedRecordIds = new Set(outbox.getItems().map((item) => item.recordId));
   const deletions = Object.entries(records.getTables()).flatMap(([entity, table]) =>
-    Object.values(table)
+    [...table.values()]
       .filter((record) => isExpired(entity, record, records, retentionStart))
       .filter((record) => !queuedRecordIds.has(record.id))
       .map(({ id }) => ({ entity, id, version: records.getVersion(id), record: null })),

@@ -10,7 +10,8 @@ import { isFailed } from '../../sync/outbox';
 import { getProjectedRecord, projectOutbox } from '../../sync/projectOutbox';
 import { createEngineThunk, selectOutboxItems } from './syncSlice';
 
-const EMPTY_TABLE = {};
+const EMPTY_TABLE = new Map();
+const EMPTY_OVERLAY_TABLE = {};
 
 /**
  * Creates a record, or replaces a draft. Repeating a call with the same `id` queues nothing more.
@@ -57,16 +58,16 @@ export const selectRecord = (state, entity, id) =>
 
 /** Like `selectRecord`, but also returns a record whose deletion has not been sent. */
 export const selectLastKnownRecord = (state, entity, id) =>
-  selectRecord(state, entity, id) ?? selectTables(state)[entity]?.[id] ?? null;
+  selectRecord(state, entity, id) ?? selectTables(state)[entity]?.get(id) ?? null;
 
 /** Returns an entity's records, unsorted. The array changes only when one of them may have. */
 export const selectRecords = createSelector(
   [
     (state, entity) => selectTables(state)[entity] ?? EMPTY_TABLE,
-    (state, entity) => selectOverlay(state)[entity] ?? EMPTY_TABLE,
+    (state, entity) => selectOverlay(state)[entity] ?? EMPTY_OVERLAY_TABLE,
   ],
   (table, overlayTable) => [
-    ...Object.values(table).filter((record) => !(record.id in overlayTable)),
+    ...[...table.values()].filter((record) => !(record.id in overlayTable)),
     ...Object.values(overlayTable).filter(Boolean),
   ],
 );
@@ -77,7 +78,7 @@ export const selectRecordsById = createSelector([selectRecords], (records) =>
 
 /** Returns the server's records of every entity, without unsent work. It is not memoized. */
 export const selectConfirmedRecords = (state) =>
-  Object.values(selectTables(state)).flatMap(Object.values);
+  Object.values(selectTables(state)).flatMap((table) => [...table.values()]);
 
 export function selectMember(state) {
   const { member } = state.sync;
