@@ -30,18 +30,22 @@ function createTestClock() {
   };
 }
 
-/** Creates and migrates a temporary database on the server at DATABASE_URL; returns its URL. */
+/** Creates an empty database on the server at DATABASE_URL and returns its URL. */
 export async function createTestDatabase() {
   const name = `midrail_test_${randomUUID().replaceAll('-', '')}`;
   const databaseUrl = replaceDatabaseName(createDevConfig(process.env).DATABASE_URL, name);
   await createDatabaseIfMissing(databaseUrl);
-  await migrateDatabase(databaseUrl);
   return databaseUrl;
 }
 
-/** Builds the real app on a temporary database, with a settable clock and a recording mailer. */
-export async function startTestServer({ environment = {}, overrides = {} } = {}) {
+/**
+ * Builds the real app on a temporary database, with a settable clock and a recording mailer.
+ * `prepareDatabase(databaseUrl)` runs on the empty database, before the migrations.
+ */
+export async function startTestServer({ environment = {}, overrides = {}, prepareDatabase } = {}) {
   const databaseUrl = await createTestDatabase();
+  await prepareDatabase?.(databaseUrl);
+  await migrateDatabase(databaseUrl);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'midrail-media-'));
   const config = createDevConfig({
     LOG_LEVEL: 'error',
