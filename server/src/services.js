@@ -6,8 +6,8 @@ import { jobQueue } from './jobs/jobQueue.js';
 import { createLogger } from './logger.js';
 import { createAccountLimits } from './modules/auth/accountLimits.js';
 import { createSignInCodes } from './modules/auth/signInCodes.js';
-import { createRiskModel } from './risk-model/index.js';
 import { createRelyingParty } from './modules/passkeys/relyingParty.js';
+import { createRiskModel } from './risk-model/index.js';
 
 const systemClock = { now: () => new Date().toISOString() };
 

@@ -22,13 +22,19 @@ async function getOnlyRecord({ admin }, entity) {
   return records[0];
 }
 
-test("gives an open hazard to the successor and records it in the hazard's history", async () => {
+test('gives an open hazard to the successor', async () => {
   const team = await createTeam(server);
   await createOwnedHazard(team);
   await deactivateMember(team, team.supervisor);
-  const { ownerId, history } = await getOnlyRecord(team, 'hazard');
-  assert.equal(ownerId, team.supervisor.member.id);
-  assert.deepEqual([history.at(-1).by, history.at(-1).to], [team.admin.member.id, ownerId]);
+  assert.equal((await getOnlyRecord(team, 'hazard')).ownerId, team.supervisor.member.id);
+});
+
+test("records a handover in the hazard's history", async () => {
+  const team = await createTeam(server);
+  await createOwnedHazard(team);
+  await deactivateMember(team, team.supervisor);
+  const { by, to } = (await getOnlyRecord(team, 'hazard')).history.at(-1);
+  assert.deepEqual([by, to], [team.admin.member.id, team.supervisor.member.id]);
 });
 
 test('keeps the owner of a closed hazard', async () => {

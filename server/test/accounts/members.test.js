@@ -76,13 +76,22 @@ test('gives a deactivated member no records after a new sign-in', async () => {
   assert.equal((await newPhone.get('/sync')).body.code, 'membership_required');
 });
 
-test('lets a reactivated member back in with a new sign-in only', async () => {
+async function reactivateWorker() {
   const { admin, worker } = await createTeam(server);
   const member = await admin.update('member', worker.member, { active: false });
   await admin.update('member', member, { active: true });
+  return worker;
+}
+
+test('lets a reactivated member back in with a new sign-in', async () => {
+  const { member } = await reactivateWorker();
   const newPhone = await signIn(server, member.email);
-  assert.equal((await worker.get('/sync')).status, 401);
   assert.equal((await newPhone.get('/sync')).status, 200);
+});
+
+test("keeps refusing a reactivated member's earlier token", async () => {
+  const worker = await reactivateWorker();
+  assert.equal((await worker.get('/sync')).status, 401);
 });
 
 test('refuses to reactivate someone who joined another organization', async () => {

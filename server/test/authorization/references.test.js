@@ -122,12 +122,13 @@ describe('an ID in a payload', () => {
     const { own, otherOrganization: team } = teams;
     const incident = await createSample('incident', team);
     const input = await buildRouteInput('POST /ai/predict', team);
-    const predict = async () => (await sendRequest(team.admin, 'POST /ai/predict', input)).body;
-    const prediction = await predict();
+    const getPrediction = async () =>
+      (await sendRequest(team.admin, 'POST /ai/predict', input)).body;
+    const prediction = await getPrediction();
 
     await createSample('injuryCase', own, { incidentId: incident.id, isWorkRelated: false });
 
-    assert.deepEqual(await predict(), prediction);
+    assert.deepEqual(await getPrediction(), prediction);
   });
 
   test("a removed task's ID does not reach its recurrence at another site", async () => {

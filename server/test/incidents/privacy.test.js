@@ -179,19 +179,33 @@ test("serves an observation's photo to the site's other workers", async () => {
   assert.equal(await getPhotoStatus(colleague, key), 200);
 });
 
-test('delivers month-old incidents on promotion and withdraws them on demotion', async () => {
-  const { admin, colleague, incident, key } = await reportIncident();
-  const getIncidentIds = ({ changes }) =>
-    changes.filter(({ entity }) => entity === 'incident').map(({ id }) => id);
+const getIncidentIds = ({ changes }) =>
+  changes.filter(({ entity }) => entity === 'incident').map(({ id }) => id);
+
+test('delivers month-old incidents on promotion', async () => {
+  const { admin, colleague, incident } = await reportIncident();
   server.clock.advance({ days: 31 });
   await colleague.pull();
 
-  const promoted = await admin.update('member', colleague.member, { role: 'supervisor' });
-  const pullAsSupervisor = await colleague.pull();
-  await admin.update('member', promoted, { role: 'worker' });
-  const pullAsWorker = await colleague.pull();
+  await admin.update('member', colleague.member, { role: 'supervisor' });
 
-  assert.deepEqual(getIncidentIds(pullAsSupervisor), [incident.id]);
-  assert.deepEqual([pullAsWorker.isFullResync, getIncidentIds(pullAsWorker)], [true, []]);
-  assert.equal(await getPhotoStatus(colleague, key), 404);
+  assert.deepEqual(getIncidentIds(await colleague.pull()), [incident.id]);
+});
+
+test('withdraws incidents on demotion', async () => {
+  const { admin, supervisor } = await reportIncident();
+  await supervisor.pull();
+
+  await admin.update('member', supervisor.member, { role: 'worker' });
+  const pull = await supervisor.pull();
+
+  assert.deepEqual([pull.isFullResync, getIncidentIds(pull)], [true, []]);
+});
+
+test("stops serving an incident's photo on demotion", async () => {
+  const { admin, supervisor, key } = await reportIncident();
+
+  await admin.update('member', supervisor.member, { role: 'worker' });
+
+  assert.equal(await getPhotoStatus(supervisor, key), 404);
 });

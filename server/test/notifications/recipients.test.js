@@ -188,16 +188,27 @@ test('sends a message for each incident of one push', async () => {
   assert.equal(listNotificationMails(supervisor).length, 2);
 });
 
-test('lets only the recipient mark a notification read', async () => {
-  const { admin, supervisor, worker, site } = await createTeam(server);
-  await worker.create('incident', buildIncident(site));
-  const [notification] = await supervisor.listRecords('notification');
+async function notifySupervisor() {
+  const team = await createTeam(server);
+  await team.worker.create('incident', buildIncident(team.site));
+  const [notification] = await team.supervisor.listRecords('notification');
+  return { ...team, notification };
+}
 
-  const adminResult = await admin.push(buildUpdate('notification', notification, { read: true }));
-  const ownResult = await supervisor.update('notification', notification, { read: true });
+test('lets the recipient mark a notification read', async () => {
+  const { supervisor, notification } = await notifySupervisor();
 
-  assert.equal(adminResult.status, 403);
-  assert.equal(ownResult.read, true);
+  const { read } = await supervisor.update('notification', notification, { read: true });
+
+  assert.equal(read, true);
+});
+
+test("refuses an admin who marks another member's notification read", async () => {
+  const { admin, notification } = await notifySupervisor();
+
+  const { status } = await admin.push(buildUpdate('notification', notification, { read: true }));
+
+  assert.equal(status, 403);
 });
 
 test('refuses a notification pushed by a phone', async () => {
