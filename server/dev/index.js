@@ -1,5 +1,6 @@
 import { buildApp } from '../src/app.js';
 import { migrateDatabase } from '../src/db/migrateDatabase.js';
+import { runCommand } from '../src/runCommand.js';
 import { startServer } from '../src/startServer.js';
 import { createDatabaseIfMissing } from './databaseAdministration.js';
 import { DEMO_LOGINS } from './demo/organization.js';
@@ -8,25 +9,28 @@ import { createDevConfig } from './devConfig.js';
 import { createDevServices } from './devServices.js';
 import { previewCors } from './previewCors.js';
 
-const config = createDevConfig(process.env);
-
-try {
-  await createDatabaseIfMissing(config.DATABASE_URL);
-} catch (error) {
-  const { host } = new URL(config.DATABASE_URL);
-  console.error(
-    `Cannot use PostgreSQL at ${host} (${error.message || error.code}). Start it, or set DATABASE_URL to your server.`,
-  );
-  process.exit(1);
+async function createDevDatabase(databaseUrl) {
+  try {
+    await createDatabaseIfMissing(databaseUrl);
+  } catch ({ message, code }) {
+    const { host } = new URL(databaseUrl);
+    throw new Error(
+      `Cannot use PostgreSQL at ${host} (${message || code}). Start it, or set DATABASE_URL to your server.`,
+    );
+  }
 }
-await migrateDatabase(config.DATABASE_URL);
 
-const services = createDevServices(config, { aiStubMode: process.env.AI_STUB_MODE });
-await seedDemoData(services);
+await runCommand('The development server could not start', async () => {
+  const config = createDevConfig(process.env);
+  await createDevDatabase(config.DATABASE_URL);
+  await migrateDatabase(config.DATABASE_URL);
 
-const address = await startServer(buildApp(services, [previewCors]));
+  const services = createDevServices(config, { aiStubMode: process.env.AI_STUB_MODE });
+  await seedDemoData(services);
+  const address = await startServer(buildApp(services, [previewCors]));
 
-console.log(`Midrail API: ${address}\nTest logins (any six digits work as the code):`);
-for (const { email, description } of DEMO_LOGINS) {
-  console.log(`  ${email.padEnd(26)}${description}`);
-}
+  console.log(`Midrail API: ${address}\nTest logins (any six digits work as the code):`);
+  for (const { email, description } of DEMO_LOGINS) {
+    console.log(`  ${email.padEnd(26)}${description}`);
+  }
+});

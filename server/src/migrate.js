@@ -1,5 +1,8 @@
 import { loadDatabaseConfig } from './config.js';
 import { migrateDatabase } from './db/migrateDatabase.js';
+import { runCommand } from './runCommand.js';
 
-await migrateDatabase(loadDatabaseConfig(process.env).DATABASE_URL);
-console.log('The database is up to date.');
+await runCommand('The database could not be migrated', async () => {
+  await migrateDatabase(loadDatabaseConfig(process.env).DATABASE_URL);
+  console.log('The database is up to date.');
+});

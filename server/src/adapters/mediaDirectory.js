@@ -1,5 +1,15 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+
+/** Creates `directory` if it is missing, and throws unless this process can write to it. */
+export async function prepareMediaDirectory(directory) {
+  try {
+    await mkdir(directory, { recursive: true });
+    await access(directory, constants.W_OK);
+  } catch ({ code }) {
+    throw new Error(`MEDIA_DIRECTORY ${directory} is not a writable directory (${code})`);
+  }
+}
 
 /**
  * A media store on a directory that all replicas share. Another store, such as an object store,

@@ -5,6 +5,8 @@ import pg from 'pg';
 
 const DRIZZLE_OPTIONS = { casing: 'snake_case' };
 const CONNECTION_TIMEOUT_MS = 10_000;
+// A replica that freezes or is cut off would otherwise keep an organization's write lock for hours.
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 const dialect = new PgDialect(DRIZZLE_OPTIONS);
 
@@ -13,6 +15,7 @@ export function createDatabase(config, logger) {
     connectionString: config.DATABASE_URL,
     max: config.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     // Queries that are started together share a round trip, and still run in order.
     pipeline: true,
     // On large tables PostgreSQL would spend 500 ms compiling index scans that take 2 ms.

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
+import { createDatabaseIfMissing, dropDatabase } from '../../dev/databaseAdministration.js';
 import { buildHazard } from '../support/payloads.js';
 import { createOrganization } from '../support/team.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -17,30 +18,20 @@ const backUpDatabase = () =>
     maxBuffer: MAX_BACKUP_BYTES,
   });
 
-const restoreDatabase = (backup) =>
-  execFileSync(
-    'pg_restore',
-    [
-      '--clean',
-      '--if-exists',
-      '--single-transaction',
-      `--dbname=${server.services.config.DATABASE_URL}`,
-    ],
-    { input: backup },
-  );
+async function restoreDatabase(backup) {
+  const { DATABASE_URL } = server.services.config;
+  await dropDatabase(DATABASE_URL);
+  await createDatabaseIfMissing(DATABASE_URL);
+  execFileSync('pg_restore', ['--no-owner', '--single-transaction', `--dbname=${DATABASE_URL}`], {
+    input: backup,
+  });
+}
 
 const resetCursors = () =>
   execFileSync('npm', ['run', 'reset-cursors'], {
     cwd: SERVER_DIRECTORY,
     env: { ...process.env, DATABASE_URL: server.services.config.DATABASE_URL },
   });
-
-// The guide restarts the server, which discards statements prepared against the dropped tables.
-async function closePooledConnections() {
-  const pool = server.services.database.$client;
-  const clients = await Promise.all(Array.from({ length: pool.totalCount }, () => pool.connect()));
-  for (const client of clients) client.release(true);
-}
 
 /** Restores a backup that lacks the last hazard that `admin`'s phone has pulled. */
 async function restoreBehindPhone() {
@@ -50,8 +41,7 @@ async function restoreBehindPhone() {
   const backup = backUpDatabase();
   await admin.create('hazard', buildHazard(site, { title: 'After the backup', severity: 5 }));
   await admin.pull();
-  restoreDatabase(backup);
-  await closePooledConnections();
+  await restoreDatabase(backup);
   return { admin, site };
 }
 

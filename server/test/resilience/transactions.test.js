@@ -56,3 +56,11 @@ test('frees the pool slot of a connection that is lost as a device is registered
 
   assert.equal(pool.totalCount - pool.idleCount, 0);
 });
+
+test('has PostgreSQL end a transaction that a frozen replica leaves idle for a minute', async () => {
+  const query = sql`select current_setting('idle_in_transaction_session_timeout') as timeout`;
+
+  const { rows } = await server.services.database.execute(query);
+
+  assert.deepEqual(rows, [{ timeout: '1min' }]);
+});
