@@ -74,8 +74,9 @@ module.exports = [
     title: 'accounts: team admin',
     persona: ACCOUNT_PERSONAS.teamAdmin,
     rows: [
-      ['profile-loading', 'Profile', holdRequests(/\/account\//), profile],
+      // These two come first, because a list that has loaded once is cached.
       ['profile-error', 'Profile', failRequests(/\/account\//), profile, waitForText('Try again')],
+      ['profile-loading', 'Profile', holdRequests(/\/account\//), profile],
       ['profile-offline', 'Profile', goOffline, profile, waitForText(/needs a connection/)],
       ['inbox-empty', 'Inbox', /^Notifications/],
       ['member-list-invited', 'MemberList', members, choose(/^Invited/)],
@@ -94,6 +95,12 @@ module.exports = [
       ['member-step-down', 'MemberDetail', stepDown, choose('Only some'), /^Sites: /, check('Depot'), 'Done'],
       ['member-discard-dialog', 'MemberDetail', stepDown, 'Back'],
       ['member-list-pending', 'MemberList', goOffline, members, /Lee Chen/, choose('Supervisor'), 'Save changes'],
+    ],
+  },
+  {
+    title: 'accounts: unshared organization',
+    persona: PERSONAS.unsharedOrganization,
+    rows: [
       ['sign-out-unsent-dialog', 'More', offlineIncident, 'Back', more('Sign out')],
     ],
   },
