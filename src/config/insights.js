@@ -1,5 +1,5 @@
 export const PERIOD_OPTIONS = [
-  { value: 'month', label: '30 days' },
+  { value: 'month', label: 'Month' },
   { value: 'quarter', label: 'Quarter' },
   { value: 'year', label: 'Year' },
 ];

@@ -92,6 +92,13 @@ test('needs a connection to add a passkey', async () => {
   expect(screen.getByRole('button', { name: 'Add a passkey' })).toBeDisabled();
 });
 
+test('shows no error for lists that were never loaded while offline', async () => {
+  const app = await renderApp();
+  await app.goOffline();
+  await app.navigate('Profile');
+  expect(await screen.findAllByText('Listed when you’re back online.')).toHaveLength(2);
+});
+
 test('signs out another device', async () => {
   const team = createTeam();
   const tabletToken = team.server.createToken(team.worker.email);

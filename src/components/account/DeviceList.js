@@ -1,6 +1,6 @@
 import { useSiteTimeZone } from '../../hooks/useSiteTime';
 import { deleteSession } from '../../services/accountApi';
-import { formatDateTime } from '../../utils/siteTime';
+import { formatDate, getSiteDate } from '../../utils/siteTime';
 import { SectionHeader } from '../common';
 import { RemovableList } from './RemovableList';
 
@@ -9,7 +9,7 @@ function describeDevice({ deviceName, createdAt, isCurrent }, timeZone) {
   const row = {
     icon: 'phone-portrait-outline',
     title,
-    subtitle: `Since ${formatDateTime(createdAt, timeZone)}`,
+    subtitle: `Since ${formatDate(getSiteDate(createdAt, timeZone))}`,
   };
   if (isCurrent) return { ...row, tone: 'info', subtitle: 'This phone' };
   return {

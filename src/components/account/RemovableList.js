@@ -37,7 +37,7 @@ export function RemovableList({ request, describeItem, deleteItem, removalIcon, 
         onPress={() => setSelectedItem(item)}
       />
     );
-    return <ListRow key={item.id} right={removeButton} {...rowProps} />;
+    return <ListRow key={item.id} trailing={removeButton} {...rowProps} />;
   }
 
   if (request.isLoading) return <Skeleton height={72} />;

@@ -16,7 +16,7 @@ export function InsightSummary({ insights, period, onSelectSite }) {
       <Text variant="secondary">
         {`${scope} since ${since}, vs. the ${PERIOD_DAY_COUNTS[period]} days before`}
       </Text>
-      <Grid>
+      <Grid minItemWidth={120}>
         {shownMetrics.map((metric) => (
           <MetricTile key={metric.key} {...describeMetric(metric, metrics[metric.key])} />
         ))}

@@ -1,6 +1,7 @@
 import { formatCount } from '../../utils/formatCount';
 import { joinDetails } from '../../utils/joinDetails';
-import { Avatar, Card, Grid, ProgressBar, RowContent, Stack, Text } from '../common';
+import { Card, Grid, ProgressBar, RowContent, Stack, Text } from '../common';
+import { PersonAvatar } from '../members/PersonAvatar';
 
 function OnTimeFigure({ label, onTimeCount, dueCount }) {
   return (
@@ -16,7 +17,7 @@ export function MemberFiguresCard({ figures }) {
   return (
     <Card>
       <RowContent
-        left={<Avatar name={figures.displayName} />}
+        left={<PersonAvatar name={figures.displayName} />}
         title={figures.displayName}
         subtitle={joinDetails(
           formatCount(figures.jhaCount, 'JHA'),

@@ -5,9 +5,10 @@ import { ROLE_LABELS } from '../../config/roles';
 import { useMember } from '../../hooks/useMember';
 import { formatCount } from '../../utils/formatCount';
 import { joinDetails } from '../../utils/joinDetails';
-import { Avatar, Badge, ListGroup, ListRow } from '../common';
+import { Badge, ListGroup, ListRow } from '../common';
 import { SyncStateBadge } from '../sync/SyncStateBadge';
 import { InviteBadge } from './InviteBadge';
+import { PersonAvatar } from './PersonAvatar';
 
 // With less room than this, the badge moves below the text and does not split a word.
 const MIN_NAME_WIDTH = 140;
@@ -32,7 +33,7 @@ export function PersonRow({ entity, person, name, sitesById }) {
   return (
     <ListGroup>
       <ListRow
-        left={<Avatar name={name} size={40} />}
+        left={<PersonAvatar name={name} size={40} />}
         title={name}
         minTextWidth={person.displayName ? MIN_NAME_WIDTH : MIN_ADDRESS_WIDTH}
         subtitle={joinDetails(

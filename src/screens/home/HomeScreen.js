@@ -16,7 +16,7 @@ import { TasksDueThisWeek } from '../../components/tasks/TasksDueThisWeek';
 import { useIsLoadingRecords } from '../../hooks/useRecords';
 import { useCurrentSite, useSites } from '../../hooks/useSites';
 import { useSiteDate } from '../../hooks/useSiteTime';
-import { useLastSyncedAt, useSyncNow } from '../../hooks/useSync';
+import { useHasSynced, useSyncNow } from '../../hooks/useSync';
 import { formatDate } from '../../utils/siteTime';
 
 function HomeSections({ site }) {
@@ -38,7 +38,7 @@ function HomeSections({ site }) {
 
 function HomeContent({ site, onRetry }) {
   const isLoading = useIsLoadingRecords();
-  const hasSynced = useLastSyncedAt() !== null;
+  const hasSynced = useHasSynced();
   // Home shows open records, so it does not wait for the closed ones to be read from storage.
   if (isLoading && !hasSynced) return <SkeletonList heights={[164, 96, 190]} />;
   if (!hasSynced) return <ErrorState title="Couldn’t load your sites" onRetry={onRetry} />;
@@ -47,7 +47,7 @@ function HomeContent({ site, onRetry }) {
     <EmptyState
       icon="location-outline"
       title="You have no active site"
-      message="An admin can add a site, or give you access to one, under More."
+      message="Ask an admin to give you access to one."
     />
   );
 }

@@ -1,4 +1,5 @@
-import { Avatar, ListGroup, ListRow, Screen } from '../../components/common';
+import { ListGroup, ListRow, Screen } from '../../components/common';
+import { PersonAvatar } from '../../components/members/PersonAvatar';
 import { MenuSection } from '../../components/more/MenuSection';
 import { SignOutButton } from '../../components/more/SignOutButton';
 import { SyncCard } from '../../components/more/SyncCard';
@@ -16,7 +17,7 @@ export function MoreScreen({ navigation }) {
     <Screen isTab title="More" onRefresh={syncNow}>
       <ListGroup>
         <ListRow
-          left={<Avatar name={member.displayName} size={48} isFilled />}
+          left={<PersonAvatar name={member.displayName} size={48} isFilled />}
           title={member.displayName}
           subtitle={joinDetails(ROLE_LABELS[member.role], organization.name)}
           onPress={() => navigation.navigate('Profile')}

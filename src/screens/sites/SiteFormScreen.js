@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { TimeZoneField } from '../../components/account/TimeZoneField';
-import { Button, Screen, showToast, TextField } from '../../components/common';
+import { Banner, Button, Screen, showToast, TextField } from '../../components/common';
 import { LocationField } from '../../components/location/LocationField';
 import { DiscardDraftButton } from '../../components/records/DiscardDraftButton';
 import { ArchiveSiteLink } from '../../components/sites/ArchiveSiteLink';
@@ -47,6 +47,14 @@ export function SiteFormScreen({ navigation, route }) {
       form={form}
       footer={<Button title="Save site" onPress={saveSite} />}
     >
+      {site?.archived && (
+        <Banner
+          tone="neutral"
+          icon="archive"
+          title="Archived"
+          message="This site isn’t offered for new work."
+        />
+      )}
       <TextField
         label="Site name"
         hasNextField={isOshaEnabled}
