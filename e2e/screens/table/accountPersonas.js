@@ -9,10 +9,15 @@ const {
 } = require('../../support/api');
 const { addVirtualAuthenticator } = require('../../support/virtualAuthenticator');
 const { createSharedPersona, launchSynced } = require('../personas');
-const { runSteps, waitForText } = require('../steps');
-const { more, offlineIncident } = require('./paths');
+const { choose, fill, goOffline, runSteps, waitForText } = require('../steps');
+const { more, report } = require('./paths');
 
 const HAZARD = { title: 'Open floor hole', likelihood: 3, severity: 3 };
+
+const unsentIncident = [
+  [goOffline, report(/^Incident\./), choose('Near miss')],
+  [fill('What happened', 'A sling slipped'), 'Submit report', waitForText(/Tell your supervisor/)],
+];
 
 /** One of two admins, with a deactivated member, a member at one site and an archived site. */
 async function createTeamAdmin() {
@@ -62,7 +67,9 @@ const ACCOUNT_PERSONAS = {
       const phone = await launchPhone();
       await addVirtualAuthenticator(phone);
       await phone.signIn(admin.email);
-      await runSteps(phone, [more(/Alex Morgan/), 'Add a passkey', waitForText(/^Added /), 'Back']);
+      await runSteps(phone, [more(/Alex Morgan/), 'Add a passkey', waitForText(/^Added /)]);
+      // Ends the toast, which would cover the first picture.
+      await phone.page.reload();
       return phone;
     },
   },
@@ -71,7 +78,7 @@ const ACCOUNT_PERSONAS = {
       const { admin } = await createOrganization();
       const worker = await addMember(admin, { displayName: 'Lee Chen' });
       const phone = await launchSynced(launchPhone, worker);
-      await runSteps(phone, offlineIncident);
+      await runSteps(phone, unsentIncident);
       await updateRecord(admin, 'member', worker, { active: false });
       await phone.goOnline();
       await runSteps(phone, [waitForText('1 record was never sent')]);
