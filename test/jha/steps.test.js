@@ -4,7 +4,7 @@ import { buildJha, buildStep } from '../support/builders';
 import { createTeam } from '../support/createTeam';
 import { START_TIME } from '../support/fakeTime';
 import { fill, press } from '../support/userActions';
-import { buildCrew, getDraftValues, getStepLabels, openForm } from './support';
+import { addHazard, addStep, buildCrew, getDraftValues, getStepLabels, openForm } from './support';
 
 const STEPS = ['Set up', 'Climb', 'Pack up'].map((description) => buildStep(description));
 const SIGNED_VALUES = { steps: STEPS, crew: buildCrew(['Dana Ruiz'], START_TIME) };
@@ -63,6 +63,23 @@ test('ends the rewording of a step with the return key', async () => {
   await userEvent.type(screen.getByLabelText('Step 1'), ' the ladder', { submitEditing: true });
 
   expect(screen.getByText('Set up the ladder')).toBeOnTheScreen();
+});
+
+test('ends the rewording of a step when a hazard is added', async () => {
+  await openForm('Steps', { steps: STEPS });
+  await press('Reword step 1');
+
+  await addHazard(1, 'Wind');
+
+  expect(screen.getByText('Set up')).toBeOnTheScreen();
+});
+
+test('joins the lines of a pasted step', async () => {
+  await openForm('Steps');
+
+  await addStep(1, 'Set up\r\nthe ladder');
+
+  expect(screen.getByLabelText('Step 1')).toHaveDisplayValue('Set up the ladder');
 });
 
 test('asks before removing a hazard', async () => {

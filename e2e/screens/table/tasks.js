@@ -1,7 +1,22 @@
 const moment = require('moment-timezone');
-const { TIME_ZONE, addMember, createOrganization, createRecord } = require('../../support/api');
-const { createSharedPersona, OLD_TASK_WEEK_COUNT, PERSONAS } = require('../personas');
-const { check, choose, fill, goOffline, openTab, waitForText } = require('../steps');
+const {
+  TIME_ZONE,
+  addMember,
+  createOrganization,
+  createRecord,
+  updateRecord,
+} = require('../../support/api');
+const { createSharedPersona, launchSynced, OLD_TASK_WEEK_COUNT, PERSONAS } = require('../personas');
+const {
+  check,
+  choose,
+  fill,
+  goOffline,
+  holdRequests,
+  openTab,
+  runSteps,
+  waitForText,
+} = require('../steps');
 
 /** The admin of an organization with a done, a repeating and an equipment-less task this week. */
 async function createPlanner() {
@@ -42,6 +57,19 @@ const unsharedPlanner = { ...planner, isShared: false };
 const tasks = openTab('Tasks');
 const repeatingTaskForm = [tasks, 'Edit tasks', /^Edit Lockup/];
 
+/** A supervisor who is made a worker while the task form is open. */
+const demotedPlanner = {
+  async open(launchPhone) {
+    const { admin } = await createOrganization();
+    const supervisor = await addMember(admin, { displayName: 'Sam Okafor', role: 'supervisor' });
+    const phone = await launchSynced(launchPhone, supervisor);
+    await runSteps(phone, [tasks, 'Add task', goOffline]);
+    await updateRecord(admin, 'member', supervisor, { role: 'worker' });
+    await phone.goOnline();
+    return phone;
+  },
+};
+
 // prettier-ignore
 module.exports = [
   {
@@ -72,6 +100,20 @@ module.exports = [
       ['tasks-past-week', 'Tasks', tasks, 'Previous week'],
       ['task-form-repeating', 'TaskForm', repeatingTaskForm],
       ['task-stop-repeating', 'TaskForm', repeatingTaskForm, 'Stop repeating'],
+    ],
+  },
+  {
+    title: 'tasks: demoted',
+    persona: demotedPlanner,
+    rows: [
+      ['task-form-no-permission', 'TaskForm', waitForText('Supervisors and admins plan tasks.')],
+    ],
+  },
+  {
+    title: 'tasks: first sync',
+    persona: PERSONAS.signedOut,
+    rows: [
+      ['tasks-loading', 'Tasks', holdRequests(/\/sync/), (phone) => phone.signIn('worker@example.com'), tasks],
     ],
   },
   {

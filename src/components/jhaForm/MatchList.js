@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
     borderRadius: radii.row,
   },
-  match: { justifyContent: 'center', paddingVertical: spacing.xs },
+  match: { justifyContent: 'center', paddingVertical: 6 },
 });

@@ -4,7 +4,7 @@ import { TOUCH_TARGET } from '../../theme';
 import { TextField } from '../common';
 
 /** A one-line field that wraps as it fills. Its return key closes the keyboard. */
-export function SentenceField(fieldProps) {
+export function SentenceField({ onChange, ...fieldProps }) {
   return (
     <TextField
       multiline
@@ -13,6 +13,8 @@ export function SentenceField(fieldProps) {
       maxLength={LIMITS.sentenceLength}
       autoFocus={fieldProps.value === ''}
       style={styles.input}
+      // Pasted text can hold line breaks.
+      onChange={(text) => onChange(text.replace(/[\r\n]+/g, ' '))}
       {...fieldProps}
     />
   );

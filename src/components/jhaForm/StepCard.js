@@ -33,7 +33,7 @@ function StepHeading({ step, number, isExpanded, isDescribing, error, onPress })
     >
       <RowContent
         left={<Avatar label={number} size={28} isFilled={isExpanded} />}
-        title={isExpanded && isDescribing ? 'Describe this step' : title}
+        title={isExpanded && isDescribing ? 'Description' : title}
         {...summary}
       />
     </Touchable>
@@ -55,6 +55,7 @@ export const StepCard = memo(function StepCard({
   const isBlank = step.description.trim() === '';
   const [isDescribing, setIsDescribing] = useState(isBlank);
   if (isDescribing && !isExpanded && !isBlank) setIsDescribing(false);
+  const endDescribing = useCallback(() => setIsDescribing(isBlank), [isBlank]);
   const toggleDescribing = useCallback(
     () => setIsDescribing((wasDescribing) => !wasDescribing || isBlank),
     [isBlank],
@@ -89,7 +90,7 @@ export const StepCard = memo(function StepCard({
                 value={step.description}
                 error={isBlank ? error : undefined}
                 onChange={(description) => actions.describeStep(step.id, description)}
-                onSubmitEditing={() => setIsDescribing(isBlank)}
+                onSubmitEditing={endDescribing}
               />
             )}
             <StepHazards
@@ -107,6 +108,7 @@ export const StepCard = memo(function StepCard({
               isLast={isLast}
               actions={actions}
               onDescribe={toggleDescribing}
+              onAddHazard={endDescribing}
             />
           </>
         )}

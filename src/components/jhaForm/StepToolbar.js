@@ -13,10 +13,16 @@ export const StepToolbar = memo(function StepToolbar({
   isLast,
   actions,
   onDescribe,
+  onAddHazard,
 }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const number = index + 1;
   const removeStep = () => actions.removeStep(stepId);
+
+  function addHazard() {
+    onAddHazard();
+    actions.openHazard(actions.addHazard(stepId));
+  }
 
   function moveToIndex(toIndex) {
     actions.moveStep(index, toIndex);
@@ -31,7 +37,7 @@ export const StepToolbar = memo(function StepToolbar({
           title={hazardCount < LIMITS.hazardsPerStep ? 'Add hazard' : 'Step is full'}
           label={`Add hazard to step ${number}`}
           isDisabled={hazardCount >= LIMITS.hazardsPerStep}
-          onPress={() => actions.openHazard(actions.addHazard(stepId))}
+          onPress={addHazard}
         />
       </Row>
       <Row gap="none" justify="flex-end" style={styles.buttons}>

@@ -4,14 +4,15 @@ import { useGetMemberName } from '../../hooks/useMembers';
 import { useRecord } from '../../hooks/useRecords';
 import { useSiteTimeZone } from '../../hooks/useSiteTime';
 import { formatDateTime, getSiteDate } from '../../utils/siteTime';
-import { Badge, Card, Divider, Icon, ListGroup, ListRow, Row, Text } from '../common';
+import { Badge, Card, Divider, InlineIcon, ListGroup, ListRow, Row, Text } from '../common';
 
 function ChecklistAnswers({ checklist }) {
   return (
     <Card title="Checklist">
       {checklist.items.map(({ label, checked }, index) => (
         <Row key={index} accessible align="flex-start">
-          <Icon
+          <InlineIcon
+            size={20}
             name={checked ? 'checkmark-circle' : 'close-circle'}
             tone={checked ? 'success' : 'danger'}
           />
@@ -44,6 +45,7 @@ export function TaskCompletion({ task }) {
           icon="checkmark"
           tone="success"
           title={`Done by ${getMemberName(completedBy)}`}
+          minTextWidth={170}
           subtitle={formatDateTime(completedAt, timeZone)}
           right={
             <Badge label={isOnTime ? 'On time' : 'Late'} tone={isOnTime ? 'success' : 'warning'} />

@@ -1,12 +1,16 @@
 import { LIMITS } from '../../../domain/limits';
 import { TASK_TYPE_OPTIONS, WEEKDAY_NAMES } from '../../config/tasks';
 import { useIsSoloOrganization } from '../../hooks/useMembers';
-import { ChipField, TextField } from '../common';
+import { SegmentedControl, TextField } from '../common';
 import { EquipmentField } from '../equipment/EquipmentField';
 import { MemberField } from '../pickers/MemberField';
 import { SiteField } from '../pickers/SiteField';
 
-const WEEKDAY_OPTIONS = WEEKDAY_NAMES.map((label, index) => ({ value: index + 1, label }));
+const WEEKDAY_OPTIONS = WEEKDAY_NAMES.map((name, index) => ({
+  value: index + 1,
+  label: name.slice(0, 3),
+  accessibilityLabel: name,
+}));
 
 /** The fields that a task shares with its recurrence. `draft` comes from `useDraft`. */
 export function TaskPlanFields({ draft, isSiteLocked, weekdayHint }) {
@@ -20,7 +24,12 @@ export function TaskPlanFields({ draft, isSiteLocked, weekdayHint }) {
         maxLength={LIMITS.titleLength}
         {...bindField('title')}
       />
-      <ChipField label="Type" options={TASK_TYPE_OPTIONS} {...bindField('type')} />
+      <SegmentedControl
+        minSegmentWidth={136}
+        label="Type"
+        options={TASK_TYPE_OPTIONS}
+        {...bindField('type')}
+      />
       <SiteField
         isDisabled={isSiteLocked}
         {...bindField('siteId')}
@@ -49,7 +58,8 @@ export function TaskPlanFields({ draft, isSiteLocked, weekdayHint }) {
           {...bindField('assigneeId')}
         />
       )}
-      <ChipField
+      <SegmentedControl
+        minSegmentWidth={67}
         label="Weekday"
         options={WEEKDAY_OPTIONS}
         hint={weekdayHint}

@@ -67,10 +67,15 @@ function Day({ date, statuses, today, isSelected, isWide, onPress }) {
 export function WeekStrip({ weekStart, tasks, today, selectedDate, onChangeWeek, onSelectDate }) {
   const dates = WEEKDAY_NAMES.map((_name, index) => addDays(weekStart, index));
   const datesBySiteId = useSiteDates();
-  const layout = getLayout(useWindowDimensions().width);
+  const { width } = useWindowDimensions();
+  const layout = getLayout(width);
+  const edgeToEdgeStyle = [
+    styles.edgeToEdgeCard,
+    { paddingHorizontal: (width - MIN_ROW_WIDTH) / 2 },
+  ];
   const doneCount = tasks.filter((task) => task.status === 'done').length;
   return (
-    <Card style={[styles.card, layout === 'edgeToEdge' && styles.edgeToEdgeCard]}>
+    <Card style={[styles.card, layout === 'edgeToEdge' && edgeToEdgeStyle]}>
       <Row>
         <IconButton
           icon="chevron-back"
@@ -114,7 +119,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.xxs, padding: spacing.xs, paddingBottom: spacing.sm },
   edgeToEdgeCard: {
     marginHorizontal: -spacing.lg,
-    paddingHorizontal: 0,
     borderRadius: 0,
     borderLeftWidth: 0,
     borderRightWidth: 0,
