@@ -147,6 +147,18 @@ test('a file name has no path separator', async () => {
   expect(name).toBe('JHA 2027-01-13 .. Bay 3 4 lights');
 });
 
+test.each([
+  ['observation', 'Observation - Jan 13, 2027, 9 00 AM - Housekeeping'],
+  ['inspection', 'Inspection - Jan 13, 2027, 9 00 AM - Forklift'],
+])('the file name of an %s has its time', async (entity, expectedName) => {
+  const team = createTeam();
+  const record = team.addRecord(entity, BUILDERS[entity](team, 'Forklift'));
+
+  const { name } = await shareDocument(await openRecord(team, entity, record));
+
+  expect(name).toBe(expectedName);
+});
+
 test('says so when the PDF cannot be made', async () => {
   const team = createTeam();
   const sharePdf = jest.fn().mockRejectedValue(new Error('No space left on device'));

@@ -14,9 +14,11 @@ export function buildInspectionContent(
     renderBadge(RESULT_STYLES[result]),
     renderText(note),
   ]);
+  const title = equipment?.name ?? 'Equipment';
   return {
     kind: 'Inspection report',
-    title: equipment?.name ?? 'Equipment',
+    name: `Inspection - ${formatInstant(inspection.createdAt)} - ${title}`,
+    title,
     subtitle: INSPECTION_KIND_LABELS[inspection.kind],
     badge: renderBadge(INSPECTION_RESULT_STYLES[inspection.result]),
     body: [

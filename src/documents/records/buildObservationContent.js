@@ -5,9 +5,11 @@ import { renderBadge, renderFacts, renderSection, renderText } from '../blocks';
 
 export function buildObservationContent(observation, { site, getMemberName, formatInstant }) {
   const hasLocation = observation.lat !== null && observation.lng !== null;
+  const title = OBSERVATION_CATEGORY_LABELS[observation.category];
   return {
     kind: 'Safety observation',
-    title: OBSERVATION_CATEGORY_LABELS[observation.category],
+    name: `Observation - ${formatInstant(observation.createdAt)} - ${title}`,
+    title,
     badge: renderBadge(OBSERVATION_KIND_STYLES[observation.kind]),
     body: [
       renderFacts({
