@@ -1,7 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
+import { getRetentionStart } from '../../domain/sync/visibility';
 import { searchHistory } from '../services/historyApi';
 import { appendOlderRecords } from './olderRecordsContext';
+import { useOrganization } from './useMember';
 import { useCallApi } from './useRequest';
+import { useServices } from './useServices';
 
 /** `status` is `idle`, `searching`, `paused` between pages, `failed` or `complete`. */
 const IDLE_SEARCH = { status: 'idle', records: [], next: null, error: null };
@@ -31,6 +34,8 @@ export function useOlderSearch(
   { query = '', siteId, equipmentId, weekStart },
 ) {
   const callApi = useCallApi();
+  const { clock } = useServices();
+  const organization = useOrganization();
   const trimmedQuery = query.trim();
   const key = JSON.stringify([trimmedQuery, siteId, equipmentId, weekStart]);
   const [search, setSearch] = useState({ ...IDLE_SEARCH, key });
@@ -63,6 +68,8 @@ export function useOlderSearch(
   );
   return {
     records,
+    /** Whether the organization is old enough to have older records. */
+    isAvailable: organization.createdAt < getRetentionStart(clock.now().toISOString()),
     status: search.status,
     error: search.error,
     foundCount: search.records.length,

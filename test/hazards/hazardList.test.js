@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildHazard } from '../support/builders';
 import { createTeam } from '../support/createTeam';
+import { START_TIME } from '../support/fakeTime';
 import { renderApp } from '../support/renderApp';
 import { fill, press } from '../support/userActions';
 
@@ -61,7 +62,7 @@ test('searches titles regardless of case', async () => {
 });
 
 test('prompts for the first hazard', async () => {
-  const { navigate } = await renderApp();
+  const { navigate } = await renderApp({ team: createTeam({ createdAt: START_TIME }) });
 
   await navigate('HazardList');
 

@@ -45,6 +45,16 @@ test('offers no older search to a new organization', async () => {
   expect(screen.queryByText('Search older records')).toBeNull();
 });
 
+test.each([
+  ['HazardList', 'No open hazards'],
+  ['IncidentList', 'No recent incidents'],
+  ['ObservationList', 'No recent observations'],
+])('an empty %s does not deny that older records exist', async (route, title) => {
+  await openRoute(route);
+
+  expect(screen.getByText(title)).toBeOnTheScreen();
+});
+
 test('finds an older JHA and shares it with its late signature', async () => {
   addOldSignedJha();
   const app = await openRoute('JhaList');
@@ -189,7 +199,7 @@ test('searching needs a connection', async () => {
 
   await app.goOffline();
 
-  expect(screen.getByRole('button', { name: 'Older records need a connection' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Needs connection' })).toBeDisabled();
 });
 
 test('an older record opens once the connection returns', async () => {

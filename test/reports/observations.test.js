@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildObservation } from '../support/builders';
 import { createTeam } from '../support/createTeam';
+import { START_TIME } from '../support/fakeTime';
 import { renderApp } from '../support/renderApp';
 import { fill, openTab, press } from '../support/userActions';
 import { pressAndWait, renderObservationForm, takePhoto } from './support';
@@ -172,7 +173,9 @@ describe('the list', () => {
   });
 
   test('prompts for the first observation when empty', async () => {
-    await (await renderApp()).navigate('ObservationList');
+    const team = createTeam({ createdAt: START_TIME });
+
+    await (await renderApp({ team })).navigate('ObservationList');
 
     expect(screen.getByText('No observations yet — log the first one')).toBeOnTheScreen();
   });

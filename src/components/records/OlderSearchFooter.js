@@ -1,8 +1,5 @@
 import { RETENTION_DAYS } from '../../../domain/limits';
-import { getRetentionStart } from '../../../domain/sync/visibility';
 import { getErrorMessage } from '../../config/messages';
-import { useOrganization } from '../../hooks/useMember';
-import { useServices } from '../../hooks/useServices';
 import { useIsOnline } from '../../hooks/useSync';
 import { formatCount } from '../../utils/formatCount';
 import { joinDetails } from '../../utils/joinDetails';
@@ -19,15 +16,10 @@ function describeSearch({ status, error, foundCount, reachedMonth }) {
   return joinDetails(found, `Searched back to ${formatDate(`${reachedMonth}-01`, 'MMMM YYYY')}`);
 }
 
-/**
- * Ends a list, once the organization is old enough to have older records. `search` comes from
- * `useOlderSearch`.
- */
+/** Ends a list that can have older records. `search` comes from `useOlderSearch`. */
 export function OlderSearchFooter({ search, onStart = search.start }) {
   const isOnline = useIsOnline();
-  const { clock } = useServices();
-  const organization = useOrganization();
-  if (organization.createdAt >= getRetentionStart(clock.now().toISOString())) return null;
+  if (!search.isAvailable) return null;
 
   const onlineTitle = search.reachedMonth ? 'Search further back' : 'Search older records';
   return (
@@ -44,7 +36,7 @@ export function OlderSearchFooter({ search, onStart = search.start }) {
         <Button
           variant="secondary"
           icon={isOnline ? 'time-outline' : 'cloud-offline-outline'}
-          title={isOnline ? onlineTitle : 'Older records need a connection'}
+          title={isOnline ? onlineTitle : 'Needs connection'}
           isDisabled={!isOnline}
           isLoading={search.status === 'searching'}
           onPress={onStart}

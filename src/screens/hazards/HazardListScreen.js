@@ -53,7 +53,7 @@ export function HazardListScreen({ navigation, route }) {
     ...siteFilters,
   ];
   const emptyTitle =
-    hazards.length === 0
+    hazards.length === 0 && !olderSearch.isAvailable
       ? 'No hazards yet — report the first one'
       : `No ${status} hazards${band || siteId ? ' match these filters' : ''}`;
 

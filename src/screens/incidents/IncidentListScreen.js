@@ -36,6 +36,8 @@ export function IncidentListScreen({ navigation, route }) {
       (!siteId || record.siteId === siteId) && (!type || record.type === type) && isMatch(record),
   );
 
+  const noRecordsTitle = olderSearch.isAvailable ? 'No recent incidents' : 'No incidents yet';
+
   const openForm = () =>
     navigation.navigate('IncidentForm', { initialValues: siteId ? { siteId } : {} });
 
@@ -79,11 +81,7 @@ export function IncidentListScreen({ navigation, route }) {
       empty={
         <EmptyState
           icon="medkit-outline"
-          title={
-            incidents.length === 0
-              ? 'No incidents reported yet'
-              : 'No incidents match these filters'
-          }
+          title={incidents.length === 0 ? noRecordsTitle : 'No incidents match these filters'}
           action={{ title: 'Report an incident', icon: 'add', onPress: openForm }}
         />
       }

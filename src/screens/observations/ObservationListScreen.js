@@ -41,6 +41,10 @@ export function ObservationListScreen({ navigation, route }) {
       isMatch(record),
   );
 
+  const noRecordsTitle = olderSearch.isAvailable
+    ? 'No recent observations'
+    : 'No observations yet — log the first one';
+
   const openForm = () =>
     navigation.navigate('ObservationForm', { initialValues: siteId ? { siteId } : {} });
 
@@ -75,11 +79,7 @@ export function ObservationListScreen({ navigation, route }) {
       empty={
         <EmptyState
           icon="eye-outline"
-          title={
-            observations.length === 0
-              ? 'No observations yet — log the first one'
-              : 'No observations match these filters'
-          }
+          title={observations.length === 0 ? noRecordsTitle : 'No observations match these filters'}
           action={{ title: 'Log an observation', icon: 'add', onPress: openForm }}
         />
       }
