@@ -73,6 +73,7 @@ export function EditControlActionSheet({ action, siteId, onClose }) {
     submitWrite(updateRecord('controlAction', action.id, values, { initialValues }));
   const removalQuestion = {
     title: 'Remove this action?',
+    message: action.text,
     confirmTitle: 'Remove action',
     isDestructive: true,
     onConfirm: () => submitWrite(deleteRecord('controlAction', action.id)),

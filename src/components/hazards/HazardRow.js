@@ -5,7 +5,7 @@ import { useRecord } from '../../hooks/useRecords';
 import { useSiteDate } from '../../hooks/useSiteTime';
 import { formatDueDate } from '../../utils/formatDueDate';
 import { joinDetails } from '../../utils/joinDetails';
-import { Stack, StripeRow } from '../common';
+import { Row, StripeRow } from '../common';
 import { RiskBadge } from '../risk/RiskBadge';
 import { SyncStateBadge } from '../sync/SyncStateBadge';
 
@@ -27,13 +27,14 @@ export function HazardRow({ hazard, isSiteShown, onPress }) {
       isSubtitleWide
       subtitle={joinDetails(progress, ownerName, isSiteShown && site?.name)}
       subtitleTone={isOverdue ? 'danger' : undefined}
-      right={
-        <Stack gap="xs" align="flex-end">
-          <RiskBadge score={hazard.riskScore} />
-          <SyncStateBadge record={hazard} />
-        </Stack>
-      }
+      right={<RiskBadge score={hazard.riskScore} />}
       onPress={onPress}
-    />
+    >
+      {hazard.syncState && (
+        <Row>
+          <SyncStateBadge record={hazard} />
+        </Row>
+      )}
+    </StripeRow>
   );
 }

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { getRiskBand } from '../../../domain/risk';
 import { HAZARD_STATUS_STYLES } from '../../config/hazards';
 import { formatRating, RISK_BAND_STYLES } from '../../config/risk';
@@ -6,7 +6,11 @@ import { Badge, Card, Row, Stack, Text } from '../common';
 import { RiskMatrix } from '../risk/RiskMatrix';
 import { SyncStateBadge } from '../sync/SyncStateBadge';
 
+// Grows with the text size. Below it, the matrix moves under the rating.
+const MIN_RATING_WIDTH = 115;
+
 export function HazardSummary({ hazard }) {
+  const { fontScale } = useWindowDimensions();
   const { likelihood, severity, riskScore } = hazard;
   const band = getRiskBand(riskScore);
   return (
@@ -19,8 +23,8 @@ export function HazardSummary({ hazard }) {
       <Text variant="title" role="heading">
         {hazard.title}
       </Text>
-      <Row wrap justify="space-between">
-        <Stack gap="none" style={styles.rating}>
+      <Row wrap>
+        <Stack gap="none" style={[styles.rating, { flexBasis: MIN_RATING_WIDTH * fontScale }]}>
           <Row accessible align="baseline" gap="xs">
             <Text variant="score" tone={band}>
               {riskScore}
@@ -38,4 +42,4 @@ export function HazardSummary({ hazard }) {
   );
 }
 
-const styles = StyleSheet.create({ rating: { maxWidth: '100%' } });
+const styles = StyleSheet.create({ rating: { flexGrow: 1, flexShrink: 1 } });

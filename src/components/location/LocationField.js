@@ -30,7 +30,8 @@ export function LocationField({ label = 'Location', value, onChange }) {
           <ListRow
             icon="navigate"
             tone="info"
-            title={formatCoordinates(value)}
+            title="Location added"
+            subtitle={formatCoordinates(value)}
             trailing={
               <IconButton
                 icon="close"

@@ -100,7 +100,8 @@ export function PhotoViewer({ photoKeys, initialIndex, onClose, onRemove }) {
                 isCompact
                 variant="secondary"
                 icon="trash-outline"
-                title="Remove photo"
+                title="Remove"
+                label="Remove photo"
                 onPress={() => onRemove(key)}
               />
             )}

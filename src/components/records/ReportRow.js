@@ -2,7 +2,7 @@ import { useRecord } from '../../hooks/useRecords';
 import { useSiteDate, useSiteTimeZone } from '../../hooks/useSiteTime';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatRelativeDate, getSiteDate } from '../../utils/siteTime';
-import { Badge, Stack, StripeRow } from '../common';
+import { Badge, Row, StripeRow } from '../common';
 import { SyncStateBadge } from '../sync/SyncStateBadge';
 
 /** An observation or an incident in a list. `time` is an instant, shown as the site's date. */
@@ -17,13 +17,14 @@ export function ReportRow({ record, category, time, badge, isSiteShown, ...rowPr
       isSubtitleWide
       subtitle={joinDetails(category, date, isSiteShown && site?.name)}
       subtitleIcon={record.photoKeys.length > 0 ? 'camera' : undefined}
-      right={
-        <Stack gap="xs" align="flex-end">
-          <Badge {...badge} />
-          <SyncStateBadge record={record} />
-        </Stack>
-      }
+      right={<Badge {...badge} />}
       {...rowProps}
-    />
+    >
+      {record.syncState && (
+        <Row>
+          <SyncStateBadge record={record} />
+        </Row>
+      )}
+    </StripeRow>
   );
 }
