@@ -76,7 +76,9 @@ test('a worker reports an injury, and a supervisor investigates and closes it', 
   await workerPhone.expectAccessible();
   await workerPhone.press('Submit report');
   await expect(workerPhone.getByText('Report sent')).toBeVisible();
-  await expect(workerPhone.getByText('Not sent yet')).toBeHidden();
+  await expect(
+    workerPhone.getByText(/waiting to upload|Uploading photo|Not sent yet/),
+  ).toBeHidden();
 
   const phone = await openPhone({ member: supervisor });
   await phone.openTab('Report');
