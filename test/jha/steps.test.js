@@ -75,9 +75,10 @@ test('ends the rewording of a step when a hazard is added', async () => {
 });
 
 test('joins the lines of a pasted step', async () => {
-  await openForm('Steps');
+  const app = await openForm('Steps');
 
   await addStep(1, 'Set up\r\nthe ladder');
+  await app.waitUntilIdle();
 
   expect(screen.getByLabelText('Step 1')).toHaveDisplayValue('Set up the ladder');
 });
