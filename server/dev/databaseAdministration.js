@@ -6,7 +6,8 @@ export function replaceDatabaseName(databaseUrl, databaseName) {
   return url.href;
 }
 
-const getDatabaseName = (databaseUrl) => decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+export const getDatabaseName = (databaseUrl) =>
+  decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 
 async function executeStatement(connectionString, statement) {
   const client = new pg.Client({ connectionString });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'drizzle-orm';
 import moment from 'moment-timezone';
 import { organizations } from '../../src/db/schema/organizations.js';
 import { savePhoto } from '../../src/modules/media/mediaService.js';
@@ -6,6 +7,7 @@ import { refreshScores } from '../../src/modules/scores/scoreService.js';
 import { pushItems } from '../../src/modules/sync/pushService.js';
 import { generateWeeklyTasks } from '../../src/modules/tasks/taskService.js';
 import { createRiskModel } from '../../src/risk-model/index.js';
+import { getDatabaseName } from '../databaseAdministration.js';
 import { addDemoEquipment } from './equipment.js';
 import { addDemoHazards } from './hazards.js';
 import { addDemoIncidents } from './incidents.js';
@@ -48,10 +50,8 @@ async function replayEvent(services, { at, member, ...fields }) {
   if (error) throw new Error(`Demo ${item.entity} at ${at} was rejected: ${error.message}`);
 }
 
-/** Fills an empty database with an organization and 12 weeks of history, one snapshot a day. */
-export async function seedDemoData(realServices) {
-  if ((await realServices.database.$count(organizations)) > 0) return;
-
+/** Adds an organization and 12 weeks of history, one snapshot a day. */
+async function addDemoData(realServices) {
   const now = realServices.clock.now();
   const timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
   let simulatedNow = moment(now)
@@ -85,4 +85,19 @@ export async function seedDemoData(realServices) {
     await refreshScores(services, demo.organization.id);
   }
   await markNotificationsReadBefore(services, demo.organization.id, timeline.getInstant(-3));
+}
+
+/** Fills an empty database. That takes many transactions, so a marker table shows an interruption. */
+export async function seedDemoData(services) {
+  const { database } = services;
+  const markers = await database.execute(sql`select from pg_tables where tablename = 'demo_seed'`);
+  if (markers.rowCount > 0) {
+    const name = getDatabaseName(services.config.DATABASE_URL);
+    throw new Error(`The demo data is incomplete. Drop the database ${name} and start again.`);
+  }
+  if ((await database.$count(organizations)) > 0) return;
+
+  await database.execute(sql`create table demo_seed ()`);
+  await addDemoData(services);
+  await database.execute(sql`drop table demo_seed`);
 }

@@ -6,7 +6,7 @@ import { promisify } from 'node:util';
 import { sql } from 'drizzle-orm';
 import pg from 'pg';
 import { addDays, getWeekStart } from '../../../domain/dates.js';
-import { replaceDatabaseName } from '../../dev/databaseAdministration.js';
+import { getDatabaseName, replaceDatabaseName } from '../../dev/databaseAdministration.js';
 import { getSiteDate } from '../../src/modules/siteTime.js';
 import { buildHazard } from '../support/payloads.js';
 import { startServerProcess } from '../support/serverProcess.js';
@@ -43,7 +43,7 @@ async function interruptDatabase() {
   const restartCommand = process.env.POSTGRES_RESTART_COMMAND;
   if (restartCommand) return promisify(exec)(restartCommand);
   const { DATABASE_URL } = setup.services.config;
-  const name = new URL(DATABASE_URL).pathname.slice(1);
+  const name = getDatabaseName(DATABASE_URL);
   const client = new pg.Client(replaceDatabaseName(DATABASE_URL, 'postgres'));
   await client.connect();
   await client.query(`alter database ${name} allow_connections false`);
