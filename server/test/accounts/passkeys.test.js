@@ -142,6 +142,17 @@ test("refuses to register another user's credential", async () => {
   assertRefused(await registerPasskey(await signIn(server), authenticator), /already registered/);
 });
 
+test('refuses a 21st passkey', async () => {
+  const user = await signIn(server);
+  for (let index = 0; index < 20; index += 1) {
+    await registerPasskey(user, new FakeAuthenticator(ORIGIN));
+    // Leaves the window of the limit on registrations.
+    server.clock.advance({ minutes: 15 });
+  }
+  const { body } = await user.post('/auth/passkey/register/options', {});
+  assert.equal(body.code, 'too_many_passkeys');
+});
+
 test('refuses a removed passkey', async () => {
   const { user, authenticator, passkey } = await createUserWithPasskey();
   await user.request('DELETE', `/account/passkeys/${passkey.id}`);

@@ -7,6 +7,7 @@ import { buildHazard, buildIncident, buildJha } from '../support/payloads.js';
 import { createOrganization, createTeam } from '../support/team.js';
 import { buildCreation, buildDeletion } from '../support/TestClient.js';
 import { setUpTestServer } from '../support/testServer.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const server = setUpTestServer();
 
@@ -19,15 +20,14 @@ function createSignal() {
   return { send, received };
 }
 
-async function waitUntilWriterIsBlocked(pendingWrite) {
+function waitUntilWriterIsBlocked(pendingWrite) {
+  const query = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
   let isSettled = false;
   pendingWrite.finally(() => (isSettled = true));
-  while (!isSettled) {
-    const { rowCount } = await server.services.database.execute(
-      sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-    );
-    if (rowCount > 0) return;
-  }
+  return waitUntil(
+    'the write is blocked or settled',
+    async () => isSettled || (await server.services.database.execute(query)).rowCount > 0,
+  );
 }
 
 test('returns nothing when nothing has changed', async () => {
