@@ -38,6 +38,18 @@ test('shows both effects of a failure offline', async () => {
   expect(screen.getByText(HAZARD_TITLE)).toBeOnTheScreen();
 });
 
+test('a failure says that only this phone knows, until it is sent', async () => {
+  const app = await renderEquipment();
+  await app.goOffline();
+  await openInspection();
+  await submitInspection('Fail');
+  expect(await screen.findByText(/only this phone knows/)).toBeOnTheScreen();
+
+  await app.goOnline();
+
+  expect(screen.queryByText(/only this phone knows/)).not.toBeOnTheScreen();
+});
+
 test('the hazard of a failure is read-only until the inspection is sent', async () => {
   const app = await renderEquipment([{}], { role: 'supervisor' });
   await app.goOffline();

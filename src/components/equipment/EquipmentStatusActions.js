@@ -24,11 +24,7 @@ function useSetStatus(equipment) {
 export function ReturnToServiceButton({ equipment }) {
   const setStatus = useSetStatus(equipment);
   return (
-    <Button
-      variant="secondary"
-      title="Return to service"
-      onPress={() => setStatus('in_service', 'Back in service')}
-    />
+    <Button title="Return to service" onPress={() => setStatus('in_service', 'Back in service')} />
   );
 }
 

@@ -39,11 +39,12 @@ function EquipmentDetail({ equipment, navigation }) {
       footer={
         status !== 'retired' && (
           <ButtonRow>
-            {isReturnable && <ReturnToServiceButton equipment={equipment} />}
             <Button
+              variant={isReturnable ? 'secondary' : 'primary'}
               title={inspectionDraft ? 'Continue inspection' : 'Inspect'}
               onPress={openInspection}
             />
+            {isReturnable && <ReturnToServiceButton equipment={equipment} />}
           </ButtonRow>
         )
       }

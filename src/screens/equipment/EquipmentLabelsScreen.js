@@ -38,9 +38,7 @@ function ShareLabelsButton({ equipment }) {
       <Button
         icon="print-outline"
         title={
-          count === 0
-            ? 'Choose items to label'
-            : joinDetails(`Make ${formatCount(count, 'label')}`, pages)
+          count === 0 ? 'Choose items' : joinDetails(`Make ${formatCount(count, 'label')}`, pages)
         }
         isDisabled={count === 0 || isOverLimit}
         onPress={() => sharePdf((imprint) => createLabelSheet(equipment, imprint))}
@@ -56,6 +54,7 @@ export function EquipmentLabelsScreen() {
       allEntries.filter(({ equipment }) => equipment.status !== 'retired').sort(compareEntryNames),
     [allEntries],
   );
+  const isLoading = useIsLoadingRecords();
   const { filters, filteredEntries } = useEquipmentFilters(entries);
   const [query, setQuery] = useState('');
   const [selectedIds, setSelectedIds] = useState(new Set());
@@ -74,6 +73,17 @@ export function EquipmentLabelsScreen() {
       else nextIds.delete(id);
     }
     setSelectedIds(nextIds);
+  }
+
+  if (entries.length === 0) {
+    const emptyState = (
+      <EmptyState
+        icon="qr-code-outline"
+        title="No equipment to label yet"
+        message="Add items on the Equipment tab first."
+      />
+    );
+    return <ListScreen title="QR labels" items={[]} isLoading={isLoading} empty={emptyState} />;
   }
 
   return (
@@ -106,19 +116,9 @@ export function EquipmentLabelsScreen() {
           />
         </ListGroup>
       )}
-      empty={
-        <EmptyState
-          icon="qr-code-outline"
-          title={
-            entries.length === 0
-              ? 'No equipment to label yet'
-              : 'No equipment matches these filters'
-          }
-          message={entries.length === 0 && 'Items added on the Equipment tab appear here.'}
-        />
-      }
-      isLoading={useIsLoadingRecords()}
-      footer={entries.length > 0 && <ShareLabelsButton equipment={selectedEquipment} />}
+      empty={<EmptyState icon="qr-code-outline" title="No equipment matches these filters" />}
+      isLoading={isLoading}
+      footer={<ShareLabelsButton equipment={selectedEquipment} />}
     />
   );
 }
