@@ -40,7 +40,7 @@ export const CASE_TYPE_STYLES = {
   other_illness: { label: 'Other illness' },
 };
 
-export const TREATMENT_LABELS = {
+const TREATMENT_LABELS = {
   wound_cleaning: 'Cleaning a surface wound',
   wound_covering: 'Bandages or closure strips',
   stitches: 'Stitches, staples or surgical glue',
@@ -140,7 +140,7 @@ export const OSHA_PROBLEM_MESSAGES = {
   before_event: 'Choose a time after it happened',
   before_incident: 'Choose a time after the incident',
   future_date: 'Choose a date that isn’t in the future',
-  hours_exceed_employees: 'This is more than that many employees can work in a month',
+  hours_exceed_employees: 'Too many hours for this number of employees',
   invalid_naics: 'Enter 2 to 6 digits, such as 236220',
   removal_needs_absence:
     'A medical removal is logged as days away or restricted work. Add one below',

@@ -31,7 +31,8 @@ function ReportPrompt({ report, isLinked }) {
           isCompact
           variant="danger"
           icon="call"
-          title={`Call ${OSHA_PHONE_NUMBER}`}
+          title={OSHA_PHONE_NUMBER}
+          label={`Call ${OSHA_PHONE_NUMBER}`}
           onPress={callOsha}
         />
         {isLinked && (

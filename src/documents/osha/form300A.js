@@ -13,6 +13,7 @@ import { createFormName, describeEstablishment } from './establishment';
 
 const { colors } = lightTheme;
 
+// Without the right margin, the page's edge clips the last box's border.
 const STYLES = css`
   h2 {
     margin: 11pt 0 5pt;
@@ -20,6 +21,7 @@ const STYLES = css`
   .totals {
     display: flex;
     gap: 6pt;
+    margin-right: 1pt;
   }
   .total {
     display: flex;

@@ -24,7 +24,7 @@ import {
   CASE_TYPE_STYLES,
   FINDING_STYLES,
   SEVERE_EVENT_STYLES,
-  TREATMENT_LABELS,
+  TREATMENT_OPTIONS,
 } from '../../config/osha';
 import { useFormatSiteTime } from '../../hooks/useFormatSiteTime';
 import { useRecord } from '../../hooks/useRecords';
@@ -66,18 +66,22 @@ function CaseFacts({ injuryCase, navigation }) {
         subtitle="Date of injury or onset"
       />
       <ListRow icon="location-outline" title={location} subtitle={site?.name} />
-      <ListRow
-        icon="bandage-outline"
-        title={treatments.map((key) => TREATMENT_LABELS[key]).join('\n') || 'None'}
-        subtitle="Care given or advised"
-      />
-      {findings.length > 0 && (
-        <ListRow
-          icon="pulse"
-          title={findings.map((key) => FINDING_STYLES[key].label).join('\n')}
-          subtitle="Diagnoses and events"
-        />
+      {treatments.length === 0 && (
+        <ListRow icon="bandage-outline" title="None" subtitle="Care given or advised" />
       )}
+      {TREATMENT_OPTIONS.filter(({ value }) => treatments.includes(value)).map(
+        ({ value, label, description }) => (
+          <ListRow key={value} icon="bandage-outline" title={label} subtitle={description} />
+        ),
+      )}
+      {findings.map((finding) => (
+        <ListRow
+          key={finding}
+          icon="pulse"
+          title={FINDING_STYLES[finding].label}
+          subtitle="Diagnosis or event"
+        />
+      ))}
       {severeEvents.map(({ outcome, occurredAt, reportedAt }) => (
         <ListRow
           key={outcome}
