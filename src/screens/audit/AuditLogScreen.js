@@ -6,6 +6,7 @@ import {
   EmptyState,
   ErrorState,
   ListScreen,
+  SkeletonList,
   StripeRow,
   Text,
 } from '../../components/common';
@@ -38,6 +39,27 @@ function AuditEntryRow({ entry, byline, onOpen }) {
   );
 }
 
+/** Shows the skeleton itself, because `ListScreen` hides the chips while `isLoading`. */
+function NoEntriesState({ isLoaded, error, onRetry }) {
+  if (isLoaded) {
+    return (
+      <EmptyState
+        icon="time-outline"
+        title="Nothing recorded yet"
+        message="Deletions, role changes, exports and changes to injury cases appear here. Nobody can edit or remove them."
+      />
+    );
+  }
+  if (!error) return <SkeletonList />;
+  return (
+    <ErrorState
+      title="Couldn’t load the audit log"
+      message={getErrorMessage(error)}
+      onRetry={onRetry}
+    />
+  );
+}
+
 export function AuditLogScreen() {
   const [action, setAction] = useState(null);
   const [openedEntry, setOpenedEntry] = useState(null);
@@ -46,21 +68,6 @@ export function AuditLogScreen() {
   const formatSiteTime = useFormatSiteTime();
   const formatByline = ({ actorId, at }) => joinDetails(getMemberName(actorId), formatSiteTime(at));
 
-  const empty = entries ? (
-    <EmptyState
-      icon="time-outline"
-      title="Nothing recorded yet"
-      message="Deletions, role changes, exports and changes to injury cases appear here. Nobody can edit or remove them."
-    />
-  ) : (
-    error && (
-      <ErrorState
-        title="Couldn’t load the audit log"
-        message={getErrorMessage(error)}
-        onRetry={refresh}
-      />
-    )
-  );
   const errorBanner = entries && error && (
     <Banner tone="warning" message={getErrorMessage(error)} />
   );
@@ -88,8 +95,7 @@ export function AuditLogScreen() {
             </>
           )
         }
-        empty={empty}
-        isLoading={!entries && !error}
+        empty={<NoEntriesState isLoaded={entries !== null} error={error} onRetry={refresh} />}
         onRefresh={refresh}
       />
       {openedEntry && (
