@@ -52,6 +52,14 @@ test("changes a site's time zone", async () => {
   expect(app.team.getRecord('site', app.team.site.id).timeZone).toBe('America/Los_Angeles');
 });
 
+test('finds a US time zone by its everyday name', async () => {
+  await openFromMore('Sites');
+  await press(/North Yard/);
+  await press(/^Time zone: /);
+  fill('Search', 'eastern time');
+  expect(screen.getByRole('radio', { name: 'New York (America)' })).toBeOnTheScreen();
+});
+
 test('warns of members who work only at a site that is about to be archived', async () => {
   const { team, depot } = createTeamWithDepot();
   team.updateRecord('member', team.worker.id, { siteIds: [depot.id] });

@@ -6,11 +6,26 @@ import { SelectField } from '../common';
 const REGION_PATTERN =
   /^(UTC$|(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/)/;
 
+// Listed first, and found by the names that people in the US know them by.
+const US_ZONE_DESCRIPTIONS = {
+  'America/New_York': 'US Eastern Time',
+  'America/Chicago': 'US Central Time',
+  'America/Denver': 'US Mountain Time',
+  'America/Phoenix': 'US Mountain Time in Arizona',
+  'America/Los_Angeles': 'US Pacific Time',
+  'America/Anchorage': 'US Alaska Time',
+  'Pacific/Honolulu': 'US Hawaii Time',
+};
+
 export function TimeZoneField({ value, ...fieldProps }) {
   const options = useMemo(() => {
     const regionNames = getTimeZoneNames().filter((name) => REGION_PATTERN.test(name));
-    const names = new Set([value, ...regionNames]);
-    return [...names].map((name) => ({ value: name, label: formatTimeZone(name) }));
+    const names = new Set([value, ...Object.keys(US_ZONE_DESCRIPTIONS), ...regionNames]);
+    return [...names].map((name) => ({
+      value: name,
+      label: formatTimeZone(name),
+      description: US_ZONE_DESCRIPTIONS[name],
+    }));
   }, [value]);
 
   return (
