@@ -3,7 +3,6 @@ const { once } = require('node:events');
 const fs = require('node:fs');
 const http = require('node:http');
 const path = require('node:path');
-const { setTimeout: delay } = require('node:timers/promises');
 const sirv = require('sirv');
 const { API_PORT, API_URL, HOST, PREVIEW_PORT } = require('./addresses');
 const { dropDatabase, getDatabaseUrl } = require('./database');
@@ -11,7 +10,6 @@ const { dropDatabase, getDatabaseUrl } = require('./database');
 const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 const DEV_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev');
 const SERVER_LOG_PATH = path.join(__dirname, '../output/server.log');
-const SERVER_START_TIMEOUT_MS = 120_000;
 
 function exportPreview() {
   execFileSync('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], {
@@ -37,14 +35,11 @@ function spawnDevServer() {
   });
 }
 
-async function waitUntilHealthy(serverProcess) {
-  const deadline = Date.now() + SERVER_START_TIMEOUT_MS;
-  while (serverProcess.exitCode === null && Date.now() < deadline) {
-    const response = await fetch(`${API_URL}/health`).catch(() => null);
-    if (response?.ok) return;
-    await delay(200);
-  }
-  throw new Error(`The dev server did not start:\n${fs.readFileSync(SERVER_LOG_PATH, 'utf8')}`);
+async function waitForDevServer(serverProcess) {
+  const { waitUntilHealthy } = await import('../../server/test/support/waitUntilHealthy.js');
+  await waitUntilHealthy(serverProcess, API_URL).catch(() => {
+    throw new Error(`The dev server did not start:\n${fs.readFileSync(SERVER_LOG_PATH, 'utf8')}`);
+  });
 }
 
 /** Serves the browser preview and the dev server on a temporary database; returns the teardown. */
@@ -65,7 +60,7 @@ module.exports = async function setUpServers() {
     if (!process.env.E2E_SKIP_EXPORT) exportPreview();
     previewServer.on('request', sirv(path.join(DEV_DIRECTORY, 'dist'), { dev: true }));
     await once(previewServer.listen(PREVIEW_PORT, HOST), 'listening');
-    await waitUntilHealthy(serverProcess);
+    await waitForDevServer(serverProcess);
   } catch (error) {
     await stopServers();
     throw error;
