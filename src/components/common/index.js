@@ -44,6 +44,7 @@ export * from './Timeline';
 export * from './ToastHost';
 export * from './Touchable';
 export * from './UnsavedChangesGuard';
+export * from './WrappingTextField';
 export { DoubleTapGuard } from './DoubleTapGuard';
 export { FilterButton } from './FilterButton';
 export { useField, useFormErrors } from './formErrors';
