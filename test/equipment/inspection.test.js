@@ -238,7 +238,7 @@ test('a link among the initial values reaches the record', async () => {
   expect(await app.getStoredRecords('inspection')).toMatchObject([{ taskLink }]);
 });
 
-describe('an inspection on a phone whose clock is a year ahead', () => {
+describe('an inspection with a clock that is a year ahead', () => {
   async function inspectWithWrongClock() {
     const team = createTeam();
     const clock = { ...team.clock, now: () => new Date(getDaysAgo(-365)) };
