@@ -7,6 +7,8 @@ import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-ran
 import { countDaysBetween } from '../../domain/dates';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
+// The no-break space keeps "AM" on the line of its time.
+export const TIME_FORMAT = 'h:mm\u00a0A';
 const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 export const guessTimeZone = () => moment.tz.guess(true);
@@ -36,11 +38,11 @@ export function formatRelativeDate(date, today) {
 export const formatWeekday = (date, today) => (date === today ? 'Today' : formatDate(date, 'dddd'));
 
 /** "4:55 PM" */
-export const formatTime = (instant, timeZone) => moment.tz(instant, timeZone).format('h:mm A');
+export const formatTime = (instant, timeZone) => moment.tz(instant, timeZone).format(TIME_FORMAT);
 
 /** "Mar 15, 2027, 4:55 PM" */
 export const formatDateTime = (instant, timeZone) =>
-  moment.tz(instant, timeZone).format('MMM D, YYYY, h:mm A');
+  moment.tz(instant, timeZone).format(`MMM D, YYYY, ${TIME_FORMAT}`);
 
 /** "4:55 PM" if `instant` falls on `today`, otherwise "Yesterday, 4:55 PM" or "Mar 15, 4:55 PM". */
 export function formatRelativeTime(instant, timeZone, today) {

@@ -1,27 +1,22 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radii, spacing, useTheme } from '../../theme';
 import { InlineIcon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** With `isSelected` the chip is one of a set of choices; without it, a button. */
-export function Chip({
-  label,
-  accessibilityLabel = label,
-  isSelected,
-  onPress,
-  icon,
-  trailingIcon,
-}) {
+export function Chip({ label, isSelected, onPress, icon, trailingIcon }) {
   const { colors } = useTheme();
+  // A sideways scroller has no width of its own to limit a long label.
+  const maxWidth = useWindowDimensions().width - 2 * spacing.lg;
   const color = isSelected ? 'onPrimary' : 'textPrimary';
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
-      label={accessibilityLabel}
+      label={label}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, { maxWidth }]}
     >
       <View
         style={[
@@ -47,7 +42,6 @@ export function ChipRow({ options = [], value, onChange, wrap = false, children 
     <Chip
       key={String(option.value)}
       label={option.label}
-      accessibilityLabel={option.accessibilityLabel}
       icon={option.icon}
       isSelected={option.value === value}
       onPress={() => onChange(option.value)}
@@ -76,7 +70,7 @@ export function ChipRow({ options = [], value, onChange, wrap = false, children 
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: 288, paddingVertical: spacing.xs },
+  target: { justifyContent: 'center', flexShrink: 1, paddingVertical: spacing.xs },
   chip: {
     minHeight: 40,
     flexDirection: 'row',

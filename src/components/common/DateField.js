@@ -1,6 +1,7 @@
 import moment from 'moment';
 import { useState } from 'react';
 import { useServices } from '../../hooks/useServices';
+import { TIME_FORMAT } from '../../utils/siteTime';
 import { FieldButton } from './FieldButton';
 import { useField } from './formErrors';
 
@@ -10,7 +11,7 @@ const MODES = {
     serialize: (date) => moment(date).format('YYYY-MM-DD'),
   },
   datetime: {
-    displayFormat: 'ddd, MMM D, YYYY, h:mm A',
+    displayFormat: `ddd, MMM D, YYYY, ${TIME_FORMAT}`,
     serialize: (date) => date.toISOString(),
   },
 };

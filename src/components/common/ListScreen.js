@@ -38,12 +38,14 @@ function ListControls({ search, chips, filters }) {
 
 function NoMatchesState({ search, isCompact }) {
   return (
-    <EmptyState
-      icon="search"
-      isCompact={isCompact}
-      title={`Nothing matches “${search.value.trim()}”`}
-      secondaryAction={{ title: 'Clear search', onPress: () => search.onChange('') }}
-    />
+    <View style={isCompact ? styles.compactState : styles.fullState}>
+      <EmptyState
+        icon="search"
+        isCompact={isCompact}
+        title={`Nothing matches “${search.value.trim()}”`}
+        secondaryAction={{ title: 'Clear search', onPress: () => search.onChange('') }}
+      />
+    </View>
   );
 }
 
@@ -127,5 +129,7 @@ export function ListScreen({
 
 const styles = StyleSheet.create({
   emptyContent: { flexGrow: 1, gap: spacing.gap },
+  compactState: { paddingTop: spacing.lg },
+  fullState: { flexGrow: 1 },
   item: { paddingBottom: spacing.gap },
 });
