@@ -59,12 +59,12 @@ function setFontScale(fontScale) {
   window.visualViewport.dispatchEvent(new Event('resize'));
 }
 
-/** Resolves once the DOM has not changed for three frames, or after 30 frames of animation. */
+/** Resolves once the DOM has not changed for six frames, or after 30 frames of animation. */
 async function waitForLayout() {
   let stableFrameCount = 0;
   const observer = new MutationObserver(() => (stableFrameCount = 0));
   observer.observe(document.body, { attributes: true, childList: true, subtree: true });
-  for (let frame = 0; frame < 30 && stableFrameCount < 3; frame += 1) {
+  for (let frame = 0; frame < 30 && stableFrameCount < 6; frame += 1) {
     stableFrameCount += 1;
     await new Promise(requestAnimationFrame);
   }

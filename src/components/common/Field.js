@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
   labelled: { marginTop: 6 },
   box: {
     flex: 1,
+    minWidth: 0,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',

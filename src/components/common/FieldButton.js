@@ -47,4 +47,6 @@ export function FieldButton({
   );
 }
 
-const styles = StyleSheet.create({ text: { fontSize: 16, paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  text: { minWidth: 0, fontSize: 16, paddingVertical: spacing.md },
+});

@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { spacing } from '../../theme';
+import { spacing, typography } from '../../theme';
 import { Icon, InlineIcon } from './Icon';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
@@ -7,9 +7,11 @@ import { Text } from './Text';
 const MIN_TEXT_WIDTH = 110;
 
 function Subtitle({ text, icon, tone }) {
+  // Icons ignore the system's text size, so the height of the first line is scaled here.
+  const lineHeight = typography.secondary.lineHeight * useWindowDimensions().fontScale;
   return (
-    <Row gap="xs">
-      {icon && <InlineIcon name={icon} size={14} tone={tone} />}
+    <Row gap="xs" align="flex-start">
+      {icon && <InlineIcon name={icon} size={14} tone={tone} style={{ lineHeight }} />}
       <Text variant="secondary" tone={tone}>
         {text}
       </Text>

@@ -17,4 +17,4 @@ export function WrappingTextField({ onChange, ...fieldProps }) {
   );
 }
 
-const styles = StyleSheet.create({ input: { minHeight: TOUCH_TARGET } });
+const styles = StyleSheet.create({ input: { minHeight: TOUCH_TARGET, paddingVertical: 14 } });
