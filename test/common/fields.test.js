@@ -9,6 +9,7 @@ import {
   StepperField,
   SwitchRow,
   TextField,
+  WrappingTextField,
 } from '../../src/components/common';
 import { fill, pickValue, press } from '../support/userActions';
 
@@ -94,4 +95,18 @@ test('the return key moves to the next field when there is one', () => {
   fireEvent(screen.getByLabelText('Crew'), 'submitEditing');
 
   expect(KeyboardController.setFocusTo).toHaveBeenCalledWith('next');
+});
+
+test('a wrapping field with a next field keeps the keyboard open on return', () => {
+  renderField(WrappingTextField, 'Ana', { hasNextField: true });
+
+  expect(screen.getByLabelText('Crew')).toHaveProp('submitBehavior', 'submit');
+});
+
+test('a wrapping field replaces pasted line breaks with a space', () => {
+  const onChange = renderField(WrappingTextField, '');
+
+  fill('Crew', 'Night\r\nshift');
+
+  expect(onChange).toHaveBeenLastCalledWith('Night shift');
 });
