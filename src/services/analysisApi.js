@@ -1,7 +1,10 @@
+import { createInvalidResponseError } from './apiClient';
+
 const PREDICTION_TIMEOUT_MS = 15_000;
 
 export async function postPrediction(api, body) {
   const response = await api.post('/ai/predict', body, { timeout: PREDICTION_TIMEOUT_MS });
+  if (!Array.isArray(response.data.factors)) throw createInvalidResponseError(response);
   return response.data;
 }
 

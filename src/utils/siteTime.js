@@ -11,7 +11,9 @@ const DATE_FORMAT = 'YYYY-MM-DD';
 export const TIME_FORMAT = 'h:mm\u00a0A';
 const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
-export const guessTimeZone = () => moment.tz.guess(true);
+// moment ignores a zone name as short as "UTC", and then picks a city with the same offset.
+export const guessTimeZone = () =>
+  Intl.DateTimeFormat().resolvedOptions().timeZone === 'UTC' ? 'UTC' : moment.tz.guess(true);
 
 export const getTimeZoneNames = () => moment.tz.names();
 
