@@ -96,6 +96,56 @@ test('shows why an item failed', async () => {
   expect(screen.getByText('You don’t have permission for this. Ask your admin.')).toBeOnTheScreen();
 });
 
+describe('a pending item', () => {
+  async function saveOffline(app, ...writes) {
+    await app.goOffline();
+    for (const write of writes) await app.dispatch(write);
+  }
+
+  const createAction = (hazardId) =>
+    createRecord('controlAction', createId(), { hazardId, text: 'Weld the bracket' });
+
+  test('names the failed record that it waits for', async () => {
+    const app = await renderFailedHazard();
+
+    await saveOffline(app, createAction(app.phone.getRecords('hazard')[0].id));
+
+    expect(
+      screen.getByText('Waiting for “Hazard: Loose handrail”, which failed to send.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('names the failed record that it waits for through another item', async () => {
+    const team = createTeam();
+    const site = { id: createId() };
+    const hazardId = createId();
+    const app = await renderFailedWrite(team, createRecord('site', site.id, { name: 'Depot' }));
+
+    const createHazard = createRecord('hazard', hazardId, buildHazard(site));
+    await saveOffline(app, createHazard, createAction(hazardId));
+
+    expect(screen.getAllByText('Waiting for “Site: Depot”, which failed to send.')).toHaveLength(2);
+  });
+
+  test('does not wait for a failed update of the record that it refers to', async () => {
+    const app = await renderFailedHazardUpdate();
+
+    await saveOffline(app, createAction(app.phone.getRecords('hazard')[0].id));
+
+    expect(screen.getByText(/^New · /)).toBeOnTheScreen();
+  });
+
+  test('says to tell a supervisor about an incident that the server refused', async () => {
+    const app = await renderApp({ role: 'worker' });
+    refuseItems(app.team, () => true);
+
+    await app.dispatch(createRecord('incident', createId(), buildIncident(app.team.site)));
+    await app.navigate('Sync');
+
+    expect(screen.getByText(/Tell your supervisor\. Trying again\./)).toBeOnTheScreen();
+  });
+});
+
 test('sends a failed item when it is tapped', async () => {
   const app = await renderFailedHazard();
 

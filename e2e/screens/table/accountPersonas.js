@@ -1,4 +1,4 @@
-const { PREVIEW_URL } = require('../../support/addresses');
+const { API_URL, PREVIEW_URL } = require('../../support/addresses');
 const {
   TIME_ZONE,
   addMember,
@@ -19,7 +19,13 @@ const unsentIncident = [
   [fill('What happened', 'A sling slipped'), 'Submit report', waitForText(/Tell your supervisor/)],
 ];
 
-/** One of two admins, with a deactivated member, a member at one site and an archived site. */
+async function deleteAccount({ token }) {
+  const headers = { authorization: `Bearer ${token}` };
+  const response = await fetch(`${API_URL}/account`, { method: 'DELETE', headers });
+  if (!response.ok) throw new Error(`DELETE /account returned ${response.status}`);
+}
+
+/** One of two admins, with two former members, a member at one site and an archived site. */
 async function createTeamAdmin() {
   const { admin, site } = await createOrganization();
   const createSite = (values) => createRecord(admin, 'site', { timeZone: TIME_ZONE, ...values });
@@ -29,6 +35,7 @@ async function createTeamAdmin() {
   await addMember(admin, { displayName: 'Lee Chen', siteIds: [depot.id] });
   const formerMember = await addMember(admin, { displayName: 'Dana Ruiz' });
   await updateRecord(admin, 'member', formerMember, { active: false });
+  await deleteAccount(await addMember(admin, { displayName: 'Pat Novak' }));
   await createRecord(admin, 'invite', { email: createEmail(), role: 'worker' });
   await createRecord(admin, 'hazard', { ...HAZARD, siteId: site.id, ownerId: admin.id });
   return admin;

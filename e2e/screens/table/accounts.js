@@ -13,10 +13,13 @@ const {
 const { ACCOUNT_PERSONAS } = require('./accountPersonas');
 const { more, offlineIncident } = require('./paths');
 
+const FIFTEEN_DAYS_MS = 15 * 86_400_000;
+
 const members = more(/^Members and invites/);
 const sites = more(/^Sites/);
 const profile = more(/Alex Morgan/);
 const stepDown = [members, /Alex Morgan/, choose('Supervisor')];
+const expireInvites = (phone) => phone.page.clock.setSystemTime(Date.now() + FIFTEEN_DAYS_MS);
 const signIn = (email) => (phone) => phone.signIn(email);
 const signInAsNewUser = (phone) => phone.signIn(createEmail());
 const signInAsInvitee = signIn('invited@example.com');
@@ -81,6 +84,8 @@ module.exports = [
       ['inbox-empty', 'Inbox', /^Notifications/],
       ['member-list-invited', 'MemberList', members, choose(/^Invited/)],
       ['member-former', 'MemberDetail', members, choose(/^Deactivated/), /Dana Ruiz/],
+      ['member-list-deactivated', 'MemberList', members, choose(/^Deactivated/)],
+      ['member-account-deleted', 'MemberDetail', members, choose(/^Deactivated/), /Pat Novak/, waitForText('Account deleted')],
       ['member-deactivation-offline', 'MemberDeactivation', goOffline, members, /Lee Chen/, 'Deactivate member'],
       ['member-sites-sheet', 'MemberDetail', members, /Lee Chen/, /^Sites: /],
       ['site-list-archived', 'SiteList', sites],
@@ -94,6 +99,7 @@ module.exports = [
     rows: [
       ['member-step-down', 'MemberDetail', stepDown, choose('Only some'), /^Sites: /, check('Depot'), 'Done'],
       ['member-discard-dialog', 'MemberDetail', stepDown, 'Back'],
+      ['invite-expired', 'InviteDetail', expireInvites, members, /@example\.com/, waitForText(/^Expired on/)],
       ['member-list-pending', 'MemberList', goOffline, members, /Lee Chen/, choose('Supervisor'), 'Save changes'],
     ],
   },

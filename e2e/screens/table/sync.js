@@ -1,11 +1,13 @@
+const path = require('node:path');
 const { expect } = require('@playwright/test');
 const { createOrganization, createRecord, deleteRecord } = require('../../support/api');
 const { launchSynced, PERSONAS } = require('../personas');
-const { choose, fill, goOffline, openTab, runSteps, waitForText } = require('../steps');
+const { choose, chooseFile, fill, goOffline, openTab, runSteps, waitForText } = require('../steps');
 const { offlineIncident, report } = require('./paths');
 
 const RETRY_COUNT = 5;
 const HOUR_MS = 3_600_000;
+const PHOTO_PATH = path.join(__dirname, '../../../assets/icon.png');
 const PULL_URL = /\/sync\?/;
 
 const openSync = /^Sync status/;
@@ -77,6 +79,20 @@ const safeObservation = [
   'Save observation',
 ];
 
+/** Deletes the preview's photo files, which dev/standIns/browserPhotoFiles.js keeps. */
+const deletePhotoFiles = (phone) =>
+  phone.page.evaluate(() => {
+    const names = Object.keys(localStorage).filter((name) => name.startsWith('photos/'));
+    for (const name of names) localStorage.removeItem(name);
+  });
+
+const sendWithMissingPhoto = [
+  [goOffline, report(/^Observation\./), choose('Safe'), choose('PPE')],
+  [chooseFile('Choose photos from library', PHOTO_PATH), waitForText(/^1 of 5 photos/)],
+  ['Save observation', waitForText(/waiting to upload$/), deletePhotoFiles, 'Back'],
+  (phone) => phone.goOnline(),
+];
+
 // prettier-ignore
 module.exports = [
   {
@@ -93,6 +109,7 @@ module.exports = [
     rows: [
       ['sync-server-error', 'Sync', openSync, refusePulls(429, 'rate_limited'), 'Sync now', waitForText('Not synced')],
       ['sync-warnings', 'Sync', openSync, delayServerClock, failStorage('put'), 'Sync now', waitForText('This phone is out of space'), waitForText('This phone’s clock is wrong')],
+      ['sync-photo-missing', 'Sync', sendWithMissingPhoto, openTab('Home'), openSync, waitForText(/^A photo was no longer/), waitForToastToClose],
       ['sign-in-expired', 'SignIn', expireSession, waitForText('Send me a code')],
       // The error replaces the navigator, so the page keeps the title of the last route.
       ['storage-unreadable', 'SignInCode', expireSession, failStorage('getAllKeys'), signInAgain, waitForText('Couldn’t open your saved work')],

@@ -11,11 +11,13 @@ function truncateTitle(title) {
 }
 
 /** Returns a title such as "Hazard: Loose handrail" for an outbox item or a notice. */
-export function useEntryTitle({ entity, recordId, payload, recordTitle }) {
-  const record = useSelector((state) => selectLastKnownRecord(state, entity, recordId));
+export function selectEntryTitle(state, { entity, recordId, payload, recordTitle }) {
+  const record = selectLastKnownRecord(state, entity, recordId);
   const { label } = getEntityDisplay(entity);
   const title = truncateTitle(
     record ? getRecordTitle(entity, record) : (recordTitle ?? getRecordTitle(entity, payload)),
   );
   return title.toLowerCase().includes(label.toLowerCase()) ? title : `${label}: ${title}`;
 }
+
+export const useEntryTitle = (entry) => useSelector((state) => selectEntryTitle(state, entry));

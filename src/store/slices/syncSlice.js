@@ -1,5 +1,6 @@
 import { createAction, createSelector } from '@reduxjs/toolkit';
 import { CONNECTION_ERROR_CODES } from '../../services/apiClient';
+import { findFailedDependencies } from '../../sync/dependencies';
 import { isFailed } from '../../sync/outbox';
 import { sessionChanged } from './sessionSlice';
 
@@ -71,6 +72,12 @@ export const selectIsLoadingRecords = ({ sync }) =>
 export const selectFailedItems = createSelector([selectOutboxItems], (items) =>
   items.filter(isFailed),
 );
+
+const selectFailedDependencies = createSelector([selectOutboxItems], findFailedDependencies);
+
+/** Returns the failed item that blocks the item `itemId`, or null. */
+export const selectFailedDependency = (state, itemId) =>
+  selectFailedDependencies(state).get(itemId) ?? null;
 
 /** The first item of each record that is waiting to be sent, drafts and failed records excluded. */
 export const selectPendingItems = createSelector(
