@@ -33,7 +33,9 @@ function hasSubmittedRecord(state, { kind, id }) {
 }
 
 // The app can be killed after a form's record is queued and before its draft is deleted.
-const isObsolete = (state, draft) => draft.isNewRecord && hasSubmittedRecord(state, draft);
+// A draft with `originalTask` edits an upcoming task, whose record the weekly job stores later.
+const isObsolete = (state, draft) =>
+  draft.isNewRecord && !draft.values.originalTask && hasSubmittedRecord(state, draft);
 
 /** Resolves once the draft is in storage. */
 export const saveDraft =
