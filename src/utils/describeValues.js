@@ -6,9 +6,12 @@ import { formatDate, formatDateTime } from './siteTime';
 
 const EMPTY_TEXT = 'None';
 const FIELD_LABELS = {
+  absences: 'Time away or restricted',
   aiAssessedAt: 'AI assessment',
+  caseType: 'Type',
   displayName: 'Name',
   email: 'E-mail',
+  employeeName: 'Name',
   incidentAt: 'Time of the incident',
   inspectionIntervalDays: 'Days between inspections',
   isEmployee: 'Works for you',
@@ -21,10 +24,20 @@ const FIELD_LABELS = {
   lng: 'Longitude',
   naicsCode: 'NAICS code',
   photoKeys: 'Photos',
+  severeEvents: 'Severe outcomes',
   tagCode: 'Tag',
+  treatments: 'Care given or advised',
 };
-// Enumeration values that `toWords` would misspell.
-const VALUE_LABELS = { at_risk: 'At-risk', jha: 'JHA', na: 'N/A', ppe: 'PPE', pre_use: 'Pre-use' };
+// Enumeration values that `formatIdentifier` would misspell or leave unclear.
+const VALUE_LABELS = {
+  at_risk: 'At-risk',
+  away: 'Days away',
+  jha: 'JHA',
+  na: 'N/A',
+  ppe: 'PPE',
+  pre_use: 'Pre-use',
+  restricted: 'Restricted work',
+};
 // Bookkeeping that the user did not enter.
 const HIDDEN_FIELDS = ['id', 'order', 'aiSuggested', 'memberId', 'signedInMemberId', 'taskLink'];
 
@@ -33,7 +46,7 @@ const isBareId = (field) => field.format === 'uuid' && !field['x-entity'];
 const isEmptyValue = (value) => value === null || value === undefined || value.length === 0;
 
 /** "controlPlan" becomes "Control plan", "near_miss" "Near miss" and "siteIds" "Sites". */
-function toWords(identifier) {
+function formatIdentifier(identifier) {
   const words = identifier
     .replace(/Id(s?)$/, '$1')
     .replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`)
@@ -41,7 +54,7 @@ function toWords(identifier) {
   return words[0].toUpperCase() + words.slice(1);
 }
 
-const getLabel = (name) => FIELD_LABELS[name] ?? toWords(name);
+const getLabel = (name) => FIELD_LABELS[name] ?? formatIdentifier(name);
 
 function formatObject({ properties }, value, context) {
   return Object.entries(properties)
@@ -68,7 +81,7 @@ function formatValue(field, value, context) {
   if (field.type === 'boolean') return value ? 'Yes' : 'No';
   if (field.format === 'date') return formatDate(value);
   if (field.format === 'date-time') return formatDateTime(value, context.timeZone);
-  return field.enum ? (VALUE_LABELS[value] ?? toWords(value)) : String(value);
+  return field.enum ? (VALUE_LABELS[value] ?? formatIdentifier(value)) : String(value);
 }
 
 function describeField(name, field, value, context) {
