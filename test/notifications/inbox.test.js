@@ -61,7 +61,7 @@ test('an assignee completes an action without seeing its incident', async () => 
   const app = await openInbox(team);
 
   await press(/Action assigned to you/);
-  await press('Fit a guard', 'checkbox');
+  await press('Mark as done');
   await app.waitUntilIdle();
 
   expect(screen.queryByText(incident.description)).toBeNull();

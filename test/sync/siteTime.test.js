@@ -23,5 +23,5 @@ test.each([
 test("a time is shown with its day in the site's time zone", () => {
   const text = formatRelativeTime('2027-01-13T04:55:00Z', 'America/Chicago', '2027-01-13');
 
-  expect(text).toBe('Yesterday, 10:55 PM');
+  expect(text).toBe('Yesterday, 10:55\u00a0PM');
 });
