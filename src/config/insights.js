@@ -12,7 +12,7 @@ export const INSIGHT_METRICS = [
     label: 'Days to control',
     unit: 'days',
     isLowerBetter: true,
-    emptyText: 'No hazards controlled',
+    emptyText: 'None controlled',
   },
   { key: 'overdueActions', label: 'Overdue actions', unit: 'count', isLowerBetter: true },
   {

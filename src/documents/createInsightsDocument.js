@@ -54,7 +54,7 @@ const renderSites = ({ sites }) =>
     { Site: 46, Risk: 18, 'Score of 100': 18, 'Earlier score': 18 },
     sites.map(({ name, score, previousScore }) => [
       name,
-      score === null ? 'No score yet' : renderBadge(RISK_BAND_STYLES[getSiteScoreBand(score)]),
+      score === null ? 'No data yet' : renderBadge(RISK_BAND_STYLES[getSiteScoreBand(score)]),
       score ?? '–',
       previousScore ?? '–',
     ]),

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { hasScoreData } from '../../domain/risk';
 import { compareTimes } from '../utils/compare';
 import { useRecords } from './useRecords';
 
@@ -12,4 +13,18 @@ export function useRiskSnapshots(siteId) {
         .sort((left, right) => compareTimes(right.date, left.date)),
     [snapshots, siteId],
   );
+}
+
+/** Maps the ID of each site that has a snapshot to its latest score, or to null if no record counts toward it. */
+export function useLatestScoresBySiteId() {
+  const snapshots = useRecords('riskSnapshot');
+  return useMemo(() => {
+    const oldestFirst = [...snapshots].sort((left, right) => compareTimes(left.date, right.date));
+    return new Map(
+      oldestFirst.map(({ siteId, score, scoreInputs }) => [
+        siteId,
+        hasScoreData(scoreInputs) ? score : null,
+      ]),
+    );
+  }, [snapshots]);
 }

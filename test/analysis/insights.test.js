@@ -31,6 +31,18 @@ test('shows a site with its band and change', async () => {
   expect(screen.getByText('High · Up 8')).toBeOnTheScreen();
 });
 
+test('gives no band to a site without records', async () => {
+  const { team } = await renderApp();
+  const sites = [{ id: team.site.id, name: team.site.name, score: 0, previousScore: null }];
+  team.server.setRoute('GET /insights', () => ({ ...buildInsights(team, 0.86), sites }));
+
+  await press(/^Insights/);
+  await screen.findByText('86%');
+
+  expect(screen.getByText('No data yet')).toBeOnTheScreen();
+  expect(screen.queryByText('Low')).toBeNull();
+});
+
 test('loads another period', async () => {
   await openInsights();
 

@@ -104,6 +104,16 @@ test('a band’s tile opens the list of that band', async () => {
   expect(screen.queryByText('Open floor hole')).toBeNull();
 });
 
+test('the site switcher gives no band to a site without records', async () => {
+  const team = createTeamWithRecords();
+  team.addRecord('site', { name: 'Workshop', timeZone: 'America/Chicago' });
+  await renderApp({ team });
+
+  await press('Switch site: North Yard');
+
+  expect(screen.getByRole('radio', { name: 'Workshop' })).toHaveTextContent(/No data yet/);
+});
+
 test('switches to another site’s score', async () => {
   const team = createTeamWithRecords();
   team.addRecord('site', { name: 'Workshop', timeZone: 'America/Chicago' });

@@ -1,7 +1,7 @@
 import { PERIOD_DAY_COUNTS } from '../../../domain/insights';
+import { describeMetric } from '../../utils/describeMetric';
 import { formatRelativeDate } from '../../utils/siteTime';
 import { Grid, MetricTile, Text } from '../common';
-import { describeMetric } from '../../utils/describeMetric';
 import { SiteRanking } from './SiteRanking';
 import { ThemesCard } from './ThemesCard';
 import { useShownMetrics } from './useShownMetrics';

@@ -3,6 +3,9 @@ import { joinDetails } from '../../utils/joinDetails';
 import { Card, Grid, ProgressBar, RowContent, Stack, Text } from '../common';
 import { PersonAvatar } from '../members/PersonAvatar';
 
+/** Uses a no-break space, so that a line never ends between a number and its noun. */
+const formatFigure = (count, noun) => formatCount(count, noun).replace(' ', '\u00a0');
+
 function OnTimeFigure({ label, onTimeCount, dueCount }) {
   return (
     <Stack accessible gap="xs">
@@ -20,9 +23,9 @@ export function MemberFiguresCard({ figures }) {
         left={<PersonAvatar name={figures.displayName} />}
         title={figures.displayName}
         subtitle={joinDetails(
-          formatCount(figures.jhaCount, 'JHA'),
-          formatCount(figures.inspectionCount, 'inspection'),
-          formatCount(figures.observationCount, 'observation'),
+          formatFigure(figures.jhaCount, 'JHA'),
+          formatFigure(figures.inspectionCount, 'inspection'),
+          formatFigure(figures.observationCount, 'observation'),
         )}
       />
       <Grid minItemWidth={110} gap="lg">

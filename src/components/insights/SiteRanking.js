@@ -36,7 +36,7 @@ export function SiteRanking({ sites, onSelect }) {
           <ListRow
             key={site.id}
             title={site.name}
-            subtitle={site.score === null ? 'No score yet' : describeScore(site)}
+            subtitle={site.score === null ? 'No data yet' : describeScore(site)}
             right={site.score !== null && <ScoreBar score={site.score} />}
             onPress={isRanking && onSelect ? () => onSelect(site.id) : undefined}
           />

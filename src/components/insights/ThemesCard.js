@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useHasPermission } from '../../hooks/useMember';
-import { Card, Divider, Stack, Text, TextLink } from '../common';
 import { describeTheme, getThemeName } from '../../utils/describeTheme';
+import { Card, Divider, Stack, Text, TextLink } from '../common';
 
 function getThemeAction(theme, canManageTasks) {
   const { siteId, kind, key } = theme;
@@ -20,7 +20,7 @@ export function ThemesCard({ themes, sites }) {
   const navigation = useNavigation();
   const canManageTasks = useHasPermission('manageTasks');
   return (
-    <Card tone="info" icon="bulb" title="Worth a look">
+    <Card tone="info" icon="bulb" title={themes.length > 0 ? 'Worth a look' : 'Nothing recurring'}>
       {themes.length === 0 && (
         <Text>No hazard or at-risk category came up more than once in this period.</Text>
       )}
