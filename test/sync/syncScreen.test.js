@@ -165,6 +165,16 @@ test('discards a failed item after confirmation', async () => {
   expect(app.phone.getRecords('hazard')).toEqual([]);
 });
 
+test('warns before discarding a failed record that another one needs', async () => {
+  const app = await renderFailedHazard();
+  const [{ id: hazardId }] = app.phone.getRecords('hazard');
+  await app.dispatch(createRecord('controlAction', createId(), { hazardId, text: 'Weld it' }));
+
+  await press('Discard');
+
+  expect(screen.getByText('1 other record can’t be sent without it.')).toBeOnTheScreen();
+});
+
 test('says that the record stays before discarding a failed update', async () => {
   await renderFailedHazardUpdate();
 

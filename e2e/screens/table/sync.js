@@ -13,7 +13,7 @@ const PULL_URL = /\/sync\?/;
 const openSync = /^Sync status/;
 const exhaustRetries = [Array(RETRY_COUNT).fill('Sync now'), waitForText('Failed, tap to retry')];
 
-const waitForToastToClose = (phone) => expect(phone.getByText(/^\w+ saved$/)).toBeHidden();
+const waitForToastToClose = (phone) => expect(phone.getByText(/^\w+ (saved|passed)$/)).toBeHidden();
 
 const refusePulls = (status, code) => (phone) =>
   phone.page.route(PULL_URL, (route) =>
@@ -49,7 +49,13 @@ const soloAdmin = {
 };
 const signInAgain = (phone) => phone.signIn(phone.email);
 
-/** Offline, an admin edits a hazard that is then deleted, and adds a tag that is then taken. */
+async function passEveryItem(phone) {
+  const passOptions = phone.getByRole('radio', /: Pass$/);
+  await passOptions.first().waitFor();
+  for (const option of await passOptions.all()) await option.click();
+}
+
+/** Offline, an admin edits a hazard that is then deleted, and inspects new equipment whose tag is then taken. */
 const mixedOutbox = {
   isShared: true,
   async open(launchPhone) {
@@ -61,7 +67,8 @@ const mixedOutbox = {
     await runSteps(phone, [
       [goOffline, /^Critical: /, 'Edit hazard', fill('Control plan', 'Fit a secured cover')],
       ['Save changes', 'Back', openTab('Equipment'), 'Add equipment'],
-      [fill('Name', 'Harness H-09'), fill('Tag', 'HAR-007'), 'Save equipment', 'Back'],
+      [fill('Name', 'Harness H-09'), fill('Tag', 'HAR-007'), 'Save equipment'],
+      ['Inspect', passEveryItem, 'Submit inspection', 'Back'],
     ]);
     await deleteRecord(admin, 'hazard', hazard, 'Reported twice');
     await createRecord(admin, 'equipment', { siteId, name: 'Harness H-07', tagCode: 'HAR-007' });
@@ -89,7 +96,7 @@ const deletePhotoFiles = (phone) =>
 const sendWithMissingPhoto = [
   [goOffline, report(/^Observation\./), choose('Safe'), choose('PPE')],
   [chooseFile('Choose photos from library', PHOTO_PATH), waitForText(/^1 of 5 photos/)],
-  ['Save observation', waitForText(/waiting to upload$/), deletePhotoFiles, 'Back'],
+  ['Save observation', waitForText('Observation saved'), deletePhotoFiles],
   (phone) => phone.goOnline(),
 ];
 
@@ -119,6 +126,7 @@ module.exports = [
     title: 'sync: mixed outbox',
     persona: mixedOutbox,
     rows: [
+      ['sync-blocked', 'Sync', openSync, waitForText(/^Waiting for “Equipment/)],
       ['sync-failed-sheet', 'Sync', openSync, /^Equipment: Harness/],
       ['sync-failed-discard', 'Sync', openSync, 'Discard'],
       ['sync-pending', 'Sync', offlineIncident, 'Back', safeObservation, openSync, waitForToastToClose],

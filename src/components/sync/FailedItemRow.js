@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { getEntityDisplay } from '../../config/entities';
 import { getErrorMessage } from '../../config/messages';
 import { useRecord } from '../../hooks/useRecords';
-import { discardItem, retryItem } from '../../store/slices/syncSlice';
+import { discardItem, retryItem, selectBlockedRecordCount } from '../../store/slices/syncSlice';
 import { isCreation } from '../../sync/outbox';
 import { spacing } from '../../theme';
+import { formatCount } from '../../utils/formatCount';
 import {
   Badge,
+  Banner,
   ConfirmDialog,
   Row,
   showErrorToast,
@@ -34,6 +36,7 @@ export function FailedItemRow({ entry: item }) {
   const navigation = useNavigation();
   const title = useEntryTitle(item);
   const record = useRecord(item.entity, item.recordId);
+  const blockedCount = useSelector((state) => selectBlockedRecordCount(state, item.id));
   const [openDialog, setOpenDialog] = useState(null);
   const { editRoute } = getEntityDisplay(item.entity);
   const closeDialog = () => setOpenDialog(null);
@@ -78,7 +81,14 @@ export function FailedItemRow({ entry: item }) {
           cancelTitle="Keep"
           onConfirm={discardChange}
           onCancel={closeDialog}
-        />
+        >
+          {isCreation(item) && blockedCount > 0 && (
+            <Banner
+              tone="warning"
+              message={`${formatCount(blockedCount, 'other record')} can’t be sent without it.`}
+            />
+          )}
+        </ConfirmDialog>
       )}
     </StripeRow>
   );

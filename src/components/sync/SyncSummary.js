@@ -8,8 +8,8 @@ import { useLastSyncText } from './useLastSyncText';
 function describeSyncError({ errorCode, isOnline }) {
   if (errorCode === 'storage_failed') return getErrorMessage({ code: errorCode });
   return isOnline
-    ? 'The server is busy or has a problem. Midrail keeps trying.'
-    : 'Can’t reach the server. Midrail keeps trying.';
+    ? 'The server is busy or has a problem.\nMidrail keeps trying.'
+    : 'Can’t reach the server.\nMidrail keeps trying.';
 }
 
 export function SyncSummary() {

@@ -92,6 +92,11 @@ export const selectPendingItems = createSelector(
   },
 );
 
+/** Returns how many other records wait for the failed item `itemId`. */
+export const selectBlockedRecordCount = (state, itemId) =>
+  selectPendingItems(state).filter(({ id }) => selectFailedDependency(state, id)?.id === itemId)
+    .length;
+
 export const selectSyncStatus = createSelector(
   [(state) => state.sync, selectPendingItems, selectFailedItems],
   (sync, pendingItems, failedItems) => ({
