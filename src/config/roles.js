@@ -4,7 +4,7 @@ export const ROLE_LABELS = { worker: 'Worker', supervisor: 'Supervisor', admin: 
 
 export const ROLE_DESCRIPTIONS = {
   worker: 'Does JHAs, reports, inspections and tasks.',
-  supervisor: 'Also schedules tasks, reviews JHAs and investigates incidents.',
+  supervisor: 'Schedules tasks, reviews JHAs and investigates incidents.',
   admin: 'Sees every site, and manages members, sites and equipment.',
 };
 

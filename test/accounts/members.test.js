@@ -200,6 +200,31 @@ test('reactivates a member', async () => {
   expect(team.getRecord('member', team.worker.id).active).toBe(true);
 });
 
+test('shows the role that reactivating would restore', async () => {
+  const team = createTeam();
+  team.updateRecord('member', team.supervisor.id, { active: false });
+  await openMembers(team);
+  await press('Deactivated 1', 'radio');
+  await press(/Sam Okafor/);
+  expect(screen.getByText('Supervisor')).toBeOnTheScreen();
+});
+
+test('offers a new invite for a member who deleted their account', async () => {
+  const team = createTeam();
+  team.updateRecord('member', team.worker.id, { active: false, userId: null });
+  await openMembers(team);
+  await press('Deactivated 1', 'radio');
+  await press(/Lee Chen/);
+  await press('Send a new invite');
+  expect(screen.getByRole('button', { name: 'Send invite' })).toBeOnTheScreen();
+});
+
+test('says that nobody is deactivated', async () => {
+  await openMembers();
+  await press('Deactivated 0', 'radio');
+  expect(screen.getByText('Nobody is deactivated')).toBeOnTheScreen();
+});
+
 test('closes the members list to an admin who is demoted', async () => {
   const app = await openMembers();
   app.team.updateRecord('member', app.member.id, { role: 'supervisor' });

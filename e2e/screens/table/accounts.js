@@ -1,3 +1,4 @@
+const { expect } = require('@playwright/test');
 const { createEmail } = require('../../support/api');
 const { PERSONAS } = require('../personas');
 const {
@@ -20,6 +21,7 @@ const sites = more(/^Sites/);
 const profile = more(/Alex Morgan/);
 const stepDown = [members, /Alex Morgan/, choose('Supervisor')];
 const expireInvites = (phone) => phone.page.clock.setSystemTime(Date.now() + FIFTEEN_DAYS_MS);
+const waitForToastToClose = (phone) => expect(phone.getByText('Changes saved')).toBeHidden();
 const signIn = (email) => (phone) => phone.signIn(email);
 const signInAsNewUser = (phone) => phone.signIn(createEmail());
 const signInAsInvitee = signIn('invited@example.com');
@@ -100,7 +102,7 @@ module.exports = [
       ['member-step-down', 'MemberDetail', stepDown, choose('Only some'), /^Sites: /, check('Depot'), 'Done'],
       ['member-discard-dialog', 'MemberDetail', stepDown, 'Back'],
       ['invite-expired', 'InviteDetail', expireInvites, members, /@example\.com/, waitForText(/^Expired on/)],
-      ['member-list-pending', 'MemberList', goOffline, members, /Lee Chen/, choose('Supervisor'), 'Save changes'],
+      ['member-list-pending', 'MemberList', goOffline, members, /Lee Chen/, choose('Supervisor'), 'Save changes', waitForText('Changes saved'), waitForToastToClose],
     ],
   },
   {

@@ -10,7 +10,7 @@ export function PersonCard({ person, subtitle, children }) {
       <Row gap="md">
         <PersonAvatar name={name} size={56} isFilled />
         <Stack flex gap="xs">
-          <Text variant="subtitle">{name}</Text>
+          <Text variant={person.displayName ? 'subtitle' : 'strong'}>{name}</Text>
           {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}
           {Boolean(children || person.syncState) && (
             <Row wrap gap="xs">

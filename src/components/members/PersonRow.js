@@ -10,7 +10,7 @@ import { SyncStateBadge } from '../sync/SyncStateBadge';
 import { InviteBadge } from './InviteBadge';
 import { PersonAvatar } from './PersonAvatar';
 
-// With less room than this, the badge moves below the text and does not split a word.
+// With less room than this, the badge moves below the text and does not shorten it.
 const MIN_NAME_WIDTH = 140;
 const MIN_ADDRESS_WIDTH = 220;
 
@@ -23,7 +23,8 @@ function describeSites(person, sitesById) {
 function PersonBadge({ entity, person }) {
   if (person.syncState) return <SyncStateBadge record={person} />;
   if (entity === 'invite') return <InviteBadge invite={person} />;
-  return person.active ? null : <Badge tone="neutral" label="Deactivated" />;
+  if (person.active) return null;
+  return <Badge tone="neutral" label={person.userId === null ? 'Deleted' : 'Deactivated'} />;
 }
 
 /** A row of the members list, for a member or an invite. */
@@ -35,6 +36,7 @@ export function PersonRow({ entity, person, name, sitesById }) {
       <ListRow
         left={<PersonAvatar name={name} size={40} />}
         title={name}
+        titleLineCount={person.displayName ? undefined : 1}
         minTextWidth={person.displayName ? MIN_NAME_WIDTH : MIN_ADDRESS_WIDTH}
         subtitle={joinDetails(
           isViewer && 'You',

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { INVITE_VALIDITY_DAYS, isInviteExpired } from '../../../domain/entities/invite';
 import {
+  Banner,
   Button,
   ConfirmDialog,
   ListGroup,
@@ -50,27 +51,38 @@ function InviteDetail({ invite, navigation }) {
     showToast({ title: 'Invite revoked' });
   }
 
+  function renderFooter() {
+    if (hasChanges) return <Button title="Save changes" onPress={saveAccess} />;
+    return isExpired && <Button icon="paper-plane" title="Resend invite" onPress={resendInvite} />;
+  }
+
   return (
-    <Screen
-      title="Invite"
-      form={form}
-      footer={hasChanges && <Button title="Save changes" onPress={saveAccess} />}
-    >
+    <Screen title="Invite" form={form} footer={renderFooter()}>
       <PersonCard person={invite} subtitle={invite.displayName && invite.email}>
         <InviteBadge invite={invite} />
       </PersonCard>
-      <AccessFields formValues={formValues} />
-      <SectionHeader title={`${isExpired ? 'Expired on' : 'Valid until'} ${expiryDate}`} />
-      <ListGroup>
-        <ListRow
-          icon="paper-plane"
-          tone="info"
-          label="Resend invite"
-          title="Resend invite"
-          subtitle={`Sends the e-mail again, valid for ${INVITE_VALIDITY_DAYS} days`}
-          hasChevron={false}
-          onPress={resendInvite}
+      {isExpired && (
+        <Banner
+          tone="warning"
+          icon="time"
+          title={`Expired on ${expiryDate}`}
+          message={`Resend it to give them another ${INVITE_VALIDITY_DAYS} days to join.`}
         />
+      )}
+      <AccessFields formValues={formValues} />
+      <SectionHeader title={isExpired ? 'No longer needed' : `Valid until ${expiryDate}`} />
+      <ListGroup>
+        {!isExpired && (
+          <ListRow
+            icon="paper-plane"
+            tone="info"
+            label="Resend invite"
+            title="Resend invite"
+            subtitle={`Sends the e-mail again, valid for ${INVITE_VALIDITY_DAYS} days`}
+            hasChevron={false}
+            onPress={resendInvite}
+          />
+        )}
         <ListRow
           icon="close-circle"
           tone="danger"

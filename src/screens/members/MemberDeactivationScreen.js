@@ -54,8 +54,8 @@ export function MemberDeactivationScreen({ navigation, route }) {
     >
       <PersonCard person={member} subtitle={member.email} />
       <Text color="textSecondary">
-        They are signed out everywhere and get no more notifications. What they submitted stays, and
-        you can reactivate them later.
+        They’ll be signed out everywhere and get no more notifications. What they submitted stays,
+        and you can reactivate them later.
       </Text>
       {!isOnline && (
         <Banner tone="warning" message="You’re offline. They keep access until this phone syncs." />
@@ -73,7 +73,11 @@ export function MemberDeactivationScreen({ navigation, route }) {
         <SelectField
           label="Who takes over"
           icon="person-outline"
-          hint="Anything outside their sites comes to you."
+          hint={
+            values.successorId === viewer.id
+              ? undefined
+              : 'Work at sites that this person can’t open comes to you.'
+          }
           options={successorOptions}
           {...bindField('successorId')}
         />

@@ -12,6 +12,7 @@ import {
   UnsavedChangesGuard,
 } from '../../components/common';
 import { AccessFields } from '../../components/members/AccessFields';
+import { AccessSummary } from '../../components/members/AccessSummary';
 import { HandoverBanner } from '../../components/members/HandoverBanner';
 import { PersonCard } from '../../components/members/PersonCard';
 import { useAccessForm } from '../../components/members/useAccessForm';
@@ -36,11 +37,15 @@ function ActiveMember({ member, navigation }) {
     >
       <PersonCard person={member} subtitle={member.email} />
       {isLastAdmin(member, members) ? (
-        <Banner
-          icon="shield-checkmark"
-          title="You’re the only admin"
-          message="Make someone else an admin before you change your role or leave."
-        />
+        <>
+          {' '}
+          <Banner
+            icon="shield-checkmark"
+            title="You’re the only admin"
+            message="Make someone else an admin before you change your role or leave."
+          />
+          <AccessSummary member={member} />
+        </>
       ) : (
         <AccessFields formValues={formValues} />
       )}
@@ -77,7 +82,7 @@ function ActiveMember({ member, navigation }) {
   );
 }
 
-function FormerMember({ member }) {
+function FormerMember({ member, navigation }) {
   const dispatch = useDispatch();
   const hasAccount = member.userId !== null;
 
@@ -90,7 +95,13 @@ function FormerMember({ member }) {
   return (
     <Screen
       title="Member"
-      footer={hasAccount && <Button title="Reactivate" onPress={reactivateMember} />}
+      footer={
+        hasAccount ? (
+          <Button title="Reactivate" onPress={reactivateMember} />
+        ) : (
+          <Button title="Send a new invite" onPress={() => navigation.replace('InviteForm')} />
+        )
+      }
     >
       <PersonCard person={member} subtitle={hasAccount && member.email} />
       <Banner
@@ -100,9 +111,10 @@ function FormerMember({ member }) {
         message={`Their name stays on the records they submitted. ${
           hasAccount
             ? 'Reactivating gives them the same role and sites again.'
-            : 'To bring them back, send a new invite.'
+            : 'They need a new invite to come back.'
         }`}
       />
+      {hasAccount && <AccessSummary member={member} />}
     </Screen>
   );
 }
@@ -110,6 +122,6 @@ function FormerMember({ member }) {
 export function MemberDetailScreen({ navigation, route }) {
   const member = useRecord('member', route.params.id);
   if (!member) return <MissingRecordScreen title="Member" noun="member" />;
-  if (!member.active) return <FormerMember member={member} />;
+  if (!member.active) return <FormerMember member={member} navigation={navigation} />;
   return <ActiveMember member={member} navigation={navigation} />;
 }

@@ -11,9 +11,24 @@ import { compareNames } from '../../utils/compare';
 import { matchesSearch } from '../../utils/matchesSearch';
 
 const GROUPS = {
-  current: { label: 'Everyone', includes: ({ person }) => person.active !== false },
-  invited: { label: 'Invited', includes: ({ entity }) => entity === 'invite' },
-  deactivated: { label: 'Deactivated', includes: ({ person }) => person.active === false },
+  current: {
+    label: 'Current',
+    emptyTitle: 'No members loaded',
+    emptyMessage: 'Pull down to sync.',
+    includes: ({ person }) => person.active !== false,
+  },
+  invited: {
+    label: 'Invited',
+    emptyTitle: 'No open invites',
+    emptyMessage: 'An invite is listed here until it is accepted.',
+    includes: ({ entity }) => entity === 'invite',
+  },
+  deactivated: {
+    label: 'Deactivated',
+    emptyTitle: 'Nobody is deactivated',
+    emptyMessage: 'People who leave are listed here.',
+    includes: ({ person }) => person.active === false,
+  },
 };
 
 const createEntry = (entity, person) => ({
@@ -22,6 +37,16 @@ const createEntry = (entity, person) => ({
   person,
   name: person.displayName || person.email,
 });
+
+function describeEmptyList(people, { includes, emptyTitle, emptyMessage }) {
+  if (people.length === 1) {
+    const message = 'Invite a colleague to share JHAs, reports and equipment with them.';
+    return { title: 'It’s just you so far', message };
+  }
+  if (people.some(includes))
+    return { title: 'Nobody matches', message: 'Try another role or site.' };
+  return { title: emptyTitle, message: emptyMessage };
+}
 
 function usePeople() {
   const members = useRecords('member');
@@ -87,17 +112,7 @@ export function MemberListScreen({ navigation }) {
       renderItem={(entry) => <PersonRow {...entry} sitesById={sitesById} />}
       isLoading={isLoading}
       onRefresh={syncNow}
-      empty={
-        <EmptyState
-          icon="people-outline"
-          title={isOnlyPerson ? 'It’s just you so far' : 'Nobody here'}
-          message={
-            isOnlyPerson
-              ? 'Invite a colleague to share JHAs, reports and equipment with them.'
-              : 'Try another group or filter.'
-          }
-        />
-      }
+      empty={<EmptyState icon="people-outline" {...describeEmptyList(people, GROUPS[group])} />}
       footer={
         <Button
           icon="person-add"
