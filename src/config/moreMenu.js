@@ -8,7 +8,7 @@ export const ANALYSIS_ITEMS = [
   },
   {
     title: 'Insights',
-    subtitle: 'Trends and recurring hazards',
+    subtitle: 'Trends and repeat hazards',
     icon: 'stats-chart',
     route: 'Insights',
   },
@@ -30,7 +30,7 @@ export const MORE_SECTIONS = [
     items: [
       {
         title: 'Export records',
-        subtitle: 'Your whole history as a spreadsheet',
+        subtitle: 'Your history as a CSV file',
         icon: 'download',
         route: 'Export',
       },
@@ -42,12 +42,18 @@ export const MORE_SECTIONS = [
       },
       {
         title: 'OSHA log',
-        subtitle: 'Injury cases, hours and forms',
+        subtitle: 'Cases, hours and forms',
         icon: 'reader',
         route: 'OshaLog',
         permission: 'manageInjuryCases',
       },
-      { title: 'Audit log', icon: 'time', route: 'AuditLog', permission: 'viewAuditLog' },
+      {
+        title: 'Audit log',
+        subtitle: 'Who changed what, when',
+        icon: 'time',
+        route: 'AuditLog',
+        permission: 'viewAuditLog',
+      },
     ],
   },
 
@@ -70,7 +76,7 @@ export const MORE_SECTIONS = [
       },
       {
         title: 'Import a spreadsheet',
-        subtitle: 'Sites, members or equipment',
+        subtitle: 'Sites, people or equipment',
         icon: 'document-attach',
         route: 'Import',
         permission: 'importRecords',

@@ -97,7 +97,7 @@ test('does not offer to archive the only site', async () => {
 
 test('a worker can read the list of sites but not change it', async () => {
   await openFromMore('Sites', { role: 'worker' });
-  expect(screen.getByText('Chicago (America)')).toBeOnTheScreen();
+  expect(screen.getByText('Chicago time')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /North Yard|Add site|Import/ })).toBeNull();
 });
 

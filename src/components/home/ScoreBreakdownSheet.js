@@ -68,7 +68,7 @@ export function ScoreBreakdownSheet({ snapshot, onClose }) {
           <ListRow
             key={term}
             subtitle={describeWeight(term)}
-            right={<Text variant="subtitle">{formatPoints(terms[term])}</Text>}
+            trailing={<Text variant="subtitle">{formatPoints(terms[term])}</Text>}
             onPress={() => openList(route, params)}
             {...rowProps}
           />

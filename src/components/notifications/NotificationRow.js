@@ -1,4 +1,5 @@
 import { getEntityDisplay } from '../../config/entities';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOpenNotification } from '../../hooks/useNotifications';
 import { useRecord } from '../../hooks/useRecords';
 import { Card, IconTile, Row, Stack, Text } from '../common';
@@ -9,6 +10,7 @@ const FAILED_INSPECTION_STYLE = { icon: 'close-circle', tone: 'danger' };
 export function NotificationRow({ notification, timeText }) {
   const { title, body, read, targetEntity, targetId } = notification;
   const openNotification = useOpenNotification();
+  const isLargeText = useIsLargeText();
   const record = useRecord(targetEntity, targetId);
   const equipment = useRecord('equipment', targetEntity === 'inspection' && record?.equipmentId);
   const { getTitle, ...display } = getEntityDisplay(targetEntity);
@@ -20,7 +22,7 @@ export function NotificationRow({ notification, timeText }) {
       onPress={() => openNotification(notification)}
     >
       <Row gap="md" align="flex-start">
-        <IconTile icon={icon} tone={read ? 'neutral' : tone} />
+        {!isLargeText && <IconTile icon={icon} tone={read ? 'neutral' : tone} />}
         <Stack flex gap="xxs">
           <Text variant={read ? 'strong' : 'heading'}>{title}</Text>
           <Text numberOfLines={2}>{summary}</Text>

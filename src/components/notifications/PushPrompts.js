@@ -1,4 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useHasPermission } from '../../hooks/useMember';
 import { useIsSoloOrganization } from '../../hooks/useMembers';
 import { useRecords } from '../../hooks/useRecords';
@@ -16,6 +17,7 @@ export function PushPermissionCard() {
   const isDismissed = useSelector((state) => selectCachedValue(state, DISMISSAL_CACHE_KEY)?.value);
   const isSupervisor = useHasPermission('investigateIncidents');
   const isSolo = useIsSoloOrganization();
+  const isLargeText = useIsLargeText();
   const hasNotifications = useRecords('notification').length > 0;
   const isRelevant = !isSolo && (isSupervisor || hasNotifications);
   if (permission !== 'undetermined' || isDismissed || !isRelevant) return null;
@@ -28,7 +30,7 @@ export function PushPermissionCard() {
   return (
     <Card>
       <RowContent
-        left={<IconTile icon="notifications" tone="info" size={42} />}
+        left={!isLargeText && <IconTile icon="notifications" tone="info" size={42} />}
         title={isSupervisor ? 'Hear about incidents right away' : 'Know when work is yours'}
         subtitle="Turn on notifications. They never name a person or an injury."
       />

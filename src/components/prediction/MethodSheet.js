@@ -17,14 +17,16 @@ const createSections = ({ baseRate, typicalProbability }) => ({
 export function MethodSheet({ comparison, onClose }) {
   return (
     <Sheet title="How this is calculated" onClose={onClose}>
-      {Object.entries(createSections(comparison)).map(([title, text]) => (
-        <Stack key={title} gap="xxs">
-          <Text variant="heading" role="heading">
-            {title}
-          </Text>
-          <Text color="textSecondary">{text}</Text>
-        </Stack>
-      ))}
+      <Stack gap="lg">
+        {Object.entries(createSections(comparison)).map(([title, text]) => (
+          <Stack key={title} gap="xxs">
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
+            <Text color="textSecondary">{text}</Text>
+          </Stack>
+        ))}
+      </Stack>
     </Sheet>
   );
 }

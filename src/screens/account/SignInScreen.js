@@ -46,7 +46,7 @@ export function SignInScreen({ navigation }) {
         <Banner
           icon="lock-closed"
           title="Sign in again to continue"
-          message={`Your unsent work is still on this phone. It is sent when you sign in as ${session.email}.`}
+          message={`Any unsent work stays on this phone, and is sent when you sign in as ${session.email}.`}
         />
       )}
       <EmailField

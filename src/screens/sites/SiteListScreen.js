@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, EmptyState, ListGroup, ListRow, ListScreen } from '../../components/common';
+import { Button, EmptyState, ListGroup, ListRow, ListScreen, Text } from '../../components/common';
 import { ImportButton } from '../../components/imports/ImportButton';
 import { SyncStateBadge } from '../../components/sync/SyncStateBadge';
 import { useHasPermission } from '../../hooks/useMember';
@@ -10,9 +10,14 @@ import { formatCount } from '../../utils/formatCount';
 import { joinDetails } from '../../utils/joinDetails';
 import { createSection } from '../../utils/listSections';
 import { matchesSearch } from '../../utils/matchesSearch';
-import { formatTimeZone } from '../../utils/siteTime';
 
 const MAX_SITES_WITHOUT_SEARCH = 6;
+
+/** "Chicago time", because the city alone would read as the site's address. */
+function describeTimeZone(timeZone) {
+  const [, ...locations] = timeZone.replaceAll('_', ' ').split('/');
+  return locations.length > 0 ? `${locations.at(-1)} time` : timeZone;
+}
 
 function SiteRow({ site, onPress }) {
   const headcount = site.headcount && formatCount(site.headcount, 'person', 'people');
@@ -22,7 +27,7 @@ function SiteRow({ site, onPress }) {
         icon={site.archived ? 'archive' : 'location'}
         tone={site.archived ? undefined : 'info'}
         title={site.name}
-        subtitle={joinDetails(headcount, formatTimeZone(site.timeZone))}
+        subtitle={joinDetails(headcount, describeTimeZone(site.timeZone))}
         right={<SyncStateBadge record={site} />}
         onPress={onPress}
       />
@@ -64,6 +69,10 @@ export function SiteListScreen({ navigation }) {
           title="You have no site yet"
           message="Ask an admin to give you access to one."
         />
+      }
+      listFooter={
+        !canManage &&
+        sites.length > 0 && <Text variant="secondary">Ask an admin if you need another site.</Text>
       }
       isLoading={isLoading}
       onRefresh={syncNow}
