@@ -1,44 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { createRecord, deleteRecord, updateRecord } from '../../src/store/slices/recordsSlice';
-import {
-  buildEquipment,
-  buildHazard,
-  buildIncident,
-  buildJha,
-  buildObservation,
-} from '../support/builders';
+import { createRecord, updateRecord } from '../../src/store/slices/recordsSlice';
+import { buildHazard, buildIncident } from '../support/builders';
 import { createFakeClock } from '../support/fakeTime';
 import { createTeam } from '../support/createTeam';
 import { renderApp } from '../support/renderApp';
-import { fill, press } from '../support/userActions';
-import { createId, failForKeys, refuseItems, RETRY_DELAYS_MS } from './support';
-
-/** Opens the Sync screen with `write` failed. The server accepts it from then on. */
-async function renderFailedWrite(team, write) {
-  const app = await renderApp({ team, role: 'admin' });
-  refuseItems(team, () => true);
-  await app.dispatch(write);
-  for (const delayMs of RETRY_DELAYS_MS) await app.advanceTime(delayMs);
-  refuseItems(team, () => false);
-  await app.navigate('Sync');
-  return app;
-}
-
-function renderFailedHazard() {
-  const team = createTeam();
-  return renderFailedWrite(team, createRecord('hazard', createId(), buildHazard(team.site)));
-}
-
-function renderFailedHazardUpdate() {
-  const team = createTeam();
-  const { id } = team.addRecord('hazard', buildHazard(team.site));
-  return renderFailedWrite(team, updateRecord('hazard', id, { severity: 5 }));
-}
-
-async function saveForm(app) {
-  await press(/^(Save|Submit) /);
-  await app.waitUntilIdle();
-}
+import { press } from '../support/userActions';
+import {
+  renderFailedHazard,
+  renderFailedHazardUpdate,
+  renderFailedWrite,
+} from './renderFailedWrite';
+import { createId, failForKeys, refuseItems } from './support';
 
 const changeControlPlan = (team, id) =>
   team.updateRecord('hazard', id, { controlPlan: 'Replace the rail' });
@@ -183,90 +155,6 @@ test('says that the record stays before discarding a failed update', async () =>
   expect(
     screen.getByText(/^“Hazard: Loose handrail” stays as your team sees it/),
   ).toBeOnTheScreen();
-});
-
-describe('"Edit" on a failed item', () => {
-  const buildTask = (site) => ({
-    siteId: site.id,
-    title: 'Stair walk',
-    type: 'observation',
-    weekday: 5,
-    weekStart: '2027-01-11',
-  });
-
-  test.each([
-    ['equipment', buildEquipment, 'Name', 'name'],
-    ['hazard', buildHazard, 'Title', 'title'],
-    ['incident', buildIncident, 'What happened', 'description'],
-    ['observation', buildObservation, 'Note', 'note'],
-    ['safetyTask', buildTask, 'Title', 'title'],
-    ['site', () => ({ name: 'South Yard' }), 'Site name', 'name'],
-  ])('sends the corrected %s', async (entity, buildValues, label, field) => {
-    const team = createTeam();
-    const id = createId();
-    const app = await renderFailedWrite(team, createRecord(entity, id, buildValues(team.site)));
-
-    await press('Edit');
-    fill(label, 'Corrected');
-    await saveForm(app);
-
-    expect(team.getRecord(entity, id)[field]).toBe('Corrected');
-  });
-
-  test('sends the corrected JHA', async () => {
-    const team = createTeam();
-    const app = await renderFailedWrite(team, createRecord('jha', createId(), buildJha(team.site)));
-
-    await press('Edit');
-    await press('Job', 'tab');
-    fill('Job title', 'Corrected');
-    await press('Crew', 'tab');
-    await saveForm(app);
-
-    expect(team.getRecords('jha')).toMatchObject([{ jobTitle: 'Corrected', status: 'submitted' }]);
-  });
-
-  test('sends the corrected weekly task', async () => {
-    const team = createTeam();
-    const task = team.addRecord('safetyTask', { ...buildTask(team.site), repeatWeekly: true });
-    const write = updateRecord('taskRecurrence', task.recurrenceId, { title: 'Refused' });
-    const app = await renderFailedWrite(team, write);
-
-    await press('Edit');
-    fill('Title', 'Corrected');
-    await saveForm(app);
-
-    expect(team.getRecords('taskRecurrence')).toMatchObject([{ title: 'Corrected' }]);
-  });
-
-  test('sends a failed update together with its correction', async () => {
-    const app = await renderFailedHazardUpdate();
-
-    await press('Edit');
-    fill('Title', 'Corrected');
-    await saveForm(app);
-
-    expect(app.team.getRecords('hazard')).toMatchObject([{ title: 'Corrected', severity: 5 }]);
-  });
-
-  test('returns to a Sync screen without the item', async () => {
-    const app = await renderFailedHazard();
-
-    await press('Edit');
-    await saveForm(app);
-
-    expect(screen.getByText('Nothing waiting to send')).toBeOnTheScreen();
-  });
-
-  test('is not offered for a deletion', async () => {
-    const team = createTeam();
-    const { id } = team.addRecord('hazard', buildHazard(team.site));
-
-    await renderFailedWrite(team, deleteRecord('hazard', id, { reason: 'Reported twice' }));
-
-    expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
-  });
 });
 
 test('names the record and the person in a conflict', async () => {
