@@ -35,16 +35,20 @@ export function createDatabase(config, logger) {
  */
 export async function runTransaction(database, work) {
   const client = await database.$client.connect();
+  let isBroken = false;
   try {
     await client.query('begin');
     const result = await work(drizzle(client, DRIZZLE_OPTIONS));
     await client.query('commit');
     return result;
   } catch (error) {
-    await client.query('rollback');
+    await client.query('rollback').catch(() => {
+      isBroken = true;
+    });
     throw error;
   } finally {
-    client.release();
+    // The pool discards a connection that is released with `true`.
+    client.release(isBroken);
   }
 }
 
