@@ -39,8 +39,8 @@ export function buildApp(services, plugins = []) {
     zlibOptions: GZIP_OPTIONS,
     globalDecompression: false,
   });
-  app.register(authentication);
   app.register(rateLimit);
+  app.register(authentication);
   for (const routes of ROUTES) app.register(routes);
   return app;
 }

@@ -3,7 +3,8 @@ import fastifyPlugin from 'fastify-plugin';
 
 /**
  * Limits requests per replica. A crew often shares one address, so signed-in requests are counted
- * per session. The limits that protect accounts are in modules/auth/accountLimits.js.
+ * per session, by a route hook that follows authentication. Invalid tokens are limited in
+ * authentication.js, and the limits that protect accounts are in modules/auth/accountLimits.js.
  */
 export const rateLimit = fastifyPlugin(async (app) => {
   await app.register(fastifyRateLimit, {

@@ -12,13 +12,13 @@ import {
 
 const TOKEN_BYTE_COUNT = 32;
 
-const hashToken = (token) => createHash('sha256').update(token).digest('hex');
+export const hashToken = (token) => createHash('sha256').update(token).digest('hex');
 
-/** Returns `(token) => { session, member, syncCounter }`; the last two are null with no membership. */
+/** Returns `(tokenHash) => { session, member, syncCounter }`; the last two need a membership. */
 export function createTokenAuthenticator(database) {
   const sessionLookup = prepareSessionLookup(database);
-  return async (token) => {
-    const [row] = await sessionLookup.execute({ tokenHash: hashToken(token) });
+  return async (tokenHash) => {
+    const [row] = await sessionLookup.execute({ tokenHash });
     if (!row) throw new ApiError('invalid_token', 'The bearer token is not valid');
     const { revocationCode } = row.session;
     if (revocationCode) throw new ApiError(revocationCode, 'The bearer token was revoked');
