@@ -1,5 +1,6 @@
 import { Children, Fragment } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
@@ -7,9 +8,6 @@ import { Divider } from './Layout';
 import { RowContent } from './RowContent';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-// With larger text, long words need the width that the decorative icon takes.
-const MAX_FONT_SCALE_WITH_ICON = 1.5;
 
 /** A card of rows with a divider between each two. */
 export function ListGroup({ children }) {
@@ -26,7 +24,7 @@ export function ListGroup({ children }) {
 }
 
 export function ListRow({ icon, tone, value, onPress, label, ...contentProps }) {
-  const isIconShown = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICON;
+  const isIconShown = !useIsLargeText();
   return (
     <Touchable onPress={onPress} label={label} style={styles.row}>
       <RowContent
