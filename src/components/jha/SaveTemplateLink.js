@@ -5,7 +5,7 @@ import { useForm } from '../../hooks/useForm';
 import { useHasPermission } from '../../hooks/useMember';
 import { useServices } from '../../hooks/useServices';
 import { createRecord } from '../../store/slices/recordsSlice';
-import { Button, Sheet, showToast, TextField, TextLink } from '../common';
+import { Button, Sheet, showToast, TextLink, WrappingTextField } from '../common';
 
 function SaveTemplateSheet({ jha, onClose }) {
   const dispatch = useDispatch();
@@ -29,7 +29,7 @@ function SaveTemplateSheet({ jha, onClose }) {
       onClose={onClose}
       footer={<Button title="Save template" onPress={saveTemplate} />}
     >
-      <TextField
+      <WrappingTextField
         name="name"
         label="Template name"
         hint="Everyone in your organization can start from its steps, hazards and controls."

@@ -1,6 +1,6 @@
 import { LIMITS } from '../../../domain/limits';
 import { useRecord } from '../../hooks/useRecords';
-import { Button, DateField, Screen, TextField } from '../common';
+import { Button, DateField, Screen, WrappingTextField } from '../common';
 import { SiteField } from '../pickers/SiteField';
 import { DeleteDraftLink } from './DeleteDraftLink';
 import { findProblemMessage } from './stages';
@@ -11,7 +11,7 @@ export function JobStage({ draft, today, problems, onNext, screenProps }) {
   const isDeletable = record ? record.status === 'draft' : draft.saveState !== 'unsaved';
   return (
     <Screen {...screenProps} footer={<Button title="Next: steps" onPress={onNext} />}>
-      <TextField
+      <WrappingTextField
         label="Job title"
         placeholder="What is the job?"
         maxLength={LIMITS.titleLength}

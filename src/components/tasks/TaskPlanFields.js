@@ -1,7 +1,7 @@
 import { LIMITS } from '../../../domain/limits';
 import { TASK_TYPE_OPTIONS, WEEKDAY_NAMES } from '../../config/tasks';
 import { useIsSoloOrganization } from '../../hooks/useMembers';
-import { SegmentedControl, TextField } from '../common';
+import { SegmentedControl, TextField, WrappingTextField } from '../common';
 import { EquipmentField } from '../equipment/EquipmentField';
 import { MemberField } from '../pickers/MemberField';
 import { SiteField } from '../pickers/SiteField';
@@ -18,7 +18,7 @@ export function TaskPlanFields({ draft, isSiteLocked, weekdayHint }) {
   const isSolo = useIsSoloOrganization();
   return (
     <>
-      <TextField
+      <WrappingTextField
         label="Title"
         placeholder="What needs doing?"
         maxLength={LIMITS.titleLength}
