@@ -106,7 +106,7 @@ test('a task that stops repeating is gone from next week', async () => {
   await press('Stop');
   await press('Next week');
 
-  expect(await screen.findByText('No tasks this week — plan the first one')).toBeOnTheScreen();
+  expect(await screen.findByText('No tasks that week — plan the first one')).toBeOnTheScreen();
 });
 
 test('a removed task leaves the week', async () => {
@@ -198,6 +198,22 @@ test.each(['Pacific/Honolulu', 'America/Chicago', 'Pacific/Auckland'])(
     expect(screen.getByText('Pending')).toBeOnTheScreen();
   },
 );
+
+test("a pending checklist task's details list its items", async () => {
+  const app = await renderTasks('worker');
+
+  await app.navigate('TaskDetail', { id: app.task.id });
+
+  expect(screen.getByText('Kit is stocked')).toBeOnTheScreen();
+});
+
+test('the due date of a task of another year includes the year', async () => {
+  const app = await renderTasks('worker', { weekStart: '2026-12-21' });
+
+  await app.navigate('TaskDetail', { id: app.task.id });
+
+  expect(screen.getByText('Wednesday, Dec 23, 2026')).toBeOnTheScreen();
+});
 
 test("Home lists the week's open tasks", async () => {
   const team = createTeam();

@@ -4,20 +4,37 @@ import { useGetMemberName } from '../../hooks/useMembers';
 import { useRecord } from '../../hooks/useRecords';
 import { useSiteTimeZone } from '../../hooks/useSiteTime';
 import { formatDateTime, getSiteDate } from '../../utils/siteTime';
-import { Badge, Card, Divider, InlineIcon, ListGroup, ListRow, Row, Text } from '../common';
+import {
+  Badge,
+  Card,
+  Divider,
+  InlineIcon,
+  ListGroup,
+  ListRow,
+  RowContent,
+  Stack,
+  Text,
+} from '../common';
 
 function ChecklistAnswers({ checklist }) {
   return (
     <Card title="Checklist">
       {checklist.items.map(({ label, checked }, index) => (
-        <Row key={index} accessible align="flex-start">
-          <InlineIcon
-            size={20}
-            name={checked ? 'checkmark-circle' : 'close-circle'}
-            tone={checked ? 'success' : 'danger'}
+        <Stack key={index} accessible>
+          <RowContent
+            left={
+              <InlineIcon
+                size={20}
+                name={checked ? 'checkmark-circle' : 'close-circle'}
+                tone={checked ? 'success' : 'danger'}
+              />
+            }
+            title={label}
+            titleVariant="body"
+            subtitle={!checked && 'Not done'}
+            subtitleTone="danger"
           />
-          <Text flex>{checked ? label : `Not done: ${label}`}</Text>
-        </Row>
+        </Stack>
       ))}
       {checklist.note !== '' && (
         <>

@@ -23,6 +23,7 @@ export function TaskRow({ task, today, dateText, siteName, isEditing = false, on
       tone={statusStyle.tone}
       title={task.title}
       titleLineCount={2}
+      isSubtitleWide={!isEditing}
       subtitle={details}
       subtitleIcon={isRepeating ? 'repeat' : undefined}
       label={isEditing ? `Edit ${task.title}` : `${task.title}, ${details}, ${statusStyle.label}`}

@@ -36,6 +36,7 @@ function TaskSummary({ task }) {
   const equipment = useRecord('equipment', task.equipmentId);
   const assigneeName = useAssigneeName(task.assigneeId);
   const isRepeating = useRepeatsAfter(task);
+  const isCurrentYear = task.dueDate.slice(0, 4) === today.slice(0, 4);
   return (
     <>
       <Card>
@@ -51,7 +52,7 @@ function TaskSummary({ task }) {
       <ListGroup>
         <ListRow
           icon="calendar-outline"
-          title={formatDate(task.dueDate, 'dddd, MMM D')}
+          title={formatDate(task.dueDate, isCurrentYear ? 'dddd, MMM D' : 'dddd, MMM D, YYYY')}
           subtitle={isRepeating ? 'Due · Repeats weekly' : 'Due'}
         />
         {assigneeName && <ListRow icon="person-outline" title={assigneeName} subtitle="Assignee" />}
@@ -61,6 +62,20 @@ function TaskSummary({ task }) {
         {site && <ListRow icon="location-outline" title={site.name} subtitle="Site" />}
       </ListGroup>
     </>
+  );
+}
+
+function ChecklistPreview({ items }) {
+  if (items.length === 0) return null;
+  return (
+    <Card title="Items to check">
+      {items.map((item, index) => (
+        <Row key={index} accessible align="flex-start">
+          <Text color="textSecondary">•</Text>
+          <Text flex>{item}</Text>
+        </Row>
+      ))}
+    </Card>
   );
 }
 
@@ -112,7 +127,11 @@ export function TaskDetailScreen({ navigation, route }) {
           onChange={setChosenEquipmentId}
         />
       )}
-      {!isPending && <TaskCompletion task={task} />}
+      {isPending ? (
+        <ChecklistPreview items={task.checklistItems} />
+      ) : (
+        <TaskCompletion task={task} />
+      )}
       {canManage && <TaskRemovalLinks task={task} />}
     </Screen>
   );

@@ -139,7 +139,7 @@ function TaskForm({ navigation, route: { params = {} } }) {
         <ListGroup>
           <SwitchRow
             title="Repeat weekly"
-            subtitle="The same task comes back every week"
+            subtitle="It comes back every week"
             {...draft.bindField('repeatWeekly')}
           />
         </ListGroup>

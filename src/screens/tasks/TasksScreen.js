@@ -19,7 +19,7 @@ import { formatDate, formatWeekday } from '../../utils/siteTime';
 
 function NoTasksState({ weekStart, selectedDate, today, isMineOnly, onAddTask }) {
   const isPast = selectedDate ? selectedDate < today : weekStart < getWeekStart(today);
-  const weekName = isPast ? 'that week' : 'this week';
+  const weekName = weekStart === getWeekStart(today) ? 'this week' : 'that week';
   const period = selectedDate ? 'on this day' : weekName;
   if (isMineOnly) {
     return <EmptyState icon="checkbox-outline" title={`Nothing is assigned to you ${period}`} />;
