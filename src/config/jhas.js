@@ -1,4 +1,6 @@
 export const UNTITLED_JHA = 'Untitled JHA';
+export const UNTITLED_STEP = 'Untitled step';
+export const UNTITLED_HAZARD = 'Untitled hazard';
 
 export const JHA_STATUS_STYLES = {
   draft: { label: 'Draft', icon: 'create', tone: 'neutral' },

@@ -142,3 +142,11 @@ test('names a draft that has no title', async () => {
 
   expect(screen.getByRole('heading', { name: 'Untitled JHA' })).toBeOnTheScreen();
 });
+
+test('opens the form from the detail of a draft', async () => {
+  await openDetail({ role: 'worker', values: { status: 'draft' } });
+
+  await press('Continue draft');
+
+  expect(await screen.findByRole('tab', { name: 'Steps' })).toBeOnTheScreen();
+});

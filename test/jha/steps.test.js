@@ -92,6 +92,15 @@ test('asks before removing a hazard', async () => {
   expect(screen.getByText('Remove this hazard?')).toBeOnTheScreen();
 });
 
+test('names the hazard in the question about removing it', async () => {
+  await openForm('Steps', { steps: STEPS });
+  await press('Edit hazard: Soft ground');
+
+  await press('Remove hazard');
+
+  expect(screen.getByText('“Soft ground” and its 1 control will be removed.')).toBeOnTheScreen();
+});
+
 test('removes a hazard from its step', async () => {
   const app = await openForm('Steps', { steps: STEPS });
   await press('Edit hazard: Soft ground');

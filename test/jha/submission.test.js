@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { buildStep } from '../support/builders';
 import { START_TIME } from '../support/fakeTime';
 import { renderApp } from '../support/renderApp';
@@ -138,4 +138,14 @@ test('puts the member of an organization of one on the crew', async () => {
   await openForm('Crew', { steps: STEPS }, { team: createSoloTeam(), role: 'admin' });
 
   expect(screen.getByRole('checkbox', { name: 'Maria Santos' })).not.toBeChecked();
+});
+
+test('keeps a typed name that a full crew has no room for', async () => {
+  const names = Array.from({ length: 100 }, (_name, index) => `Scaffolder ${index + 1}`);
+  await openForm('Crew', { crew: buildCrew(names) });
+  await press('Add or remove');
+
+  await userEvent.type(screen.getByLabelText('Name'), 'Pat', { submitEditing: true });
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Pat');
 });

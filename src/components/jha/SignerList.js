@@ -47,6 +47,7 @@ export function SignerList({ jha }) {
             left={<Avatar name={signer.name} />}
             title={signer.name}
             subtitle={describeSignature(signer)}
+            isSubtitleWide={signer.isLate}
             right={<SignerStatus signer={signer} />}
           />
         ))}

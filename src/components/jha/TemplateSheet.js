@@ -22,7 +22,7 @@ export function TemplateSheet({ template, onUse, onClose }) {
 
   const deletionQuestion = {
     title: `Delete “${template.name}”?`,
-    message: 'Nobody can start from it after this. JHAs made from it stay as they are.',
+    message: 'It is deleted for everyone. JHAs made from it don’t change.',
     confirmTitle: 'Delete',
     cancelTitle: 'Keep',
     isDestructive: true,
@@ -50,7 +50,7 @@ export function TemplateSheet({ template, onUse, onClose }) {
         </ButtonRow>
       }
     >
-      <Text color="textSecondary">A starting point. Check each step against today’s site.</Text>
+      <Text color="textSecondary">Check each step against today’s site.</Text>
       <StepsSummary steps={template.steps} />
     </Sheet>
   );

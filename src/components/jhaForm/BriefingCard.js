@@ -23,7 +23,9 @@ export function BriefingCard({ steps }) {
       ))}
       <TextLink
         title={
-          hazards.length > 1 ? `All ${hazards.length} hazards and controls` : 'See its controls'
+          hazards.length > 1
+            ? `All ${hazards.length} hazards and controls`
+            : 'All steps and controls'
         }
         onPress={() => setIsOpen(true)}
       />

@@ -29,7 +29,8 @@ export function CrewSheet({ siteId, crew, onChange, onClose }) {
   const namedEntry = entries.find((entry) => isSameText(entry.name, name));
 
   function addEntry(entry) {
-    if (!isFull && !isOnCrew(crew, entry)) onChange([...crew, entry]);
+    if (isFull) return;
+    if (!isOnCrew(crew, entry)) onChange([...crew, entry]);
     setQuery('');
   }
 
@@ -66,7 +67,11 @@ export function CrewSheet({ siteId, crew, onChange, onClose }) {
         onChange={setQuery}
         onSubmitEditing={addTypedName}
       />
-      {isFull && <Banner message={`A crew holds ${LIMITS.crewPerJha} people.`} />}
+      {isFull && (
+        <Banner
+          message={`A crew holds ${LIMITS.crewPerJha} people. Remove someone to add another.`}
+        />
+      )}
       <Stack gap="none">
         {matchingEntries.slice(0, MAX_LISTED_COUNT).map((entry) => (
           <CheckboxRow
@@ -78,10 +83,11 @@ export function CrewSheet({ siteId, crew, onChange, onClose }) {
             label={`${entry.name} is on the crew`}
             subtitle={entry.memberId ? undefined : 'Not a member'}
             isChecked={isOnCrew(crew, entry)}
+            isDisabled={isFull && !isOnCrew(crew, entry)}
             onChange={(isChecked) => (isChecked ? addEntry(entry) : removeEntry(entry))}
           />
         ))}
-        {Boolean(name) && !namedEntry && (
+        {Boolean(name) && !namedEntry && !isFull && (
           <ListRow
             icon="person-add"
             tone="info"

@@ -28,6 +28,17 @@ function describeMissingSignatures(crew) {
   return names.length > 1 ? `${names.length} people still need to sign` : 'Everyone has signed';
 }
 
+function SigningStatus({ crew, error }) {
+  const status = crew.length > 0 && describeMissingSignatures(crew);
+  if (error) return <Banner tone="danger" title={error} message={status} />;
+  if (!status) return null;
+  return (
+    <Text variant="secondary" align="center" aria-live="polite">
+      {status}
+    </Text>
+  );
+}
+
 function StepsWarning({ steps, hasSuggestions, onPress }) {
   const [problem] = findStepsProblems(steps);
   if (!problem) return null;
@@ -92,12 +103,7 @@ export function CrewStage({ draft, problems, onNext, onFixSteps, screenProps }) 
       {...screenProps}
       footer={
         <>
-          {Boolean(error) && <Banner tone="danger" title={error} />}
-          {hasCrew && (
-            <Text variant="secondary" align="center" aria-live="polite">
-              {describeMissingSignatures(crew)}
-            </Text>
-          )}
+          <SigningStatus crew={crew} error={error} />
           <Button title="Submit JHA" onPress={onNext} />
         </>
       }
@@ -109,7 +115,13 @@ export function CrewStage({ draft, problems, onNext, onFixSteps, screenProps }) 
         right={hasCrew && <TextLink icon="person-add" title="Add or remove" onPress={openSheet} />}
       />
       {hasCrew ? (
-        <SignatureList draft={draft} isDisabled={hasSuggestions} showsProblems={Boolean(error)} />
+        <>
+          <SignatureList draft={draft} isDisabled={hasSuggestions} showsProblems={Boolean(error)} />
+          <Text variant="secondary">
+            Each person ticks their own box. Changing a step, hazard or control asks everyone to
+            sign again.
+          </Text>
+        </>
       ) : (
         <Card>
           <EmptyState
@@ -124,10 +136,6 @@ export function CrewStage({ draft, problems, onNext, onFixSteps, screenProps }) 
           />
         </Card>
       )}
-      <Text variant="secondary">
-        Each person ticks their own box. Changing a step, hazard or control asks everyone to sign
-        again.
-      </Text>
       {isChoosing && (
         <CrewSheet
           siteId={siteId}

@@ -1,9 +1,17 @@
 import { memo, useState } from 'react';
 import { getHazardResult } from '../../../domain/jhaSuggestions';
 import { LIMITS } from '../../../domain/limits';
+import { UNTITLED_HAZARD } from '../../config/jhas';
 import { formatCount } from '../../utils/formatCount';
 import { Button, ButtonRow, Sheet, TextLink } from '../common';
 import { HazardEditor } from './HazardEditor';
+
+function describeRemoval({ text, controls }) {
+  const name = `“${text.trim() || UNTITLED_HAZARD}”`;
+  return controls.length > 0
+    ? `${name} and its ${formatCount(controls.length, 'control')} will be removed.`
+    : `${name} will be removed.`;
+}
 
 const HazardSheetFooter = memo(function HazardSheetFooter({ stepId, canAddHazard, actions }) {
   function addAnotherHazard() {
@@ -15,7 +23,7 @@ const HazardSheetFooter = memo(function HazardSheetFooter({ stepId, canAddHazard
     <ButtonRow>
       <Button
         variant="secondary"
-        title="Add another"
+        title="Another hazard"
         isDisabled={!canAddHazard}
         onPress={addAnotherHazard}
       />
@@ -29,7 +37,7 @@ export function HazardSheet({ step, stepNumber, hazardId, assessment, actions })
   const [isConfirming, setIsConfirming] = useState(false);
   const hazard = step.hazards.find(({ id }) => id === hazardId);
   const hasText = hazard.text.trim() !== '';
-  const controlCount = hazard.controls.length;
+  const isBlank = !hasText && hazard.controls.length === 0;
 
   function removeHazard() {
     actions.removeHazard(step.id, hazardId);
@@ -38,7 +46,7 @@ export function HazardSheet({ step, stepNumber, hazardId, assessment, actions })
 
   const removalQuestion = {
     title: 'Remove this hazard?',
-    message: controlCount > 0 && `Its ${formatCount(controlCount, 'control')} will go with it.`,
+    message: describeRemoval(hazard),
     confirmTitle: 'Remove',
     cancelTitle: 'Keep',
     isDestructive: true,
@@ -70,7 +78,7 @@ export function HazardSheet({ step, stepNumber, hazardId, assessment, actions })
         tone="danger"
         icon="trash-outline"
         title="Remove hazard"
-        onPress={hasText || controlCount > 0 ? () => setIsConfirming(true) : removeHazard}
+        onPress={isBlank ? removeHazard : () => setIsConfirming(true)}
       />
     </Sheet>
   );

@@ -2,6 +2,7 @@ import { memo, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { countSuggestions } from '../../../domain/jhaSuggestions';
+import { UNTITLED_STEP } from '../../config/jhas';
 import { spacing, TOUCH_TARGET } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
 import { Avatar, Card, Icon, Row, RowContent, Touchable } from '../common';
@@ -21,7 +22,7 @@ function summarizeStep(step, error) {
 }
 
 function StepHeading({ step, number, isExpanded, isDescribing, error, onPress }) {
-  const title = step.description.trim() || 'Untitled step';
+  const title = step.description.trim() || UNTITLED_STEP;
   const summary = isExpanded ? {} : summarizeStep(step, error);
   return (
     <Touchable

@@ -4,6 +4,7 @@ import { findHazardProblems } from '../../../domain/jhaProblems';
 import { isRated } from '../../../domain/jhaSteps';
 import { getHazardResult, listMissingHazards } from '../../../domain/jhaSuggestions';
 import { LIMITS } from '../../../domain/limits';
+import { UNTITLED_HAZARD } from '../../config/jhas';
 import { getProblemMessage } from '../../config/messages';
 import { spacing } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
@@ -20,7 +21,7 @@ function getHazardError(hazard) {
 
 function HazardLine({ hazard, result, error, onPress }) {
   const controlCount = hazard.controls.length;
-  const title = hazard.text.trim() || 'Untitled hazard';
+  const title = hazard.text.trim() || UNTITLED_HAZARD;
   const subtitle =
     error ?? (controlCount ? formatCount(controlCount, 'control') : 'No controls yet');
   const isUnrecognized = result?.isRecognized === false && !(isRated(hazard) && controlCount > 0);

@@ -40,7 +40,7 @@ export const StepToolbar = memo(function StepToolbar({
           onPress={addHazard}
         />
       </Row>
-      <Row gap="none" justify="flex-end" style={styles.buttons}>
+      <Row gap="none" justify="space-between" style={styles.buttons}>
         <IconButton
           tone="neutral"
           icon="create-outline"
@@ -72,7 +72,9 @@ export const StepToolbar = memo(function StepToolbar({
         isVisible={isConfirming}
         isDestructive
         title={`Delete step ${number}?`}
-        message={hazardCount > 0 && `Its ${formatCount(hazardCount, 'hazard')} will go with it.`}
+        message={
+          hazardCount > 0 && `Its ${formatCount(hazardCount, 'hazard')} will be deleted too.`
+        }
         confirmTitle="Delete"
         cancelTitle="Keep"
         onConfirm={removeStep}
@@ -84,6 +86,7 @@ export const StepToolbar = memo(function StepToolbar({
 
 const styles = StyleSheet.create({
   toolbar: { marginRight: -spacing.gap },
+  // On one line, `link` takes the spare width. On a line of their own, the buttons spread out.
+  link: { flexGrow: 100, paddingVertical: spacing.gap },
   buttons: { flexGrow: 1 },
-  link: { paddingVertical: spacing.gap },
 });

@@ -23,7 +23,7 @@ function StepsNotice({ steps, crew, onAcceptAll }) {
       <Banner
         icon="sparkles"
         title={`${formatCount(suggestionCount, 'suggestion')} to check`}
-        message="You know the job. Accept or edit each one before the crew signs."
+        message="You know the job. Accept or edit before the crew signs."
         action={{ title: 'Accept all', trailingIcon: 'checkmark-done', onPress: onAcceptAll }}
       />
     );

@@ -21,11 +21,13 @@ export function JhaDetailScreen({ navigation, route }) {
   const syncNow = useSyncNow();
   if (!jha) return <MissingRecordScreen title="JHA" noun="JHA" />;
 
+  // A link can outlive a submission: discarding a rejected JHA restores its synced draft.
   if (jha.status === 'draft') {
     const openForm = () => navigation.replace('JhaForm', { id });
     return (
       <Screen title="JHA" footer={<Button title="Continue draft" onPress={openForm} />}>
         <JhaSummary jha={jha} />
+        {jha.steps.length > 0 && <SectionHeader title="Steps" />}
         <StepsSummary steps={jha.steps} />
       </Screen>
     );
