@@ -1,4 +1,6 @@
+const { expect } = require('@playwright/test');
 const moment = require('moment-timezone');
+const { LIMITS, RETENTION_DAYS } = require('../../../domain/limits');
 const {
   TIME_ZONE,
   addMember,
@@ -6,6 +8,7 @@ const {
   createRecord,
   updateRecord,
 } = require('../../support/api');
+const { backdateClosedRecords } = require('../../support/database');
 const { createSharedPersona, PERSONAS } = require('../personas');
 const {
   check,
@@ -58,10 +61,77 @@ async function createReviewer() {
   return admin;
 }
 
+/** Returns a submitted JHA's values, with `stepCount` steps and `crewCount` signed guests. */
+function buildJha({ site, jobTitle, time, stepCount, crewCount }) {
+  const hazard = { text: 'Dropped tube', likelihood: 2, severity: 4, controls: ['Fence the bay'] };
+  return {
+    siteId: site.id,
+    jobTitle,
+    date: time.format('YYYY-MM-DD'),
+    status: 'submitted',
+    crew: Array.from({ length: crewCount }, (_entry, index) => ({
+      name: `Scaffolder ${index + 1}`,
+      signedAt: time.toISOString(),
+    })),
+    steps: Array.from({ length: stepCount }, (_step, index) => ({
+      id: `step-${index}`,
+      description: `Erect bay ${index + 1}`,
+      hazards: [{ ...hazard, id: `hazard-${index}` }],
+    })),
+  };
+}
+
+/** The admin of an organization with a JHA too old to be on a phone, and one at both limits. */
+async function createScaffoldAdmin() {
+  const { admin, organization, site } = await createOrganization();
+  const createJha = (options) => createRecord(admin, 'jha', buildJha({ site, ...options }));
+  const oldTime = moment.tz(TIME_ZONE).subtract(RETENTION_DAYS + 10, 'days');
+  await createJha({ jobTitle: 'Stair tower', time: oldTime, stepCount: 1, crewCount: 2 });
+  await backdateClosedRecords(organization.id, oldTime.toISOString());
+  await createJha({
+    jobTitle: 'Facade scaffold',
+    time: moment.tz(TIME_ZONE),
+    stepCount: LIMITS.stepsPerJha,
+    crewCount: LIMITS.crewPerJha,
+  });
+  return admin;
+}
+
+/** The admin of an organization whose incident links to the admin's own draft JHA. */
+async function createDraftAuthor() {
+  const { admin, site } = await createOrganization();
+  const now = moment.tz(TIME_ZONE);
+  const hazards = [{ id: 'hazard', text: 'Ladder near overhead lines' }];
+  const draft = await createRecord(admin, 'jha', {
+    siteId: site.id,
+    jobTitle: 'Gutter repair',
+    date: now.format('YYYY-MM-DD'),
+    steps: [{ id: 'step', description: 'Set up the ladder', hazards }],
+  });
+  await createRecord(admin, 'incident', {
+    siteId: site.id,
+    type: 'near_miss',
+    description: 'The ladder slipped',
+    occurredAt: now.toISOString(),
+    jhaId: draft.id,
+  });
+  return admin;
+}
+
+// Each variant resizes the window, which moves the end of a long list out of view.
+const keepTextInView = (text) => (phone) =>
+  phone.getByText(text).evaluate((element) => {
+    const scrollToElement = () => element.scrollIntoView({ block: 'center' });
+    new IntersectionObserver(scrollToElement, { threshold: 1 }).observe(element);
+  });
+
+const waitForSignedToastToClose = (phone) =>
+  expect(phone.getByText('Alex Morgan signed')).toBeHidden();
 const openStage = (name) => (phone) => phone.press(name, 'tab');
 
 const submittedJha = [report(/^JHAs/), choose(/^To review/), /Crew of/];
 const reviewedJha = [report(/^JHAs/), /^Replace the corroded/];
+const repeatedFullJha = [report(/^New JHA/), /^Facade scaffold/];
 const emptySteps = [blankJha, fill('Job title', 'Gutter repair'), 'Next: steps'];
 const templateSteps = [templateJha, 'Next: steps'];
 
@@ -86,7 +156,8 @@ module.exports = [
       ['jha-save-template-sheet', 'JhaDetail', reviewedJha, 'Save as template'],
       ['jha-template-deletion', 'JhaStart', report(/^New JHA/), /^Ladder setup/, 'Delete template'],
       ['jha-step-rewording', 'JhaForm', reviewedJha, 'Repeat', 'Next: steps', 'Reword step 1'],
-      ['jha-detail-pending', 'JhaDetail', reviewedJha, goOffline, 'Late arrival', check(/^I have read/), 'Sign', waitForText('Not sent yet')],
+      ['jha-job-long-title', 'JhaForm', reviewedJha, 'Repeat'],
+      ['jha-detail-pending', 'JhaDetail', reviewedJha, goOffline, 'Late arrival', check(/^I have read/), 'Sign', waitForText('Not sent yet'), waitForSignedToastToClose],
     ],
   },
   {
@@ -120,6 +191,22 @@ module.exports = [
       ['jha-crew-validation', 'JhaForm', signingJha, 'Submit JHA'],
       ['jha-steps-signed', 'JhaForm', signingJha, openStage('Steps')],
       ['jha-assessment-error', 'JhaForm', jhaWithHazard, failRequests('**/ai/assess'), 'Run AI assessment', waitForText('Assessment unavailable')],
+    ],
+  },
+  {
+    title: 'jhas: scaffold admin',
+    persona: createSharedPersona(createScaffoldAdmin),
+    rows: [
+      ['jha-detail-older', 'JhaDetail', report(/^JHAs/), 'Search older records', /^Stair tower/, waitForText('Erect bay 1')],
+      ['jha-step-limit', 'JhaForm', repeatedFullJha, 'Next: steps', keepTextInView(/^A JHA holds/)],
+      ['jha-crew-limit', 'JhaForm', repeatedFullJha, openStage('Crew'), 'Add or remove'],
+    ],
+  },
+  {
+    title: 'jhas: draft author',
+    persona: createSharedPersona(createDraftAuthor),
+    rows: [
+      ['jha-detail-draft', 'JhaDetail', report(/^Incidents/), /^The ladder slipped/, /^Gutter repair/],
     ],
   },
   {

@@ -1,3 +1,4 @@
+const { expect } = require('@playwright/test');
 const moment = require('moment-timezone');
 const {
   TIME_ZONE,
@@ -54,6 +55,8 @@ async function createPlanner() {
 const planner = createSharedPersona(createPlanner);
 const unsharedPlanner = { ...planner, isShared: false };
 
+const waitForToastToClose = (phone) => expect(phone.getByText('Checklist submitted')).toBeHidden();
+
 const tasks = openTab('Tasks');
 const repeatingTaskForm = [tasks, 'Edit tasks', /^Edit Lockup/];
 
@@ -89,7 +92,7 @@ module.exports = [
       ['task-detail-equipment-validation', 'TaskDetail', tasks, /^Hoist check/, 'Start inspection'],
       ['task-form-checklist', 'TaskForm', tasks, 'Add task', choose('Checklist')],
       ['checklist-form-validation', 'ChecklistForm', tasks, /^Lockup/, 'Submit checklist'],
-      ['tasks-pending', 'Tasks', tasks, goOffline, /^Lockup/, fill('Note', 'Keys missing'), 'Submit checklist', waitForText('Not sent yet')],
+      ['tasks-pending', 'Tasks', tasks, goOffline, /^Lockup/, fill('Note', 'Keys missing'), 'Submit checklist', waitForText('Not sent yet'), waitForToastToClose],
     ],
   },
   {
