@@ -1,4 +1,5 @@
 const path = require('node:path');
+const { expect } = require('@playwright/test');
 const moment = require('moment-timezone');
 const { addMember, createOrganization, createRecord, updateRecord } = require('../../support/api');
 const { backdateClosedRecords } = require('../../support/database');
@@ -93,6 +94,28 @@ const addLocation = (state, expectedText) => [
   waitForText(expectedText),
 ];
 
+const waitForToastToClose = (phone) => expect(phone.getByText(/^\w+ saved$/)).toBeHidden();
+
+const refuseRequests = (urlPattern, status, code) => (phone) =>
+  phone.page.route(urlPattern, (route) =>
+    route.fulfill({
+      status,
+      headers: { 'access-control-allow-origin': '*' },
+      json: { code, message: 'Refused by the test' },
+    }),
+  );
+
+/** Uses up the retries of a refused item from the Report tab, without waiting for their delays. */
+const exhaustRetries = [
+  /^Sync status/,
+  (phone) =>
+    expect(async () => {
+      await phone.press('Sync now');
+      expect(await phone.getByText('Failed, tap to retry').count()).toBe(1);
+    }).toPass({ intervals: [0], timeout: 30_000 }),
+  'Back',
+];
+
 const newHazard = report(/^Hazard\./);
 const newIncident = report(/^Incident\./);
 const newObservation = report(/^Observation\./);
@@ -105,6 +128,7 @@ const filledIncident = [
   [newIncident, choose('Property damage'), choose('No')],
   fill('What happened', 'The forklift clipped the dock door'),
 ];
+const reopenFailedIncident = ['Back', exhaustRetries, /^Incidents/, /^The forklift/];
 const controlledHazard = [report(/^Hazards/), choose(/^Controlled/), /^Loose handrail/];
 const olderSearch = [report(/^Incidents/), 'Search older records'];
 const signInAsSupervisor = (phone) => phone.signIn('supervisor@example.com');
@@ -169,10 +193,19 @@ module.exports = [
       ['incident-form-offline', 'IncidentForm', goOffline, filledIncident, 'Alex Morgan'],
       ['report-drafts', 'Report', filledIncident, 'Back'],
       ['incident-sent', 'IncidentDetail', filledIncident, 'Submit report', waitForText('Report sent')],
-      ['observation-photos-pending', 'ObservationDetail', goOffline, filledObservation, addPhotos(2), 'Save observation', waitForText('2 of 2 waiting to upload')],
+      ['observation-photos-pending', 'ObservationDetail', goOffline, filledObservation, addPhotos(2), 'Save observation', waitForText('2 of 2 waiting to upload'), waitForToastToClose],
       ['incident-list-pending', 'IncidentList', goOffline, filledIncident, 'Submit report', waitForText(/^Not sent yet/), 'Back', /^Incidents/],
-      ['hazard-list-pending', 'HazardList', goOffline, filledHazard, 'Save hazard', waitForText('Not sent yet'), 'Back', /^Hazards/],
+      ['hazard-list-pending', 'HazardList', goOffline, filledHazard, 'Save hazard', waitForText('Not sent yet'), 'Back', /^Hazards/, waitForToastToClose],
       ['incident-photo-uploading', 'IncidentDetail', holdRequests(/\/media$/), filledIncident, addPhotos(1), 'Submit report', waitForText('Report sent'), waitForText(/^Uploading photo/)],
+    ],
+  },
+  {
+    title: 'reports: refused reporter',
+    persona: { ...createSharedPersona(createReporter), isShared: false },
+    rows: [
+      ['incident-refused', 'IncidentDetail', refuseRequests(/\/sync\/push$/, 413, 'payload_too_large'), filledIncident, 'Submit report', waitForText(/^Not sent yet/), reopenFailedIncident, waitForText(/^Failed to send\./)],
+      ['incident-photo-refused', 'IncidentDetail', refuseRequests(/\/media$/, 415, 'unsupported_media_type'), filledIncident, addPhotos(1), 'Submit report', waitForText('Report sent'), reopenFailedIncident, waitForText('Upload failed')],
+      ['incident-list-photos-pending', 'IncidentList', holdRequests(/\/media$/), filledIncident, addPhotos(1), 'Submit report', waitForText('Report sent'), 'Back', /^Incidents/, waitForText('Photos not sent yet')],
     ],
   },
   {

@@ -3,6 +3,7 @@ import { useIsSoloOrganization } from '../../hooks/useMembers';
 import { useUnsentCreation } from '../../hooks/useUnsentCreation';
 import { isFailed } from '../../sync/outbox';
 import { Banner } from '../common';
+import { RefusalBanner } from '../records/RefusalBanner';
 
 /** Says whether the report's text has reached the server, whatever the state of its photos. */
 export function DeliveryBanner({ incidentId, isJustReported }) {
@@ -16,17 +17,17 @@ export function DeliveryBanner({ incidentId, isJustReported }) {
     return <Banner tone="success" title="Report sent" message={message} />;
   }
 
-  const hasFailed = isFailed(unsentCreation);
+  if (isFailed(unsentCreation)) {
+    const title = isSolo ? 'Failed to send' : 'Failed to send. Tell your supervisor.';
+    return <RefusalBanner title={title} item={unsentCreation} />;
+  }
+
   return (
     <Banner
-      tone={hasFailed ? 'danger' : 'warning'}
+      tone="warning"
       icon="cloud-offline"
       title={isSolo ? 'Not sent yet' : 'Not sent yet. Tell your supervisor.'}
-      message={
-        hasFailed
-          ? 'The server refused it. Tap to see why.'
-          : 'It’s saved on this phone and goes out as soon as there is signal.'
-      }
+      message="It’s saved on this phone and goes out when you have signal."
       onPress={() => navigation.navigate('Sync')}
     />
   );

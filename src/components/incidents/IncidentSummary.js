@@ -1,21 +1,15 @@
-import { useSelector } from 'react-redux';
 import {
   INCIDENT_STATUS_STYLES,
   INCIDENT_TYPE_STYLES,
   SEVERE_OUTCOME_LABELS,
 } from '../../config/incidents';
-import { selectOutboxItems } from '../../store/slices/syncSlice';
-import { isCreation } from '../../sync/outbox';
+import { useUnsentCreation } from '../../hooks/useUnsentCreation';
 import { Badge, Card, IconTile, Row, Text } from '../common';
-import { SyncStateBadge } from '../sync/SyncStateBadge';
-
-// `DeliveryBanner` reports the unsent report, and `PhotoGallery` the unsent photos.
-const isUnsentEdit = (item) => !isCreation(item) && item.pendingPhotoKeys.length === 0;
+import { ReportSyncBadge } from '../records/ReportSyncBadge';
 
 export function IncidentSummary({ incident }) {
-  const hasUnsentEdit = useSelector((state) =>
-    selectOutboxItems(state).some((item) => item.recordId === incident.id && isUnsentEdit(item)),
-  );
+  // `DeliveryBanner` reports an unsent creation.
+  const unsentCreation = useUnsentCreation(incident.id);
   const { label, icon, tone } = INCIDENT_TYPE_STYLES[incident.type];
   return (
     <Card>
@@ -39,7 +33,7 @@ export function IncidentSummary({ incident }) {
             label={SEVERE_OUTCOME_LABELS[outcome]}
           />
         ))}
-        {hasUnsentEdit && <SyncStateBadge record={incident} />}
+        {!unsentCreation && <ReportSyncBadge record={incident} />}
       </Row>
       <Text selectable>{incident.description}</Text>
     </Card>

@@ -1,13 +1,12 @@
-import { useDispatch, useSelector } from 'react-redux';
-import { getErrorMessage } from '../../config/messages';
+import { useSelector } from 'react-redux';
 import { useSyncNow } from '../../hooks/useSync';
-import { retryItem, selectOutboxItems, selectPhotoUpload } from '../../store/slices/syncSlice';
+import { selectOutboxItems, selectPhotoUpload } from '../../store/slices/syncSlice';
 import { isFailed } from '../../sync/outbox';
-import { Card, ProgressBar, Row, showErrorToast, Stack, Text, TextLink } from '../common';
+import { Card, ProgressBar, Row, Stack, Text, TextLink } from '../common';
+import { RefusalBanner } from '../records/RefusalBanner';
 import { PhotoThumbnails } from './PhotoThumbnails';
 
 function UploadStatus({ photoKeys }) {
-  const dispatch = useDispatch();
   const syncNow = useSyncNow();
   const upload = useSelector(selectPhotoUpload);
   const item = useSelector((state) =>
@@ -16,6 +15,7 @@ function UploadStatus({ photoKeys }) {
     ),
   );
   if (!item) return null;
+  if (isFailed(item)) return <RefusalBanner title="Upload failed" item={item} />;
 
   const pendingCount = item.pendingPhotoKeys.length;
   if (item.pendingPhotoKeys.includes(upload?.key)) {
@@ -29,20 +29,12 @@ function UploadStatus({ photoKeys }) {
     );
   }
 
-  const hasFailed = isFailed(item);
   return (
     <Row>
-      <Text flex variant="secondary" tone={hasFailed ? 'danger' : undefined}>
-        {hasFailed
-          ? `Upload failed. ${getErrorMessage(item.lastError)}`
-          : `${pendingCount} of ${photoKeys.length} waiting to upload`}
+      <Text flex variant="secondary">
+        {`${pendingCount} of ${photoKeys.length} waiting to upload`}
       </Text>
-      <TextLink
-        icon="refresh"
-        title="Retry"
-        label="Retry photo upload"
-        onPress={hasFailed ? () => dispatch(retryItem(item)).catch(showErrorToast) : syncNow}
-      />
+      <TextLink icon="refresh" title="Retry" label="Retry photo upload" onPress={syncNow} />
     </Row>
   );
 }

@@ -3,7 +3,10 @@ import { useSiteDate, useSiteTimeZone } from '../../hooks/useSiteTime';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatRelativeDate, getSiteDate } from '../../utils/siteTime';
 import { Badge, Row, StripeRow } from '../common';
-import { SyncStateBadge } from '../sync/SyncStateBadge';
+import { ReportSyncBadge } from './ReportSyncBadge';
+
+// A title is a sentence, so a wide badge wraps below it instead of truncating it further.
+const MIN_TITLE_WIDTH = 140;
 
 /** An observation or an incident in a list. `time` is an instant, shown as the site's date. */
 export function ReportRow({ record, category, time, badge, isSiteShown, ...rowProps }) {
@@ -14,6 +17,7 @@ export function ReportRow({ record, category, time, badge, isSiteShown, ...rowPr
     <StripeRow
       titleVariant="strong"
       titleLineCount={3}
+      minTextWidth={MIN_TITLE_WIDTH}
       isSubtitleWide
       subtitle={joinDetails(category, date, isSiteShown && site?.name)}
       subtitleIcon={record.photoKeys.length > 0 ? 'camera' : undefined}
@@ -22,7 +26,7 @@ export function ReportRow({ record, category, time, badge, isSiteShown, ...rowPr
     >
       {record.syncState && (
         <Row>
-          <SyncStateBadge record={record} />
+          <ReportSyncBadge record={record} />
         </Row>
       )}
     </StripeRow>
