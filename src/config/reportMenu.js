@@ -58,7 +58,7 @@ export const RECORD_LISTS = [
     route: 'IncidentList',
     badge: {
       isCounted: (incident) => incident.status !== 'closed',
-      suffix: 'open',
+      suffix: 'active',
       tone: 'danger',
     },
   },
