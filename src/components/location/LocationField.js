@@ -25,6 +25,22 @@ export function LocationField({ label = 'Location', value, onChange }) {
 
   return (
     <Field label={label}>
+      {/* Below the button, a notice at the end of a form would appear off screen. */}
+      {failure?.reason === 'denied' && (
+        <PermissionBanner
+          title="Location access is off"
+          noun="a location"
+          canAskAgain={failure.canAskAgain}
+          onRetry={addLocation}
+        />
+      )}
+      {failure?.reason === 'unavailable' && (
+        <Banner
+          tone="warning"
+          title="Couldn’t find your location"
+          message="Try again outdoors with location services on, or save without it."
+        />
+      )}
       {Number.isFinite(value.lat) && Number.isFinite(value.lng) ? (
         <ListGroup>
           <ListRow
@@ -48,21 +64,6 @@ export function LocationField({ label = 'Location', value, onChange }) {
           title="Add my location"
           isLoading={isLocating}
           onPress={addLocation}
-        />
-      )}
-      {failure?.reason === 'denied' && (
-        <PermissionBanner
-          title="Location access is off"
-          noun="a location"
-          canAskAgain={failure.canAskAgain}
-          onRetry={addLocation}
-        />
-      )}
-      {failure?.reason === 'unavailable' && (
-        <Banner
-          tone="warning"
-          title="Couldn’t find your location"
-          message="Try again outdoors with location services on, or save without it."
         />
       )}
     </Field>

@@ -25,6 +25,14 @@ export function PhotoField({ draft, picker: sharedPicker }) {
   return (
     <Field label="Photos" name="photoKeys" hint={describeCount(photoKeys.length)}>
       <Stack gap="sm">
+        {picker.denial && (
+          <PermissionBanner
+            title={PHOTO_DENIAL_TITLES[picker.denial.source]}
+            noun="photos"
+            canAskAgain={picker.denial.canAskAgain}
+            onRetry={picker.repeatDeniedRequest}
+          />
+        )}
         {picker.canAdd && (
           <ButtonRow>
             <Button
@@ -42,14 +50,6 @@ export function PhotoField({ draft, picker: sharedPicker }) {
               onPress={picker.choosePhotos}
             />
           </ButtonRow>
-        )}
-        {picker.denial && (
-          <PermissionBanner
-            title={PHOTO_DENIAL_TITLES[picker.denial.source]}
-            noun="photos"
-            canAskAgain={picker.denial.canAskAgain}
-            onRetry={picker.repeatDeniedRequest}
-          />
         )}
         {photoKeys.length > 0 && <PhotoThumbnails photoKeys={photoKeys} onRemove={removePhoto} />}
       </Stack>
