@@ -7,7 +7,7 @@ import { useFormValues } from '../../hooks/useFormValues';
 import { useIsSoloOrganization } from '../../hooks/useMembers';
 import { useServices } from '../../hooks/useServices';
 import { createRecord, deleteRecord, updateRecord } from '../../store/slices/recordsSlice';
-import { Button, ButtonRow, DateField, Sheet, TextField } from '../common';
+import { Button, ButtonRow, DateField, Sheet, WrappingTextField } from '../common';
 import { MemberField } from '../pickers/MemberField';
 
 const EMPTY_VALUES = { text: '', assigneeId: null, dueDate: null };
@@ -17,7 +17,7 @@ function ControlActionFields({ siteId, bindField }) {
   const isSolo = useIsSoloOrganization();
   return (
     <>
-      <TextField
+      <WrappingTextField
         label="What needs doing"
         placeholder="Fit a secured cover"
         maxLength={LIMITS.sentenceLength}
@@ -26,7 +26,7 @@ function ControlActionFields({ siteId, bindField }) {
       {!isSolo && (
         <MemberField label="Assignee" isClearable siteId={siteId} {...bindField('assigneeId')} />
       )}
-      <DateField label="Action due date" isClearable {...bindField('dueDate')} />
+      <DateField label="Due date" isClearable {...bindField('dueDate')} />
     </>
   );
 }

@@ -35,7 +35,7 @@ function NoteSheet({ incidentId, onClose }) {
       <TextField
         label="Note"
         placeholder="Who you spoke to, what you checked, what you found"
-        hint="The reporter can read notes, and a note can’t be changed later."
+        hint="The reporter can read it, and it can’t be changed."
         multiline
         maxLength={LIMITS.paragraphLength}
         {...draft.bindField('text')}

@@ -6,7 +6,7 @@ import { useForm } from '../../hooks/useForm';
 import { useHasPermission } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecords';
 import { deleteRecord } from '../../store/slices/recordsSlice';
-import { Button, Sheet, showToast, Text, TextField, TextLink } from '../common';
+import { Button, Sheet, showToast, Text, TextLink, WrappingTextField } from '../common';
 
 /** An admin's deletion of a submitted record, with its reason. `noun` is "hazard", "JHA"... */
 export function DeleteRecordButton({ entity, id, noun }) {
@@ -44,10 +44,10 @@ export function DeleteRecordButton({ entity, id, noun }) {
         <Text color="textSecondary">
           This can’t be undone. Your name and reason stay in the audit log.
         </Text>
-        <TextField
+        <WrappingTextField
           name="reason"
           label="Reason"
-          placeholder="Reported twice"
+          placeholder="Why delete it?"
           maxLength={LIMITS.sentenceLength}
           value={reason}
           onChange={setReason}

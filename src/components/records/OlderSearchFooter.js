@@ -10,9 +10,9 @@ function describeSearch({ status, error, foundCount, reachedMonth }) {
   const found = `${formatCount(foundCount, 'older record')} found`;
   if (status === 'failed') return getErrorMessage(error);
   if (status === 'complete') {
-    return foundCount === 0 ? 'No older records found' : joinDetails(found, 'That’s all of them');
+    return foundCount === 0 ? 'No older records found' : `${found} in total`;
   }
-  if (!reachedMonth) return `This phone keeps finished records for ${RETENTION_DAYS} days.`;
+  if (!reachedMonth) return `This phone keeps finished records for ${RETENTION_DAYS}\u00a0days.`;
   return joinDetails(found, `Searched back to ${formatDate(`${reachedMonth}-01`, 'MMMM YYYY')}`);
 }
 

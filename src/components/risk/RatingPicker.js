@@ -9,7 +9,7 @@ function RatingScale({ scaleName, value, onChange }) {
     <SegmentedControl
       name={scaleName}
       label={label}
-      hint={value ? formatRating(scaleName, value) : `From 1, ${words[1]}, to 5, ${words[5]}`}
+      hint={value ? formatRating(scaleName, value) : `1 is ${words[1]}, 5 is ${words[5]}`}
       options={RATING_VALUES.map((rating) => ({
         value: rating,
         label: String(rating),

@@ -7,6 +7,7 @@ import {
   showToast,
   Text,
   TextField,
+  WrappingTextField,
 } from '../../components/common';
 import { PhotoField } from '../../components/photos/PhotoField';
 import { MemberField } from '../../components/pickers/MemberField';
@@ -63,7 +64,7 @@ export function HazardFormScreen({ navigation, route }) {
       form={form}
       footer={<Button title={isEditing ? 'Save changes' : 'Save hazard'} onPress={saveHazard} />}
     >
-      <TextField
+      <WrappingTextField
         label="Title"
         placeholder="What and where?"
         maxLength={LIMITS.titleLength}
