@@ -61,7 +61,7 @@ test('a refused report leads to its retry', async () => {
   await submitReport(app);
   await exhaustRetries(app);
 
-  await press('Retry or edit');
+  await press('See your options');
 
   expect(screen.getByText('Failed, tap to retry')).toBeOnTheScreen();
 });
@@ -77,7 +77,7 @@ test('says why the server refused a photo', async () => {
 test('a worker removes a refused photo by editing the report', async () => {
   const app = await reportWithPhoto(refuseUpload);
   await exhaustRetries(app);
-  await press('Retry or edit');
+  await press('See your options');
   await press('Edit');
 
   await press('View photo 1');

@@ -10,7 +10,7 @@ export function RefusalBanner({ title, item }) {
       tone="danger"
       title={title}
       message={getErrorMessage(item.lastError)}
-      action={{ title: 'Retry or edit', onPress: () => navigation.navigate('Sync') }}
+      action={{ title: 'See your options', onPress: () => navigation.navigate('Sync') }}
     />
   );
 }
