@@ -106,6 +106,14 @@ describe.each([
   });
 });
 
+test('a severe outcome tells an admin to call the regulator', async () => {
+  await renderIncidentForm({ typeLabel: 'Injury', role: 'admin' });
+
+  await press('Someone lost an eye', 'checkbox');
+
+  expect(screen.getByText('Call your safety regulator now')).toBeOnTheScreen();
+});
+
 test('"None of these" asks for no call', async () => {
   await renderIncidentForm({ typeLabel: 'Injury' });
 
