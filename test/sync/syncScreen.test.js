@@ -199,6 +199,17 @@ test('a dismissed conflict stays dismissed after a restart', async () => {
   expect(screen.getByText('Nothing waiting to send')).toBeOnTheScreen();
 });
 
+test('opens the record that was sent without a photo', async () => {
+  const app = await renderApp({ services: { uploadPhoto: async () => 'missing' } });
+  const values = buildHazard(app.team.site, { photoKeys: [createId()] });
+  await app.dispatch(createRecord('hazard', createId(), values));
+  await app.navigate('Sync');
+
+  await press('Open record');
+
+  expect(screen.getByRole('button', { name: 'Edit hazard' })).toBeOnTheScreen();
+});
+
 test("warns when the phone's clock is a year ahead", async () => {
   const clock = createFakeClock();
   clock.set('2028-01-13T15:00:00Z');

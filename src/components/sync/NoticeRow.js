@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { getEntityDisplay } from '../../config/entities';
 import { useMember } from '../../hooks/useMember';
 import { useRecord } from '../../hooks/useRecords';
 import { dismissNotice } from '../../store/slices/syncSlice';
@@ -21,11 +23,16 @@ function describeNotice({ kind, serverRecord }, editor, member) {
 
 export function NoticeRow({ entry: notice }) {
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const member = useMember();
   const title = useEntryTitle(notice);
+  const record = useRecord(notice.entity, notice.recordId);
   const editor = useRecord('member', notice.serverRecord?.updatedBy);
   const [openDialog, setOpenDialog] = useState(null);
   const hasWrittenValues = notice.op === 'upsert';
+  const { detailRoute } = getEntityDisplay(notice.entity);
+  const canOpenRecord =
+    notice.kind === 'photo_missing' && record !== null && detailRoute !== undefined;
   const closeDialog = () => setOpenDialog(null);
 
   function removeNotice() {
@@ -38,6 +45,12 @@ export function NoticeRow({ entry: notice }) {
       <Row justify="space-between" wrap>
         {hasWrittenValues && (
           <TextLink title="See what you wrote" onPress={() => setOpenDialog('values')} />
+        )}
+        {canOpenRecord && (
+          <TextLink
+            title="Open record"
+            onPress={() => navigation.navigate(detailRoute, { id: record.id })}
+          />
         )}
         <TextLink
           title="Dismiss"
