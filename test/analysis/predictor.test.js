@@ -48,6 +48,14 @@ test('shows "Prediction unavailable" when the model’s output is invalid', asyn
   expect(await screen.findByText('Prediction unavailable')).toBeOnTheScreen();
 });
 
+test('shows "Prediction unavailable" when the answer is not a prediction', async () => {
+  await openPredictor(() => ({ message: 'ok' }));
+
+  await press('Predict');
+
+  expect(await screen.findByText('Prediction unavailable')).toBeOnTheScreen();
+});
+
 test('waits 15 s for an answer', async () => {
   const api = { post: jest.fn(async () => ({ data: PREDICTION })) };
 
