@@ -49,7 +49,6 @@ export const MORE_SECTIONS = [
       },
       {
         title: 'Audit log',
-        subtitle: 'Who changed what, when',
         icon: 'time',
         route: 'AuditLog',
         permission: 'viewAuditLog',
