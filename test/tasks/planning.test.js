@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { expandRecurrence } from '../../domain/tasks';
 import { createTeam } from '../support/createTeam';
 import { DAY_MS } from '../support/fakeTime';
 import { renderApp } from '../support/renderApp';
@@ -96,6 +97,21 @@ test('an edit of one upcoming week leaves the recurrence as it is', async () => 
   const dueDates = app.team.getRecords('safetyTask').map((task) => task.dueDate);
   expect(dueDates.sort()).toEqual(['2027-01-13', '2027-01-22']);
   expect(app.team.getRecord('taskRecurrence', app.task.recurrenceId).weekday).toBe(3);
+});
+
+test("an unsaved edit of next week's task survives the server storing that task", async () => {
+  const app = await renderTasks('supervisor', { repeatWeekly: true });
+  await press('Next week');
+  await editTask();
+  fill('Title', 'First aid kits and eyewash');
+  await press('Back');
+
+  const recurrence = app.team.getRecord('taskRecurrence', app.task.recurrenceId);
+  app.team.addRecord('safetyTask', expandRecurrence(recurrence, '2027-01-18'));
+  await app.sync();
+  await press('Edit First aid kits');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('First aid kits and eyewash');
 });
 
 test('a task that stops repeating is gone from next week', async () => {
