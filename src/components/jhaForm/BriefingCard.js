@@ -23,7 +23,7 @@ export function BriefingCard({ steps }) {
       ))}
       <TextLink
         title={
-          hazards.length > 1
+          hazards.length > LISTED_HAZARD_COUNT
             ? `All ${hazards.length} hazards and controls`
             : 'All steps and controls'
         }
