@@ -55,3 +55,18 @@ test('an injury goes from its incident to forms 300 and 300A and the audit log',
   expect(summary.text).toMatch(/\(J\) Other recordable cases 1/);
   await expect(phone.getByText('Case added: Lee Chen')).toBeVisible();
 });
+
+test('form 300 has its print date above the table, so that it cannot need a page of its own', async ({
+  openPhone,
+}) => {
+  const { admin } = await createOrganization();
+  const phone = await openPhone({ member: admin });
+  await turnOnRecordkeeping(phone);
+
+  const { text } = await printSharedPdf(phone, 'osha-300-empty', () => phone.press(/^Form 300$/));
+
+  expect(text.match(/Printed from Midrail|Totals for form 300A/g)).toEqual([
+    'Printed from Midrail',
+    'Totals for form 300A',
+  ]);
+});

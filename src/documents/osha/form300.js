@@ -32,6 +32,8 @@ const NARROW_COLUMNS = [
   ...CASE_TYPES.map((type, index) => [`M${index + 1}`, CASE_TYPE_STYLES[type].label, 2.7]),
 ];
 
+// After a table that fills its last page, the footer would print on a page of its own. It is hidden,
+// and its text goes beside the title.
 const STYLES = css`
   table {
     width: calc(100% - 1pt);
@@ -71,6 +73,9 @@ const STYLES = css`
   .totals th {
     font-size: 8pt;
     text-align: right;
+  }
+  footer {
+    display: none;
   }
 `;
 
@@ -133,6 +138,7 @@ export const createForm300 = ({ imprint, organization, year, sites, lines, isAno
     imprint,
     kind: 'OSHA Form 300 (equivalent)',
     title: `Log of Work-Related Injuries and Illnesses, ${year}`,
+    badge: html`<span class="secondary">Printed from Midrail on ${imprint.printedAt}</span>`,
     subtitle: isAnonymous
       ? 'Copy for an outside party. Names have been removed.'
       : 'Attention: this form contains information relating to employee health and must be used in a manner that protects the confidentiality of employees to the extent possible while the information is being used for occupational safety and health purposes.',
