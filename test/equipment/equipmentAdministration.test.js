@@ -111,10 +111,10 @@ test('an admin reorders, adds and removes the items of a checklist', async () =>
   await app.navigate('ChecklistTemplateList');
   await press(/^Forklift/);
 
-  await press('Add item');
-  fill('Item 3', 'Horn');
-  await press('Move item 3 up');
-  await press('Remove item 1');
+  await press('Add check');
+  fill('Check 3', 'Horn');
+  await press('Move check 3 up');
+  await press('Remove check 1');
   await press('Save checklist');
 
   expect(await app.getStoredRecords('checklistTemplate')).toMatchObject([
@@ -125,7 +125,7 @@ test('an admin reorders, adds and removes the items of a checklist', async () =>
 test('an edited starter checklist is used by the next inspection', async () => {
   const app = await renderAsAdmin([{ category: 'ladder' }]);
   await app.navigate('ChecklistTemplateForm', { category: 'Ladder' });
-  fill('Item 1', 'Rope and pulley');
+  fill('Check 1', 'Rope and pulley');
   await press('Save checklist');
 
   await app.navigate('InspectionForm', { initialValues: { equipmentId: app.items[0].id } });
@@ -148,7 +148,7 @@ test('a new checklist cannot replace an existing category', async () => {
   const app = await renderAsAdmin();
   await app.navigate('ChecklistTemplateForm');
   fill('Category', 'LADDER');
-  fill('Item 1', 'Rungs');
+  fill('Check 1', 'Rungs');
 
   await press('Save checklist');
 

@@ -38,6 +38,27 @@ test('shows both effects of a failure offline', async () => {
   expect(screen.getByText(HAZARD_TITLE)).toBeOnTheScreen();
 });
 
+test('the history names the only failed check', async () => {
+  await renderEquipment();
+  await openInspection();
+
+  await submitInspection('Fail');
+
+  expect(await screen.findByText('Brakes 9:00 AM · Lee Chen')).toBeOnTheScreen();
+});
+
+test('the history counts several failed checks', async () => {
+  await renderEquipment();
+  await openInspection();
+  await answerChecklist('Fail');
+  await press('Tires: Fail', 'radio');
+  fill('Note on Tires', 'Worn to the cords');
+
+  await press('Submit inspection');
+
+  expect(await screen.findByText(/^2 failed checks/)).toBeOnTheScreen();
+});
+
 test('a failure says that only this phone knows, until it is sent', async () => {
   const app = await renderEquipment();
   await app.goOffline();

@@ -128,14 +128,14 @@ test('a worker is not offered to add an unknown tag', async () => {
   await scanCode('HAR');
 
   expect(screen.getByText('No item has this tag')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Add as new equipment' })).not.toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add as new item' })).not.toBeOnTheScreen();
 });
 
 test('an unknown tag offers an admin a form with that tag', async () => {
   await openScanner({ role: 'admin' });
   await scanCode('0099');
 
-  await press('Add as new equipment');
+  await press('Add as new item');
 
   expect(screen.getByLabelText('Tag')).toHaveDisplayValue('0099');
 });
@@ -146,7 +146,7 @@ test('an admin is not offered to add a code that is too long for a tag', async (
   await scanCode(OVERLONG_CODE);
 
   expect(screen.getByText(/^This code is too long to be a tag/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Add as new equipment' })).not.toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add as new item' })).not.toBeOnTheScreen();
 });
 
 describe('the scanner of the equipment form', () => {

@@ -1,11 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { LIMITS } from '../../../domain/limits';
 import { RESULT_STYLES } from '../../config/equipment';
 import { PHOTO_DENIAL_TITLES } from '../../config/photos';
-import { TOUCH_TARGET } from '../../theme';
 import { formatCount } from '../../utils/formatCount';
-import { Card, IconButton, SegmentedControl, Text, TextField } from '../common';
+import { Card, IconButton, SegmentedControl, Text, WrappingTextField } from '../common';
 import { PermissionBanner } from '../records/PermissionBanner';
 
 const createResultOptions = (itemLabel) =>
@@ -27,13 +25,9 @@ function NoteField({ name, item, photoPicker, photoCount, onChange }) {
 
   return (
     <>
-      <TextField
+      <WrappingTextField
         isLabelHidden
         isFilled
-        multiline
-        submitBehavior="blurAndSubmit"
-        returnKeyType="done"
-        style={styles.note}
         name={name}
         label={`Note on ${item.label}`}
         placeholder="What is wrong?"
@@ -101,5 +95,3 @@ export function ChecklistItemCard({ name, item, photoPicker, photoCount, onChang
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ note: { minHeight: TOUCH_TARGET } });

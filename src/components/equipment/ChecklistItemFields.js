@@ -1,7 +1,5 @@
-import { StyleSheet } from 'react-native';
 import { LIMITS } from '../../../domain/limits';
-import { TOUCH_TARGET } from '../../theme';
-import { Button, Field, IconButton, Row, Stack, TextField } from '../common';
+import { Button, Field, IconButton, Row, Stack, WrappingTextField } from '../common';
 
 /** Edits a checklist's item labels, in order. */
 export function ChecklistItemFields({ name, value: labels, onChange }) {
@@ -9,18 +7,14 @@ export function ChecklistItemFields({ name, value: labels, onChange }) {
     onChange([...labels.slice(0, start), ...newLabels, ...labels.slice(start + removedCount)]);
 
   return (
-    <Field label="Items" name={name} hint="Past inspections keep the items they were done with.">
+    <Field label="Checks" name={name} hint="Changes don’t affect past inspections.">
       <Stack gap="sm">
         {labels.map((label, index) => (
-          <TextField
+          <WrappingTextField
             key={index}
             isLabelHidden
-            multiline
             autoFocus={index > 0 && label === ''}
-            submitBehavior="blurAndSubmit"
-            returnKeyType="done"
-            style={styles.input}
-            label={`Item ${index + 1}`}
+            label={`Check ${index + 1}`}
             placeholder="What to check"
             maxLength={LIMITS.titleLength}
             value={label}
@@ -29,13 +23,13 @@ export function ChecklistItemFields({ name, value: labels, onChange }) {
               <Row gap="none">
                 <IconButton
                   icon="arrow-up"
-                  label={`Move item ${index + 1} up`}
+                  label={`Move check ${index + 1} up`}
                   isDisabled={index === 0}
                   onPress={() => replaceLabels(index - 1, 2, label, labels[index - 1])}
                 />
                 <IconButton
                   icon="trash-outline"
-                  label={`Remove item ${index + 1}`}
+                  label={`Remove check ${index + 1}`}
                   onPress={() => replaceLabels(index, 1)}
                 />
               </Row>
@@ -46,7 +40,7 @@ export function ChecklistItemFields({ name, value: labels, onChange }) {
           <Button
             variant="secondary"
             icon="add"
-            title="Add item"
+            title="Add check"
             onPress={() => onChange([...labels, ''])}
           />
         )}
@@ -54,5 +48,3 @@ export function ChecklistItemFields({ name, value: labels, onChange }) {
     </Field>
   );
 }
-
-const styles = StyleSheet.create({ input: { minHeight: TOUCH_TARGET } });

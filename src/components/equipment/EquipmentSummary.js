@@ -1,10 +1,12 @@
 import { CONDITION_STYLES } from '../../config/equipment';
 import { useRecord } from '../../hooks/useRecords';
 import { formatDayOffset, needsInspection } from '../../utils/equipmentEntries';
+import { formatCount } from '../../utils/formatCount';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatDate, formatRelativeDate } from '../../utils/siteTime';
 import { Badge, Card, ListGroup, ListRow, Row, Stack, Text } from '../common';
 import { SyncStateBadge } from '../sync/SyncStateBadge';
+import { LabelRow } from './LabelRow';
 
 export function EquipmentSummary({ entry }) {
   const { equipment, schedule } = entry;
@@ -27,8 +29,22 @@ export function EquipmentSummary({ entry }) {
   );
 }
 
+function describeLastInspection({ equipment, lastInspectedDate, today }) {
+  const { inspectionIntervalDays } = equipment;
+  if (!lastInspectedDate) {
+    return {
+      title: `Every ${formatCount(inspectionIntervalDays, 'day')}`,
+      subtitle: 'Periodic inspection',
+    };
+  }
+  return {
+    title: formatRelativeDate(lastInspectedDate, today),
+    subtitle: `Last ${inspectionIntervalDays}-day inspection`,
+  };
+}
+
 export function EquipmentFacts({ entry }) {
-  const { equipment, schedule, lastInspectedDate, today } = entry;
+  const { equipment, schedule } = entry;
   const site = useRecord('site', equipment.siteId);
   return (
     <ListGroup>
@@ -37,19 +53,16 @@ export function EquipmentFacts({ entry }) {
         title={joinDetails(site?.name, equipment.location)}
         subtitle="Location"
       />
-      <ListRow
-        icon="shield-checkmark-outline"
-        title={lastInspectedDate ? formatRelativeDate(lastInspectedDate, today) : 'Never'}
-        subtitle={`Last ${equipment.inspectionIntervalDays}-day inspection`}
-      />
+      <ListRow icon="shield-checkmark-outline" {...describeLastInspection(entry)} />
       {schedule.dueDate && (
         <ListRow
           icon="calendar-outline"
           tone={schedule.state === 'overdue' ? 'high' : undefined}
           title={formatDate(schedule.dueDate)}
-          subtitle={`Next inspection, due ${formatDayOffset(schedule.daysUntilDue)}`}
+          subtitle={`Inspection due ${formatDayOffset(schedule.daysUntilDue)}`}
         />
       )}
+      {equipment.status !== 'retired' && <LabelRow equipment={equipment} />}
     </ListGroup>
   );
 }

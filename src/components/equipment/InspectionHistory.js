@@ -14,7 +14,7 @@ export function InspectionHistory({ entry }) {
   return (
     <>
       <SectionHeader
-        title="Inspection history"
+        title="Inspections"
         right={wasInspected && <TextLink title="See all" onPress={openHistory} />}
       />
       {inspections.length === 0 ? (
@@ -22,7 +22,7 @@ export function InspectionHistory({ entry }) {
           <EmptyState
             isCompact
             icon="shield-checkmark-outline"
-            title={wasInspected ? 'No recent inspections' : 'No inspections recorded yet'}
+            title={wasInspected ? 'No recent inspections' : 'No inspections yet'}
           />
         </Card>
       ) : (

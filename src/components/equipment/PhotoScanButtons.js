@@ -1,11 +1,15 @@
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { PHOTO_DENIAL_TITLES } from '../../config/photos';
 import { useServices } from '../../hooks/useServices';
 import { Banner, Button, ButtonRow } from '../common';
 
 const NO_CODE_NOTICE = {
   title: 'No code found in that photo',
-  message: 'Point the camera at the tag, or type it. On iPhone, photos work for QR codes only.',
+  message: Platform.select({
+    ios: 'Photos work for QR codes only. Point the camera at a barcode, or type the tag.',
+    default: 'Scan the tag with the camera, or type it below.',
+  }),
 };
 
 /** Reads the codes in a new or stored photo, and passes them to `onRead`. */

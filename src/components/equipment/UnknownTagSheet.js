@@ -6,19 +6,23 @@ import { Button, Sheet, Text } from '../common';
 export function UnknownTagSheet({ tagCode, onSearch, onCreate, onClose }) {
   const canManage = useHasPermission('manageEquipment');
   const canBeTag = tagCode.length <= LIMITS.titleLength;
+  const canCreate = canBeTag && canManage;
   return (
     <Sheet
       title="No item has this tag"
       onClose={onClose}
       footer={
         <>
-          {canBeTag && canManage && (
-            <Button icon="add" title="Add as new equipment" onPress={onCreate} />
-          )}
+          {canCreate && <Button icon="add" title="Add as new item" onPress={onCreate} />}
           {canBeTag && (
             <Button variant="secondary" icon="search" title="Search equipment" onPress={onSearch} />
           )}
-          <Button variant="secondary" icon="scan" title="Scan again" onPress={onClose} />
+          <Button
+            variant={canCreate ? 'secondary' : 'primary'}
+            icon="scan"
+            title="Scan again"
+            onPress={onClose}
+          />
         </>
       }
     >

@@ -19,7 +19,7 @@ import { useForm } from '../../hooks/useForm';
 import { useMember } from '../../hooks/useMember';
 import { createRecord, deleteRecord, updateRecord } from '../../store/slices/recordsSlice';
 
-const REQUIRED_MESSAGES = { category: 'Name the category', items: 'Add at least one item' };
+const REQUIRED_MESSAGES = { category: 'Name the category', items: 'Add at least one check' };
 
 /** Edits the checklist of the route's `category`, or creates a category if there is none. */
 export function ChecklistTemplateFormScreen({ navigation, route }) {
@@ -69,7 +69,7 @@ export function ChecklistTemplateFormScreen({ navigation, route }) {
       {!category && (
         <TextField
           label="Category"
-          placeholder="Trench box"
+          placeholder="Such as Trench box"
           maxLength={LIMITS.nameLength}
           {...draft.bindField('category')}
         />

@@ -7,7 +7,6 @@ import {
 } from '../../components/equipment/EquipmentStatusActions';
 import { EquipmentFacts, EquipmentSummary } from '../../components/equipment/EquipmentSummary';
 import { InspectionHistory } from '../../components/equipment/InspectionHistory';
-import { LabelLink } from '../../components/equipment/LabelLink';
 import { ServiceBanner } from '../../components/equipment/ServiceBanner';
 import { DeleteRecordButton } from '../../components/records/DeleteRecordButton';
 import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
@@ -54,7 +53,6 @@ function EquipmentDetail({ equipment, navigation }) {
       <EquipmentFacts entry={entry} />
       <EquipmentHazards equipmentId={id} />
       <InspectionHistory entry={entry} />
-      {status !== 'retired' && <LabelLink equipment={equipment} />}
       {canManage && <EquipmentStatusActions equipment={equipment} onEdit={openForm} />}
       <DeleteRecordButton entity="equipment" id={id} noun="item" />
     </Screen>

@@ -8,7 +8,7 @@ import {
   Screen,
   showToast,
   StepperField,
-  TextField,
+  WrappingTextField,
 } from '../../components/common';
 import { CategoryField } from '../../components/equipment/CategoryField';
 import { TagField } from '../../components/equipment/TagField';
@@ -73,17 +73,17 @@ export function EquipmentFormScreen({ navigation, route }) {
       form={form}
       footer={<Button title={isEditing ? 'Save changes' : 'Save equipment'} onPress={saveItem} />}
     >
-      <TextField
+      <WrappingTextField
         label="Name"
         hasNextField
-        placeholder="Forklift FL-02"
+        placeholder="Such as Forklift FL-02"
         maxLength={LIMITS.nameLength}
         {...bindField('name')}
       />
       <TagField {...bindField('tagCode')} />
       <CategoryField {...bindField('category')} />
       <SiteField {...bindField('siteId')} />
-      <TextField
+      <WrappingTextField
         label="Location on site"
         placeholder="Optional, like Bay 2"
         maxLength={LIMITS.nameLength}

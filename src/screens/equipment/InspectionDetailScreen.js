@@ -79,7 +79,7 @@ export function InspectionDetailScreen({ navigation, route }) {
         <ListGroup>
           <ListRow
             icon="construct-outline"
-            title="See the item"
+            title="See the equipment"
             subtitle={`Tag ${equipment.tagCode}`}
             onPress={() =>
               navigation.navigate('EquipmentDetail', { id: equipment.id }, { pop: true })

@@ -48,11 +48,12 @@ export function ScanTagScreen({ navigation }) {
     <Screen title="Scan tag">
       <LiveScanner onScan={lookUpLiveCode} />
       <Text variant="secondary" align="center">
-        Barcodes and QR codes. Works offline.
+        Reads barcodes and QR codes, even offline.
       </Text>
       <PhotoScanButtons onRead={lookUpCodes} />
       <TextField
         label="Or type the tag"
+        placeholder="Code on label"
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="search"
