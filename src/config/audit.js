@@ -5,10 +5,9 @@ import { CLASSIFICATION_STYLES } from './osha';
 import { ROLE_LABELS } from './roles';
 
 function describeClassChange({ from, to }) {
-  const classifications = new Set(
-    [from, to].filter(Boolean).map((values) => values.classification),
-  );
-  return [...classifications].map((key) => CLASSIFICATION_STYLES[key].label).join(' to ');
+  const { label } = CLASSIFICATION_STYLES[to.classification];
+  if (!from || from.classification === to.classification) return label;
+  return `From ${CLASSIFICATION_STYLES[from.classification].label} to ${label}`;
 }
 
 /** `describe(entry)` returns a row's `title` and `summary`, and the `values` that it opens. */
@@ -29,7 +28,7 @@ export const AUDIT_ACTION_STYLES = {
     tone: 'warning',
     describe: ({ details: { displayName, from, to } }) => ({
       title: `Role changed: ${displayName}`,
-      summary: `${ROLE_LABELS[from]} to ${ROLE_LABELS[to]}`,
+      summary: `From ${ROLE_LABELS[from]} to ${ROLE_LABELS[to]}`,
     }),
   },
   records_exported: {

@@ -8,7 +8,7 @@ export const EXPORT_OPTIONS = [
   {
     value: 'jha',
     label: 'JHAs',
-    description: 'A row for each hazard, with its controls and the signatures.',
+    description: 'With hazards, controls and signatures.',
     dateLabel: 'Job date',
   },
   {

@@ -8,8 +8,8 @@ export const IMPORT_KINDS = {
     label: 'Sites',
     summary: 'Import sites first, because people and equipment refer to them by name.',
     columnHints: {
-      name: 'A site with this name is updated',
-      timeZone: 'Such as America/Chicago. If blank, that of your first site',
+      name: 'A name in use updates that site',
+      timeZone: 'Such as America/Chicago. If blank, the same as your first site',
       headcount: 'How many people work there',
       lat: 'Such as 41.88',
       lng: 'Such as -87.62',

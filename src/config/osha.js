@@ -68,7 +68,7 @@ const TREATMENT_LABELS = {
 
 function describeTreatment(treatment) {
   if (FIRST_AID_TREATMENTS.includes(treatment)) return 'First aid';
-  return MEDICAL_TREATMENTS.includes(treatment) ? 'Medical treatment' : 'Not treatment';
+  return MEDICAL_TREATMENTS.includes(treatment) ? 'Medical treatment' : 'Not counted as treatment';
 }
 
 export const TREATMENT_OPTIONS = Object.entries(TREATMENT_LABELS).map(([value, label]) => ({

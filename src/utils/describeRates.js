@@ -5,15 +5,24 @@ import { formatNumber } from './formatNumber';
 import { joinDetails } from './joinDetails';
 import { formatDate } from './siteTime';
 
-export const RATES_EXPLANATION = `Recordable cases, and those with days away or restricted, per 100 full-time workers. Industry rates: U.S. Bureau of Labor Statistics, ${INDUSTRY_RATES_YEAR}.`;
+export const RATES_EXPLANATION = `TRIR counts recordable cases per 100 full-time workers. DART counts those with days away or restricted work. Industry rates: U.S. Bureau of Labor Statistics, ${INDUSTRY_RATES_YEAR}.`;
+
+function getComparisonStyle(rate, industryRate) {
+  if (rate === null) return { tone: 'neutral' };
+  return rate > industryRate
+    ? { tone: 'warning', icon: 'warning' }
+    : { tone: 'success', icon: 'checkmark-circle' };
+}
 
 function describeRate(label, rate, caseCount, industryRate) {
-  const tone = rate > industryRate ? 'warning' : 'success';
   return {
     label,
     value: rate === null ? '–' : rate.toFixed(2),
     caption: formatCount(caseCount, 'case'),
-    badge: { label: `Industry ${industryRate.toFixed(1)}`, tone: rate === null ? 'neutral' : tone },
+    badge: {
+      label: `Industry ${industryRate.toFixed(1)}`,
+      ...getComparisonStyle(rate, industryRate),
+    },
   };
 }
 

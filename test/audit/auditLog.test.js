@@ -37,7 +37,7 @@ test('an entry says what changed, who changed it and when', async () => {
   await openAuditLog([ROLE_CHANGE]);
 
   expect(await screen.findByText('Role changed: Lee Chen')).toBeOnTheScreen();
-  expect(screen.getByText('Worker to Supervisor')).toBeOnTheScreen();
+  expect(screen.getByText('From Worker to Supervisor')).toBeOnTheScreen();
   expect(screen.getByText('Maria Santos · 9:00 AM')).toBeOnTheScreen();
 });
 
@@ -92,4 +92,16 @@ test('a log that could not load offline loads on reconnect', async () => {
   await app.goOnline();
 
   expect(await screen.findByText('Role changed: Lee Chen')).toBeOnTheScreen();
+});
+
+test('a reclassified case names both classifications', async () => {
+  const details = {
+    employeeName: 'Lee Chen',
+    from: { classification: 'first_aid' },
+    to: { classification: 'days_away' },
+  };
+
+  await openAuditLog([{ id: 1, action: 'case_saved', entity: 'injuryCase', details }]);
+
+  expect(await screen.findByText('From First aid to Days away')).toBeOnTheScreen();
 });

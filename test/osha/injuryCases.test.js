@@ -245,7 +245,7 @@ describe('an incident that has left the phone', () => {
     const incidentId = addInjury(team, OLD_VALUES, OLD_TIME).id;
     await openRoute(team, 'InjuryCaseDetail', { id: addCase(team, { incidentId }).id });
 
-    await press('Open the incident');
+    await press('See the incident');
 
     expect(await screen.findByText(/This is an older record/)).toBeOnTheScreen();
   });

@@ -37,6 +37,18 @@ test('hours that are not a number are refused beside the field', async () => {
   expect(await screen.findByText('This isn’t a valid value')).toBeOnTheScreen();
 });
 
+test('a year without hours shows dashes for its totals', async () => {
+  await openRoute(createOshaTeam(), 'SiteHours');
+
+  expect(await screen.findAllByText('–')).toHaveLength(2);
+});
+
+test('the log says why it has no rates', async () => {
+  await openRoute(createOshaTeam(), 'OshaLog');
+
+  expect(await screen.findByText('Needed for TRIR and DART')).toBeOnTheScreen();
+});
+
 test('missing hours open at the site that lacks them', async () => {
   const team = createOshaTeam();
   team.addRecord('site', { name: 'Wharf' });

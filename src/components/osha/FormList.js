@@ -1,30 +1,15 @@
-import { ActivityIndicator } from 'react-native';
 import { isRecordable } from '../../../domain/osha/classification';
 import { isCountingDays } from '../../../domain/osha/dayCounts';
 import { anonymizeLogLines, createLogLines } from '../../../domain/osha/log';
 import { createForm300 } from '../../documents/osha/form300';
 import { createForm300A } from '../../documents/osha/form300A';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useOrganization } from '../../hooks/useMember';
 import { useRecords } from '../../hooks/useRecords';
 import { useSharePdf } from '../../hooks/useSharePdf';
 import { useSiteDates } from '../../hooks/useSiteTime';
 import { formatCount } from '../../utils/formatCount';
-import { Banner, Icon, ListGroup, ListRow, SectionHeader } from '../common';
-
-function FormRow({ title, onShare, ...rowProps }) {
-  const [share, isSharing] = useAsyncAction(onShare);
-  return (
-    <ListRow
-      title={title}
-      label={title}
-      trailing={isSharing ? <ActivityIndicator aria-hidden /> : <Icon name="share-outline" />}
-      hasChevron={false}
-      onPress={share}
-      {...rowProps}
-    />
-  );
-}
+import { Banner, ListGroup, SectionHeader } from '../common';
+import { ShareRow } from '../records/ShareRow';
 
 /** Shares the forms of `year` as PDFs. `records` is a result of `useYearRecords`. */
 export function FormList({ year, sites, records }) {
@@ -64,22 +49,22 @@ export function FormList({ year, sites, records }) {
         />
       )}
       <ListGroup>
-        <FormRow
+        <ShareRow
           icon="list-outline"
           title="Form 300"
-          subtitle="The log of recordable cases"
+          subtitle="Log of recordable cases"
           onShare={() => shareForm(createForm300)}
         />
-        <FormRow
+        <ShareRow
           icon="document-text-outline"
           title="Form 300A"
-          subtitle="The summary to sign and post"
+          subtitle="Summary to sign and post"
           onShare={() => shareForm(createForm300A)}
         />
-        <FormRow
+        <ShareRow
           icon="eye-off-outline"
           title="Form 300 without names"
-          subtitle="For a client or other outside party"
+          subtitle="For outside parties"
           onShare={() => shareForm(createForm300, { isAnonymous: true })}
         />
       </ListGroup>

@@ -52,7 +52,7 @@ export function HoursSheet({ site, month, entry, onClose }) {
     >
       <TextField
         label="Hours worked"
-        hint="Everyone you supervise, with overtime and without leave."
+        hint="For everyone you supervise. Count overtime, but not vacation or sick leave."
         keyboardType="number-pad"
         {...bindField('hours')}
       />

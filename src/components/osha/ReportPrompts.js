@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Linking } from 'react-native';
 import { OSHA_PHONE_NUMBER, SEVERE_EVENT_STYLES } from '../../config/osha';
+import { useKeepsOshaRecords } from '../../hooks/useOsha';
 import { useServices } from '../../hooks/useServices';
 import { useSiteTimeZone } from '../../hooks/useSiteTime';
 import { formatDateTime } from '../../utils/siteTime';
@@ -15,6 +16,7 @@ function ReportPrompt({ report, isLinked }) {
   const { outcome, deadlineHours, dueAt, siteId, route, id } = report;
   const navigation = useNavigation();
   const { clock } = useServices();
+  const canRecordCall = useKeepsOshaRecords();
   const dueTime = formatDateTime(dueAt, useSiteTimeZone(siteId));
   const isOverdue = new Date(dueAt) < clock.now();
   return (
@@ -23,8 +25,7 @@ function ReportPrompt({ report, isLinked }) {
         {`${SEVERE_EVENT_STYLES[outcome].label}: ${isOverdue ? 'was due' : 'due'} by ${dueTime}`}
       </Text>
       <Text variant="secondary" tone="danger">
-        Midrail doesn’t report to OSHA, so call them yourself. An admin then notes the call in the
-        person’s case.
+        {`Midrail doesn’t report to OSHA, so call them yourself. ${canRecordCall ? 'Then note' : 'An admin then notes'} the call in the person’s case.`}
       </Text>
       <ButtonRow>
         <Button

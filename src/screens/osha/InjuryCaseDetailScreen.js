@@ -97,7 +97,7 @@ function CaseFacts({ injuryCase, navigation }) {
       {incidentId && (
         <ListRow
           icon="medkit-outline"
-          title="Open the incident"
+          title="See the incident"
           onPress={() => navigation.navigate('IncidentDetail', { id: incidentId })}
         />
       )}

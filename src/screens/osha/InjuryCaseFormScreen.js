@@ -11,6 +11,7 @@ import {
   showToast,
   Text,
   TextField,
+  WrappingTextField,
 } from '../../components/common';
 import { AbsenceFields } from '../../components/osha/AbsenceFields';
 import { ClassificationBanner } from '../../components/osha/ClassificationBanner';
@@ -49,7 +50,7 @@ const QUESTIONS = {
   },
   isWorkRelated: {
     label: 'Did work cause it, or make it worse?',
-    hint: 'OSHA presumes so if it happened at work, with exceptions such as a cold, their own food or the commute.',
+    hint: 'Usually yes, if it happened at work. Exceptions include a cold, their own food and the commute.',
   },
   isNewCase: {
     label: 'Is it a new case?',
@@ -75,13 +76,13 @@ function PersonFields({ draft: { values, bindField } }) {
   return (
     <>
       <TextField label="Name" hasNextField autoCapitalize="words" {...bindField('employeeName')} />
-      <TextField label="Job title" placeholder="Welder" {...bindField('jobTitle')} />
+      <TextField label="Job title" placeholder="Such as welder" {...bindField('jobTitle')} />
       <SiteField {...bindField('siteId')} />
       <DateField label="Date of injury or onset" maximum={today} {...bindField('injuryDate')} />
-      <TextField
+      <WrappingTextField
         label="Where it happened"
         hasNextField
-        placeholder="North loading dock"
+        placeholder="Such as north dock"
         {...bindField('location')}
       />
       <TextField
@@ -138,6 +139,9 @@ export function InjuryCaseFormScreen({ navigation, route }) {
       form={form}
       footer={<Button title="Save case" onPress={saveCase} />}
     >
+      <Text variant="subtitle" role="heading">
+        Who was hurt, and how?
+      </Text>
       <PersonFields draft={draft} />
       <Divider />
       <Text variant="subtitle" role="heading">

@@ -38,6 +38,11 @@ function useDefaultYear() {
     : currentYear;
 }
 
+function describeMissingHours({ hoursEntries, missingMonthCount }) {
+  if (missingMonthCount > 0) return `${formatCount(missingMonthCount, 'monthly total')} missing`;
+  return hoursEntries.length === 0 && 'Needed for TRIR and DART';
+}
+
 function YearLog({ navigation, onOpenSettings }) {
   const allSites = useLogSites();
   const yearOptions = useYearOptions();
@@ -48,7 +53,7 @@ function YearLog({ navigation, onOpenSettings }) {
   const year = chosenYear ?? defaultYear;
   const sites = allSites.filter(({ id }) => siteIds.length === 0 || siteIds.includes(id));
   const records = useYearRecords(year, sites);
-  const { injuryCases, hoursEntries, missingMonthCount, incompleteSites } = records;
+  const { injuryCases, hoursEntries, incompleteSites } = records;
   const { hours } = sumSiteHours(hoursEntries);
 
   const header = (
@@ -73,9 +78,7 @@ function YearLog({ navigation, onOpenSettings }) {
           title={
             hoursEntries.length > 0 ? `${formatNumber(hours)} hours worked` : 'Enter hours worked'
           }
-          subtitle={
-            missingMonthCount > 0 && `${formatCount(missingMonthCount, 'monthly total')} missing`
-          }
+          subtitle={describeMissingHours(records)}
           subtitleTone="warning"
           onPress={() =>
             navigation.navigate('SiteHours', { year, siteId: incompleteSites[0]?.id ?? siteIds[0] })

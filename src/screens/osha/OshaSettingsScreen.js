@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import {
+  Banner,
   Button,
+  Divider,
   ListGroup,
   Screen,
   showToast,
@@ -9,6 +11,7 @@ import {
   Text,
   TextField,
   UnsavedChangesGuard,
+  WrappingTextField,
 } from '../../components/common';
 import { useForm } from '../../hooks/useForm';
 import { useFormValues } from '../../hooks/useFormValues';
@@ -18,7 +21,7 @@ import { updateRecord } from '../../store/slices/recordsSlice';
 const REQUIRED_MESSAGES = {
   address: 'Enter the street, city, state and ZIP code',
   industryDescription: 'Say what the company does',
-  naicsCode: 'Enter the NAICS code',
+  naicsCode: 'Enter the NAICS code from your tax return',
 };
 
 export function OshaSettingsScreen({ navigation }) {
@@ -52,36 +55,36 @@ export function OshaSettingsScreen({ navigation }) {
           onChange={(value) => setValues({ isOshaEnabled: value })}
         />
       </ListGroup>
-      <Text variant="heading" role="heading">
+      <Banner
+        tone="neutral"
+        message="Midrail follows the federal rules in 29 CFR 1904 and helps you classify. You decide what is recordable, and you report to OSHA yourself."
+      />
+      <Divider />
+      <Text variant="subtitle" role="heading">
         Printed on form 300A
       </Text>
-      <TextField
-        multiline
-        submitBehavior="blurAndSubmit"
-        returnKeyType="done"
+      <WrappingTextField
+        hasNextField
         label="Address"
         placeholder="Street, city, state and ZIP code"
         hint="Used for every site that has no address of its own."
         autoCapitalize="words"
         {...bindField('address')}
       />
-      <TextField
+      <WrappingTextField
         label="Industry description"
         hasNextField
-        placeholder="Roofing contractor"
+        placeholder="Such as roofing contractor"
         {...bindField('industryDescription')}
       />
       <TextField
         label="NAICS code"
+        placeholder="Such as 238160"
         hint="The business activity code on your tax return."
         keyboardType="number-pad"
         maxLength={6}
         {...bindField('naicsCode')}
       />
-      <Text variant="secondary">
-        Midrail follows the federal rules in 29 CFR 1904 and helps you classify. You decide what is
-        recordable, and you report to OSHA yourself.
-      </Text>
       <UnsavedChangesGuard hasChanges={hasChanges} form={form} />
     </Screen>
   );

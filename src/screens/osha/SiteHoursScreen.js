@@ -38,6 +38,7 @@ export function SiteHoursScreen({ route }) {
   const site = sites.find(({ id }) => id === siteId);
   const { hoursEntries } = useYearRecords(year, [site]);
   const totals = sumSiteHours(hoursEntries);
+  const formatTotal = (total) => (hoursEntries.length > 0 ? formatNumber(total) : '–');
   const findEntry = (month) => hoursEntries.find((entry) => entry.month === month);
 
   function renderMonth(month) {
@@ -56,16 +57,18 @@ export function SiteHoursScreen({ route }) {
   return (
     <Screen title="Hours worked" onRefresh={syncNow}>
       <ChipRow options={yearOptions} value={year} onChange={setYear} />
-      <SelectField
-        label="Site"
-        icon="location-outline"
-        options={sites.map(({ id, name }) => ({ value: id, label: name }))}
-        value={siteId}
-        onChange={setSiteId}
-      />
+      {sites.length > 1 && (
+        <SelectField
+          label="Site"
+          icon="location-outline"
+          options={sites.map(({ id, name }) => ({ value: id, label: name }))}
+          value={siteId}
+          onChange={setSiteId}
+        />
+      )}
       <Grid minItemWidth={130}>
-        <MetricTile label={`Hours in ${year}`} value={formatNumber(totals.hours)} />
-        <MetricTile label="Average employees" value={formatNumber(totals.averageEmployees)} />
+        <MetricTile label={`Hours in ${year}`} value={formatTotal(totals.hours)} />
+        <MetricTile label="Average employees" value={formatTotal(totals.averageEmployees)} />
       </Grid>
       <ListGroup>
         {listYearMonths(year)

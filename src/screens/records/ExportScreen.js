@@ -130,8 +130,8 @@ export function ExportScreen() {
         </>
       )}
       <Text variant="secondary">
-        Includes older records that are no longer on this phone, in each site’s local time. Admins
-        see each export in the audit log.
+        Includes older records that are no longer on this phone. Times are local to each site.
+        Admins see each export in the audit log.
       </Text>
     </Screen>
   );
