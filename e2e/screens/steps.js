@@ -10,9 +10,28 @@ const select = (label, option) => (phone) => phone.select(label, option);
 const goOffline = (phone) => phone.goOffline();
 const waitForText = (text) => (phone) => expect(phone.getByText(text).first()).toBeVisible();
 
+const waitForToastToClose = (phone) =>
+  expect(phone.page.getByTestId('toastAnimatedContainer')).toBeEmpty();
+
+/** Sets a simulated device permission, such as "camera", to "denied" or "blocked". */
+const setPermission = (name, status) => (phone) =>
+  phone.page.evaluate(
+    ([key, value]) => localStorage.setItem(key, value),
+    [`permission/${name}`, status],
+  );
+
 const holdRequests = (urlPattern) => (phone) => phone.page.route(urlPattern, () => {});
 const failRequests = (urlPattern) => (phone) =>
   phone.page.route(urlPattern, (route) => route.abort());
+
+const refuseRequests = (urlPattern, status, code) => (phone) =>
+  phone.page.route(urlPattern, (route) =>
+    route.fulfill({
+      status,
+      headers: { 'access-control-allow-origin': '*' },
+      json: { code, message: 'Refused by the test' },
+    }),
+  );
 
 const chooseFile = (buttonName, file) => async (phone) => {
   const fileChooser = phone.page.waitForEvent('filechooser');
@@ -50,8 +69,11 @@ module.exports = {
   goOffline,
   holdRequests,
   openTab,
+  refuseRequests,
   returnHome,
   runSteps,
   select,
+  setPermission,
   waitForText,
+  waitForToastToClose,
 };

@@ -1,4 +1,3 @@
-const { expect } = require('@playwright/test');
 const { createEmail } = require('../../support/api');
 const { PERSONAS } = require('../personas');
 const {
@@ -10,6 +9,7 @@ const {
   holdRequests,
   openTab,
   waitForText,
+  waitForToastToClose,
 } = require('../steps');
 const { ACCOUNT_PERSONAS } = require('./accountPersonas');
 const { more, offlineIncident } = require('./paths');
@@ -21,7 +21,6 @@ const sites = more(/^Sites/);
 const profile = more(/Alex Morgan/);
 const stepDown = [members, /Alex Morgan/, choose('Supervisor')];
 const expireInvites = (phone) => phone.page.clock.setSystemTime(Date.now() + FIFTEEN_DAYS_MS);
-const waitForToastToClose = (phone) => expect(phone.getByText('Changes saved')).toBeHidden();
 const signIn = (email) => (phone) => phone.signIn(email);
 const signInAsNewUser = (phone) => phone.signIn(createEmail());
 const signInAsInvitee = signIn('invited@example.com');

@@ -13,8 +13,11 @@ const {
   goOffline,
   holdRequests,
   openTab,
+  refuseRequests,
   runSteps,
+  setPermission,
   waitForText,
+  waitForToastToClose,
 } = require('../steps');
 const { incident, investigatedIncident, offlineIncident, report, search } = require('./paths');
 
@@ -65,13 +68,6 @@ const demotedInvestigator = {
   },
 };
 
-/** `state` is as in dev/standIns/getSimulatedPermission.js. */
-const setPermission = (name, state) => (phone) =>
-  phone.page.evaluate(
-    ([key, value]) => localStorage.setItem(key, value),
-    [`permission/${name}`, state],
-  );
-
 /** With null, the phone has no position. */
 const setPosition = (position) => async (phone) => {
   await phone.page.context().grantPermissions(['geolocation']);
@@ -93,17 +89,6 @@ const addLocation = (state, expectedText) => [
   'Add my location',
   waitForText(expectedText),
 ];
-
-const waitForToastToClose = (phone) => expect(phone.getByText(/^\w+ saved$/)).toBeHidden();
-
-const refuseRequests = (urlPattern, status, code) => (phone) =>
-  phone.page.route(urlPattern, (route) =>
-    route.fulfill({
-      status,
-      headers: { 'access-control-allow-origin': '*' },
-      json: { code, message: 'Refused by the test' },
-    }),
-  );
 
 /** Uses up the retries of a refused item from the Report tab, without waiting for their delays. */
 const exhaustRetries = [

@@ -1,8 +1,17 @@
 const path = require('node:path');
-const { expect } = require('@playwright/test');
 const { createOrganization, createRecord, deleteRecord } = require('../../support/api');
 const { launchSynced, PERSONAS } = require('../personas');
-const { choose, chooseFile, fill, goOffline, openTab, runSteps, waitForText } = require('../steps');
+const {
+  choose,
+  chooseFile,
+  fill,
+  goOffline,
+  openTab,
+  refuseRequests,
+  runSteps,
+  waitForText,
+  waitForToastToClose,
+} = require('../steps');
 const { offlineIncident, report } = require('./paths');
 
 const RETRY_COUNT = 5;
@@ -13,17 +22,7 @@ const PULL_URL = /\/sync\?/;
 const openSync = /^Sync status/;
 const exhaustRetries = [Array(RETRY_COUNT).fill('Sync now'), waitForText('Failed, tap to retry')];
 
-const waitForToastToClose = (phone) => expect(phone.getByText(/^\w+ (saved|passed)$/)).toBeHidden();
-
-const refusePulls = (status, code) => (phone) =>
-  phone.page.route(PULL_URL, (route) =>
-    route.fulfill({
-      status,
-      headers: { 'access-control-allow-origin': '*' },
-      json: { code, message: 'Refused by the test' },
-    }),
-  );
-const expireSession = [openSync, refusePulls(401, 'invalid_token'), 'Sync now'];
+const expireSession = [openSync, refuseRequests(PULL_URL, 401, 'invalid_token'), 'Sync now'];
 
 const delayServerClock = (phone) =>
   phone.page.route(PULL_URL, async (route) => {
@@ -114,7 +113,7 @@ module.exports = [
     title: 'sync: solo admin',
     persona: soloAdmin,
     rows: [
-      ['sync-server-error', 'Sync', openSync, refusePulls(429, 'rate_limited'), 'Sync now', waitForText('Not synced')],
+      ['sync-server-error', 'Sync', openSync, refuseRequests(PULL_URL, 429, 'rate_limited'), 'Sync now', waitForText('Not synced')],
       ['sync-warnings', 'Sync', openSync, delayServerClock, failStorage('put'), 'Sync now', waitForText('This phone is out of space'), waitForText('This phone’s clock is wrong')],
       ['sync-photo-missing', 'Sync', sendWithMissingPhoto, openTab('Home'), openSync, waitForText(/^A photo was no longer/), waitForToastToClose],
       ['sign-in-expired', 'SignIn', expireSession, waitForText('Send me a code')],

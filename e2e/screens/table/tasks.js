@@ -1,4 +1,3 @@
-const { expect } = require('@playwright/test');
 const moment = require('moment-timezone');
 const {
   TIME_ZONE,
@@ -17,6 +16,7 @@ const {
   openTab,
   runSteps,
   waitForText,
+  waitForToastToClose,
 } = require('../steps');
 
 /** The admin of an organization with a done, a repeating and an equipment-less task this week. */
@@ -54,8 +54,6 @@ async function createPlanner() {
 // The tab keeps its week, day and mode between rows, so a row that changes them gets its own phone.
 const planner = createSharedPersona(createPlanner);
 const unsharedPlanner = { ...planner, isShared: false };
-
-const waitForToastToClose = (phone) => expect(phone.getByText('Checklist submitted')).toBeHidden();
 
 const tasks = openTab('Tasks');
 const repeatingTaskForm = [tasks, 'Edit tasks', /^Edit Lockup/];
