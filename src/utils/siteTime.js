@@ -15,7 +15,9 @@ const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 export const guessTimeZone = () =>
   Intl.DateTimeFormat().resolvedOptions().timeZone === 'UTC' ? 'UTC' : moment.tz.guess(true);
 
-export const getTimeZoneNames = () => moment.tz.names();
+/** Lists the zones of every country, which leaves out aliases such as "EST5EDT" and "Asia/Calcutta". */
+export const getTimeZoneNames = () =>
+  moment.tz.countries().flatMap((country) => moment.tz.zonesForCountry(country));
 
 /** Returns the calendar date in `timeZone` at `instant`, a Date or an ISO string. */
 export const getSiteDate = (instant, timeZone) => moment.tz(instant, timeZone).format(DATE_FORMAT);

@@ -55,6 +55,15 @@ test('says why the server refused a report', async () => {
   expect(screen.getByText(/^You don’t have permission for this/)).toBeOnTheScreen();
 });
 
+test('says that a refused report is being tried again', async () => {
+  const app = await renderIncidentForm();
+  refuseItems(app.team, (item) => item.entity === 'incident');
+
+  await submitReport(app);
+
+  expect(screen.getByText(/^Trying again. You don’t have permission/)).toBeOnTheScreen();
+});
+
 test('a refused report leads to its retry', async () => {
   const app = await renderIncidentForm();
   refuseItems(app.team, (item) => item.entity === 'incident');

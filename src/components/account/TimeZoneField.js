@@ -2,10 +2,6 @@ import { useMemo } from 'react';
 import { formatTimeZone, getTimeZoneNames } from '../../utils/siteTime';
 import { SelectField } from '../common';
 
-// Leaves out legacy aliases such as "EST5EDT" and "Etc/GMT+5", whose sign is reversed.
-const REGION_PATTERN =
-  /^(UTC$|(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/)/;
-
 // Listed first, and found by the names that people in the US know them by.
 const US_ZONE_DESCRIPTIONS = {
   'America/New_York': 'US Eastern Time',
@@ -19,8 +15,12 @@ const US_ZONE_DESCRIPTIONS = {
 
 export function TimeZoneField({ value, ...fieldProps }) {
   const options = useMemo(() => {
-    const regionNames = getTimeZoneNames().filter((name) => REGION_PATTERN.test(name));
-    const names = new Set([value, ...Object.keys(US_ZONE_DESCRIPTIONS), ...regionNames]);
+    const names = new Set([
+      value,
+      ...Object.keys(US_ZONE_DESCRIPTIONS),
+      ...getTimeZoneNames().sort(),
+      'UTC',
+    ]);
     return [...names].map((name) => ({
       value: name,
       label: formatTimeZone(name),

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 import { Circle } from 'react-native-svg';
 import { useTheme } from '../../theme';
@@ -10,16 +10,20 @@ export const CHART_HEIGHT = 164;
 /** Keeps the line below the top of the plot. */
 const Y_AXIS_MARGIN = 1.15;
 
+const LABEL_SIZE = 11;
+// The library's labels ignore the system's text size. Larger ones would leave no room for the plot.
+const MAX_LABEL_SCALE = 1.25;
+
 const formatAxisPercentage = (probability) => `${Number((probability * 100).toFixed(2))}%`;
 
-const createChartTheme = (colors) => ({
+const createChartTheme = (colors, labelSize) => ({
   background: colors.surface,
   plotBackground: colors.surface,
   grid: colors.border,
   axis: colors.border,
   text: colors.textSecondary,
   mutedText: colors.textSecondary,
-  typography: { axisLabelSize: 11, legendLabelSize: 11 },
+  typography: { axisLabelSize: labelSize, legendLabelSize: labelSize },
 });
 
 const createSeries = (colors) => [
@@ -44,6 +48,7 @@ const createSeries = (colors) => [
 /** `days` come from buildChartDays. The card around the chart describes it to screen readers. */
 export function ProbabilityChart({ days }) {
   const { colors } = useTheme();
+  const labelSize = LABEL_SIZE * Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
   const [width, setWidth] = useState(0);
   const maxProbability = Math.max(
     ...days.flatMap((day) => [day.probability, day.typicalProbability]),
@@ -66,7 +71,7 @@ export function ProbabilityChart({ days }) {
           series={createSeries(colors)}
           width={width}
           height={CHART_HEIGHT}
-          theme={createChartTheme(colors)}
+          theme={createChartTheme(colors, labelSize)}
           yDomain={{ min: 0, max: Math.min(1, maxProbability * Y_AXIS_MARGIN), nice: true }}
           connectNulls
           showHorizontalGridLines

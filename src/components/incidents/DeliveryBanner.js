@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { getErrorMessage } from '../../config/messages';
 import { useIsSoloOrganization } from '../../hooks/useMembers';
 import { useUnsentCreation } from '../../hooks/useUnsentCreation';
 import { isFailed } from '../../sync/outbox';
@@ -22,12 +23,17 @@ export function DeliveryBanner({ incidentId, isJustReported }) {
     return <RefusalBanner title={title} item={unsentCreation} />;
   }
 
+  const { lastError } = unsentCreation;
   return (
     <Banner
       tone="warning"
-      icon="cloud-offline"
+      icon={lastError ? 'refresh' : 'cloud-offline'}
       title={isSolo ? 'Not sent yet' : 'Not sent yet. Tell your supervisor.'}
-      message="It’s saved on this phone and goes out when you have signal."
+      message={
+        lastError
+          ? `Trying again. ${getErrorMessage(lastError)}`
+          : 'It’s saved on this phone and goes out when you have signal.'
+      }
       onPress={() => navigation.navigate('Sync')}
     />
   );
