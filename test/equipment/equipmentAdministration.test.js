@@ -166,3 +166,13 @@ test('a supervisor links an incident to equipment', async () => {
 
   expect(await app.getStoredRecords('incident')).toMatchObject([{ equipmentId: app.items[0].id }]);
 });
+
+test('the equipment field of a site without equipment says who adds it', async () => {
+  const team = createTeam();
+  const { id } = team.addRecord('incident', buildIncident(team.site));
+  const app = await renderEquipment([], { team, role: 'supervisor' });
+
+  await app.navigate('IncidentFindings', { id });
+
+  expect(await screen.findByText(/^No equipment here yet/)).toBeOnTheScreen();
+});

@@ -23,6 +23,7 @@ export function EquipmentField({ siteId, value, ...selectProps }) {
       label="Equipment"
       icon="construct-outline"
       placeholder="Choose an item"
+      hint={options.length === 0 && 'No equipment here yet. Admins add it on the Equipment tab.'}
       options={options}
       value={value}
       {...selectProps}

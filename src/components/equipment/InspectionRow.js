@@ -3,7 +3,7 @@ import { useGetMemberName, useIsSoloOrganization } from '../../hooks/useMembers'
 import { joinDetails } from '../../utils/joinDetails';
 import { formatRelativeTime } from '../../utils/siteTime';
 import { ListRow } from '../common';
-import { SyncStateBadge } from '../sync/SyncStateBadge';
+import { ReportSyncBadge } from '../records/ReportSyncBadge';
 
 /** Returns the label of the only failed check, a count of several, or undefined. */
 function describeFailures({ items }) {
@@ -25,7 +25,7 @@ export function InspectionRow({ inspection, entry, onPress }) {
       tone={tone}
       title={`${label} ${INSPECTION_KIND_LABELS[inspection.kind].toLowerCase()}`}
       subtitle={[describeFailures(inspection), byline].filter(Boolean).join('\n')}
-      right={<SyncStateBadge record={inspection} />}
+      right={<ReportSyncBadge record={inspection} />}
       onPress={onPress}
     />
   );

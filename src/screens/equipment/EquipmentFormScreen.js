@@ -76,7 +76,7 @@ export function EquipmentFormScreen({ navigation, route }) {
       <WrappingTextField
         label="Name"
         hasNextField
-        placeholder="Such as Forklift FL-02"
+        placeholder="Such as Forklift 2"
         maxLength={LIMITS.nameLength}
         {...bindField('name')}
       />

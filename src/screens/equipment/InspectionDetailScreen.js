@@ -15,7 +15,7 @@ import { DeleteRecordButton } from '../../components/records/DeleteRecordButton'
 import { MissingRecordScreen } from '../../components/records/MissingRecordScreen';
 import { OlderRecordBanner } from '../../components/records/OlderRecordBanner';
 import { ShareRecordButton } from '../../components/records/ShareRecordButton';
-import { SyncStateBadge } from '../../components/sync/SyncStateBadge';
+import { ReportSyncBadge } from '../../components/records/ReportSyncBadge';
 import {
   INSPECTION_KIND_LABELS,
   INSPECTION_RESULT_STYLES,
@@ -60,7 +60,7 @@ export function InspectionDetailScreen({ navigation, route }) {
         <Row wrap>
           <Badge {...INSPECTION_RESULT_STYLES[inspection.result]} />
           <Badge label={INSPECTION_KIND_LABELS[inspection.kind]} />
-          <SyncStateBadge record={inspection} />
+          <ReportSyncBadge record={inspection} />
         </Row>
         <Stack gap="xxs">
           <Text variant="title" role="heading">
