@@ -1,4 +1,3 @@
-const { expect } = require('@playwright/test');
 const { addMember, createOrganization, createRecord } = require('../../support/api');
 const { PERSONAS, createSharedPersona } = require('../personas');
 const {
@@ -9,7 +8,9 @@ const {
   goOffline,
   holdRequests,
   openTab,
+  setPermission,
   waitForText,
+  waitForToastToClose,
 } = require('../steps');
 const { more } = require('./paths');
 
@@ -55,14 +56,9 @@ async function createWorkerWithoutEquipment() {
   return addMember(admin, { displayName: 'Lee Chen' });
 }
 
-const setCameraPermission = (permission) => (phone) =>
-  phone.page.evaluate((value) => localStorage.setItem('permission/camera', value), permission);
-
-const waitForToastToClose = (phone) => expect(phone.getByText(/^Inspection failed$/)).toBeHidden();
-
 const openItem = (name) => [openTab('Equipment'), new RegExp(`^${name}`)];
 const openScanner = (permission) => [
-  setCameraPermission(permission),
+  setPermission('camera', permission),
   openTab('Equipment'),
   'Scan tag',
 ];
@@ -118,7 +114,7 @@ module.exports = [
       ['scan-tag-unknown-admin', 'ScanTag', findUnknownTag],
       // The browser dismisses the stand-in's question, which leaves the photo without a code.
       ['scan-tag-no-code', 'ScanTag', openScanner('granted'), chooseFile('Choose photo', 'assets/icon.png'), waitForText('No code found in that photo')],
-      ['equipment-form-scanner', 'EquipmentForm', setCameraPermission('granted'), newItem, 'Scan tag'],
+      ['equipment-form-scanner', 'EquipmentForm', setPermission('camera', 'granted'), newItem, 'Scan tag'],
       ['equipment-form-errors', 'EquipmentForm', newItem, fill('Name', 'Gantry hoist'), fill('Tag', 'hst-001'), 'Save equipment', waitForText(/already belongs/)],
       ['equipment-never-inspected', 'EquipmentDetail', hoist],
       ['equipment-retire-dialog', 'EquipmentDetail', hoist, 'Retire'],
@@ -132,7 +128,7 @@ module.exports = [
       ['import-refused', 'Import', importFile('Sites', HEADERLESS_FILE), waitForText(/^No column is headed/)],
       ['import-result', 'Import', importFile('Sites', SITE_FILE), 'Import 2 rows', waitForText('2 rows imported')],
       ['inspection-form-errors', 'InspectionForm', inspectHoist, choose('Brake: Fail'), 'Submit inspection', waitForText('Say what is wrong')],
-      ['inspection-form-camera-denied', 'InspectionForm', setCameraPermission('blocked'), inspectHoist, choose('Brake: Fail'), 'Take a photo of Brake', waitForText('Camera access is off')],
+      ['inspection-form-camera-denied', 'InspectionForm', setPermission('camera', 'blocked'), inspectHoist, choose('Brake: Fail'), 'Take a photo of Brake', waitForText('Camera access is off')],
       ['equipment-failed-offline', 'EquipmentDetail', goOffline, inspectHoist, choose('Chain: Pass'), choose('Brake: Fail'), fill('Note on Brake', 'Slips under load'), 'Submit inspection', waitForText('Do not use'), waitForToastToClose],
     ],
   },
