@@ -63,7 +63,7 @@ const PROBLEM_MESSAGES = {
   last_admin: LAST_ADMIN_MESSAGE,
   last_site: 'An organization needs a site. Add another first',
   member_not_at_site: 'This person doesn’t work at this site. Choose someone else',
-  nothing_inspected: 'Pass or fail at least one item. All N/A is not an inspection',
+  nothing_inspected: 'Pass or fail at least one check. All N/A is not an inspection',
   passing_inspection_required: 'This item needs a passing inspection before it returns to service',
   member_unavailable: 'This person has joined another organization or deleted their account',
   record_too_large: 'This is too long to save. Shorten it or split it in two',

@@ -120,7 +120,7 @@ test('does not accept N/A for every item', async () => {
 
   await press('Submit inspection');
 
-  expect(await screen.findByText(/Pass or fail at least one item/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Pass or fail at least one check/)).toBeOnTheScreen();
   expect(await app.getStoredRecords('inspection')).toEqual([]);
 });
 

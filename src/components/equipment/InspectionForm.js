@@ -94,7 +94,7 @@ export function InspectionForm({ equipment, draftId, initialValues }) {
       subheader={
         <Row gap="md">
           <Stack flex>
-            <ProgressBar value={answeredCount / items.length} label="Items answered" />
+            <ProgressBar value={answeredCount / items.length} label="Checks answered" />
           </Stack>
           <Text variant="secondary">{`${answeredCount} of ${items.length}`}</Text>
         </Row>
