@@ -24,7 +24,7 @@ function setFontScale(fontScale) {
 
   function scaleNewElements() {
     const elements = [...document.querySelectorAll(TEXT_SELECTOR)].filter(
-      (element) => !styledElements.has(element),
+      (element) => !styledElements.has(element) && getScale(element) !== 1,
     );
     for (const element of elements) delete element.dataset.textSize;
     const sizes = elements.map((element) => {

@@ -6,7 +6,8 @@ const {
 } = require('./inPage');
 
 const PHONE_HEIGHT = 844;
-const MAX_HEIGHT = 1500;
+// Holds the longest form whole; only lists are longer.
+const MAX_HEIGHT = 2800;
 
 const VARIANTS = {
   'light-390': { colorScheme: 'light', width: 390, fontScale: 1, isAudited: true },
