@@ -7,6 +7,8 @@ const { captureVariant } = require('./screens/variants');
 // React Navigation titles the page with the focused route, which is Tabs until a tab is pressed.
 const getPageTitle = (routeName) => (routeName === 'Home' ? /^(Home|Tabs)$/ : routeName);
 
+test.describe.configure({ mode: 'parallel' });
+
 test('every route has a row in the screen table', () => {
   const coveredNames = SCREEN_GROUPS.flatMap(({ rows }) => rows.map(([, routeName]) => routeName));
 

@@ -11,7 +11,6 @@ for (const name of variantNames) {
 module.exports = {
   ...config,
   testMatch: 'screens.spec.js',
-  fullyParallel: true,
   workers: 2,
   use: { ...config.use, variantNames },
 };
