@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { useDispatch, useStore } from 'react-redux';
+import { showErrorToast } from '../components/common';
 import { getEntityDisplay } from '../config/entities';
 import {
   markNotificationRead,
@@ -8,7 +9,6 @@ import {
 } from '../store/slices/notificationsSlice';
 import { selectRecord } from '../store/slices/recordsSlice';
 import { syncNow } from '../store/slices/syncSlice';
-import { showErrorToast } from '../components/common';
 import { useMember } from './useMember';
 import { useServices } from './useServices';
 
